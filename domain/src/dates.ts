@@ -1,0 +1,84 @@
+import moment from 'moment-timezone/moment-timezone';
+
+/** `YYYY-MM-DD` in Asia/Kolkata. Days compare as text. */
+export type Day = string;
+/** Milliseconds since 1970. */
+export type Instant = number;
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+const ZONE = 'Asia/Kolkata';
+const DAY_MS = 86_400_000;
+
+// India has kept +05:30 since 1945, so this one line stands in for 726 kB of zone data.
+moment.tz.add(`${ZONE}|IST|-5u|0|`);
+const OFFSET_MS = moment.tz(0, ZONE).utcOffset() * 60_000;
+const MONTHS = moment.monthsShort();
+
+// The functions that run once per row stay clear of moment, which is slow on Hermes.
+export function dayOf(at: Instant): Day {
+  return new Date(at + OFFSET_MS).toISOString().slice(0, 10);
+}
+
+export function startOfDay(day: Day): Instant {
+  return Date.parse(day) - OFFSET_MS;
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOf(startOfDay(day) + days * DAY_MS);
+}
+
+export function countDays({ from, to }: DayRange): number {
+  return (startOfDay(to) - startOfDay(from)) / DAY_MS + 1;
+}
+
+export function shiftAt(at: Instant): 'morning' | 'evening' {
+  return (at + OFFSET_MS) % DAY_MS < DAY_MS / 2 ? 'morning' : 'evening';
+}
+
+/** `6 Jan 2027` */
+export function showDay(day: Day): string {
+  return `${Number(day.slice(8))} ${MONTHS[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
+}
+
+export function showRange({ from, to }: DayRange): string {
+  return from === to ? showDay(from) : `${showDay(from)} – ${showDay(to)}`;
+}
+
+/** `6 Jan 2027, 5:15 am` */
+export function showInstant(at: Instant): string {
+  return moment.tz(at, ZONE).format('D MMM YYYY, h:mm a');
+}
+
+export function monthOf(day: Day, monthsBack = 0): DayRange {
+  const start = moment.tz(day, ZONE).startOf('month').subtract(monthsBack, 'months');
+  return { from: dayOf(start.valueOf()), to: dayOf(start.endOf('month').valueOf()) };
+}
+
+const PAY_CYCLES = [
+  { label: '1–10', first: 1, last: 10 },
+  { label: '11–20', first: 11, last: 20 },
+  { label: '21–end', first: 21 },
+  { label: '1–15', first: 1, last: 15 },
+  { label: '16–end', first: 16 },
+];
+
+/** A pay cycle that has not begun this month is last month's: that is the one being paid. */
+export function rangePresets(today: Day): { label: string; range: DayRange }[] {
+  const cycles = PAY_CYCLES.map(({ label, first, last }) => {
+    const month = monthOf(today, Number(today.slice(8)) < first ? 1 : 0);
+    return {
+      label,
+      range: { from: shiftDay(month.from, first - 1), to: last ? shiftDay(month.from, last - 1) : month.to },
+    };
+  });
+  return [
+    { label: 'Today', range: { from: today, to: today } },
+    ...cycles,
+    { label: 'This month', range: monthOf(today) },
+    { label: 'Last month', range: monthOf(today, 1) },
+  ];
+}

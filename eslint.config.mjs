@@ -1,0 +1,42 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const wholeLodash = { name: 'lodash', message: "Import single functions, such as 'lodash/groupBy'." };
+const server = ['@dairy/server*', '**/server/**', 'fastify', 'kysely'];
+const ui = ['react', 'react-native*', 'expo*', '@react-navigation/*'];
+
+/** Imports run one way: screens, then hooks, then offline and services, then domain. */
+const mayNotImport = (files, group) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: [wholeLodash],
+        patterns: [{ group, message: 'This import runs against the layers in docs/architecture.md.' }],
+      },
+    ],
+  },
+});
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '.build/', 'test-results/', 'mobile/android/', 'mobile/ios/']),
+  expo,
+  {
+    settings: {
+      'import/resolver': {
+        typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'], noWarnOnMultipleProjects: true },
+      },
+    },
+    rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' },
+  },
+  mayNotImport(['domain/src/**'], [...server, ...ui, 'node:*', '@/*', '**/mobile/**']),
+  mayNotImport(['server/src/**'], [...ui, '@/*', '@dairy/mobile*', '**/mobile/**']),
+  mayNotImport(['mobile/app/**'], [...server, '@react-native-async-storage/*', 'axios']),
+  mayNotImport(['mobile/components/**'], [...server, '@/app/*']),
+  mayNotImport(['mobile/src/**'], [...server, '@/app/*', '@/components/*']),
+  mayNotImport(
+    ['mobile/src/{offline,services}/**'],
+    [...server, ...ui, '@/app/*', '@/components/*', '@/src/hooks/*', '@/src/platform/*'],
+  ),
+]);

@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@/': fileURLToPath(new URL('./mobile/', import.meta.url)) } },
+  test: {
+    include: ['domain/test/**/*.test.ts', 'server/test/**/*.test.ts', 'e2e/sync/**/*.test.ts'],
+    testTimeout: 60_000,
+    // Far from India, so that code which leans on the machine's zone fails.
+    env: { TZ: 'America/Los_Angeles' },
+  },
+});
