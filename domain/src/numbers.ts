@@ -14,7 +14,8 @@ const Exact = Decimal.clone({ precision: 40, rounding: Decimal.ROUND_HALF_UP });
 
 /** `'10.25'` to 1025. The text must be a plain decimal with no more than `places` decimals. */
 export function toWhole(text: string, places: Places): number {
-  return new Exact(text).times(10 ** places).toNumber() || 0;
+  const [units, fraction = ''] = text.split('.');
+  return Number(units + fraction.padEnd(places, '0')) || 0;
 }
 
 /** 1025 to `'10.25'`. It only moves the point, so nothing is rounded. */
@@ -33,6 +34,12 @@ export function amountFor(quantity: Quantity, price: Paise): Paise {
 }
 
 const DEVANAGARI_ZERO = 0x966;
+
+/** Devanagari digits as 0 to 9. */
+export function readDigits(typed: string): string {
+  return typed.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
 const TYPED = /^([-+]?)(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*)|,(\d{1,2})?)?$/;
 
 /**
@@ -40,7 +47,7 @@ const TYPED = /^([-+]?)(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*)|,(\d{1,2}
  * back trimmed, for the field's schema to refuse with its own message.
  */
 export function readTyped(typed: string): string {
-  const text = typed.trim().replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+  const text = readDigits(typed.trim());
   const [, sign, whole = '', afterPoint, afterComma] = TYPED.exec(text) ?? [];
   const fraction = afterPoint ?? afterComma ?? '';
   if (!whole && !fraction) return text;

@@ -1,0 +1,41 @@
+import type { Role, Table } from './tables';
+
+export const OWNER: readonly Role[] = ['owner'];
+export const COUNTER_STAFF: readonly Role[] = ['owner', 'operator'];
+export const DELIVERERS: readonly Role[] = ['owner', 'delivery'];
+
+/** Ledgers that only the server keeps. */
+const SERVER_ONLY: readonly Table[] = ['collectionChanges', 'movements'];
+
+const READABLE: Record<Exclude<Role, 'owner'>, readonly Table[]> = {
+  operator: ['suppliers', 'rateCards', 'collections'],
+  // Only the rows of their own stops.
+  delivery: ['assignments', 'orders', 'customers', 'products'],
+};
+
+const HIDDEN: Record<Role, Partial<Record<Table, readonly string[]>>> = {
+  owner: {},
+  operator: { members: ['userId'] },
+  delivery: {
+    customers: ['standingOrder'],
+    products: ['lowStockThreshold', 'alertArmed'],
+    orders: ['paid', 'payMethod'],
+  },
+};
+
+export function mayRead(role: Role, table: Table): boolean {
+  return role === 'owner' || READABLE[role].includes(table);
+}
+
+export function isCached(table: Table): boolean {
+  return !SERVER_ONLY.includes(table);
+}
+
+/** An operator's phone also gets the team's names, to say who made a conflicting entry. */
+export function isPulled(role: Role, table: Table): boolean {
+  return isCached(table) && (mayRead(role, table) || (role === 'operator' && table === 'members'));
+}
+
+export function hiddenColumns(role: Role, table: Table): readonly string[] {
+  return HIDDEN[role][table] ?? [];
+}

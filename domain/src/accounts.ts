@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { choiceField, nameField } from './fields';
+import { readDigits } from './numbers';
+import { ROLES } from './tables';
+
+const INDIAN_MOBILE = /^(?:\+91|0091|91|0)?([6-9]\d{9})$/;
+
+/** One spelling for each login: a ten-digit mobile number, or an e-mail address in lower case. */
+export const loginField = nameField('Phone or e-mail').transform((typed, context) => {
+  const login = typed.includes('@')
+    ? z.email().safeParse(typed.toLowerCase()).data
+    : INDIAN_MOBILE.exec(readDigits(typed).replace(/[\s().-]/g, ''))?.[1];
+  if (!login)
+    context.issues.push({
+      code: 'custom',
+      message: 'Give a 10-digit mobile number or an e-mail address.',
+      input: typed,
+    });
+  return login as string;
+});
+
+const anyPassword = z.string({ error: 'Password is needed.' }).max(200, 'Password can have at most 200 characters.');
+const password = anyPassword.min(1, 'Password is needed.');
+const newPassword = anyPassword.min(8, 'Password needs at least 8 characters.');
+const code = nameField('Code').transform((typed) => readDigits(typed).replace(/[\s-]/g, '').toUpperCase());
+
+/** The body of each account call, for its form and its route alike. */
+export const accountInputs = {
+  signUp: z.object({ name: nameField('Name'), login: loginField, password: newPassword }),
+  signIn: z.object({ login: loginField, password }),
+  refresh: z.object({ refreshToken: nameField('Refresh token') }),
+  changePassword: z.object({ password, newPassword }),
+  resetPassword: z.object({ login: loginField, code, password: newPassword }),
+  createBusiness: z.object({
+    name: nameField('Business name'),
+    city: nameField('City'),
+    milkUnit: choiceField('Milk unit', ['litre']).default('litre'),
+  }),
+  invite: z.object({ name: nameField('Name'), login: loginField, role: choiceField('Role', ROLES) }),
+  acceptInvite: z.object({ code }),
+};
+
+export const tokensReply = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export const codeReply = z.object({ code: z.string(), expiresAt: z.string() });
+
+const member = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  userId: z.string(),
+  name: z.string(),
+  role: z.enum(ROLES),
+  active: z.boolean(),
+});
+const business = z.object({
+  id: z.string(),
+  name: z.string(),
+  city: z.string(),
+  milkUnit: z.string(),
+  createdAt: z.string(),
+});
+
+export const meReply = z.object({
+  user: z.object({ id: z.string(), name: z.string(), login: z.string() }),
+  member: member.nullable(),
+  business: business.nullable(),
+});
+
+/** A row of `GET /members`. */
+export const teamMember = member.extend({ login: z.string(), lastSyncAt: z.string().nullable() });
+
+export type Tokens = z.infer<typeof tokensReply>;
+export type Me = z.infer<typeof meReply>;
+export type Business = z.infer<typeof business>;
+export type TeamMember = z.infer<typeof teamMember>;

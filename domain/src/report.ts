@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import type { Day } from './dates';
+import { scale, type Paise, type Percent, type Quantity } from './numbers';
+import type { Collection, Supplier } from './tables';
+
+/** Plain sums, which can be added to one another. `fatLitres` is the sum of litres × fat, in their stored units. */
+const tally = z.object({ entries: z.int(), litres: z.int(), amount: z.int(), fatLitres: z.int(), snfLitres: z.int() });
+export const talliesReply = z.object({ bySupplier: z.record(z.string(), tally), byDay: z.record(z.string(), tally) });
+
+export type Tally = z.infer<typeof tally>;
+export type Tallies = z.infer<typeof talliesReply>;
+
+export interface Summary {
+  entries: number;
+  litres: Quantity;
+  amount: Paise;
+  /** Weighted by litres. Zero with no milk. */
+  fatPct: Percent;
+  snfPct: Percent;
+  rate: Paise;
+}
+
+const emptyTally = (): Tally => ({ entries: 0, litres: 0, amount: 0, fatLitres: 0, snfLitres: 0 });
+
+function addInto(sum: Tally, part: Tally): Tally {
+  sum.entries += part.entries;
+  sum.litres += part.litres;
+  sum.amount += part.amount;
+  sum.fatLitres += part.fatLitres;
+  sum.snfLitres += part.snfLitres;
+  return sum;
+}
+
+function tallyOf({ litres, amount, fatPct, snfPct }: Collection): Tally {
+  return { entries: 1, litres, amount, fatLitres: litres * fatPct, snfLitres: litres * snfPct };
+}
+
+export function tallyEntries(entries: readonly Collection[]): Tallies {
+  const { bySupplier, byDay }: Tallies = { bySupplier: {}, byDay: {} };
+  for (const entry of entries) {
+    const part = tallyOf(entry);
+    addInto((bySupplier[entry.supplierId] ??= emptyTally()), part);
+    addInto((byDay[entry.date] ??= emptyTally()), part);
+  }
+  return { bySupplier, byDay };
+}
+
+export function mergeTallies(parts: readonly Tallies[]): Tallies {
+  const merged: Tallies = { bySupplier: {}, byDay: {} };
+  for (const part of parts) {
+    for (const group of ['bySupplier', 'byDay'] as const) {
+      for (const [key, sums] of Object.entries(part[group])) addInto((merged[group][key] ??= emptyTally()), sums);
+    }
+  }
+  return merged;
+}
+
+function summarise(parts: readonly Tally[]): Summary {
+  const { entries, litres, amount, fatLitres, snfLitres } = parts.reduce(addInto, emptyTally());
+  const perLitre = (sum: number, times: number): number => (litres ? scale(sum, times, litres) : 0);
+  return {
+    entries,
+    litres,
+    amount,
+    fatPct: perLitre(fatLitres, 1),
+    snfPct: perLitre(snfLitres, 1),
+    rate: perLitre(amount, 100),
+  };
+}
+
+export function summariseEntries(entries: readonly Collection[]): Summary {
+  return summarise(entries.map(tallyOf));
+}
+
+export interface CollectionReport {
+  /** In order of supplier number. */
+  suppliers: (Summary & { supplierId: string } & Pick<Supplier, 'number' | 'name' | 'village'>)[];
+  days: { date: Day; litres: Quantity; amount: Paise }[];
+  totals: Summary;
+}
+
+/** The one result that the screen, the PDF, the CSV and the API all show. */
+export function buildReport({ bySupplier, byDay }: Tallies, suppliers: readonly Supplier[]): CollectionReport {
+  const known = new Map(suppliers.map((supplier) => [supplier.id, supplier]));
+  const lines = Object.entries(bySupplier).map(([supplierId, sums]) => {
+    // The server's sums can name a supplier that the phone has not pulled yet. Their milk still counts.
+    const { number = 0, name = 'Unknown supplier', village = null } = known.get(supplierId) ?? {};
+    return { supplierId, number, name, village, ...summarise([sums]) };
+  });
+  const days = Object.entries(byDay).map(([date, { litres, amount }]) => ({ date, litres, amount }));
+  return {
+    suppliers: lines.sort((a, b) => a.number - b.number),
+    days: days.sort((a, b) => (a.date < b.date ? -1 : 1)),
+    totals: summarise(Object.values(bySupplier)),
+  };
+}

@@ -1,0 +1,78 @@
+import type { z } from 'zod';
+import type { Table } from './tables';
+import type { Rule } from './write';
+import { addBatch, deleteBatch, editBatch } from './writes/batches';
+import { addCollection, deleteCollection, editCollection, repriceCollections } from './writes/collections';
+import { addCustomer, deleteCustomer, editCustomer } from './writes/customers';
+import { assignOrder, closeStop } from './writes/deliveries';
+import { addOrder, addStandingOrders, editOrder } from './writes/orders';
+import { addPrice, addProduct, deleteProduct, editProduct } from './writes/products';
+import { addRateCard } from './writes/rateCards';
+import { addIncome, cancelOrder, deleteIncome, editIncome, recordSale } from './writes/sales';
+import { adjustStock } from './writes/stock';
+import { addSupplier, deleteSupplier, editSupplier } from './writes/suppliers';
+
+export interface WriteRoute<R extends Rule = Rule> {
+  method: 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  rule: R;
+}
+
+function route<R extends Rule>(method: WriteRoute['method'], path: string, rule: R): WriteRoute<R> {
+  return { method, path, rule };
+}
+
+/** Every write of business data. Phones store these names in their queues, so a name never changes. */
+export const writeRoutes = {
+  addSupplier: route('POST', '/suppliers', addSupplier),
+  editSupplier: route('PATCH', '/suppliers/:id', editSupplier),
+  deleteSupplier: route('DELETE', '/suppliers/:id', deleteSupplier),
+  addRateCard: route('POST', '/rate-cards', addRateCard),
+  addCollection: route('POST', '/collections', addCollection),
+  editCollection: route('PATCH', '/collections/:id', editCollection),
+  deleteCollection: route('DELETE', '/collections/:id', deleteCollection),
+  repriceCollections: route('POST', '/collections/reprice', repriceCollections),
+  addCustomer: route('POST', '/customers', addCustomer),
+  editCustomer: route('PATCH', '/customers/:id', editCustomer),
+  deleteCustomer: route('DELETE', '/customers/:id', deleteCustomer),
+  addProduct: route('POST', '/products', addProduct),
+  editProduct: route('PATCH', '/products/:id', editProduct),
+  deleteProduct: route('DELETE', '/products/:id', deleteProduct),
+  addPrice: route('POST', '/prices', addPrice),
+  adjustStock: route('POST', '/stock/adjust', adjustStock),
+  addBatch: route('POST', '/batches', addBatch),
+  editBatch: route('PATCH', '/batches/:id', editBatch),
+  deleteBatch: route('DELETE', '/batches/:id', deleteBatch),
+  addOrder: route('POST', '/orders', addOrder),
+  editOrder: route('PATCH', '/orders/:id', editOrder),
+  addStandingOrders: route('POST', '/orders/standing', addStandingOrders),
+  assignOrder: route('POST', '/orders/:id/assign', assignOrder),
+  recordSale: route('POST', '/orders/:id/sale', recordSale),
+  cancelOrder: route('POST', '/orders/:id/cancel', cancelOrder),
+  closeStop: route('POST', '/assignments/:id/outcome', closeStop),
+  addIncome: route('POST', '/income', addIncome),
+  editIncome: route('PATCH', '/income/:id', editIncome),
+  deleteIncome: route('DELETE', '/income/:id', deleteIncome),
+};
+
+export type Mutation = keyof typeof writeRoutes;
+export type BodyOf<M extends Mutation> = z.input<(typeof writeRoutes)[M]['rule']['input']>;
+export type ResultOf<M extends Mutation> = Awaited<ReturnType<(typeof writeRoutes)[M]['rule']['run']>>;
+
+/** Where each table's list is. One record is at `<path>/:id`. */
+export const listPaths: Record<Table, string> = {
+  members: '/members',
+  suppliers: '/suppliers',
+  rateCards: '/rate-cards',
+  collections: '/collections',
+  collectionChanges: '/collection-changes',
+  customers: '/customers',
+  products: '/products',
+  prices: '/prices',
+  orders: '/orders',
+  assignments: '/assignments',
+  batches: '/batches',
+  movements: '/stock/movements',
+  income: '/income',
+  alerts: '/alerts',
+};

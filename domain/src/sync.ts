@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { dayField, LIMITS } from './fields';
+import type { Packed } from './pack';
+import { ROLES, type Assignment, type Order, type Row, type Table } from './tables';
+import type { ApiRow } from './wire';
+import { awaitsDelivery } from './writes/deliveries';
+
+/** A phone names the business that its queue and cache belong to. Any other gets 403 `not_a_member`. */
+export const BUSINESS_HEADER = 'business-id';
+
+/**
+ * A point in one business's history, from a push's reply. The phone sends it back until it has pulled. A server that
+ * was restored to before that point answers 409 `history_changed`, and the phone sends those writes again.
+ */
+const mark = z.string().max(100).optional();
+
+export const pushInput = z.object({
+  writes: z
+    .array(
+      z.object({
+        key: z.string(),
+        method: z.string(),
+        path: z.string(),
+        body: z.unknown().optional(),
+        madeAt: z.string().optional(),
+        after: z.array(z.string()).max(LIMITS.writesInPush).optional(),
+      }),
+    )
+    .max(LIMITS.writesInPush),
+  mark,
+});
+
+export const errorReply = z.object({
+  error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }),
+  current: (z.looseObject({ id: z.string() }) as z.ZodType<ApiRow>).optional(),
+});
+
+export const pushReply = z.object({
+  results: z.array(errorReply.partial().extend({ status: z.int() })),
+  mark: z.string(),
+  now: z.number(),
+});
+
+export const pullQuery = z.object({
+  since: z.string().max(200).optional(),
+  /** The phone holds every record dated from here on. By default, the floor of the page that gave `since`. */
+  floor: dayField.optional(),
+  /** The oldest day that the phone wants. By default, all of history. */
+  keep: dayField.optional(),
+  mark,
+});
+
+/**
+ * One page, read at one moment. It has every change since the cursor, and the whole of the days by which it lowers the
+ * floor. So a phone can store each page as it comes, and never holds half of a write.
+ */
+export const pullReply = z.object({
+  cursor: z.string(),
+  /** With this page, the phone holds every record dated from here on. `FIRST_DAY` if nothing is older. */
+  floor: z.string(),
+  /** Older days, down to `keep`, are still to come. */
+  more: z.boolean(),
+  /** The page is a fresh start: reference tables, unsettled records and the days from `floor` on. */
+  replace: z.boolean(),
+  /** The cursor is not in the server's history, so the phone may hold what the server has lost. Implies `replace`. */
+  restored: z.boolean(),
+  role: z.enum(ROLES),
+  now: z.number(),
+  /** Only tables that have rows. */
+  tables: z.record(z.string(), z.object({ count: z.int(), columns: z.looseObject({}) })) as z.ZodType<
+    Partial<Record<Table, Packed>>
+  >,
+});
+
+export type PushedWrite = z.infer<typeof pushInput>['writes'][number];
+export type PushReply = z.infer<typeof pushReply>;
+export type PullReply = z.infer<typeof pullReply>;
+
+/** Work still to do or money still to come. A phone holds these however old they are. */
+export function isUnsettled(table: Table, row: Row): boolean {
+  if (table === 'assignments') return (row as Assignment).outcome === 'pending';
+  if (table !== 'orders') return false;
+  const order = row as Order;
+  return awaitsDelivery(order) || (order.status === 'delivered' && !order.paid);
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { OWNER } from '../access';
+import { dayField, idField, ifRev, optionalText, ownId, quantityField } from '../fields';
+import type { Quantity } from '../numbers';
+import type { Batch } from '../tables';
+import { defineRule, derivedId, revise, targetAt, type Context } from '../write';
+import { refuseFuture } from './collections';
+import { moveStock } from './stock';
+
+const details = z.object({
+  date: dayField,
+  milkLitresUsed: quantityField('Milk used'),
+  qtyProduced: quantityField('Quantity produced'),
+  note: optionalText('Note'),
+});
+
+async function stockBatch(context: Context, batch: Batch, change: Quantity): Promise<Batch> {
+  const product = await context.need('products', batch.productId, 'productId');
+  if (change)
+    moveStock(context, product, change, {
+      id: derivedId(batch.id, batch.rev),
+      kind: 'production',
+      refId: batch.id,
+      reason: null,
+    });
+  return batch;
+}
+
+export const addBatch = defineRule({
+  roles: OWNER,
+  table: 'batches',
+  creates: true,
+  input: details.extend({ id: ownId, productId: idField('Choose a product.') }),
+  async run(context, { note = null, ...input }): Promise<Batch> {
+    refuseFuture(context, input.date);
+    return stockBatch(context, context.insert('batches', { ...input, note, rev: 1 }), input.qtyProduced);
+  },
+});
+
+export const editBatch = defineRule({
+  roles: OWNER,
+  table: 'batches',
+  input: details.partial().extend({ ifRev }),
+  async run(context, { ifRev: rev, ...changes }): Promise<Batch> {
+    const before = await targetAt(context, 'batches', rev);
+    const batch = revise(context, 'batches', before, changes);
+    refuseFuture(context, batch.date);
+    return stockBatch(context, batch, batch.qtyProduced - before.qtyProduced);
+  },
+});
+
+export const deleteBatch = defineRule({
+  roles: OWNER,
+  table: 'batches',
+  input: z.object({ ifRev }),
+  async run(context, input): Promise<Batch> {
+    const batch = await targetAt(context, 'batches', input.ifRev);
+    return stockBatch(context, revise(context, 'batches', batch, { deleted: true }), -batch.qtyProduced);
+  },
+});

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { COUNTER_STAFF } from '../access';
+import { choiceField, ifRev, LIMITS, nameField, optionalText, ownId } from '../fields';
+import { brokenRule, notFound } from '../refusal';
+import { MILK_TYPES, type Supplier } from '../tables';
+import { defineRule, revise, targetAt, type Context } from '../write';
+
+const NUMBER_RANGE = 'Number must be a whole number from 1 to 99,999.';
+
+const details = z.object({
+  name: nameField('Name'),
+  milkType: choiceField('Milk type', MILK_TYPES),
+  number: z.int({ error: NUMBER_RANGE }).min(1, NUMBER_RANGE).max(LIMITS.supplierNumber, NUMBER_RANGE).optional(),
+  phone: optionalText('Phone', LIMITS.name),
+  village: optionalText('Village', LIMITS.name),
+});
+
+/** One past the highest, or the lowest gap once 99,999 is taken. */
+export function nextSupplierNumber(suppliers: readonly Supplier[]): number {
+  const highest = suppliers.reduce((most, { number }) => Math.max(most, number), 0);
+  if (highest < LIMITS.supplierNumber) return highest + 1;
+  const taken = new Set(suppliers.map(({ number }) => number));
+  let gap = 1;
+  while (taken.has(gap)) gap++;
+  return gap;
+}
+
+async function freeNumber({ read }: Context, wanted: number | undefined): Promise<number> {
+  if (wanted && (await read.find('suppliers', { number: wanted }, 1)).length === 0) return wanted;
+  const number = nextSupplierNumber(await read.find('suppliers', {}));
+  if (number > LIMITS.supplierNumber) throw brokenRule('no_free_number', 'Every supplier number is taken.', 'number');
+  return number;
+}
+
+async function refuseTakenNumber({ read }: Context, number: number): Promise<void> {
+  const [holder] = await read.find('suppliers', { number }, 1);
+  if (holder) throw brokenRule('number_taken', `Number ${number} belongs to ${holder.name}.`, 'number');
+}
+
+/** The milk is already in the can, so a supplier who was deleted meanwhile comes back, archived. */
+export async function supplierForEntry(context: Context, id: string): Promise<Supplier> {
+  const supplier = await context.read.get('suppliers', id);
+  if (!supplier) throw notFound('suppliers', 'supplierId');
+  if (!supplier.deleted) return supplier;
+  const number = await freeNumber(context, supplier.number);
+  return revise(context, 'suppliers', supplier, { deleted: false, archived: true, number });
+}
+
+export const addSupplier = defineRule({
+  roles: COUNTER_STAFF,
+  table: 'suppliers',
+  creates: true,
+  input: details.extend({ id: ownId }),
+  async run(context, { number, phone = null, village = null, ...input }): Promise<Supplier> {
+    // Only the form can ask for another number. Later on, the supplier is kept and renumbered.
+    if (number && context.stage === 'first') await refuseTakenNumber(context, number);
+    return context.insert('suppliers', {
+      ...input,
+      phone,
+      village,
+      number: await freeNumber(context, number),
+      archived: false,
+      rev: 1,
+    });
+  },
+  pin: ({ number }) => ({ number }),
+});
+
+export const editSupplier = defineRule({
+  roles: COUNTER_STAFF,
+  table: 'suppliers',
+  input: details.partial().extend({ archived: z.boolean().optional(), ifRev }),
+  async run(context, { ifRev: rev, ...changes }): Promise<Supplier> {
+    const supplier = await targetAt(context, 'suppliers', rev);
+    if (changes.number && changes.number !== supplier.number) await refuseTakenNumber(context, changes.number);
+    return revise(context, 'suppliers', supplier, changes);
+  },
+});
+
+export const deleteSupplier = defineRule({
+  roles: COUNTER_STAFF,
+  table: 'suppliers',
+  input: z.object({ ifRev }),
+  async run(context, input): Promise<Supplier> {
+    const supplier = await targetAt(context, 'suppliers', input.ifRev);
+    const [entry] = await context.read.find('collections', { supplierId: supplier.id }, 1);
+    return revise(context, 'suppliers', supplier, entry ? { archived: true } : { deleted: true });
+  },
+});
