@@ -1,0 +1,47 @@
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { NavigationContainer } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost } from '@/components/DialogHost';
+import { typeface } from '@/constants/tokens';
+import { libraryThemes, useAppearance, useColourMode, usePalette } from '@/src/theme';
+import { Root } from './Root';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts({
+    [typeface.regular]: Poppins_400Regular,
+    [typeface.semibold]: Poppins_600SemiBold,
+  });
+  const appearanceLoaded = useAppearance((state) => state.loaded);
+  const mode = useColourMode();
+  const palette = usePalette();
+  // A font that fails to load must not stop the morning's collection.
+  const ready = appearanceLoaded && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
+      <SafeAreaProvider>
+        <PaperProvider theme={libraryThemes[mode].paper}>
+          <NavigationContainer theme={libraryThemes[mode].navigation} documentTitle={{ enabled: false }}>
+            <Root />
+          </NavigationContainer>
+          <DialogHost />
+          <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, space } from '@/constants/tokens';
+import { usePalette } from '@/src/theme';
+import { Icon, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+export interface AvatarProps {
+  /** Shown as it is, such as a supplier's number. */
+  text?: string | number;
+  /** Shown as initials. */
+  name?: string;
+  icon?: IconName;
+  danger?: boolean;
+}
+
+function firstLetters(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map(([letter = '']) => letter.toUpperCase()).join('');
+}
+
+export function Avatar({ text, name = '', icon, danger }: AvatarProps): ReactNode {
+  const palette = usePalette();
+  const color = danger ? palette.danger : palette.text;
+  return (
+    <View
+      aria-hidden={text === undefined}
+      style={[styles.disc, { backgroundColor: danger ? palette.dangerTile : palette.tile }]}
+    >
+      {icon ? (
+        <Icon name={icon} size={20} color={color} />
+      ) : (
+        <Txt size={14} semibold color={color} maxFontSizeMultiplier={1.3}>
+          {text ?? firstLetters(name)}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    minWidth: 40,
+    height: 40,
+    paddingHorizontal: space.xs,
+    borderRadius: corner.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

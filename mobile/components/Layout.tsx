@@ -1,0 +1,56 @@
+import { Children, type ReactNode } from 'react';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { space } from '@/constants/tokens';
+
+interface LayoutProps {
+  gap?: number;
+  /** Takes the room that is left in its parent. */
+  grow?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** One under another. */
+export function Column({ gap = space.md, grow, style, children }: LayoutProps): ReactNode {
+  return <View style={[{ gap }, grow && { flex: 1 }, style]}>{children}</View>;
+}
+
+/** In a line, each at its own width. */
+export function Inline({
+  gap = space.sm,
+  grow,
+  wrap,
+  spread,
+  style,
+  children,
+}: LayoutProps & { wrap?: boolean; spread?: boolean }): ReactNode {
+  return (
+    <View
+      style={[
+        { flexDirection: 'row', alignItems: 'center', gap },
+        grow && { flex: 1 },
+        wrap && { flexWrap: 'wrap' },
+        spread && { justifyContent: 'space-between' },
+        style,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Fields or buttons side by side at equal widths. They wrap when the phone's text is set large. */
+export function Split({
+  gap = space.sm,
+  minWidth = 96,
+  children,
+}: Pick<LayoutProps, 'gap' | 'children'> & { minWidth?: number }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap }}>
+      {Children.map(children, (child) =>
+        child ? <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }}>{child}</View> : null,
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/tokens';
+import { usePalette } from '@/src/theme';
+import { Avatar, type AvatarProps } from './Avatar';
+import { Icon } from './Icon';
+import { Touch } from './Touch';
+import { Txt } from './Txt';
+
+export interface ListRowProps {
+  title: string;
+  detail?: string;
+  avatar?: AvatarProps;
+  value?: string;
+  subValue?: string;
+  /** Draws the value in red. */
+  danger?: boolean;
+  tags?: ReactNode;
+  /** A control of its own at the right, outside what `onPress` covers. */
+  trailing?: ReactNode;
+  /** By default, shown on a row that can be pressed and has no value. */
+  chevron?: boolean;
+  hairline?: boolean;
+  onPress?: () => unknown;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  detail,
+  avatar,
+  value,
+  subValue,
+  danger,
+  tags,
+  trailing,
+  onPress,
+  chevron = !!onPress && !value,
+  hairline = true,
+  testID,
+}: ListRowProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View testID={testID} style={[styles.line, hairline && { borderBottomWidth: 1, borderColor: palette.hairline }]}>
+      <Touch onPress={onPress} style={[styles.line, styles.main]}>
+        {avatar && <Avatar {...avatar} />}
+        <View style={styles.words}>
+          <View style={styles.pair}>
+            <Txt semibold numberOfLines={2} style={styles.words}>
+              {title}
+            </Txt>
+            {!!value && (
+              <Txt semibold danger={danger} align="right" style={styles.figure}>
+                {value}
+              </Txt>
+            )}
+          </View>
+          {!!(detail || subValue) && (
+            <View style={styles.pair}>
+              <Txt size={14} muted style={styles.words}>
+                {detail}
+              </Txt>
+              {!!subValue && (
+                <Txt size={14} muted align="right" style={styles.figure}>
+                  {subValue}
+                </Txt>
+              )}
+            </View>
+          )}
+          {tags ? <View style={styles.tags}>{tags}</View> : null}
+        </View>
+        {chevron && <Icon name="chevron-right" size={20} color={palette.muted} />}
+      </Touch>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  main: { flex: 1, minHeight: 56, paddingVertical: space.sm },
+  words: { flex: 1 },
+  pair: { flexDirection: 'row', gap: space.sm },
+  figure: { maxWidth: '65%' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/tokens';
+import { usePalette } from '@/src/theme';
+
+interface OverlayProps {
+  name: string;
+  /** Called by a tap outside, Android's back button and Escape. */
+  onDismiss: () => void;
+  style: ViewStyle;
+  children: ReactNode;
+}
+
+/** The dimmed layer under a sheet or a dialog. */
+export function Overlay({ name, onDismiss, style, children }: OverlayProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={name}
+      animationType="fade"
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
+        <View style={[{ flex: 1, paddingTop: insets.top + space.lg }, style]}>
+          {children}
+          {/* Last, so that a browser gives the first focus to the content. */}
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,124 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { centredColumn, corner, floatingButtonSize, space } from '@/constants/tokens';
+import { usePalette } from '@/src/theme';
+import { Icon, type IconName } from './Icon';
+import type { NextStep } from './Notice';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { Touch } from './Touch';
+import { useKeyboardOpen } from './useKeyboardOpen';
+import { usePullToRefresh } from './usePullToRefresh';
+
+/** An app-wide notice, drawn under the header of every page. Provide null when there is none. */
+export const PageBanner = createContext<ReactNode>(null);
+
+/** The room that a list leaves after its last row, so that the floating button covers nothing. */
+export const ListEndRoom = createContext(space.page);
+
+interface PageProps extends PageHeaderProps {
+  /** Tabs, search or filters that stay under the header. */
+  above?: ReactNode;
+  /** False when the child is a RowList, which scrolls and pads itself. */
+  scroll?: boolean;
+  /** Centres short content between top and bottom. */
+  centred?: boolean;
+  onRefresh?: () => unknown;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** The round floating button. */
+  fab?: NextStep & { icon?: IconName };
+  children?: ReactNode;
+}
+
+export function Page({
+  above,
+  scroll = true,
+  centred,
+  onRefresh,
+  footer,
+  fab,
+  children,
+  ...header
+}: PageProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const banner = useContext(PageBanner);
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const keyboardOpen = useKeyboardOpen();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const endRoom = fab ? floatingButtonSize + 2 * space.page : space.page;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: inTabs || keyboardOpen ? 0 : insets.bottom,
+  };
+
+  return (
+    // Android pads too: an edge-to-edge window is not resized for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.page }]}>
+      <View style={[styles.fill, safeArea]}>
+        <PageHeader {...header} />
+        {banner || above ? (
+          <View style={styles.above}>
+            {banner}
+            {above}
+          </View>
+        ) : null}
+        <View style={[styles.fill, centredColumn]}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[styles.body, { paddingBottom: endRoom }, centred && styles.centred]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <ListEndRoom value={endRoom}>{children}</ListEndRoom>
+          )}
+          {fab && (
+            <Touch
+              aria-label={fab.label}
+              onPress={fab.onPress}
+              style={[styles.fab, { backgroundColor: palette.action }]}
+            >
+              <Icon name={fab.icon ?? 'plus'} size={28} color={palette.onFill} />
+            </Touch>
+          )}
+        </View>
+        {footer ? (
+          <View style={{ borderTopWidth: 1, borderColor: palette.hairline }}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  above: {
+    ...centredColumn,
+    paddingHorizontal: space.page,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    gap: space.sm,
+  },
+  body: { padding: space.page, gap: space.md },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  footer: { ...centredColumn, paddingHorizontal: space.page, paddingVertical: 10, gap: space.sm },
+  fab: {
+    position: 'absolute',
+    right: space.page,
+    bottom: space.page,
+    width: floatingButtonSize,
+    height: floatingButtonSize,
+    borderRadius: corner.pill,
+    alignItems: 'center',
+    boxShadow: '0 3px 10px rgba(0, 0, 0, 0.25)',
+  },
+});

@@ -1,0 +1,114 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { corner, inputText, maxFontScale, space } from '@/constants/tokens';
+import { usePalette } from '@/src/theme';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { fieldBox, Labelled, type LabelledProps } from './Labelled';
+
+const inputKinds = {
+  text: {},
+  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  integer: { inputMode: 'numeric', selectTextOnFocus: true },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', autoCapitalize: 'none' },
+  url: { inputMode: 'url', autoCapitalize: 'none' },
+  password: { autoCapitalize: 'none', autoComplete: 'current-password' },
+  multiline: { multiline: true, textAlignVertical: 'top' },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps extends LabelledProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
+  value: string;
+  onChange: (text: string) => void;
+  /** Called by Enter. The keyboard stays up, ready for the next field. */
+  onSubmit?: () => unknown;
+  kind?: keyof typeof inputKinds;
+  pill?: boolean;
+  icon?: IconName;
+  /** An icon button inside the box, at the right. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  help,
+  error,
+  onChange,
+  onSubmit,
+  kind = 'text',
+  pill,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const multiline = kind === 'multiline';
+  const locked = input.editable === false;
+
+  return (
+    <Labelled label={label} hideLabel={hideLabel} help={help} error={error}>
+      <View
+        style={[
+          fieldBox(palette, { error, focused }),
+          pill && styles.pill,
+          locked && { backgroundColor: palette.tile },
+        ]}
+      >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={20} color={palette.muted} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? help}
+          autoCorrect={false}
+          autoComplete="off"
+          maxFontSizeMultiplier={maxFontScale}
+          placeholderTextColor={palette.muted}
+          cursorColor={palette.text}
+          secureTextEntry={kind === 'password' && !revealed}
+          // iOS number pads have no return key. Naming one makes React Native add it in a bar above the pad.
+          returnKeyType={multiline ? undefined : onSubmit ? 'next' : 'done'}
+          // Phones read submitBehavior and react-native-web reads blurOnSubmit.
+          submitBehavior={multiline ? 'newline' : onSubmit ? 'submit' : 'blurAndSubmit'}
+          blurOnSubmit={!multiline && !onSubmit}
+          onSubmitEditing={() => onSubmit?.()}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[inputText, multiline && styles.multiline, { color: palette.text }]}
+          {...inputKinds[kind]}
+          {...input}
+        />
+        {kind === 'password' && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={revealed ? 'Hide characters' : 'Show characters'}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+        {trailing}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: corner.pill, paddingHorizontal: 6 },
+  icon: { marginLeft: space.md, marginRight: -space.xs },
+  multiline: { minHeight: 88, paddingVertical: space.md },
+});

@@ -1,0 +1,3 @@
+export function defaultServerAddress(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,24 @@
+import { File, Paths } from 'expo-file-system';
+import * as Print from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { withoutPdfEnding, type HtmlDocument } from './documents';
+
+/** In points. Without it expo-print uses US Letter. */
+const a4 = { width: 595, height: 842 };
+
+export async function sharePdf({ html, fileName }: HtmlDocument): Promise<void> {
+  const { uri } = await Print.printToFileAsync({ html, ...a4 });
+  // expo-print gives its file a random name, which is what the recipient would see.
+  const named = new File(Paths.cache, `${withoutPdfEnding(fileName)}.pdf`);
+  await new File(uri).move(named, { overwrite: true });
+  await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}
+
+export async function printHtml({ html }: HtmlDocument): Promise<void> {
+  try {
+    await Print.printAsync({ html, ...a4 });
+  } catch (error) {
+    // iOS reports closing the print sheet as an error.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}
