@@ -13,7 +13,7 @@ export const rowSchemas = Object.fromEntries(
 export function toApi<T extends Table>(table: T, row: Row<T>): ApiRow {
   return row.deleted
     ? { id: row.id, deleted: true }
-    : (rowSchemas[table].encode(row as Record<string, unknown>) as ApiRow);
+    : ((rowSchemas[table] as z.ZodObject).encode(row as Record<string, unknown>) as ApiRow);
 }
 
 /** Reads a live record from a reply, and throws if it is not one. */

@@ -72,7 +72,7 @@ export async function runRule(
 ): Promise<Outcome> {
   const changes: Change[] = [];
   const record = <T extends Table>(table: T, row: Row<T>, isNew: boolean): Row<T> => {
-    changes.push({ table, row, isNew } as Change);
+    changes.push({ table, row, isNew } as unknown as Change);
     return row;
   };
   const context: Context = {
