@@ -1,0 +1,20 @@
+// Far from India, so that code which leans on the phone's zone fails.
+process.env.TZ = 'America/Los_Angeles';
+
+/** Packages that ship only ES modules, beyond those that the preset already transforms. */
+const esModules = ['uuid', '@shopify/flash-list'];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [untransformed, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${esModules.join('|')}|`), ...otherPatterns],
+  };
+}
+
+module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 60_000 };

@@ -1,0 +1,60 @@
+import { expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { getDocumentAsync } from 'expo-document-picker';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
+import { pickTextFile } from '@/src/platform/files';
+import { sharePdf } from '@/src/platform/print';
+import { deviceStorage } from '@/src/platform/storage';
+import { onWake } from '@/src/platform/wake';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/random.pdf' })) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'cache' },
+  File: class {
+    size = 5000;
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    move = async () => {};
+    text = async () => 'name,village';
+  },
+}));
+
+test('a full disk is reported to the caller', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full'));
+  await expect(deviceStorage.setItem('entry', '1')).rejects.toThrow('disk is full');
+});
+
+test('waking follows a reconnect and a return to the front, and nothing else', () => {
+  const woke = jest.fn();
+  onWake(woke);
+  const network = NetInfo.addEventListener.mock.lastCall[0];
+  const appState = AppState.addEventListener.mock.lastCall[1];
+  network({ isConnected: true, type: 'cellular' });
+  network({ isConnected: true, type: 'cellular' });
+  network({ isConnected: false, type: 'none' });
+  appState('background');
+  expect(woke).not.toHaveBeenCalled();
+  network({ isConnected: true, type: 'cellular' });
+  appState('active');
+  expect(woke).toHaveBeenCalledTimes(2);
+});
+
+test('a PDF is A4, and its name cannot leave the cache folder', async () => {
+  await sharePdf({ html: '<p>420.00</p>', fileName: '../Ramesh s/o Gopal.pdf' });
+  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>420.00</p>', width: 595, height: 842 });
+  expect(shareAsync.mock.lastCall[0]).toBe('cache/-Ramesh s-o Gopal.pdf');
+});
+
+test('a picked file is read up to the limit and refused past it', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'suppliers.csv', uri: 'cache/copy' }] });
+  expect(await pickTextFile(5000)).toEqual({ name: 'suppliers.csv', text: 'name,village' });
+  await expect(pickTextFile(4000)).rejects.toThrow('suppliers.csv is too large. The limit is 4 kB.');
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickTextFile(5000)).toBeNull();
+});
