@@ -27,7 +27,7 @@ export function Blank({ title, message, icon, loading, danger, action }: BlankPr
         <ActivityIndicator accessibilityLabel={title} />
       ) : (
         <Icon
-          name={icon ?? (danger ? 'alert-circle-outline' : 'tray')}
+          name={icon ?? (danger ? 'alert-circle-outline' : 'text-box-outline')}
           size={36}
           color={danger ? palette.danger : palette.muted}
         />

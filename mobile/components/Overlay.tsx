@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 
 interface OverlayProps {
@@ -26,7 +25,7 @@ export function Overlay({ name, onDismiss, style, children }: OverlayProps): Rea
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
-        <View style={[{ flex: 1, paddingTop: insets.top + space.lg }, style]}>
+        <View style={[{ flex: 1, marginTop: insets.top }, style]}>
           {children}
           {/* Last, so that a browser gives the first focus to the content. */}
           <Pressable

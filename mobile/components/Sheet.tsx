@@ -65,7 +65,7 @@ function OpenSheet({
 }
 
 const styles = StyleSheet.create({
-  bottom: { justifyContent: 'flex-end' },
+  bottom: { justifyContent: 'flex-end', paddingTop: 60 },
   panel: { ...centredColumn, flexShrink: 1, borderTopLeftRadius: corner.lg, borderTopRightRadius: corner.lg },
   tall: { flexGrow: 1, maxHeight: 640 },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.page, paddingVertical: space.xs },

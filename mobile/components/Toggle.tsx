@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, Switch } from 'react-native';
-import { space, touchTarget } from '@/constants/tokens';
+import { StyleSheet, View } from 'react-native';
+import { corner, space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
-import { Inline } from './Layout';
+import { Touch } from './Touch';
 import { Txt } from './Txt';
 
 interface ToggleProps {
@@ -13,37 +13,36 @@ interface ToggleProps {
   disabled?: boolean;
 }
 
+/** The whole row is the switch. It is drawn here because the stock thumb vanishes in a black and white theme. */
 export function Toggle({ label, help, value, onChange, disabled }: ToggleProps): ReactNode {
   const palette = usePalette();
   return (
-    <Inline gap={space.md}>
-      {/* The words widen the switch's target. The switch alone takes the focus. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={{ flex: 1, minHeight: touchTarget, justifyContent: 'center' }}
-      >
+    <Touch
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={help}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={{ flex: 1 }}>
         <Txt>{label}</Txt>
         {!!help && (
           <Txt size={14} muted>
             {help}
           </Txt>
         )}
-      </Pressable>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        trackColor={{ true: palette.action, false: palette.outline }}
-        ios_backgroundColor={palette.outline}
-        thumbColor={palette.page}
-        // react-native-web's name for the thumb's colour when on.
-        {...{ activeThumbColor: palette.page }}
-        style={{ minHeight: 28, minWidth: touchTarget, alignSelf: 'center' }}
-      />
-    </Inline>
+      </View>
+      <View style={[styles.track, { backgroundColor: value ? palette.action : palette.outline }]}>
+        <View style={[styles.thumb, { backgroundColor: palette.page, alignSelf: value ? 'flex-end' : 'flex-start' }]} />
+      </View>
+    </Touch>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  track: { width: 50, padding: 3, borderRadius: corner.pill },
+  thumb: { width: 24, height: 24, borderRadius: corner.pill },
+});
