@@ -57,16 +57,21 @@ export function readTyped(typed: string): string {
 const groupInLakhs = (fixed: string): string => fixed.replace(/\B(?=(\d{2})*\d{3}\.)/g, ',');
 const dropZeros = (fixed: string): string => fixed.replace(/\.?0+$/, '');
 
+/** `1,23,456.70`, for a column of figures. */
+export function showGrouped(hundredths: number): string {
+  return groupInLakhs(toFixed(hundredths, 2));
+}
+
 /** `₹1,23,456.78` */
 export function showMoney(paise: Paise): string {
-  return `${paise < 0 ? '-' : ''}₹${groupInLakhs(toFixed(Math.abs(paise), 2))}`;
+  return `${paise < 0 ? '-' : ''}₹${showGrouped(Math.abs(paise))}`;
 }
 
 const UNIT_SIGNS = { litre: 'L', kg: 'kg', piece: 'pc' };
 
 /** `0 L`, `10.25 L`, `2.5 kg` */
 export function showQuantity(quantity: Quantity, unit: keyof typeof UNIT_SIGNS = 'litre'): string {
-  return `${dropZeros(groupInLakhs(toFixed(quantity, 2)))} ${UNIT_SIGNS[unit]}`;
+  return `${dropZeros(showGrouped(quantity))} ${UNIT_SIGNS[unit]}`;
 }
 
 /** `40%`, `4.5%` */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Day } from './dates';
 import { scale, type Paise, type Percent, type Quantity } from './numbers';
-import type { Collection, Supplier } from './tables';
+import { SHIFTS, type Collection, type Supplier } from './tables';
 
 /** Plain sums, which can be added to one another. `fatLitres` is the sum of litres × fat, in their stored units. */
 const tally = z.object({ entries: z.int(), litres: z.int(), amount: z.int(), fatLitres: z.int(), snfLitres: z.int() });
@@ -70,6 +70,11 @@ function summarise(parts: readonly Tally[]): Summary {
 
 export function summariseEntries(entries: readonly Collection[]): Summary {
   return summarise(entries.map(tallyOf));
+}
+
+/** Earliest first, and morning before evening. */
+export function byTurn(a: Collection, b: Collection): number {
+  return a.date === b.date ? SHIFTS.indexOf(a.shift) - SHIFTS.indexOf(b.shift) : a.date < b.date ? -1 : 1;
 }
 
 export interface CollectionReport {

@@ -10,13 +10,13 @@ import { defineRule } from '../write';
 export const cardPercent = (label: string): z.ZodType<number, string> => decimalField(label, 1, 0, 1000);
 export const cardRate = (label: string): z.ZodType<number, string> => decimalField(label, 2, 0, HIGHEST_RATE);
 
-const TOO_BIG = `A chart can have at most ${LIMITS.chartRows} fat rows and ${LIMITS.chartColumns} SNF columns.`;
+export const CHART_TOO_BIG = `A chart can have at most ${LIMITS.chartRows} fat rows and ${LIMITS.chartColumns} SNF columns.`;
 
 function chartSteps(label: string, most: number): z.ZodType<number[], string[]> {
   return z
     .array(cardPercent(label))
     .min(1, `The chart needs at least one ${label} value.`)
-    .max(most, TOO_BIG)
+    .max(most, CHART_TOO_BIG)
     .refine(
       (steps) => steps.every((step, index) => index === 0 || step > steps[index - 1]!),
       `${label} values must rise, with none repeated.`,
@@ -28,8 +28,8 @@ const chartInput = z
     fat: chartSteps('Fat', LIMITS.chartRows),
     snf: chartSteps('SNF', LIMITS.chartColumns),
     rates: z
-      .array(z.array(cardRate('Rate').nullable()).max(LIMITS.chartColumns, TOO_BIG))
-      .max(LIMITS.chartRows, TOO_BIG),
+      .array(z.array(cardRate('Rate').nullable()).max(LIMITS.chartColumns, CHART_TOO_BIG))
+      .max(LIMITS.chartRows, CHART_TOO_BIG),
   })
   .refine(({ fat, snf, rates }) => rates.length === fat.length && rates.every((row) => row.length === snf.length), {
     path: ['rates'],
