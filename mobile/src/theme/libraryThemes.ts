@@ -1,19 +1,20 @@
 import type { Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { palettes, typeface, type ColourMode } from '@/constants/tokens';
 
 function themesFor(mode: ColourMode): { paper: MD3Theme; navigation: Theme } {
   const palette = palettes[mode];
-  const base = mode === 'dark' ? MD3DarkTheme : MD3LightTheme;
   // Each weight is a family of its own: asking for a heavier weight would fake a bold or lose the face.
   const regular = { fontFamily: typeface.regular, fontWeight: 'normal' } as const;
   const semibold = { fontFamily: typeface.semibold, fontWeight: 'normal' } as const;
   return {
     paper: {
-      ...base,
+      // Paper's Babel plugin does not know MD3DarkTheme, and importing it would bundle all of Paper.
+      ...DefaultTheme,
+      dark: mode === 'dark',
       fonts: configureFonts({ config: regular }),
       colors: {
-        ...base.colors,
+        ...DefaultTheme.colors,
         primary: palette.action,
         onPrimary: palette.onFill,
         background: palette.page,
