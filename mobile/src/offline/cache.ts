@@ -1,0 +1,152 @@
+import { FIRST_DAY, LAST_DAY, shiftDay, TABLE_NAMES, type Day, type Table } from '@dairy/domain';
+import { z } from 'zod';
+import { CACHE, keysWhere, readKey, type KeyValueStore } from './keys';
+import { Draft, isHistory, Ledger, Part } from './ledger';
+import { keepingFrom, listParts, NO_SNAPSHOT, oldestDay, type Snapshot } from './snapshot';
+
+export const CACHED_DAYS = 35;
+/** In characters. With 2,000 waiting writes beside it, this fits Android's 6 MB and a browser's 5 million characters. */
+const BUDGET = 3_400_000;
+/** Android reads no value over about 2 MB, and a character can take three bytes. */
+const PIECE = 500_000;
+
+const manifestSchema = z.object({
+  format: z.literal(1),
+  generation: z.int(),
+  cursor: z.string().nullable(),
+  floor: z.string(),
+  parts: z.array(z.tuple([z.enum(TABLE_NAMES), z.string(), z.int(), z.int()])),
+  included: z.array(z.string()),
+});
+
+type Manifest = z.infer<typeof manifestSchema>;
+type Listing = [table: Table, name: string, generation: number, length: number];
+
+/**
+ * The stored snapshot. Changed parts go to new keys, and then one write of the manifest switches to them, so a kill at
+ * any moment leaves the old snapshot or the new one, whole.
+ */
+export class Cache {
+  snapshot = NO_SNAPSHOT;
+  /** Queued writes that the snapshot already includes. They must never be replayed again. */
+  included: string[] = [];
+  private listings = new Map<Part, Listing>();
+  private generation = 0;
+  /** Raised when room is short, so that evicted days are not fetched again. */
+  private roomFrom = FIRST_DAY;
+  private readonly prefix: string;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    scope: string,
+    private readonly onDamage: () => void,
+  ) {
+    this.prefix = scope + CACHE;
+  }
+
+  /** The oldest day worth holding. */
+  keepFrom(today: Day): Day {
+    return [shiftDay(today, 1 - CACHED_DAYS), this.roomFrom].sort()[1]!;
+  }
+
+  /** Whatever cannot be read is left for the next pull to bring again. */
+  async load(): Promise<void> {
+    try {
+      const manifest = manifestSchema.parse(JSON.parse((await readKey(this.store, `${this.prefix}manifest`)) ?? ''));
+      this.generation = manifest.generation;
+      this.included = manifest.included;
+      this.snapshot = await this.readParts(manifest);
+    } catch {
+      this.snapshot = NO_SNAPSHOT;
+    }
+  }
+
+  private async readParts({ parts, cursor, floor }: Manifest): Promise<Snapshot> {
+    const pieces = new Map(await this.store.multiGet(parts.flatMap((listing) => this.keysOf(listing))));
+    const ledger = new Draft(Ledger.empty);
+    let isWhole = true;
+    this.listings = new Map();
+    for (const listing of parts) {
+      const [table, name, , length] = listing;
+      const text = this.keysOf(listing).reduce((sofar, key) => sofar + (pieces.get(key) ?? ''), '');
+      if (text.length === length) {
+        const part = new Part(table, text, undefined, () => this.distrust());
+        ledger.setPart(table, name, part);
+        this.listings.set(part, listing);
+      } else if (!isHistory(name)) isWhole = false;
+      else if (name >= floor) floor = shiftDay(name, 1);
+    }
+    return isWhole ? keepingFrom({ ledger, cursor, floor }, floor) : { ledger, cursor: null, floor: LAST_DAY };
+  }
+
+  /** What is left stays in use, but no day counts as whole until a pull has replaced it. */
+  private distrust(): void {
+    this.snapshot = { ...this.snapshot, cursor: null, floor: LAST_DAY };
+    this.onDamage();
+  }
+
+  /** Stores `next`, with as many of its days as there is room for. Memory changes only once that is done. */
+  async commit(next: Snapshot, included: string[], today: Day): Promise<void> {
+    for (;;) {
+      const kept = keepingFrom(next, this.keepFrom(today));
+      const size = listParts(kept.ledger).reduce((sum, { part }) => sum + part.text.length, 0);
+      if (size > BUDGET && this.giveUpDays(kept, 1, today)) continue;
+      try {
+        await this.write(kept, included);
+        break;
+      } catch (error) {
+        if (!(await this.makeRoom(today)) && !this.giveUpDays(kept, 4, today)) throw error;
+      }
+    }
+    await this.sweep();
+  }
+
+  /** Evicts the oldest stored days, but never today. It writes nothing, so it works on a full disk. */
+  async makeRoom(today: Day): Promise<boolean> {
+    const gaveUp = this.giveUpDays(this.snapshot, 4, today);
+    if (gaveUp) this.snapshot = keepingFrom(this.snapshot, this.roomFrom);
+    await this.sweep();
+    return gaveUp;
+  }
+
+  private giveUpDays(snapshot: Snapshot, days: number, today: Day): boolean {
+    const oldest = oldestDay(snapshot);
+    if (!oldest || oldest >= today) return false;
+    this.roomFrom = [this.roomFrom, [shiftDay(oldest, days), today].sort()[0]!].sort()[1]!;
+    return true;
+  }
+
+  private async write(snapshot: Snapshot, included: string[]): Promise<void> {
+    const generation = ++this.generation;
+    const listings = new Map<Part, Listing>();
+    for (const { table, name, part } of listParts(snapshot.ledger)) {
+      const stored = this.listings.get(part);
+      const listing: Listing = stored ?? [table, name, generation, part.text.length];
+      listings.set(part, listing);
+      if (stored) continue;
+      for (const [index, key] of this.keysOf(listing).entries()) await this.store.setItem(key, part.text.slice(index * PIECE, (index + 1) * PIECE));
+    }
+    const { cursor, floor } = snapshot;
+    const manifest: Manifest = { format: 1, generation, cursor, floor, parts: [...listings.values()], included };
+    await this.store.setItem(`${this.prefix}manifest`, JSON.stringify(manifest));
+    this.snapshot = snapshot;
+    this.included = included;
+    this.listings = listings;
+  }
+
+  /** Removes the parts that the snapshot does not use: replaced, evicted, or left by a commit that was cut short. */
+  private async sweep(): Promise<void> {
+    const inUse = new Set(listParts(this.snapshot.ledger).map(({ part }) => part));
+    for (const part of this.listings.keys()) if (!inUse.has(part)) this.listings.delete(part);
+    const kept = new Set([`${this.prefix}manifest`, ...[...this.listings.values()].flatMap((listing) => this.keysOf(listing))]);
+    try {
+      await this.store.multiRemove(await keysWhere(this.store, (key) => key.startsWith(this.prefix) && !kept.has(key)));
+    } catch {
+      // They only take up room, and the next sweep finds them again.
+    }
+  }
+
+  private keysOf([table, name, generation, length]: Listing): string[] {
+    return Array.from({ length: Math.ceil(length / PIECE) }, (_, piece) => `${this.prefix}${table}/${name}/${generation}.${piece}`);
+  }
+}

@@ -1,0 +1,142 @@
+import { isDated, isUnsettled, packRows, TABLE_NAMES, unpackRows, type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
+
+/** The rows that are stored together. Text and rows are each made from the other only when needed, so start-up reads no old day. */
+export class Part {
+  constructor(
+    private readonly table: Table,
+    private stored?: string,
+    private decoded?: Map<string, Row>,
+    private readonly onDamage?: () => void,
+  ) {}
+
+  get rows(): Map<string, Row> {
+    if (this.decoded) return this.decoded;
+    this.decoded = new Map();
+    try {
+      for (const row of unpackRows(this.table, JSON.parse(this.text))) this.decoded.set(row.id, row);
+    } catch {
+      this.onDamage?.();
+    }
+    return this.decoded;
+  }
+
+  get text(): string {
+    // Surrogates are escaped so that the text can be cut anywhere.
+    this.stored ??= JSON.stringify(packRows(this.table, [...this.rows.values()])).replace(/[\ud800-\udfff]/g, (half) => `\\u${half.charCodeAt(0).toString(16)}`);
+    return this.stored;
+  }
+}
+
+export type Parts = ReadonlyMap<string, Part>;
+
+const WHOLE = 'all';
+const HELD = '+';
+
+/** A dated table has a part for each day, and another for that day's unsettled rows. Any other table has one part. */
+function partName(table: Table, row: Row): string {
+  return 'date' in row ? row.date + (isUnsettled(table, row) ? HELD : '') : WHOLE;
+}
+
+/** Only settled history may be evicted. The name of such a part is its day. */
+export function isHistory(name: string): boolean {
+  return name !== WHOLE && !name.endsWith(HELD);
+}
+
+function liveRows<T extends Table>(parts: Iterable<Part | undefined>): Row<T>[] {
+  const rows: Row[] = [];
+  for (const part of parts) for (const row of part?.rows.values() ?? []) if (!row.deleted) rows.push(row);
+  return rows as Row<T>[];
+}
+
+/** One business's records as a phone holds them. Once shown it never changes: a `Draft` is the next one, and shares what is untouched. */
+export class Ledger {
+  static readonly empty = new Ledger(Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()])) as Ledger['parts']);
+
+  constructor(readonly parts: Record<Table, Parts>) {}
+
+  /** Finds the tombstones of undated tables too. */
+  get<T extends Table>(table: T, id: string): Row<T> | undefined {
+    const name = this.locate(table, id);
+    return name === undefined ? undefined : (this.parts[table].get(name)?.rows.get(id) as Row<T>);
+  }
+
+  all<T extends Table>(table: T): Row<T>[] {
+    return liveRows(this.parts[table].values());
+  }
+
+  between<T extends DatedTable>(table: T, range: DayRange): Row<T>[] {
+    return liveRows(this.partsBetween(table, range));
+  }
+
+  /** While these stay the same objects, the rows of the range are the same. */
+  partsBetween(table: DatedTable, { from, to }: DayRange): Part[] {
+    return [...this.parts[table]].filter(([name]) => name >= from && name <= to + HELD).map(([, part]) => part);
+  }
+
+  /** Every unsettled row, without reading the settled days. */
+  unsettled<T extends DatedTable>(table: T): Row<T>[] {
+    return liveRows([...this.parts[table]].filter(([name]) => !isHistory(name)).map(([, part]) => part));
+  }
+
+  find<T extends Table>(table: T, where: Partial<Row<T>>, limit = Infinity): Row<T>[] {
+    const { date } = where as { date?: string };
+    const fields = Object.keys(where) as (keyof Row<T>)[];
+    const found: Row<T>[] = [];
+    for (const part of date && isDated(table) ? this.partsBetween(table, { from: date, to: date }) : this.parts[table].values()) {
+      for (const row of part.rows.values() as Iterable<Row<T>>) {
+        if (!row.deleted && fields.every((field) => row[field] === where[field]) && found.push(row) >= limit) return found;
+      }
+    }
+    return found;
+  }
+
+  /** Newest day first: that is where nearly every change lands, and the older days then stay unread. */
+  protected locate(table: Table, id: string): string | undefined {
+    const parts = this.parts[table];
+    return [...parts.keys()]
+      .sort()
+      .reverse()
+      .find((name) => parts.get(name)?.rows.has(id));
+  }
+}
+
+export class Draft extends Ledger {
+  private readonly own = new Set<Parts | Part>();
+
+  constructor(base: Ledger) {
+    super({ ...base.parts });
+  }
+
+  put(table: Table, row: Row, isNew = false): void {
+    const name = partName(table, row);
+    if ('date' in row) {
+      // A row leaves its day only by an edit, so one that was never edited needs no search through the other days.
+      const stayed = 'rev' in row && row.rev === 1;
+      const holds = (place: string): boolean | undefined => this.parts[table].get(place)?.rows.has(row.id);
+      const old = isNew ? undefined : ([row.date, row.date + HELD].find(holds) ?? (stayed ? undefined : this.locate(table, row.id)));
+      if (old && (old !== name || row.deleted)) {
+        const rows = this.rowsToChange(table, old);
+        rows.delete(row.id);
+        if (rows.size === 0) this.setPart(table, old, undefined);
+      }
+      if (row.deleted) return;
+    }
+    this.rowsToChange(table, name).set(row.id, row);
+  }
+
+  setPart(table: Table, name: string, part: Part | undefined): void {
+    if (!this.own.has(this.parts[table])) this.own.add((this.parts[table] = new Map(this.parts[table])));
+    const parts = this.parts[table] as Map<string, Part>;
+    if (part) parts.set(name, part);
+    else parts.delete(name);
+  }
+
+  private rowsToChange(table: Table, name: string): Map<string, Row> {
+    const part = this.parts[table].get(name);
+    if (part && this.own.has(part)) return part.rows;
+    const copy = new Part(table, undefined, new Map(part?.rows));
+    this.own.add(copy);
+    this.setPart(table, name, copy);
+    return copy.rows;
+  }
+}

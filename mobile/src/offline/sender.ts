@@ -1,0 +1,159 @@
+import { FIRST_DAY, LAST_DAY, pullReply, pushReply, writeRoutes, type Day, type PullReply, type PushedWrite, type Refused } from '@dairy/domain';
+import type { ServerClient } from '@/src/services/client';
+import type { Clock } from '@/src/services/clock';
+import { CallFailure, TIMEOUT_MS } from '@/src/services/transport';
+import type { Books } from './books';
+import { sendable, type PendingWrite } from './queue';
+import { wasRescuedAlready } from './rescue';
+import { NO_SNAPSHOT, withPage, type Snapshot } from './snapshot';
+
+const FULL_BATCH = 500;
+const LONGEST_TIMEOUT_MS = 120_000;
+const FINAL_REFUSALS = [400, 403, 404, 409, 413, 422];
+
+/**
+ * Pushes the queue, then pulls. It never pulls while a sent write is unanswered, so every page is known to include
+ * exactly the accepted writes. That is what keeps totals from dipping or doubling.
+ */
+export class Sender {
+  private batchSize = FULL_BATCH;
+  private timeoutMs = TIMEOUT_MS;
+  /** The server's history as of the last push, until a pull has caught up with it. */
+  private mark: string | undefined;
+  private running: Promise<boolean> | undefined;
+  private askedAgain = false;
+  private stopped = false;
+
+  constructor(
+    private readonly books: Books,
+    private readonly client: ServerClient,
+    private readonly clock: Clock,
+    private readonly onMembershipChanged: () => void,
+  ) {}
+
+  /** True if it went through. A call during a sync makes that one go round again. It never throws. */
+  sync(): Promise<boolean> {
+    this.askedAgain = true;
+    this.running ??= this.run();
+    return this.running;
+  }
+
+  stop(): void {
+    this.stopped = true;
+  }
+
+  private async run(): Promise<boolean> {
+    const { status } = this.books;
+    status.state.setState({ syncing: true });
+    const failure = await this.exchange().then(
+      () => undefined,
+      (error: unknown) => this.adaptTo(error),
+    );
+    this.running = undefined;
+    if (this.stopped) return false;
+    const outcome = failure ? { problem: failure, failures: status.state.getState().failures + 1 } : { problem: null, lastSyncAt: this.clock.now() };
+    await status.change({ ...outcome, syncing: false });
+    return !failure;
+  }
+
+  private async exchange(): Promise<void> {
+    while (this.askedAgain && !this.stopped) {
+      this.askedAgain = false;
+      const allAnswered = await this.push();
+      // Pushing goes on between pages, so that a first download holds up no entry.
+      if (await this.pull()) this.askedAgain = true;
+      else if (!allAnswered) throw new CallFailure('busy');
+    }
+    this.batchSize = FULL_BATCH;
+    this.timeoutMs = TIMEOUT_MS;
+  }
+
+  /** Gets ready for the next try, and says what went wrong. */
+  private adaptTo(error: unknown): string {
+    if (!(error instanceof CallFailure)) return 'The phone’s storage is full or failing. Free some space.';
+    if (error.kind === 'timeout') this.timeoutMs = Math.min(this.timeoutMs * 2, LONGEST_TIMEOUT_MS);
+    if (error.refused?.error.code === 'not_a_member') this.onMembershipChanged();
+    if (error.refused?.error.code === 'history_changed') {
+      this.mark = undefined;
+      this.books.state.setState({ accepted: new Set() });
+    }
+    return error.message;
+  }
+
+  /** False if the server left some write for later. */
+  private async push(): Promise<boolean> {
+    const tried = new Set<string>();
+    for (;;) {
+      const { writes, accepted } = this.books.state.getState();
+      const due = sendable(writes).filter(({ id }) => !accepted.has(id));
+      const batch = due.filter(({ key }) => !tried.has(key)).slice(0, this.batchSize);
+      if (batch.length === 0 || this.stopped) return due.length === 0;
+      try {
+        await this.pushBatch(batch, new Map(writes.map(({ id, key }) => [id, key])));
+        for (const { key } of batch) tried.add(key);
+      } catch (error) {
+        if (!(error instanceof CallFailure)) throw error;
+        if (error.status === 413 || error.kind === 'timeout') this.batchSize = Math.ceil(batch.length / 2);
+        if (error.status !== 413) throw error;
+        if (batch.length > 1) continue;
+        if (!error.refused) throw error;
+        await this.books.settle([], [{ ...batch[0]!, refusal: error.refused }]);
+      }
+    }
+  }
+
+  private async pushBatch(batch: PendingWrite[], keys: Map<string, string>): Promise<void> {
+    const writes = batch.map(({ key, mutation, targetId = '', payload, createdAt, after }): PushedWrite => {
+      const { method, path } = writeRoutes[mutation];
+      const afterKeys = after.flatMap((id) => keys.get(id) ?? []);
+      const madeAt = new Date(createdAt).toISOString();
+      return { key, method, path: path.replace(':id', targetId), body: payload, madeAt, after: afterKeys.length ? afterKeys : undefined };
+    });
+    const reply = await this.client.call('POST', '/sync/push', pushReply, { body: { writes, mark: this.mark }, timeoutMs: this.timeoutMs });
+    if (reply.results.length !== batch.length) throw new CallFailure('garbled');
+    this.mark = reply.mark;
+    await this.clock.setFromServer(reply.now);
+
+    const accepted: string[] = [];
+    const refused: PendingWrite[] = [];
+    reply.results.forEach(({ status, error, current }, index) => {
+      const write = batch[index]!;
+      const refusal: Refused | undefined = error && FINAL_REFUSALS.includes(status) ? { status, error, current } : undefined;
+      if ((status >= 200 && status < 300) || (refusal && wasRescuedAlready(write, refusal))) accepted.push(write.id);
+      else if (refusal) refused.push({ ...write, refusal });
+    });
+    await this.books.settle(accepted, refused);
+  }
+
+  /** Pulls one page. True if there is more to pull. */
+  private async pull(): Promise<boolean> {
+    const { books } = this;
+    const { snapshot } = books.cache;
+    const page = await this.fetchPage(snapshot, books.cache.keepFrom(books.today));
+    if (page.role !== books.actor.role) this.onMembershipChanged();
+    let more = false;
+    if (!page.restored) more = !(await books.takePage(snapshot, page)) || page.more;
+    else if (books.roomForRescues > 0) await books.takeRestored(await this.fetchAll(page, snapshot.floor));
+    if (books.state.getState().accepted.size === 0) this.mark = undefined;
+    return more;
+  }
+
+  /** All that a restored server has for the days that the cache holds. */
+  private async fetchAll(first: PullReply, keep: Day): Promise<Snapshot> {
+    let snapshot = withPage(NO_SNAPSHOT, first);
+    for (let more = snapshot.floor > keep; more; ) {
+      const page = await this.fetchPage(snapshot, keep);
+      snapshot = withPage(snapshot, page);
+      more = page.more;
+    }
+    return snapshot;
+  }
+
+  private async fetchPage({ cursor, floor }: Snapshot, keep: Day): Promise<PullReply> {
+    // A phone with a wild clock must still get an answer, since that is what corrects it.
+    const query = { ...(cursor && { since: cursor, floor }), keep: [FIRST_DAY, keep, LAST_DAY].sort()[1], mark: this.mark };
+    const page = await this.client.call('GET', '/sync/pull', pullReply, { query, timeoutMs: this.timeoutMs });
+    await this.clock.setFromServer(page.now);
+    return page;
+  }
+}

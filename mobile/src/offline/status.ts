@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { parseStored, readKey, type KeyValueStore } from './keys';
+
+const storedStatus = z.object({
+  lastSyncAt: z.number().nullable(),
+  /** Every failed sync so far. */
+  failures: z.int(),
+  /** Why the last sync failed, in plain words. Null after a good one. */
+  problem: z.string().nullable(),
+  /** Things that the server did differently, such as a new supplier number. They stay until dismissed. */
+  notices: z.array(z.object({ id: z.string(), text: z.string() })),
+});
+
+export type SyncStatus = z.infer<typeof storedStatus> & { syncing: boolean };
+
+/** How syncing is going. It is kept across restarts where storage allows, but nothing depends on that. */
+export class Status {
+  readonly state: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({ lastSyncAt: null, failures: 0, problem: null, notices: [], syncing: false }));
+  private readonly key: string;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    scope: string,
+  ) {
+    this.key = `${scope}status`;
+  }
+
+  async load(): Promise<void> {
+    this.state.setState(parseStored(storedStatus, await readKey(this.store, this.key).catch(() => null)) ?? {});
+  }
+
+  async change(changes: Partial<SyncStatus>): Promise<void> {
+    this.state.setState(changes);
+    await this.store.setItem(this.key, JSON.stringify(this.state.getState())).catch(() => undefined);
+  }
+
+  notify(id: string, text: string): Promise<void> {
+    return this.change({ notices: [...this.without(id), { id, text }] });
+  }
+
+  dismiss(id: string): Promise<void> {
+    return this.change({ notices: this.without(id) });
+  }
+
+  private without(id: string): SyncStatus['notices'] {
+    return this.state.getState().notices.filter((notice) => notice.id !== id);
+  }
+}

@@ -1,0 +1,11 @@
+export type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
+
+/** Gives a function that runs its jobs one at a time, in the order asked. A failed job does not stop the next. */
+export function takingTurns(): InTurn {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
