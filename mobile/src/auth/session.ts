@@ -40,7 +40,14 @@ export class Session {
     const address = device.defaultAddress;
     const client = new ServerClient(device.transport, address);
     this.clock = new Clock(device.store, device.phoneTime);
-    this.state = createStore<SessionState>(() => ({ phase: 'starting', address, me: null, expired: false, client, work: null }));
+    this.state = createStore<SessionState>(() => ({
+      phase: 'starting',
+      address,
+      me: null,
+      expired: false,
+      client,
+      work: null,
+    }));
   }
 
   /** Starts from the stored identity, with no call to the server. */
@@ -60,7 +67,11 @@ export class Session {
     const { transport, secrets } = this.device;
     const { address } = this.state.getState();
     const tokens = await new ServerClient(transport, address).call('POST', path, tokensReply, { body });
-    const held = { read: async (): Promise<Tokens> => tokens, write: async (): Promise<void> => undefined, onExpired: (): void => undefined };
+    const held = {
+      read: async (): Promise<Tokens> => tokens,
+      write: async (): Promise<void> => undefined,
+      onExpired: (): void => undefined,
+    };
     const me = await new ServerClient(transport, address, held).call('GET', '/me', meReply);
     await this.inTurn(async () => {
       await tokenSlot(secrets, me.user.id).write(tokens);
@@ -100,7 +111,9 @@ export class Session {
       const slot = tokenSlot(this.device.secrets, me.user.id);
       const body = { refreshToken: (await slot.read().catch(() => null))?.refreshToken };
       await slot.remove();
-      new ServerClient(this.device.transport, oldAddress).call('POST', '/auth/signout', z.unknown(), { body }).catch(() => undefined);
+      new ServerClient(this.device.transport, oldAddress)
+        .call('POST', '/auth/signout', z.unknown(), { body })
+        .catch(() => undefined);
     });
   }
 
@@ -113,7 +126,8 @@ export class Session {
   private adopt(askedBy: ServerClient, me: Me): Promise<void> {
     return this.inTurn(async () => {
       const state = this.state.getState();
-      if (state.client === askedBy && JSON.stringify(state.me) !== JSON.stringify(me)) await this.become({ address: state.address, me });
+      if (state.client === askedBy && JSON.stringify(state.me) !== JSON.stringify(me))
+        await this.become({ address: state.address, me });
     });
   }
 
@@ -147,11 +161,20 @@ export class Session {
     await this.closeBooks();
     const { user, member, business } = identity.me ?? {};
     const { transport, secrets } = this.device;
-    const credentials = user && { ...tokenSlot(secrets, user.id), businessId: business?.id, onExpired: () => this.expire(client) };
+    const credentials = user && {
+      ...tokenSlot(secrets, user.id),
+      businessId: business?.id,
+      onExpired: () => this.expire(client),
+    };
     const client: ServerClient = new ServerClient(transport, identity.address, credentials);
     let work: SessionState['work'] = null;
     if (user && member && business) {
-      const books = new Books(this.device.store, scopeOf(user.id, business.id), { memberId: member.id, role: member.role }, this.clock.now);
+      const books = new Books(
+        this.device.store,
+        scopeOf(user.id, business.id),
+        { memberId: member.id, role: member.role },
+        this.clock.now,
+      );
       await books.load();
       work = { books, sender: new Sender(books, client, this.clock, () => void this.refresh()) };
     }

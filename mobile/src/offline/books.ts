@@ -1,4 +1,17 @@
-import { dayOf, showSupplier, writeRoutes, type ApiRow, type BodyOf, type Day, type Instant, type Mutation, type PullReply, type Refused, type ResultOf, type Rule } from '@dairy/domain';
+import {
+  dayOf,
+  showSupplier,
+  writeRoutes,
+  type ApiRow,
+  type BodyOf,
+  type Day,
+  type Instant,
+  type Mutation,
+  type PullReply,
+  type Refused,
+  type ResultOf,
+  type Rule,
+} from '@dairy/domain';
 import { v4 as uuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { takingTurns } from '@/src/services/turns';
@@ -36,11 +49,21 @@ const LARGEST_WRITE = 600_000;
 /** Rescued writes take five times their room in the cache, so a long gap is offered back in parts. */
 const MOST_RESCUED = 1500;
 
-const notSaved = (status: number, code: string, message: string): { ok: false } & Refused => ({ ok: false, status, error: { code, message } });
+const notSaved = (status: number, code: string, message: string): { ok: false } & Refused => ({
+  ok: false,
+  status,
+  error: { code, message },
+});
 
 /** One user's records for one business on this phone: the queue, the cache, and the view of both. Storage changes first, memory after. */
 export class Books {
-  readonly state: StoreApi<BooksState> = createStore<BooksState>(() => ({ ...NO_SNAPSHOT, writes: [], unreadable: [], overlays: new Map(), accepted: new Set() }));
+  readonly state: StoreApi<BooksState> = createStore<BooksState>(() => ({
+    ...NO_SNAPSHOT,
+    writes: [],
+    unreadable: [],
+    overlays: new Map(),
+    accepted: new Set(),
+  }));
   readonly status: Status;
   readonly cache: Cache;
   private readonly turns = takingTurns();
@@ -59,7 +82,11 @@ export class Books {
   /** Reads everything from storage. It throws if the queue cannot be read. */
   load(): Promise<void> {
     return this.inTurn(async () => {
-      const [{ writes, unreadable }] = await Promise.all([readQueue(this.store, this.scope), this.cache.load(), this.status.load()]);
+      const [{ writes, unreadable }] = await Promise.all([
+        readQueue(this.store, this.scope),
+        this.cache.load(),
+        this.status.load(),
+      ]);
       const included = new Set(this.cache.included);
       await this.show({ unreadable, writes: writes.filter(({ id }) => !included.has(id)) });
     });
@@ -78,7 +105,8 @@ export class Books {
       const now = this.now();
       const asked: PendingWrite['payload'] = body;
       // A fixed entry still counts as made when it first was, so an operator can fix yesterday's.
-      const createdAt = mutation === 'addCollection' && old && old.payload.date === asked.date ? Math.min(old.createdAt, now) : now;
+      const createdAt =
+        mutation === 'addCollection' && old && old.payload.date === asked.date ? Math.min(old.createdAt, now) : now;
       const draft = { id: old?.id ?? uuid(), mutation, payload: asked, createdAt, ...target };
       const view = new View(ledger, overlays);
       const { outcome, after } = await view.apply(draft, { ...this.actor, now, stage: 'first' });
@@ -88,13 +116,20 @@ export class Books {
       const payload = { ...asked, ...(rule.pin?.(outcome.result, body) as object) };
       const summary = describeWrite(mutation, payload, outcome.result, view.ledger);
       const write = this.stamped({ format: 1, ...draft, payload, after, summary });
-      if (JSON.stringify(write).length > LARGEST_WRITE) return notSaved(413, 'too_large', 'Not saved: this is too large to store on the phone.');
+      if (JSON.stringify(write).length > LARGEST_WRITE)
+        return notSaved(413, 'too_large', 'Not saved: this is too large to store on the phone.');
       await this.put(write);
       // A fix frees the writes that waited for it.
       if (old) await this.show({ writes: this.writesWith([write]) });
       else this.state.setState({ ledger: view.ledger, overlays: view.overlays, writes: [...writes, write] });
       return { ok: true, result: outcome.result as ResultOf<M> };
-    }).catch(() => notSaved(507, 'not_stored', 'Not saved: the phone’s storage is full or failing. Free some space, then save again.'));
+    }).catch(() =>
+      notSaved(
+        507,
+        'not_stored',
+        'Not saved: the phone’s storage is full or failing. Free some space, then save again.',
+      ),
+    );
   }
 
   /** Queues refused writes again as they are, rescued ones first since the rest may build on them. */
@@ -114,8 +149,13 @@ export class Books {
     return this.inTurn(async () => {
       const { writes, unreadable } = this.state.getState();
       if (writes.some((write) => write.id === id && !write.refusal)) return;
-      const refusal = { status: 424, error: { code: 'lost_basis', message: 'This builds on a change that was discarded.' } };
-      await this.putAll(writes.filter((write) => !write.refusal && write.after.includes(id)).map((write) => ({ ...write, refusal })));
+      const refusal = {
+        status: 424,
+        error: { code: 'lost_basis', message: 'This builds on a change that was discarded.' },
+      };
+      await this.putAll(
+        writes.filter((write) => !write.refusal && write.after.includes(id)).map((write) => ({ ...write, refusal })),
+      );
       await removeWrites(this.store, this.scope, [id]);
       await this.show({ writes: this.writesWith([], [id]), unreadable: unreadable.filter((write) => write.id !== id) });
     });
@@ -136,7 +176,8 @@ export class Books {
       const next = withPage(this.cache.snapshot, page);
       const { cursor, floor } = this.cache.snapshot;
       if (!page.replace && (cursor !== since.cursor || floor !== since.floor)) return false;
-      if (next.cursor !== cursor || next.floor !== floor || page.replace || accepted.size > 0) await this.commit(next, [...accepted]);
+      if (next.cursor !== cursor || next.floor !== floor || page.replace || accepted.size > 0)
+        await this.commit(next, [...accepted]);
       return true;
     });
   }
@@ -152,7 +193,9 @@ export class Books {
       const { writes, accepted } = this.state.getState();
       const { snapshot } = this.cache;
       const queued = new Set(writes.map(({ id }) => id));
-      const lost = findLost(snapshot.ledger, server.ledger, this.actor.role, this.now()).filter(({ id }) => !queued.has(id));
+      const lost = findLost(snapshot.ledger, server.ledger, this.actor.role, this.now()).filter(
+        ({ id }) => !queued.has(id),
+      );
       const offered = lost.slice(0, this.roomForRescues);
       await this.putAll(offered.map((write, index) => this.stamped(write, index)));
       if (offered.length === lost.length) return this.commit(server, [...accepted]);
@@ -173,7 +216,10 @@ export class Books {
     for (const { id, mutation, payload } of writes) {
       const supplier = done.has(id) && mutation === 'addSupplier' && next.ledger.get('suppliers', String(payload.id));
       if (supplier && supplier.rev === 1 && supplier.number !== payload.number) {
-        await this.status.notify(id, `Number ${payload.number} was given out on another phone. This supplier is now ${showSupplier(supplier)}.`);
+        await this.status.notify(
+          id,
+          `Number ${payload.number} was given out on another phone. This supplier is now ${showSupplier(supplier)}.`,
+        );
       }
     }
     // The last commit's writes leave storage before the manifest forgets that it includes them.
@@ -186,7 +232,10 @@ export class Books {
       await this.show();
       throw error;
     }
-    await this.show({ writes: this.writesWith([], doneIds), accepted: new Set([...accepted].filter((id) => !done.has(id))) });
+    await this.show({
+      writes: this.writesWith([], doneIds),
+      accepted: new Set([...accepted].filter((id) => !done.has(id))),
+    });
     await removeWrites(this.store, this.scope, doneIds);
   }
 
@@ -233,7 +282,11 @@ export class Books {
   /** Publishes cache and queue in one step, so that no screen sees one without the other. */
   private async show(changes: Partial<BooksState> = {}): Promise<void> {
     const { snapshot } = this.cache;
-    const { ledger, overlays } = await replay(snapshot.ledger, changes.writes ?? this.state.getState().writes, this.actor);
+    const { ledger, overlays } = await replay(
+      snapshot.ledger,
+      changes.writes ?? this.state.getState().writes,
+      this.actor,
+    );
     this.state.setState({ ...changes, ...snapshot, ledger, overlays });
   }
 

@@ -124,7 +124,8 @@ export class Cache {
       const listing: Listing = stored ?? [table, name, generation, part.text.length];
       listings.set(part, listing);
       if (stored) continue;
-      for (const [index, key] of this.keysOf(listing).entries()) await this.store.setItem(key, part.text.slice(index * PIECE, (index + 1) * PIECE));
+      for (const [index, key] of this.keysOf(listing).entries())
+        await this.store.setItem(key, part.text.slice(index * PIECE, (index + 1) * PIECE));
     }
     const { cursor, floor } = snapshot;
     const manifest: Manifest = { format: 1, generation, cursor, floor, parts: [...listings.values()], included };
@@ -138,7 +139,10 @@ export class Cache {
   private async sweep(): Promise<void> {
     const inUse = new Set(listParts(this.snapshot.ledger).map(({ part }) => part));
     for (const part of this.listings.keys()) if (!inUse.has(part)) this.listings.delete(part);
-    const kept = new Set([`${this.prefix}manifest`, ...[...this.listings.values()].flatMap((listing) => this.keysOf(listing))]);
+    const kept = new Set([
+      `${this.prefix}manifest`,
+      ...[...this.listings.values()].flatMap((listing) => this.keysOf(listing)),
+    ]);
     try {
       await this.store.multiRemove(await keysWhere(this.store, (key) => key.startsWith(this.prefix) && !kept.has(key)));
     } catch {
@@ -147,6 +151,9 @@ export class Cache {
   }
 
   private keysOf([table, name, generation, length]: Listing): string[] {
-    return Array.from({ length: Math.ceil(length / PIECE) }, (_, piece) => `${this.prefix}${table}/${name}/${generation}.${piece}`);
+    return Array.from(
+      { length: Math.ceil(length / PIECE) },
+      (_, piece) => `${this.prefix}${table}/${name}/${generation}.${piece}`,
+    );
   }
 }

@@ -58,10 +58,17 @@ function productAmount(ledger: Ledger, productId: string, qty: number): string {
 }
 
 const describers: { [T in Table]?: (row: Row<T>, ledger: Ledger) => Words } = {
-  suppliers: (supplier) => [showSupplier(supplier), `${supplier.milkType} milk`, supplier.phone, supplier.archived && 'archived'],
+  suppliers: (supplier) => [
+    showSupplier(supplier),
+    `${supplier.milkType} milk`,
+    supplier.phone,
+    supplier.archived && 'archived',
+  ],
   rateCards: (card) => [
     `${card.milkType} milk from ${showDay(card.effectiveFrom)}`,
-    card.chart ? 'chart' : `${showMoney(card.baseRate ?? 0)} at fat ${showPercent(card.baseFat ?? 0)}, ${showMoney(card.perFatPoint ?? 0)} a fat point`,
+    card.chart
+      ? 'chart'
+      : `${showMoney(card.baseRate ?? 0)} at fat ${showPercent(card.baseFat ?? 0)}, ${showMoney(card.perFatPoint ?? 0)} a fat point`,
     card.baseSnf !== null && `${showMoney(card.perSnfPoint ?? 0)} an SNF point from ${showPercent(card.baseSnf)}`,
   ],
   collections(entry, ledger) {
@@ -79,8 +86,15 @@ const describers: { [T in Table]?: (row: Row<T>, ledger: Ledger) => Words } = {
     customer.address,
     ...customer.standingOrder.map(({ productId, qty }) => productAmount(ledger, productId, qty)),
   ],
-  products: (product) => [product.name, `low at ${showQuantity(product.lowStockThreshold, product.unit)}`, !product.active && 'inactive'],
-  prices: (price, ledger) => [ledger.get('products', price.productId)?.name, `${showMoney(price.price)} from ${showDay(price.effectiveFrom)}`],
+  products: (product) => [
+    product.name,
+    `low at ${showQuantity(product.lowStockThreshold, product.unit)}`,
+    !product.active && 'inactive',
+  ],
+  prices: (price, ledger) => [
+    ledger.get('products', price.productId)?.name,
+    `${showMoney(price.price)} from ${showDay(price.effectiveFrom)}`,
+  ],
   movements: (movement, ledger) => [productAmount(ledger, movement.productId, movement.change), movement.reason],
   batches: (batch, ledger) => [
     showDay(batch.date),
@@ -96,7 +110,11 @@ const describers: { [T in Table]?: (row: Row<T>, ledger: Ledger) => Words } = {
   ],
   assignments(stop, ledger) {
     const order = ledger.get('orders', stop.orderId);
-    return [order && describeRow('orders', order, ledger), stop.outcome === 'pending' ? ledger.get('members', stop.memberId)?.name : stop.outcome, stop.reason];
+    return [
+      order && describeRow('orders', order, ledger),
+      stop.outcome === 'pending' ? ledger.get('members', stop.memberId)?.name : stop.outcome,
+      stop.reason,
+    ];
   },
   income: (entry) => [showDay(entry.date), showMoney(entry.amount), entry.note],
 };
@@ -106,15 +124,23 @@ export function describeRow<T extends Table>(table: T, row: Row<T>, ledger: Ledg
 }
 
 /** A write's values in words, from its rule's result. */
-export function describeWrite(mutation: Mutation, payload: Record<string, unknown>, result: unknown, ledger: Ledger): string {
+export function describeWrite(
+  mutation: Mutation,
+  payload: Record<string, unknown>,
+  result: unknown,
+  ledger: Ledger,
+): string {
   const { table }: Rule = writeRoutes[mutation].rule;
   if (table) return describeRow(table, result as Row, ledger);
-  if (mutation === 'addStandingOrders') return `${showDay(String(payload.date))} · ${showCount((result as StandingOrdersMade).orders.length, 'order')}`;
+  if (mutation === 'addStandingOrders')
+    return `${showDay(String(payload.date))} · ${showCount((result as StandingOrdersMade).orders.length, 'order')}`;
   return `${showRange(payload as unknown as DayRange)} · ${showCount(Number(payload.entries), 'entry', 'entries')} · difference ₹${payload.difference}`;
 }
 
 /** A queue as plain text, to share with the owner. */
 export function queueAsText({ writes, unreadable }: StoredQueue): string {
-  const lines = writes.map(({ mutation, summary, createdAt }) => `${WRITE_TITLES[mutation]}: ${summary} (saved ${showInstant(createdAt)})`);
+  const lines = writes.map(
+    ({ mutation, summary, createdAt }) => `${WRITE_TITLES[mutation]}: ${summary} (saved ${showInstant(createdAt)})`,
+  );
   return [...lines, ...unreadable.map(({ text }) => text)].join('\n');
 }

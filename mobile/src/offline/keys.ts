@@ -42,5 +42,7 @@ export async function keysWhere(store: KeyValueStore, test: (key: string) => boo
 
 /** Clears every cache on the phone but that of `keptScope`. Queues are never touched. */
 export async function clearCaches(store: KeyValueStore, keptScope?: string): Promise<void> {
-  await store.multiRemove(await keysWhere(store, (key) => key.includes(`/${CACHE}`) && !(keptScope && key.startsWith(keptScope))));
+  await store.multiRemove(
+    await keysWhere(store, (key) => key.includes(`/${CACHE}`) && !(keptScope && key.startsWith(keptScope))),
+  );
 }

@@ -1,4 +1,14 @@
-import { isDated, isUnsettled, packRows, TABLE_NAMES, unpackRows, type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
+import {
+  isDated,
+  isUnsettled,
+  packRows,
+  TABLE_NAMES,
+  unpackRows,
+  type DatedTable,
+  type DayRange,
+  type Row,
+  type Table,
+} from '@dairy/domain';
 
 /** The rows that are stored together. Text and rows are each made from the other only when needed, so start-up reads no old day. */
 export class Part {
@@ -22,7 +32,10 @@ export class Part {
 
   get text(): string {
     // Surrogates are escaped so that the text can be cut anywhere.
-    this.stored ??= JSON.stringify(packRows(this.table, [...this.rows.values()])).replace(/[\ud800-\udfff]/g, (half) => `\\u${half.charCodeAt(0).toString(16)}`);
+    this.stored ??= JSON.stringify(packRows(this.table, [...this.rows.values()])).replace(
+      /[\ud800-\udfff]/g,
+      (half) => `\\u${half.charCodeAt(0).toString(16)}`,
+    );
     return this.stored;
   }
 }
@@ -50,7 +63,9 @@ function liveRows<T extends Table>(parts: Iterable<Part | undefined>): Row<T>[] 
 
 /** One business's records as a phone holds them. Once shown it never changes: a `Draft` is the next one, and shares what is untouched. */
 export class Ledger {
-  static readonly empty = new Ledger(Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()])) as Ledger['parts']);
+  static readonly empty = new Ledger(
+    Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()])) as Ledger['parts'],
+  );
 
   constructor(readonly parts: Record<Table, Parts>) {}
 
@@ -82,9 +97,12 @@ export class Ledger {
     const { date } = where as { date?: string };
     const fields = Object.keys(where) as (keyof Row<T>)[];
     const found: Row<T>[] = [];
-    for (const part of date && isDated(table) ? this.partsBetween(table, { from: date, to: date }) : this.parts[table].values()) {
+    for (const part of date && isDated(table)
+      ? this.partsBetween(table, { from: date, to: date })
+      : this.parts[table].values()) {
       for (const row of part.rows.values() as Iterable<Row<T>>) {
-        if (!row.deleted && fields.every((field) => row[field] === where[field]) && found.push(row) >= limit) return found;
+        if (!row.deleted && fields.every((field) => row[field] === where[field]) && found.push(row) >= limit)
+          return found;
       }
     }
     return found;
@@ -113,7 +131,9 @@ export class Draft extends Ledger {
       // A row leaves its day only by an edit, so one that was never edited needs no search through the other days.
       const stayed = 'rev' in row && row.rev === 1;
       const holds = (place: string): boolean | undefined => this.parts[table].get(place)?.rows.has(row.id);
-      const old = isNew ? undefined : ([row.date, row.date + HELD].find(holds) ?? (stayed ? undefined : this.locate(table, row.id)));
+      const old = isNew
+        ? undefined
+        : ([row.date, row.date + HELD].find(holds) ?? (stayed ? undefined : this.locate(table, row.id)));
       if (old && (old !== name || row.deleted)) {
         const rows = this.rowsToChange(table, old);
         rows.delete(row.id);

@@ -44,7 +44,9 @@ export interface StoredQueue {
 /** A failed read throws: it must never pass for an empty queue. */
 async function readWrites(store: KeyValueStore, test: (key: string) => boolean): Promise<StoredQueue> {
   const queue: StoredQueue = { writes: [], unreadable: [] };
-  for (const [key, text] of await store.multiGet(await keysWhere(store, (name) => name.includes(`/${QUEUE}`) && test(name)))) {
+  for (const [key, text] of await store.multiGet(
+    await keysWhere(store, (name) => name.includes(`/${QUEUE}`) && test(name)),
+  )) {
     const write = parseStored(pendingWrite, text);
     if (write) queue.writes.push(write);
     else queue.unreadable.push({ id: key.slice(key.lastIndexOf('/') + 1), text: text ?? '' });
@@ -59,7 +61,10 @@ export function readQueue(store: KeyValueStore, scope: string): Promise<StoredQu
 
 /** What a user left unsent in businesses that they are no longer in. */
 export function readLeftBehind(store: KeyValueStore, userId: string, currentScope?: string): Promise<StoredQueue> {
-  return readWrites(store, (key) => key.startsWith(userScope(userId)) && !(currentScope && key.startsWith(currentScope)));
+  return readWrites(
+    store,
+    (key) => key.startsWith(userScope(userId)) && !(currentScope && key.startsWith(currentScope)),
+  );
 }
 
 /** One key for each write, so that saving one can never damage another. */

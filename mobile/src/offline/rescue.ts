@@ -1,4 +1,19 @@
-import { byPrecedence, dayOf, derivedId, entryBody, startOfDay, toApi, toFixed, type Collection, type Instant, type Mutation, type Refused, type Role, type Row, type Table } from '@dairy/domain';
+import {
+  byPrecedence,
+  dayOf,
+  derivedId,
+  entryBody,
+  startOfDay,
+  toApi,
+  toFixed,
+  type Collection,
+  type Instant,
+  type Mutation,
+  type Refused,
+  type Role,
+  type Row,
+  type Table,
+} from '@dairy/domain';
 import { describeRow } from './describe';
 import type { Ledger } from './ledger';
 import type { PendingWrite } from './queue';
@@ -14,9 +29,26 @@ const READING = ['supplierId', 'date', 'shift', 'litres', 'fatPct', 'snfPct'] as
 
 /** What the cache holds and a restored server lacks, as refused writes in the order in which they can be sent again. */
 export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instant): Rescue[] {
-  const rescue = <T extends Table>(table: T, row: Row<T>, mutation: Mutation, payload: Rescue['payload'], more: Partial<Rescue> = {}): Rescue => {
+  const rescue = <T extends Table>(
+    table: T,
+    row: Row<T>,
+    mutation: Mutation,
+    payload: Rescue['payload'],
+    more: Partial<Rescue> = {},
+  ): Rescue => {
     const summary = describeRow(table, row, cached);
-    return { format: 1, id: derivedId(row.id, 'rescue', summary), mutation, payload, summary, createdAt: now, after: [], refusal, rescued: true, ...more };
+    return {
+      format: 1,
+      id: derivedId(row.id, 'rescue', summary),
+      mutation,
+      payload,
+      summary,
+      createdAt: now,
+      after: [],
+      refusal,
+      rescued: true,
+      ...more,
+    };
   };
   const lacks = (table: Table, id: string): boolean => !server.get(table, id);
   const suppliers = cached.all('suppliers').filter(({ id }) => lacks('suppliers', id));
@@ -27,15 +59,30 @@ export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instan
     const theirs = onServer.get(entry.id);
     const body = entryBody(entry);
     // An operator cannot send a lost card again, so the rate that the farmer was told goes as a typed one.
-    if (role !== 'owner' && entry.rateCardId && lacks('rateCards', entry.rateCardId)) body.rateOverride = toFixed(entry.rate, 2);
-    if (!theirs) return rescue('collections', entry, 'addCollection', { ...body, id: entry.id }, { createdAt: madeOnItsDay(entry) });
-    const lostEdit = entry.rev > 1 && entry.rev >= theirs.rev && [...READING, 'rate' as const].some((field) => entry[field] !== theirs[field]);
-    return lostEdit ? rescue('collections', entry, 'editCollection', { ...body, ifRev: theirs.rev }, { targetId: entry.id }) : [];
+    if (role !== 'owner' && entry.rateCardId && lacks('rateCards', entry.rateCardId))
+      body.rateOverride = toFixed(entry.rate, 2);
+    if (!theirs)
+      return rescue(
+        'collections',
+        entry,
+        'addCollection',
+        { ...body, id: entry.id },
+        { createdAt: madeOnItsDay(entry) },
+      );
+    const lostEdit =
+      entry.rev > 1 &&
+      entry.rev >= theirs.rev &&
+      [...READING, 'rate' as const].some((field) => entry[field] !== theirs[field]);
+    return lostEdit
+      ? rescue('collections', entry, 'editCollection', { ...body, ifRev: theirs.rev }, { targetId: entry.id })
+      : [];
   });
 
   return [
     ...suppliers.map((supplier) => rescue('suppliers', supplier, 'addSupplier', toApi('suppliers', supplier))),
-    ...cards.sort((a, b) => byPrecedence(b, a)).map((card) => rescue('rateCards', card, 'addRateCard', toApi('rateCards', card))),
+    ...cards
+      .sort((a, b) => byPrecedence(b, a))
+      .map((card) => rescue('rateCards', card, 'addRateCard', toApi('rateCards', card))),
     ...entries,
   ];
 }
@@ -45,9 +92,14 @@ function madeOnItsDay({ createdAt, date }: Collection): Instant {
 }
 
 /** Several phones can rescue the same record. Once one has sent it, the others have nothing left to do. */
-export function wasRescuedAlready({ rescued, mutation, targetId, payload }: PendingWrite, { status, current }: Refused): boolean {
+export function wasRescuedAlready(
+  { rescued, mutation, targetId, payload }: PendingWrite,
+  { status, current }: Refused,
+): boolean {
   if (!rescued || status !== 409 || !current || current.id !== (targetId ?? payload.id)) return false;
   if (mutation === 'addSupplier' || mutation === 'addRateCard') return true;
-  const samePrice = mutation === 'addCollection' || (current.rateCardId === payload.rateCardId && current.rateOverride === payload.rateOverride);
+  const samePrice =
+    mutation === 'addCollection' ||
+    (current.rateCardId === payload.rateCardId && current.rateOverride === payload.rateOverride);
   return samePrice && READING.every((field) => current[field] === payload[field]);
 }

@@ -18,7 +18,11 @@ export interface SyncSchedule {
 }
 
 /** Decides when the sender runs: after each save, on waking, by the poll, and with backoff after a failure. */
-export function scheduleSync(books: Books, sender: Pick<Sender, 'sync'>, { onWake, isForeground }: Wakers): SyncSchedule {
+export function scheduleSync(
+  books: Books,
+  sender: Pick<Sender, 'sync'>,
+  { onWake, isForeground }: Wakers,
+): SyncSchedule {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryMs = 0;
   let stopped = false;

@@ -1,4 +1,14 @@
-import { FIRST_DAY, LAST_DAY, pullReply, pushReply, writeRoutes, type Day, type PullReply, type PushedWrite, type Refused } from '@dairy/domain';
+import {
+  FIRST_DAY,
+  LAST_DAY,
+  pullReply,
+  pushReply,
+  writeRoutes,
+  type Day,
+  type PullReply,
+  type PushedWrite,
+  type Refused,
+} from '@dairy/domain';
 import type { ServerClient } from '@/src/services/client';
 import type { Clock } from '@/src/services/clock';
 import { CallFailure, TIMEOUT_MS } from '@/src/services/transport';
@@ -51,7 +61,9 @@ export class Sender {
     );
     this.running = undefined;
     if (this.stopped) return false;
-    const outcome = failure ? { problem: failure, failures: status.state.getState().failures + 1 } : { problem: null, lastSyncAt: this.clock.now() };
+    const outcome = failure
+      ? { problem: failure, failures: status.state.getState().failures + 1 }
+      : { problem: null, lastSyncAt: this.clock.now() };
     await status.change({ ...outcome, syncing: false });
     return !failure;
   }
@@ -107,9 +119,19 @@ export class Sender {
       const { method, path } = writeRoutes[mutation];
       const afterKeys = after.flatMap((id) => keys.get(id) ?? []);
       const madeAt = new Date(createdAt).toISOString();
-      return { key, method, path: path.replace(':id', targetId), body: payload, madeAt, after: afterKeys.length ? afterKeys : undefined };
+      return {
+        key,
+        method,
+        path: path.replace(':id', targetId),
+        body: payload,
+        madeAt,
+        after: afterKeys.length ? afterKeys : undefined,
+      };
     });
-    const reply = await this.client.call('POST', '/sync/push', pushReply, { body: { writes, mark: this.mark }, timeoutMs: this.timeoutMs });
+    const reply = await this.client.call('POST', '/sync/push', pushReply, {
+      body: { writes, mark: this.mark },
+      timeoutMs: this.timeoutMs,
+    });
     if (reply.results.length !== batch.length) throw new CallFailure('garbled');
     this.mark = reply.mark;
     await this.clock.setFromServer(reply.now);
@@ -118,7 +140,8 @@ export class Sender {
     const refused: PendingWrite[] = [];
     reply.results.forEach(({ status, error, current }, index) => {
       const write = batch[index]!;
-      const refusal: Refused | undefined = error && FINAL_REFUSALS.includes(status) ? { status, error, current } : undefined;
+      const refusal: Refused | undefined =
+        error && FINAL_REFUSALS.includes(status) ? { status, error, current } : undefined;
       if ((status >= 200 && status < 300) || (refusal && wasRescuedAlready(write, refusal))) accepted.push(write.id);
       else if (refusal) refused.push({ ...write, refusal });
     });
@@ -141,7 +164,7 @@ export class Sender {
   /** All that a restored server has for the days that the cache holds. */
   private async fetchAll(first: PullReply, keep: Day): Promise<Snapshot> {
     let snapshot = withPage(NO_SNAPSHOT, first);
-    for (let more = snapshot.floor > keep; more; ) {
+    for (let more = snapshot.floor > keep; more;) {
       const page = await this.fetchPage(snapshot, keep);
       snapshot = withPage(snapshot, page);
       more = page.more;
@@ -151,7 +174,11 @@ export class Sender {
 
   private async fetchPage({ cursor, floor }: Snapshot, keep: Day): Promise<PullReply> {
     // A phone with a wild clock must still get an answer, since that is what corrects it.
-    const query = { ...(cursor && { since: cursor, floor }), keep: [FIRST_DAY, keep, LAST_DAY].sort()[1], mark: this.mark };
+    const query = {
+      ...(cursor && { since: cursor, floor }),
+      keep: [FIRST_DAY, keep, LAST_DAY].sort()[1],
+      mark: this.mark,
+    };
     const page = await this.client.call('GET', '/sync/pull', pullReply, { query, timeoutMs: this.timeoutMs });
     await this.clock.setFromServer(page.now);
     return page;

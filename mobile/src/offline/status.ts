@@ -16,7 +16,13 @@ export type SyncStatus = z.infer<typeof storedStatus> & { syncing: boolean };
 
 /** How syncing is going. It is kept across restarts where storage allows, but nothing depends on that. */
 export class Status {
-  readonly state: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({ lastSyncAt: null, failures: 0, problem: null, notices: [], syncing: false }));
+  readonly state: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({
+    lastSyncAt: null,
+    failures: 0,
+    problem: null,
+    notices: [],
+    syncing: false,
+  }));
   private readonly key: string;
 
   constructor(

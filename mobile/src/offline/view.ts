@@ -1,4 +1,13 @@
-import { fromApi, runRule, writeRoutes, type Change, type Occasion, type Outcome, type Reader, type Rule } from '@dairy/domain';
+import {
+  fromApi,
+  runRule,
+  writeRoutes,
+  type Change,
+  type Occasion,
+  type Outcome,
+  type Reader,
+  type Rule,
+} from '@dairy/domain';
 import { Draft, type Ledger } from './ledger';
 import { sendable, type PendingWrite } from './queue';
 
@@ -37,10 +46,20 @@ export class View {
       find: async (table, where, limit) => ledger.find(table, where, limit),
       between: async (table, range) => ledger.between(table, range),
     };
-    const outcome = await runRule(rule, reader, { ...occasion, madeAt: write.createdAt }, write.targetId ?? '', write.payload);
+    const outcome = await runRule(
+      rule,
+      reader,
+      { ...occasion, madeAt: write.createdAt },
+      write.targetId ?? '',
+      write.payload,
+    );
     for (const change of outcome.ok ? outcome.changes : []) {
       ledger.put(change.table, change.row, change.isNew);
-      overlays.set(change.row.id, { ...change, writeId: write.id, makerId: change.isNew ? write.id : overlays.get(change.row.id)?.makerId });
+      overlays.set(change.row.id, {
+        ...change,
+        writeId: write.id,
+        makerId: change.isNew ? write.id : overlays.get(change.row.id)?.makerId,
+      });
     }
     return { outcome, after: [...after].filter((id) => id !== undefined) };
   }
@@ -51,7 +70,9 @@ export async function replay(base: Ledger, writes: readonly PendingWrite[], acto
   const view = new View(base);
   const leftOut = new Set<string>();
   for (const write of sendable(writes)) {
-    const fits = !write.after.some((id) => leftOut.has(id)) && (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' })).outcome.ok;
+    const fits =
+      !write.after.some((id) => leftOut.has(id)) &&
+      (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' })).outcome.ok;
     if (!fits) leftOut.add(write.id);
   }
   return view;

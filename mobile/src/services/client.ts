@@ -29,7 +29,12 @@ export class ServerClient {
   ) {}
 
   /** Resolves with the parsed reply, or throws a `CallFailure`. An expired token is refreshed once. */
-  async call<Reply>(method: HttpRequest['method'], path: string, reply: z.ZodType<Reply>, options: CallOptions = {}): Promise<Reply> {
+  async call<Reply>(
+    method: HttpRequest['method'],
+    path: string,
+    reply: z.ZodType<Reply>,
+    options: CallOptions = {},
+  ): Promise<Reply> {
     const { credentials } = this;
     if (!credentials) return this.send(method, path, reply, options);
     const tokens = (this.tokens ??= await credentials.read());
@@ -63,7 +68,9 @@ export class ServerClient {
   ): Promise<Reply> {
     const headers: HttpRequest['headers'] = tokens ? { authorization: `Bearer ${tokens.accessToken}` } : {};
     if (this.credentials?.businessId && !anyBusiness) headers[BUSINESS_HEADER] = this.credentials.businessId;
-    const search = String(new URLSearchParams(Object.entries(query).filter((pair): pair is [string, string] => pair[1] !== undefined)));
+    const search = String(
+      new URLSearchParams(Object.entries(query).filter((pair): pair is [string, string] => pair[1] !== undefined)),
+    );
     const url = this.address + path + (search && `?${search}`);
     const { status, body: answer } = await this.transport({ method, url, headers, body, timeoutMs });
     if (status >= 500) throw new CallFailure('busy', status);

@@ -18,7 +18,8 @@ export type Transport = (request: HttpRequest) => Promise<{ status: number; body
 const EXPLANATIONS = {
   offline: 'The server cannot be reached. Check the network.',
   timeout: 'The server took too long to answer.',
-  garbled: 'The answer did not come from the dairy server. The Wi-Fi may need a login, or the server address may be wrong.',
+  garbled:
+    'The answer did not come from the dairy server. The Wi-Fi may need a login, or the server address may be wrong.',
   busy: 'The server is busy or has a fault.',
   expired: 'Your session has ended. Sign in again.',
   refused: 'The server refused the request.',
@@ -44,9 +45,18 @@ export const httpTransport: Transport = async ({ method, url, headers, body, tim
   // React Native on Android strips Content-Encoding from a binary body, so the server takes this name for it too.
   const bodyHeaders = json && { 'content-type': 'application/json', ...(zipped && { 'body-encoding': 'gzip' }) };
   try {
-    const { status, data } = await axios.request({ method, url, headers: { ...headers, ...bodyHeaders }, data: zipped ?? json, timeout: timeoutMs, validateStatus: null });
+    const { status, data } = await axios.request({
+      method,
+      url,
+      headers: { ...headers, ...bodyHeaders },
+      data: zipped ?? json,
+      timeout: timeoutMs,
+      validateStatus: null,
+    });
     return { status, body: data };
   } catch (error) {
-    throw new CallFailure(axios.isAxiosError(error) && /^(ECONNABORTED|ETIMEDOUT)$/.test(error.code ?? '') ? 'timeout' : 'offline');
+    throw new CallFailure(
+      axios.isAxiosError(error) && /^(ECONNABORTED|ETIMEDOUT)$/.test(error.code ?? '') ? 'timeout' : 'offline',
+    );
   }
 };
