@@ -20,6 +20,7 @@ export * from './RangeField';
 export * from './RowList';
 export * from './SearchField';
 export * from './Sheet';
+export * from './SyncBadge';
 export * from './Tag';
 export * from './TextField';
 export * from './Tiles';

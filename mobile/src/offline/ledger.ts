@@ -55,8 +55,8 @@ export function isHistory(name: string): boolean {
   return name !== WHOLE && !name.endsWith(HELD);
 }
 
-function liveRows<T extends Table>(parts: Iterable<Part | undefined>): Row<T>[] {
-  const rows: Row[] = [];
+export function liveRows<T extends Table>(parts: Iterable<Part | undefined>): Row<T>[] {
+  const rows: unknown[] = [];
   for (const part of parts) for (const row of part?.rows.values() ?? []) if (!row.deleted) rows.push(row);
   return rows as Row<T>[];
 }
@@ -64,7 +64,7 @@ function liveRows<T extends Table>(parts: Iterable<Part | undefined>): Row<T>[] 
 /** One business's records as a phone holds them. Once shown it never changes: a `Draft` is the next one, and shares what is untouched. */
 export class Ledger {
   static readonly empty = new Ledger(
-    Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()])) as Ledger['parts'],
+    Object.fromEntries(TABLE_NAMES.map((table): [Table, Parts] => [table, new Map()])) as Ledger['parts'],
   );
 
   constructor(readonly parts: Record<Table, Parts>) {}
@@ -72,7 +72,7 @@ export class Ledger {
   /** Finds the tombstones of undated tables too. */
   get<T extends Table>(table: T, id: string): Row<T> | undefined {
     const name = this.locate(table, id);
-    return name === undefined ? undefined : (this.parts[table].get(name)?.rows.get(id) as Row<T>);
+    return name === undefined ? undefined : (this.parts[table].get(name)?.rows.get(id) as unknown as Row<T>);
   }
 
   all<T extends Table>(table: T): Row<T>[] {
@@ -88,9 +88,8 @@ export class Ledger {
     return [...this.parts[table]].filter(([name]) => name >= from && name <= to + HELD).map(([, part]) => part);
   }
 
-  /** Every unsettled row, without reading the settled days. */
-  unsettled<T extends DatedTable>(table: T): Row<T>[] {
-    return liveRows([...this.parts[table]].filter(([name]) => !isHistory(name)).map(([, part]) => part));
+  unsettledParts(table: DatedTable): Part[] {
+    return [...this.parts[table]].filter(([name]) => !isHistory(name)).map(([, part]) => part);
   }
 
   find<T extends Table>(table: T, where: Partial<Row<T>>, limit = Infinity): Row<T>[] {

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from '../scripts/chromium';
+
+export default defineConfig({
+  testDir: 'browser',
+  outputDir: '../test-results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  // A small phone, set to a zone far from India's so that code which leans on the device's zone fails.
+  use: { viewport: { width: 360, height: 640 }, timezoneId: 'America/Los_Angeles', actionTimeout: 15_000, launchOptions: launchOptions() },
+});

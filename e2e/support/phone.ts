@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { PASSWORD } from './api';
+
+/** The app in one browser, as a user finds things in it: by role and name, and only what is on the screen. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    readonly address: string,
+  ) {}
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  /** Screens that are out of sight stay in the page, marked as hidden. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text).and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
+  }
+
+  async open() {
+    await this.page.goto(`${this.address}/app/`);
+  }
+
+  async signIn({ login }: { login: string }, password = PASSWORD) {
+    if (!this.page.url().startsWith(this.address)) await this.open();
+    await this.fill({ 'Phone or e-mail': login, Password: password });
+    const firstPage = this.page.waitForResponse(/\/sync\/pull/);
+    await this.press('Sign in');
+    await (await firstPage).finished();
+  }
+
+  async fill(fields: Record<string, string>) {
+    for (const [name, value] of Object.entries(fields)) await this.field(name).fill(value);
+  }
+
+  async press(name: string | RegExp) {
+    await this.button(name).click();
+  }
+
+  async choose(name: string) {
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  /** A bottom tab, or a tab within a page. */
+  async tab(name: string) {
+    await this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  async more(row: string) {
+    await this.tab('More');
+    await this.tab('More');
+    await this.press(row);
+  }
+
+  /** Airplane mode. */
+  async setOffline(offline: boolean) {
+    await this.page.context().setOffline(offline);
+  }
+
+  /** Cuts off the API but not the app's own files, so that a reload is a restart with no signal. Gives the way back. */
+  async blockApi() {
+    const isApi = (url: URL) => !url.pathname.startsWith('/app');
+    await this.page.context().route(isApi, (route) => route.abort());
+    return async () => {
+      await this.page.context().unroute(isApi);
+      await this.setOffline(true);
+      await this.setOffline(false);
+    };
+  }
+}

@@ -1,0 +1,72 @@
+import type { Role } from '@dairy/domain';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components';
+import { typeface } from '@/constants/tokens';
+import { usePalette } from '@/src/theme';
+import type { ScreenName, ScreenParams } from './params';
+import { screens } from './screens';
+
+interface TabSpec {
+  name: string;
+  home: ScreenName;
+  icons: [idle: IconName, active: IconName];
+}
+
+const collection: TabSpec = { name: 'Collection', home: 'CollectionHome', icons: ['water-outline', 'water'] };
+
+const TABS_BY_ROLE: Record<Exclude<Role, 'delivery'>, TabSpec[]> = {
+  owner: [
+    { name: 'Dashboard', home: 'DashboardHome', icons: ['view-dashboard-outline', 'view-dashboard'] },
+    collection,
+    { name: 'Sales', home: 'SalesHome', icons: ['cart-outline', 'cart'] },
+    { name: 'Stock', home: 'StockHome', icons: ['package-variant', 'package-variant-closed'] },
+    { name: 'More', home: 'MoreHome', icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'] },
+  ],
+  operator: [collection, { name: 'Suppliers', home: 'SupplierList', icons: ['account-group-outline', 'account-group'] }],
+};
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator<ScreenParams>();
+
+/** Any screen can open in any tab's stack, so that "back" always returns to where the user came from. */
+function TabStack({ home }: { home: ScreenName }): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={home} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name as ScreenName} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function Tabs({ role }: { role: Role }): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  if (role === 'delivery') return <TabStack home="MyRoute" />;
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarActiveTintColor: palette.text,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontFamily: typeface.regular, fontSize: 11, lineHeight: 16 },
+        tabBarStyle: { height: 58 + insets.bottom, borderTopColor: palette.hairline, elevation: 0 },
+      }}
+    >
+      {TABS_BY_ROLE[role]
+        .filter(({ home }) => home in screens)
+        .map(({ name, home, icons }) => (
+          <Tab.Screen key={name} name={name} options={{ tabBarAccessibilityLabel: name, tabBarIcon: ({ focused, color }) => <Icon name={icons[focused ? 1 : 0]} size={26} color={color} /> }}>
+            {() => <TabStack home={home} />}
+          </Tab.Screen>
+        ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Business } from '@dairy/domain';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useMemo, useState, type ReactNode } from 'react';
+import type { SessionState } from '@/src/auth/session';
+import { WorkContext } from '@/src/hooks/useSession';
+import { useSyncing } from '@/src/hooks/useSyncing';
+import { Tabs } from './Tabs';
+
+type WorkspaceProps = NonNullable<SessionState['work']> & { business: Business };
+
+/** A member's app. It is mounted afresh for each user and business, so nothing carries over between them. */
+export function Workspace({ books, sender, business }: WorkspaceProps): ReactNode {
+  const { role } = books.actor;
+  const syncNow = useSyncing(books, sender);
+  const work = useMemo(() => ({ books, business, role, syncNow }), [books, business, role, syncNow]);
+  const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 60_000 } } }));
+  return (
+    <WorkContext value={work}>
+      <QueryClientProvider client={queries}>
+        <Tabs role={role} />
+      </QueryClientProvider>
+    </WorkContext>
+  );
+}

@@ -1,0 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { CreateBusiness } from './CreateBusiness';
+import { SignIn } from './SignIn';
+import { SignUp } from './SignUp';
+import { StorageFailed } from './StorageFailed';
+
+const screens = { SignIn, SignUp, CreateBusiness, StorageFailed };
+const Stack = createNativeStackNavigator();
+
+/** The screens of someone who is not working in a business yet. */
+export function AuthStack({ first }: { first: keyof typeof screens }): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

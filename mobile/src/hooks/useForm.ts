@@ -1,0 +1,105 @@
+import { problemsByField, writeRoutes, type BodyOf, type Mutation, type Refused, type ResultOf, type Rule } from '@dairy/domain';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
+import type { z } from 'zod';
+import { confirm } from '@/src/dialogs';
+import type { SaveOptions } from '@/src/offline/books';
+import { CallFailure } from '@/src/services/transport';
+import { WorkContext } from './useSession';
+
+type Problems = Record<string, string>;
+
+export interface Form<Values> {
+  values: Values;
+  /** By field path, such as `litres` or `lines.0.qty`. */
+  errors: Problems;
+  /** A failure that belongs to no field. Show it above the button. */
+  error: string | undefined;
+  /** Something was typed that has not been saved. */
+  dirty: boolean;
+  set(changes: Partial<Values>): void;
+  /** Starts afresh from these values. */
+  reset(values: Values): void;
+  setErrors(errors: Problems): void;
+  /** The props of a field. */
+  field<Name extends keyof Values & string>(name: Name): { value: Values[Name]; onChange(value: Values[Name]): void; error: string | undefined };
+  /** Queues a write. If it is refused or cannot be stored, the form says why, keeps its values, and this gives undefined. */
+  save<M extends Mutation>(mutation: M, body: BodyOf<M>, options?: SaveOptions): Promise<ResultOf<M> | undefined>;
+  /** The same for a call that needs the network. */
+  send<Input, Reply>(schema: z.ZodType<Input>, input: unknown, call: (input: Input) => Promise<Reply>): Promise<{ reply: Reply } | undefined>;
+}
+
+/** A form's values and errors. Fields are checked by the schema that the server uses, and share its field names. */
+export function useForm<Values extends object>(initial: Values | (() => Values)): Form<Values> {
+  const work = useContext(WorkContext);
+  const [{ values, errors, dirty }, setState] = useState(() => ({ values: typeof initial === 'function' ? initial() : initial, errors: {} as Problems, dirty: false }));
+  // Enter and the button can both submit, in the same instant.
+  const submitting = useRef(false);
+
+  const fieldOf = (path: string): string => path.split('.')[0]!;
+  const setErrors = (next: Problems): void => setState((state) => ({ ...state, errors: next }));
+  const set = (changes: Partial<Values>): void =>
+    setState((state) => ({
+      values: { ...state.values, ...changes },
+      errors: Object.fromEntries(Object.entries(state.errors).filter(([path]) => fieldOf(path) in state.values && !(fieldOf(path) in changes))),
+      dirty: true,
+    }));
+
+  async function submit<Input, Result>(schema: z.ZodType<Input>, input: unknown, run: (input: Input) => Promise<{ result: Result } | Pick<Refused, 'error'>>): Promise<{ reply: Result } | undefined> {
+    if (submitting.current) return undefined;
+    const parsed = schema.safeParse(input);
+    if (!parsed.success) return void setErrors(problemsByField(parsed.error));
+    submitting.current = true;
+    try {
+      const outcome = await run(parsed.data);
+      if ('error' in outcome) return void setErrors({ [outcome.error.field ?? '']: outcome.error.message });
+      setState((state) => ({ ...state, errors: {}, dirty: false }));
+      return { reply: outcome.result };
+    } finally {
+      submitting.current = false;
+    }
+  }
+
+  return {
+    values,
+    errors,
+    error: Object.entries(errors).find(([path]) => !(fieldOf(path) in values))?.[1],
+    dirty,
+    set,
+    setErrors,
+    reset: (next) => setState({ values: next, errors: {}, dirty: false }),
+    field: (name) => ({ value: values[name], onChange: (value) => set({ [name]: value } as Partial<Values>), error: errors[name] }),
+    async save(mutation, body, options) {
+      const rule: Rule = writeRoutes[mutation].rule;
+      return (await submit(rule.input, body, () => work!.books.save(mutation, body, options)))?.reply;
+    },
+    send: (schema, input, call) =>
+      submit(schema, input, (checked) =>
+        call(checked).then(
+          (result) => ({ result }),
+          (failure: unknown) => ({ error: explainFailure(failure) }),
+        ),
+      ),
+  };
+}
+
+/** Why a call that needs the network failed, in words for the user. */
+export function explainFailure(failure: unknown): Refused['error'] {
+  if (!(failure instanceof CallFailure)) return { code: 'not_stored', message: 'The phone’s storage is full or failing. Free some space, then try again.' };
+  const needsNetwork = failure.kind === 'offline' || failure.kind === 'timeout';
+  return failure.refused?.error ?? { code: failure.kind, message: `${needsNetwork ? 'This needs the network. ' : ''}${failure.message} Then try again.` };
+}
+
+/** Asks before typed text is lost. It gives the function that leaves without asking, for after a save. */
+export function useLeaveGuard(dirty: boolean): () => void {
+  const navigation = useNavigation();
+  const mayLeave = useRef(false);
+  usePreventRemove(dirty, async ({ data }) => {
+    const question = { title: 'Leave without saving?', message: 'What you typed here will be lost.', confirmLabel: 'Leave', cancelLabel: 'Stay', danger: true };
+    if (mayLeave.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+  return () => {
+    mayLeave.current = true;
+    navigation.goBack();
+  };
+}

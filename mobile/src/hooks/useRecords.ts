@@ -1,0 +1,74 @@
+import { type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { BooksState } from '@/src/offline/books';
+import { liveRows } from '@/src/offline/ledger';
+import type { PendingWrite } from '@/src/offline/queue';
+import type { SyncStatus } from '@/src/offline/status';
+import { useWork } from './useSession';
+
+// Each hook reads the cache with the queue replayed on top, and renders again only when its own rows change.
+
+export function useBooks<Value>(select: (state: BooksState) => Value): Value {
+  return useStore(useWork().books.state, select);
+}
+
+export function useSyncStatus<Value>(select: (status: SyncStatus) => Value): Value {
+  return useStore(useWork().books.status.state, select);
+}
+
+/** Every live row that the phone holds, archived ones too, in no order. */
+export function useRows<T extends Table>(table: T): Row<T>[] {
+  const parts = useBooks(({ ledger }) => ledger.parts[table]);
+  return useMemo(() => liveRows<T>(parts.values()), [parts]);
+}
+
+export function useRowsById<T extends Table>(table: T): ReadonlyMap<string, Row<T>> {
+  const rows = useRows(table);
+  return useMemo(() => new Map(rows.map((row) => [row.id, row])), [rows]);
+}
+
+export function useRow<T extends Table>(table: T, id: string | null | undefined): Row<T> | undefined {
+  const row = useBooks(({ ledger }) => (id ? ledger.get(table, id) : undefined));
+  return row?.deleted ? undefined : row;
+}
+
+/** The rows of a range that the phone holds. For a range that may be older than the cache, see `useRange`. */
+export function useCachedRange<T extends DatedTable>(table: T, range: DayRange): Row<T>[] {
+  const parts = useBooks(useShallow(({ ledger }) => ledger.partsBetween(table, range)));
+  return useMemo(() => liveRows<T>(parts), [parts]);
+}
+
+/** Open, assigned, failed and unpaid orders, or pending stops, of any age. */
+export function useUnsettled<T extends 'orders' | 'assignments'>(table: T): Row<T>[] {
+  const parts = useBooks(useShallow(({ ledger }) => ledger.unsettledParts(table)));
+  return useMemo(() => liveRows<T>(parts), [parts]);
+}
+
+/** False until a new phone's first page has come. Until then an empty list does not mean an empty business. */
+export function useHasSynced(): boolean {
+  return useBooks(({ cursor }) => cursor !== null);
+}
+
+/** True while the row has a change that the server has not accepted yet. */
+export function useIsWaiting(rowId: string | undefined): boolean {
+  return useBooks(({ overlays, accepted }) => {
+    const overlay = rowId && overlays.get(rowId);
+    return !!overlay && !accepted.has(overlay.writeId);
+  });
+}
+
+export function useQueueCounts(): { waiting: number; needAttention: number } {
+  return useBooks(
+    useShallow(({ writes, unreadable, accepted }) => {
+      const refused = writes.filter(({ refusal }) => refusal).length;
+      return { waiting: writes.length - refused - accepted.size, needAttention: refused + unreadable.length };
+    }),
+  );
+}
+
+/** The refused write that a form was opened to fix. */
+export function useWriteToFix(fixId: string | undefined): PendingWrite | undefined {
+  return useBooks(({ writes }) => (fixId ? writes.find(({ id, refusal }) => id === fixId && refusal) : undefined));
+}

@@ -1,0 +1,19 @@
+import type { BodyOf, Mutation, ResultOf } from '@dairy/domain';
+import { useCallback } from 'react';
+import { toast } from '@/src/dialogs';
+import type { SaveOptions } from '@/src/offline/books';
+import { useWork } from './useSession';
+
+export type Write = <M extends Mutation>(mutation: M, body: BodyOf<M>, options?: SaveOptions) => Promise<ResultOf<M> | undefined>;
+
+/** Queues a write from a button that has no form. A refusal is shown as a toast, and gives undefined. */
+export function useWrite(): Write {
+  const { books } = useWork();
+  return useCallback<Write>(
+    async (mutation, body, options) => {
+      const saved = await books.save(mutation, body, options);
+      return saved.ok ? saved.result : void toast(saved.error.message);
+    },
+    [books],
+  );
+}
