@@ -10,5 +10,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   // A small phone, set to a zone far from India's so that code which leans on the device's zone fails.
-  use: { viewport: { width: 360, height: 640 }, timezoneId: 'America/Los_Angeles', actionTimeout: 15_000, launchOptions: launchOptions() },
+  use: {
+    viewport: { width: 360, height: 640 },
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 15_000,
+    launchOptions: launchOptions(),
+  },
 });

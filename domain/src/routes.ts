@@ -57,7 +57,11 @@ export const writeRoutes = {
 
 export type Mutation = keyof typeof writeRoutes;
 export type BodyOf<M extends Mutation> = z.input<(typeof writeRoutes)[M]['rule']['input']>;
-export type ResultOf<M extends Mutation> = Awaited<ReturnType<(typeof writeRoutes)[M]['rule']['run']>>;
+export type ResultOf<M extends Mutation> = (typeof writeRoutes)[M]['rule'] extends {
+  run(...input: never[]): Promise<infer Result>;
+}
+  ? Result
+  : never;
 
 /** Where each table's list is. One record is at `<path>/:id`. */
 export const listPaths: Record<Table, string> = {

@@ -38,7 +38,11 @@ export class Account {
   async call(method: string, path: string, body?: object): Promise<any> {
     const reply = await fetch(this.address + path, {
       method,
-      headers: { authorization: `Bearer ${this.token}`, 'idempotency-key': randomUUID(), ...(body && { 'content-type': 'application/json' }) },
+      headers: {
+        authorization: `Bearer ${this.token}`,
+        'idempotency-key': randomUUID(),
+        ...(body && { 'content-type': 'application/json' }),
+      },
       body: body && JSON.stringify(body),
     });
     const text = await reply.text();
@@ -52,7 +56,12 @@ export class Account {
 
   /** Creates many records through `/sync/push`, and gives their ids. */
   async createAll(path: string, bodies: object[]) {
-    const writes = bodies.map((body) => ({ key: randomUUID(), method: 'POST', path, body: { id: randomUUID(), ...body } }));
+    const writes = bodies.map((body) => ({
+      key: randomUUID(),
+      method: 'POST',
+      path,
+      body: { id: randomUUID(), ...body },
+    }));
     for (let start = 0; start < writes.length; start += 1000) {
       const { results } = await this.call('POST', '/sync/push', { writes: writes.slice(start, start + 1000) });
       const refused = results.find(({ status }) => status >= 300);
@@ -64,8 +73,11 @@ export class Account {
   /** Every live item of a list. */
   async list(path: string) {
     const items: any[] = [];
-    for (let since = '', more = true; more; ) {
-      const page = await this.call('GET', since ? `${path}${path.includes('?') ? '&' : '?'}since=${encodeURIComponent(since)}` : path);
+    for (let since = '', more = true; more;) {
+      const page = await this.call(
+        'GET',
+        since ? `${path}${path.includes('?') ? '&' : '?'}since=${encodeURIComponent(since)}` : path,
+      );
       items.push(...page.items.filter(({ deleted }) => !deleted));
       ({ cursor: since, more } = page);
     }
@@ -74,7 +86,14 @@ export class Account {
 
   /** ₹40 at fat 3.5, and ₹2 a fat point. */
   rateCard(terms: object = {}) {
-    return this.create('/rate-cards', { milkType: 'cow', effectiveFrom: '2020-01-01', baseRate: '40', baseFat: '3.5', perFatPoint: '2', ...terms });
+    return this.create('/rate-cards', {
+      milkType: 'cow',
+      effectiveFrom: '2020-01-01',
+      baseRate: '40',
+      baseFat: '3.5',
+      perFatPoint: '2',
+      ...terms,
+    });
   }
 
   supplier(name: string, details: object = {}) {
@@ -82,6 +101,14 @@ export class Account {
   }
 
   entry(supplier: { id: string }, values: object = {}) {
-    return this.create('/collections', { supplierId: supplier.id, date: today(), shift: 'morning', litres: '10', fatPct: '4.5', snfPct: '8.5', ...values });
+    return this.create('/collections', {
+      supplierId: supplier.id,
+      date: today(),
+      shift: 'morning',
+      litres: '10',
+      fatPct: '4.5',
+      snfPct: '8.5',
+      ...values,
+    });
   }
 }

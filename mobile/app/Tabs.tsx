@@ -25,7 +25,10 @@ const TABS_BY_ROLE: Record<Exclude<Role, 'delivery'>, TabSpec[]> = {
     { name: 'Stock', home: 'StockHome', icons: ['package-variant', 'package-variant-closed'] },
     { name: 'More', home: 'MoreHome', icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'] },
   ],
-  operator: [collection, { name: 'Suppliers', home: 'SupplierList', icons: ['account-group-outline', 'account-group'] }],
+  operator: [
+    collection,
+    { name: 'Suppliers', home: 'SupplierList', icons: ['account-group-outline', 'account-group'] },
+  ],
 };
 
 const Tab = createBottomTabNavigator();
@@ -63,7 +66,14 @@ export function Tabs({ role }: { role: Role }): ReactNode {
       {TABS_BY_ROLE[role]
         .filter(({ home }) => home in screens)
         .map(({ name, home, icons }) => (
-          <Tab.Screen key={name} name={name} options={{ tabBarAccessibilityLabel: name, tabBarIcon: ({ focused, color }) => <Icon name={icons[focused ? 1 : 0]} size={26} color={color} /> }}>
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              tabBarAccessibilityLabel: name,
+              tabBarIcon: ({ focused, color }) => <Icon name={icons[focused ? 1 : 0]} size={26} color={color} />,
+            }}
+          >
             {() => <TabStack home={home} />}
           </Tab.Screen>
         ))}

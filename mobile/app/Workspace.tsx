@@ -13,7 +13,9 @@ export function Workspace({ books, sender, business }: WorkspaceProps): ReactNod
   const { role } = books.actor;
   const syncNow = useSyncing(books, sender);
   const work = useMemo(() => ({ books, business, role, syncNow }), [books, business, role, syncNow]);
-  const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 60_000 } } }));
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 60_000 } } }),
+  );
   return (
     <WorkContext value={work}>
       <QueryClientProvider client={queries}>

@@ -6,5 +6,9 @@ import { Tag } from './Tag';
 /** Shown while the record has a change that the server has not accepted. It opens the sync screen. */
 export function SyncBadge({ id }: { id: string | undefined }): ReactNode {
   const navigation = useNavigation();
-  return useIsWaiting(id) && <Tag label="waiting to sync" icon="cloud-upload-outline" onPress={() => navigation.navigate('Sync')} />;
+  return (
+    useIsWaiting(id) && (
+      <Tag label="waiting to sync" icon="cloud-upload-outline" onPress={() => navigation.navigate('Sync')} />
+    )
+  );
 }

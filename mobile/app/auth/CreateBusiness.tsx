@@ -7,7 +7,8 @@ import { useSession } from '@/src/hooks/useSession';
 export function CreateBusiness(): ReactNode {
   const session = useSession();
   const form = useForm({ name: '', city: '', milkUnit: 'litre' });
-  const submit = (): Promise<unknown> => form.send(accountInputs.createBusiness, form.values, (body) => session.join('/business', body));
+  const submit = (): Promise<unknown> =>
+    form.send(accountInputs.createBusiness, form.values, (body) => session.join('/business', body));
   return (
     <Page title="Create Business" footer={<Button label="Create business" onPress={submit} />}>
       <TextField label="Business name" {...form.field('name')} />

@@ -9,7 +9,8 @@ export function SignIn(): ReactNode {
   const navigation = useNavigation();
   const session = useSession();
   const form = useForm({ login: '', password: '' });
-  const submit = (): Promise<unknown> => form.send(accountInputs.signIn, form.values, (body) => session.enter('/auth/signin', body));
+  const submit = (): Promise<unknown> =>
+    form.send(accountInputs.signIn, form.values, (body) => session.enter('/auth/signin', body));
   return (
     <Page title="Dairy Management" centred>
       <TextField pill kind="email" label="Phone or e-mail" {...form.field('login')} />

@@ -40,7 +40,11 @@ export function MoreHome(): ReactNode {
   return (
     <Page title="More" subtitle={`${business.name} · ${business.city}`}>
       {GROUPS.map(({ title, rows }) => (
-        <MenuGroup key={title} title={title} items={rows.map(({ screen, ...row }) => ({ ...row, onPress: () => navigation.navigate(screen) }))} />
+        <MenuGroup
+          key={title}
+          title={title}
+          items={rows.map(({ screen, ...row }) => ({ ...row, onPress: () => navigation.navigate(screen) }))}
+        />
       ))}
     </Page>
   );

@@ -6,5 +6,11 @@ import type { Device } from './session';
 
 /** The phone, or browser, that the app is running on. */
 export function thisDevice(): Device {
-  return { store: deviceStorage, secrets: secretStore, transport: httpTransport, phoneTime: () => Date.now(), defaultAddress: defaultServerAddress() };
+  return {
+    store: deviceStorage,
+    secrets: secretStore,
+    transport: httpTransport,
+    phoneTime: () => Date.now(),
+    defaultAddress: defaultServerAddress(),
+  };
 }

@@ -1,4 +1,12 @@
-import { problemsByField, writeRoutes, type BodyOf, type Mutation, type Refused, type ResultOf, type Rule } from '@dairy/domain';
+import {
+  problemsByField,
+  writeRoutes,
+  type BodyOf,
+  type Mutation,
+  type Refused,
+  type ResultOf,
+  type Rule,
+} from '@dairy/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useContext, useRef, useState } from 'react';
 import type { z } from 'zod';
@@ -22,17 +30,27 @@ export interface Form<Values> {
   reset(values: Values): void;
   setErrors(errors: Problems): void;
   /** The props of a field. */
-  field<Name extends keyof Values & string>(name: Name): { value: Values[Name]; onChange(value: Values[Name]): void; error: string | undefined };
+  field<Name extends keyof Values & string>(
+    name: Name,
+  ): { value: Values[Name]; onChange(value: Values[Name]): void; error: string | undefined };
   /** Queues a write. If it is refused or cannot be stored, the form says why, keeps its values, and this gives undefined. */
   save<M extends Mutation>(mutation: M, body: BodyOf<M>, options?: SaveOptions): Promise<ResultOf<M> | undefined>;
   /** The same for a call that needs the network. */
-  send<Input, Reply>(schema: z.ZodType<Input>, input: unknown, call: (input: Input) => Promise<Reply>): Promise<{ reply: Reply } | undefined>;
+  send<Input, Reply>(
+    schema: z.ZodType<Input>,
+    input: unknown,
+    call: (input: Input) => Promise<Reply>,
+  ): Promise<{ reply: Reply } | undefined>;
 }
 
 /** A form's values and errors. Fields are checked by the schema that the server uses, and share its field names. */
 export function useForm<Values extends object>(initial: Values | (() => Values)): Form<Values> {
   const work = useContext(WorkContext);
-  const [{ values, errors, dirty }, setState] = useState(() => ({ values: typeof initial === 'function' ? initial() : initial, errors: {} as Problems, dirty: false }));
+  const [{ values, errors, dirty }, setState] = useState(() => ({
+    values: typeof initial === 'function' ? initial() : initial,
+    errors: {} as Problems,
+    dirty: false,
+  }));
   // Enter and the button can both submit, in the same instant.
   const submitting = useRef(false);
 
@@ -41,11 +59,17 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
   const set = (changes: Partial<Values>): void =>
     setState((state) => ({
       values: { ...state.values, ...changes },
-      errors: Object.fromEntries(Object.entries(state.errors).filter(([path]) => fieldOf(path) in state.values && !(fieldOf(path) in changes))),
+      errors: Object.fromEntries(
+        Object.entries(state.errors).filter(([path]) => fieldOf(path) in state.values && !(fieldOf(path) in changes)),
+      ),
       dirty: true,
     }));
 
-  async function submit<Input, Result>(schema: z.ZodType<Input>, input: unknown, run: (input: Input) => Promise<{ result: Result } | Pick<Refused, 'error'>>): Promise<{ reply: Result } | undefined> {
+  async function submit<Input, Result>(
+    schema: z.ZodType<Input>,
+    input: unknown,
+    run: (input: Input) => Promise<{ result: Result } | Pick<Refused, 'error'>>,
+  ): Promise<{ reply: Result } | undefined> {
     if (submitting.current) return undefined;
     const parsed = schema.safeParse(input);
     if (!parsed.success) return void setErrors(problemsByField(parsed.error));
@@ -68,7 +92,11 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
     set,
     setErrors,
     reset: (next) => setState({ values: next, errors: {}, dirty: false }),
-    field: (name) => ({ value: values[name], onChange: (value) => set({ [name]: value } as Partial<Values>), error: errors[name] }),
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      error: errors[name],
+    }),
     async save(mutation, body, options) {
       const rule: Rule = writeRoutes[mutation].rule;
       return (await submit(rule.input, body, () => work!.books.save(mutation, body, options)))?.reply;
@@ -85,9 +113,15 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
 
 /** Why a call that needs the network failed, in words for the user. */
 export function explainFailure(failure: unknown): Refused['error'] {
-  if (!(failure instanceof CallFailure)) return { code: 'not_stored', message: 'The phone’s storage is full or failing. Free some space, then try again.' };
+  if (!(failure instanceof CallFailure))
+    return { code: 'not_stored', message: 'The phone’s storage is full or failing. Free some space, then try again.' };
   const needsNetwork = failure.kind === 'offline' || failure.kind === 'timeout';
-  return failure.refused?.error ?? { code: failure.kind, message: `${needsNetwork ? 'This needs the network. ' : ''}${failure.message} Then try again.` };
+  return (
+    failure.refused?.error ?? {
+      code: failure.kind,
+      message: `${needsNetwork ? 'This needs the network. ' : ''}${failure.message} Then try again.`,
+    }
+  );
 }
 
 /** Asks before typed text is lost. It gives the function that leaves without asking, for after a save. */
@@ -95,7 +129,13 @@ export function useLeaveGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
   usePreventRemove(dirty, async ({ data }) => {
-    const question = { title: 'Leave without saving?', message: 'What you typed here will be lost.', confirmLabel: 'Leave', cancelLabel: 'Stay', danger: true };
+    const question = {
+      title: 'Leave without saving?',
+      message: 'What you typed here will be lost.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      danger: true,
+    };
     if (mayLeave.current || (await confirm(question))) navigation.dispatch(data.action);
   });
   return () => {

@@ -19,7 +19,11 @@ export interface OlderDays<Data> {
 }
 
 /** Splits a range at the cache's floor, and asks the server for the older part. `name` tells one kind of request from another. */
-export function useOlderDays<Data>(name: string, range: DayRange, fetch: (client: ServerClient, older: DayRange) => Promise<Data>): OlderDays<Data> {
+export function useOlderDays<Data>(
+  name: string,
+  range: DayRange,
+  fetch: (client: ServerClient, older: DayRange) => Promise<Data>,
+): OlderDays<Data> {
   const client = useSessionState((state) => state.client);
   const floor = useBooks((state) => (range.from < state.floor ? state.floor : null));
   const cursor = useBooks((state) => floor && state.cursor);
@@ -38,18 +42,30 @@ export function useOlderDays<Data>(name: string, range: DayRange, fetch: (client
     older,
     data: older ? data : undefined,
     loading: !!missing && isFetching,
-    incomplete: missing ? `Incomplete: ${missing} ${isError && !isFetching ? 'is not on this phone, and the server cannot be reached' : 'is still loading'}.` : null,
+    incomplete: missing
+      ? `Incomplete: ${missing} ${isError && !isFetching ? 'is not on this phone, and the server cannot be reached' : 'is still loading'}.`
+      : null,
     retry: () => void refetch(),
   };
 }
 
-const listReply = z.object({ items: z.array(z.looseObject({ deleted: z.boolean().optional() })), cursor: z.string(), more: z.boolean() });
+const listReply = z.object({
+  items: z.array(z.looseObject({ deleted: z.boolean().optional() })),
+  cursor: z.string(),
+  more: z.boolean(),
+});
 
 /** Every page of a list on the server. */
-export async function fetchList<T extends keyof typeof listPaths>(client: ServerClient, table: T, query: Record<string, string | undefined>): Promise<Row<T>[]> {
+export async function fetchList<T extends keyof typeof listPaths>(
+  client: ServerClient,
+  table: T,
+  query: Record<string, string | undefined>,
+): Promise<Row<T>[]> {
   const rows = new Map<unknown, Row<T>>();
-  for (let since: string | undefined, more = true; more; ) {
-    const page: z.infer<typeof listReply> = await client.call('GET', listPaths[table], listReply, { query: { ...query, since } });
+  for (let since: string | undefined, more = true; more;) {
+    const page: z.infer<typeof listReply> = await client.call('GET', listPaths[table], listReply, {
+      query: { ...query, since },
+    });
     for (const item of page.items) {
       if (item.deleted) rows.delete(item.id);
       else rows.set(item.id, fromApi(table, item));
@@ -62,14 +78,21 @@ export async function fetchList<T extends keyof typeof listPaths>(client: Server
 export type RangeRows<T extends DatedTable> = Omit<OlderDays<unknown>, 'data'> & { rows: Row<T>[] };
 
 /** A range's rows, in no order: from the phone where it holds them, and from the server for older days. */
-export function useRange<T extends DatedTable>(table: T, range: DayRange, only: { supplierId?: string; customerId?: string } = {}): RangeRows<T> {
+export function useRange<T extends DatedTable>(
+  table: T,
+  range: DayRange,
+  only: { supplierId?: string; customerId?: string } = {},
+): RangeRows<T> {
   const { supplierId, customerId } = only;
   const held = useCachedRange(table, range);
-  const { data, ...rest } = useOlderDays(`${table} ${supplierId} ${customerId}`, range, (client, older) => fetchList(client, table, { ...older, ...only }));
+  const { data, ...rest } = useOlderDays(`${table} ${supplierId} ${customerId}`, range, (client, older) =>
+    fetchList(client, table, { ...older, ...only }),
+  );
   const overlays = useBooks((state) => (data ? state.overlays : null));
   const rows = useMemo(() => {
     const matches = (row: object): boolean =>
-      (!supplierId || ('supplierId' in row && row.supplierId === supplierId)) && (!customerId || ('customerId' in row && row.customerId === customerId));
+      (!supplierId || ('supplierId' in row && row.supplierId === supplierId)) &&
+      (!customerId || ('customerId' in row && row.customerId === customerId));
     if (!data) return held.filter(matches);
     // The phone's version stands over the server's, and so does its word that a row was moved or deleted.
     const heldIds = new Set(held.map(({ id }) => id));

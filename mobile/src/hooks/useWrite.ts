@@ -4,7 +4,11 @@ import { toast } from '@/src/dialogs';
 import type { SaveOptions } from '@/src/offline/books';
 import { useWork } from './useSession';
 
-export type Write = <M extends Mutation>(mutation: M, body: BodyOf<M>, options?: SaveOptions) => Promise<ResultOf<M> | undefined>;
+export type Write = <M extends Mutation>(
+  mutation: M,
+  body: BodyOf<M>,
+  options?: SaveOptions,
+) => Promise<ResultOf<M> | undefined>;
 
 /** Queues a write from a button that has no form. A refusal is shown as a toast, and gives undefined. */
 export function useWrite(): Write {
