@@ -1,0 +1,15 @@
+import { teamMember, type TeamMember } from '@dairy/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
+import { useSessionState } from './useSession';
+
+const teamReply = z.object({ items: z.array(teamMember) });
+
+/** The present members, each with login and last sync. Only the owner may ask, and it needs the network. */
+export function useTeam(): UseQueryResult<TeamMember[]> {
+  const client = useSessionState((state) => state.client);
+  return useQuery({
+    queryKey: ['team'],
+    queryFn: async () => (await client.call('GET', '/members', teamReply)).items.filter(({ active }) => active),
+  });
+}
