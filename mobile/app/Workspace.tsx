@@ -2,6 +2,7 @@ import type { Business } from '@dairy/domain';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { SessionState } from '@/src/auth/session';
+import { LowStockNotifier } from '@/src/hooks/useAlerts';
 import { WorkContext } from '@/src/hooks/useSession';
 import { useSyncing } from '@/src/hooks/useSyncing';
 import { Tabs } from './Tabs';
@@ -20,6 +21,7 @@ export function Workspace({ books, sender, business }: WorkspaceProps): ReactNod
     <WorkContext value={work}>
       <QueryClientProvider client={queries}>
         <Tabs role={role} />
+        {role === 'owner' && <LowStockNotifier />}
       </QueryClientProvider>
     </WorkContext>
   );

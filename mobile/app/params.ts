@@ -1,5 +1,6 @@
 import type { ApiRow, DayRange, MilkType } from '@dairy/domain';
 import type { RouteProp } from '@react-navigation/native';
+import type { FormTarget } from '@/src/hooks/useWriteForm';
 
 /** A form opened from "Needs attention" starts from that refused write, and replaces it when saved. */
 interface Fixing {
@@ -27,14 +28,30 @@ export type ScreenParams = {
 
   // Dashboard, sales, stock and deliveries
   DashboardHome: undefined;
+  Alerts: undefined;
   SalesHome: undefined;
-  StockHome: undefined;
+  OrderForm: (FormTarget & { customerId?: string }) | undefined;
+  /** `basis` is the order itself, where it is older than the cache. */
+  OrderDetail: { orderId: string; basis?: ApiRow };
+  SaleForm: FormTarget;
+  StandingOrders: Fixing | undefined;
+  StockHome: { lowOnly?: boolean } | undefined;
+  ProductDetail: { productId: string };
+  ProductForm: (FormTarget & { name?: string }) | undefined;
+  StockForm: (Fixing & { productId?: string }) | undefined;
   CustomerList: undefined;
+  CustomerDetail: { customerId: string };
+  CustomerForm: (FormTarget & { name?: string }) | undefined;
   Deliveries: undefined;
   MyRoute: undefined;
+  FailedStopForm: FormTarget;
   Production: undefined;
+  BatchForm: FormTarget | undefined;
   Finance: undefined;
+  Owed: { customerId: string };
+  IncomeForm: FormTarget | undefined;
   Prices: undefined;
+  PriceForm: (Fixing & { productId?: string; from?: string }) | undefined;
 
   // Team, settings and sync
   MoreHome: undefined;

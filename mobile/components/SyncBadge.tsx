@@ -4,7 +4,7 @@ import { useIsWaiting } from '@/src/hooks/useRecords';
 import { Tag } from './Tag';
 
 /** Shown while the record has a change that the server has not accepted. It opens the sync screen. */
-export function SyncBadge({ id }: { id: string | undefined }): ReactNode {
+export function SyncBadge({ id }: { id: string | string[] | undefined }): ReactNode {
   const navigation = useNavigation();
   return (
     useIsWaiting(id) && (

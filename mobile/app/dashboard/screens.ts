@@ -1,1 +1,4 @@
-export const dashboardScreens = {};
+import { Alerts } from './Alerts';
+import { DashboardHome } from './DashboardHome';
+
+export const dashboardScreens = { Alerts, DashboardHome };

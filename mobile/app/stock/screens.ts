@@ -1,1 +1,6 @@
-export const stockScreens = {};
+import { ProductDetail } from './ProductDetail';
+import { ProductForm } from './ProductForm';
+import { StockForm } from './StockForm';
+import { StockHome } from './StockHome';
+
+export const stockScreens = { ProductDetail, ProductForm, StockForm, StockHome };

@@ -51,12 +51,14 @@ export function useHasSynced(): boolean {
   return useBooks(({ cursor }) => cursor !== null);
 }
 
-/** True while the row has a change that the server has not accepted yet. */
-export function useIsWaiting(rowId: string | undefined): boolean {
-  return useBooks(({ overlays, accepted }) => {
-    const overlay = rowId && overlays.get(rowId);
-    return !!overlay && !accepted.has(overlay.writeId);
-  });
+/** True while the row, or any of the rows, has a change that the server has not accepted yet. */
+export function useIsWaiting(rowIds: string | string[] | undefined): boolean {
+  return useBooks(({ overlays, accepted }) =>
+    [rowIds].flat().some((rowId) => {
+      const overlay = rowId && overlays.get(rowId);
+      return !!overlay && !accepted.has(overlay.writeId);
+    }),
+  );
 }
 
 export function useQueueCounts(): { waiting: number; needAttention: number } {

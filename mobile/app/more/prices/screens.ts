@@ -1,1 +1,4 @@
-export const priceScreens = {};
+import { PriceForm } from './PriceForm';
+import { Prices } from './Prices';
+
+export const priceScreens = { PriceForm, Prices };

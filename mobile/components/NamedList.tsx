@@ -1,0 +1,92 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useHasSynced } from '@/src/hooks/useRecords';
+import { useWork } from '@/src/hooks/useSession';
+import { Blank } from './Blank';
+import { Choice } from './Choice';
+import type { NextStep } from './Notice';
+import { Page } from './Page';
+import { RowList } from './RowList';
+import { SearchField } from './SearchField';
+
+export interface Named {
+  id: string;
+  name: string;
+  archived: boolean;
+}
+
+export function inNameOrder<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  const { compare } = new Intl.Collator('en-IN', { numeric: true });
+  return [...items].sort((a, b) => compare(a.name, b.name));
+}
+
+/** For a list with no rows. Until a new phone's first sync, that does not mean that the business has none. */
+export function NoneYet(blank: Parameters<typeof Blank>[0]): ReactNode {
+  return useHasSynced() ? <Blank {...blank} /> : <Blank loading title="Fetching your records…" />;
+}
+
+interface NamedListProps<Item> {
+  title: string;
+  subtitle?: string;
+  items: readonly Item[];
+  /** Searched along with the name. */
+  moreWords?: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactNode;
+  empty: ReactElement;
+  fab?: NextStep;
+}
+
+const SHELVES = [
+  { value: 'current', label: 'Current' },
+  { value: 'archived', label: 'Archived' },
+];
+
+/** A page of records by name, with search. Archived ones are kept apart. */
+export function NamedList<Item extends Named>({
+  items,
+  moreWords,
+  renderRow,
+  header,
+  empty,
+  ...page
+}: NamedListProps<Item>): ReactNode {
+  const { syncNow } = useWork();
+  const [typed, setTyped] = useState('');
+  const [shelf, setShelf] = useState('current');
+  const sorted = useMemo(() => inNameOrder(items), [items]);
+  const hasArchive = items.some(({ archived }) => archived);
+  const words = typed.toLowerCase().split(/\s+/);
+  const found = sorted.filter((item) => {
+    const text = `${item.name} ${moreWords?.(item) ?? ''}`.toLowerCase();
+    return item.archived === (hasArchive && shelf === 'archived') && words.every((word) => text.includes(word));
+  });
+  return (
+    <Page
+      {...page}
+      scroll={false}
+      above={
+        items.length > 0 && (
+          <>
+            <SearchField value={typed} onChange={setTyped} />
+            {hasArchive && <Choice variant="chips" label="Show" options={SHELVES} value={shelf} onChange={setShelf} />}
+          </>
+        )
+      }
+    >
+      <RowList
+        data={found}
+        keyOf={({ id }) => id}
+        renderRow={renderRow}
+        header={header}
+        onRefresh={syncNow}
+        empty={
+          typed.trim() ? (
+            <Blank icon="magnify" title="Nothing matches" message="Check the spelling, or try fewer letters." />
+          ) : (
+            empty
+          )
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,12 @@
+export async function mayNotify(): Promise<boolean> {
+  return Notification.permission === 'granted';
+}
+
+export async function askToNotify(): Promise<boolean> {
+  return (await Notification.requestPermission()) === 'granted';
+}
+
+export async function showNotification(id: string, title: string, body: string): Promise<void> {
+  // The tag makes one notification of the same alert from several tabs.
+  new Notification(title, { body, tag: id });
+}
