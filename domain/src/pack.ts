@@ -10,7 +10,7 @@ export interface Packed {
 }
 
 function packColumn(values: unknown[], isText: boolean): PackedColumn {
-  if (values.every((value) => value === values[0])) return { all: values[0] };
+  if (values.every((value) => value === values[0])) return { all: values[0] ?? null };
   if (!isText) return values;
   const places = new Map<unknown, number>();
   const at = values.map((value) => places.get(value) ?? places.set(value, places.size).size - 1);

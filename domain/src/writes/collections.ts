@@ -54,7 +54,8 @@ async function entryToChange(context: Context, rev: number | undefined): Promise
   const entry = await targetAt(context, 'collections', rev);
   checkDate(context, entry.date);
   // Nothing proves when a change was made, so an operator's has until the end of the next day to arrive.
-  if (context.role !== 'owner' && dayOf(context.now) > shiftDay(entry.date, 1)) {
+  // Only the server can judge that: a phone may be replaying a change that did arrive in time.
+  if (context.role !== 'owner' && context.stage === 'server' && dayOf(context.now) > shiftDay(entry.date, 1)) {
     throw new Refusal(403, 'too_late', 'This change reached the server too late. Ask the owner to make it.');
   }
   return entry;
@@ -131,6 +132,11 @@ export const editCollection = defineRule({
   input: entryInput.partial().extend({ ifRev }),
   async run(context, { ifRev: rev, rateCardId, ...changes }): Promise<Collection> {
     const entry = await entryToChange(context, rev);
+    // A form may send back the entry's own card and milk type, which must not follow it to another date or supplier.
+    if (context.stage === 'first') {
+      if (rateCardId === entry.rateCardId) rateCardId = undefined;
+      if (changes.milkType === entry.milkType) changes.milkType = undefined;
+    }
     const next = withChanges(entry, changes);
     checkDate(context, next.date);
     if (next.supplierId !== entry.supplierId) {

@@ -23,20 +23,15 @@ type Priced = Pick<Order, 'lines' | 'total'>;
 /** ₹10 crore. */
 const HIGHEST_TOTAL: Paise = 10_000_000_000;
 
-/** `before` holds the lines that an edited order already had. They keep their prices, and their products may be inactive. */
-async function priceLines(
-  context: Context,
-  asked: AskedLines,
-  date: Day,
-  before: Order['lines'] = [],
-): Promise<Priced> {
+/** The lines that an edited order had `before` may have inactive products, and keep their prices unless it moves. */
+async function priceLines(context: Context, asked: AskedLines, date: Day, before?: Order): Promise<Priced> {
   const lines: Order['lines'] = [];
   for (const [index, { productId, qty, priceId }] of asked.entries()) {
     const field = `lines.${index}.productId`;
     const product = await context.need('products', productId, field);
-    const kept = before.find((line) => line.productId === productId);
+    const kept = before?.lines.find((line) => line.productId === productId);
     if (!kept && !isOnSale(product)) throw brokenRule('inactive_product', `${product.name} is not active.`, field);
-    const namedId = priceId ?? kept?.priceId;
+    const namedId = priceId ?? (date === before?.date ? kept?.priceId : undefined);
     const price = namedId
       ? await context.need('prices', namedId, `lines.${index}.priceId`)
       : inEffect(await context.read.find('prices', { productId }), date);
@@ -104,7 +99,7 @@ export const editOrder = defineRule({
     }
     return revise(context, 'orders', order, {
       ...changes,
-      ...(await priceLines(context, lines, date, date === order.date ? order.lines : [])),
+      ...(await priceLines(context, lines, date, order)),
     });
   },
   pin: (order) => ({ lines: pinnedLines(order) }),
