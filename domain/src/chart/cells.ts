@@ -54,7 +54,9 @@ function splitBy(text: string, delimiter: string): Split {
       if (field.trim()) cells.push(readCell(field.trim(), index + 1, place + 1));
     });
     if (cells.length) split.lines.push({ row: index + 1, width: fields.length, cells: cells as ChartLine['cells'] });
-    if (fields.length > 1) split.figures += cells.filter(({ number }) => number).length;
+    // Commas in a row that has other separators are decimal points.
+    if (fields.length > 1 && !fields.some((field) => /[;\t]/.test(field)))
+      split.figures += cells.filter(({ number }) => number).length;
   }
   return split;
 }

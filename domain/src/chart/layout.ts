@@ -19,12 +19,14 @@ const isStep = ({ number }: ChartCell): boolean => number !== undefined && Numbe
 const hasNumber = ({ cells }: ChartLine): boolean => cells.some(({ number }) => number);
 const lastColumn = ({ cells }: ChartLine): number => cells[cells.length - 1]!.column;
 
-/** The cells after any corner label, if they are mostly percentages. */
+/** The cells after any corner label, if at least half of them are percentages. */
 function stepsOf({ cells }: ChartLine): ChartCell[] | undefined {
-  // Milk analysers put a zero in the corner.
-  const start = cells.findIndex(({ number }, index) => number && (index > 0 || number !== '0'));
+  // A zero can stand in the corner. A mistyped decimal is no label, and is kept so that it gets named.
+  const start = cells.findIndex(({ number, text }, index) =>
+    number ? index > 0 || number !== '0' : /^\d{1,2}[.,]\S{0,3}$/.test(text),
+  );
   const steps = cells.slice(start);
-  return start >= 0 && steps.filter(isStep).length * 2 > steps.length ? steps : undefined;
+  return start >= 0 && steps.filter(isStep).length * 2 >= steps.length ? steps : undefined;
 }
 
 /** Whether a row under the header is remarks. One that may be a row of rates with a mistyped fat is not. */
@@ -55,11 +57,10 @@ export function findLayout(allLines: ChartLine[]): ChartLayout {
     const next = lines[index + 1];
     if (!steps || !next) continue;
     const [{ column }, fat] = [steps[0]!, next.cells[0]];
-    if (fat.number && fat.column < column) return layoutFrom(lines, index, 0, fat.column);
+    if (isStep(fat) && fat.column < column) return layoutFrom(lines, index, 0, fat.column);
     const isOneShort = next.width === line.width + 1 || (next.width === line.width && widest === lastColumn(line) + 1);
-    // Under a likely header, a row of small numbers is a row of that chart and must not start a new one.
-    const isFirst = !likeliest || likeliest.steps.length < steps.length - 1 || likeliest.index === index - 1;
-    if (fat.number && fat.column === column && line.cells[0] === steps[0] && isOneShort && isFirst)
+    // A header with no corner looks much like a row of rates, so it must be percentages alone.
+    if (isStep(fat) && fat.column === column && isOneShort && line.cells.every(isStep))
       return layoutFrom(lines, index, 1, column);
     if (column > 1 && steps.length > (likeliest?.steps.length ?? 0)) likeliest = { index, steps };
   }

@@ -28,16 +28,20 @@ function readFigure(cell: ChartCell, field: z.ZodType<number, string>): number {
   return data;
 }
 
+/** Neighbours this far apart mean a lost decimal point: 65 for 6.5. */
+const WIDEST_STEP: Percent = 100;
+
 /** Steps may rise or fall. One that breaks the order is a slip, and sorting would hide it. */
 function readSteps(cells: ChartCell[], label: 'Fat' | 'SNF'): Percent[] {
   const steps = cells.map((cell) => readFigure(cell, CELL_FIELDS[label]));
-  const rises = steps[0]! < steps[steps.length - 1]!;
-  steps.forEach((step, index) => {
+  const rises = steps[0]! < steps[1]!;
+  for (let index = 1; index < steps.length; index++) {
+    const [before, step] = [steps[index - 1]!, steps[index]!];
     const name = `${label} ${showTyped(step, 1)}`;
     if (steps.indexOf(step) < index) throw new ChartFault(`${name} appears twice.`, cells[index]);
-    if (index > 0 && step > steps[index - 1]! !== rises && steps.lastIndexOf(steps[0]!) === 0)
-      throw new ChartFault(`${name} is out of order after ${showTyped(steps[index - 1]!, 1)}.`, cells[index]);
-  });
+    if (Math.abs(step - before) > WIDEST_STEP || before < step !== rises)
+      throw new ChartFault(`${name} does not follow from ${showTyped(before, 1)}.`, cells[index]);
+  }
   return steps;
 }
 
@@ -47,15 +51,23 @@ function fatCell({ row, cells: [first] }: ChartLine, { fatColumn }: ChartLayout)
   return first;
 }
 
-function readRates(line: ChartLine, places: Map<number, number>, lastColumn: number): (string | null)[] {
-  if (line.width < lastColumn) {
+function strayCell(cell: ChartCell, { header, offset }: ChartLayout): ChartFault {
+  const above = header.cells.find(({ column }) => column + offset === cell.column);
+  return above
+    ? new ChartFault(`${quoted(above)} is not an SNF value.`, above)
+    : new ChartFault(`${quoted(cell)} has no SNF above it in row ${header.row}.`, cell);
+}
+
+/** `places` gives each column of the sheet its place in the chart. */
+function readRates(line: ChartLine, layout: ChartLayout, places: Map<number, number>): (string | null)[] {
+  if (line.width < Math.max(...places.keys())) {
     const at = { row: line.row, column: line.width + 1 };
     throw new ChartFault('this row is shorter than the SNF row. Put - in each cell that has no rate.', at);
   }
   const rates = new Array<string | null>(places.size).fill(null);
   for (const cell of line.cells.slice(1)) {
     const place = places.get(cell.column);
-    if (place === undefined) throw new ChartFault(`${quoted(cell)} has no SNF above it.`, cell);
+    if (place === undefined) throw strayCell(cell, layout);
     const rate = cell.isDash ? 0 : readFigure(cell, CELL_FIELDS.Rate);
     if (rate) rates[place] = toFixed(rate, 2);
   }
@@ -114,9 +126,10 @@ function chartFrom(text: string): ChartBody {
     'Fat',
   );
   refuseTransposed(layout, fat, snf);
-  const columns = layout.snf.map(({ column }) => column + offset);
-  const places = new Map(columns.map((column, place) => [column, place]));
-  const rates = body.map((line) => readRates(line, places, Math.max(...columns)));
+  if (Math.max(...snf) < LOWEST_SNF)
+    throw new ChartFault('no SNF in this row reaches 7%, so no entry would have a rate.', layout.snf[0]);
+  const places = new Map(layout.snf.map(({ column }, place) => [column + offset, place]));
+  const rates = body.map((line) => readRates(line, layout, places));
   if (!rates.some((row) => row.some(Boolean))) throw new ChartFault('The chart has no rates.');
 
   const rising = <Item>(steps: Percent[], items: Item[]): Item[] =>
