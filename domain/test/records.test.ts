@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { fromApi, hiddenColumns, mayRead, packRows, TABLE_NAMES, tables, toApi, unpackRows, writeRoutes } from '../src';
+import { instant } from '../src/columns';
+import { Dairy, storedEntry } from './dairy';
+
+/** Any value in memory, from a column's own codec. */
+function anyValue(schema: any): fc.Arbitrary<unknown> {
+  if (schema === instant.api) return fc.nat(4e9).map((seconds) => seconds * 1000 + 7);
+  const { def } = schema;
+  const byType = {
+    string: () => fc.oneof(fc.constantFrom('a', 'all', ''), fc.string({ unit: 'grapheme', maxLength: 4 })),
+    number: () => fc.nat(),
+    pipe: () => fc.integer(),
+    boolean: () => fc.boolean(),
+    enum: () => fc.constantFrom(...schema.options),
+    nullable: () => fc.option(anyValue(def.innerType)),
+    array: () => fc.array(anyValue(def.element), { maxLength: 3 }),
+    object: () => anyObject(def.shape),
+  };
+  return byType[def.type]();
+}
+
+function anyObject(shape: object): fc.Arbitrary<any> {
+  const fields = Object.entries(shape).map(([name, field]) => [name, anyValue(field.api ?? field)]);
+  return fc.record(Object.fromEntries(fields));
+}
+
+const asSent = (value: unknown) => JSON.parse(JSON.stringify(value));
+
+describe.each(TABLE_NAMES)('%s', (table) => {
+  const anyRow = anyObject(tables[table]);
+
+  test('survive packing', () => {
+    fc.assert(
+      fc.property(fc.array(anyRow), (rows) => {
+        expect(unpackRows(table, asSent(packRows(table, rows)))).toEqual(rows);
+      }),
+      { numRuns: 30, examples: [[[]]] },
+    );
+  });
+
+  test('survive the API', () => {
+    fc.assert(
+      fc.property(anyRow, (values) => {
+        const row = { ...values, deleted: false };
+        expect(fromApi(table, asSent(toApi(table, row)))).toEqual(row);
+      }),
+      { numRuns: 30 },
+    );
+  });
+});
+
+test('the API has fixed places, and shows nothing of a deleted record', () => {
+  const entry = storedEntry();
+  expect(toApi('collections', entry)).toMatchObject({ litres: '10.00', fatPct: '4.5', amount: '420.00' });
+  expect(toApi('collections', { ...entry, deleted: true })).toEqual({ id: entry.id, deleted: true });
+});
+
+test('a page with a short column is not read', () => {
+  const packed = packRows('collections', [storedEntry(), storedEntry()]);
+  expect(() => unpackRows('collections', { ...packed, count: 3 })).toThrow('wrong length');
+});
+
+describe('roles', () => {
+  test('a hidden column does not leave the server', async () => {
+    const dairy = new Dairy();
+    await dairy.customer({ standingOrder: [{ productId: await dairy.product(), qty: '1' }] });
+    const packed = packRows('customers', dairy.all('customers'), hiddenColumns('delivery', 'customers'));
+    expect(unpackRows('customers', packed)).toMatchObject([{ address: 'Station Road', standingOrder: null }]);
+  });
+
+  test.each([
+    ['operator', ['suppliers', 'rateCards', 'collections']],
+    ['delivery', ['customers', 'products', 'orders', 'assignments']],
+  ] as const)('%s reads only what the job needs', (role, readable) => {
+    expect(TABLE_NAMES.filter((table) => mayRead(role, table))).toEqual(readable);
+  });
+
+  test.each([
+    [
+      'operator',
+      ['addSupplier', 'editSupplier', 'deleteSupplier', 'addCollection', 'editCollection', 'deleteCollection'],
+    ],
+    ['delivery', ['closeStop']],
+  ] as const)('%s is refused every other write', async (role, allowed) => {
+    const dairy = new Dairy();
+    const open = [];
+    for (const name of [...Object.keys(writeRoutes), 'removeMember'] as any[])
+      if ((await dairy.attempt(name, {}, dairy.member(role))).status !== 403) open.push(name);
+    expect(open).toEqual(allowed);
+  });
+});

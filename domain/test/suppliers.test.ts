@@ -1,0 +1,65 @@
+import { beforeEach, expect, test } from 'vitest';
+import { Dairy, milkFrom } from './dairy';
+
+let dairy: Dairy;
+beforeEach(async () => {
+  dairy = new Dairy();
+  await dairy.card();
+});
+
+test('a supplier takes the next free number, and names may repeat', async () => {
+  const numbers = [];
+  for (const number of [undefined, 40, undefined, 99_999, undefined])
+    numbers.push((await dairy.supplier({ number })).number);
+  expect(numbers).toEqual([1, 40, 41, 99_999, 2]);
+});
+
+test.each([0, 100_000, 1.5, '7'])('number %j is refused', async (number) => {
+  const refusal = await dairy.attempt('addSupplier', { name: 'Ram', milkType: 'cow', number });
+  expect(refusal).toMatchObject({ status: 422, field: 'number' });
+});
+
+test('the form refuses a taken number, but the server keeps the supplier and renumbers', async () => {
+  await dairy.supplier({ number: 7 });
+  const second = { name: 'Sita', milkType: 'cow', number: 7 };
+  expect(await dairy.attempt('addSupplier', second, { stage: 'first' })).toMatchObject({
+    message: 'Number 7 belongs to Ram Patil.',
+  });
+  expect(await dairy.write('addSupplier', second)).toMatchObject({ name: 'Sita', number: 8 });
+});
+
+test('an edit cannot take a number, and changes only what it names', async () => {
+  await dairy.supplier();
+  const { id: target } = await dairy.supplier({ village: 'Wadgaon', phone: '9123456789' });
+  expect(await dairy.attempt('editSupplier', { number: 1 }, { target })).toMatchObject({ code: 'number_taken' });
+  expect(await dairy.write('editSupplier', { number: 2, phone: ' ' }, { target })).toMatchObject({
+    village: 'Wadgaon',
+    phone: null,
+  });
+});
+
+test('a second create with one id is a conflict', async () => {
+  const { id } = await dairy.supplier();
+  expect(await dairy.attempt('addSupplier', { id, name: 'Sita', milkType: 'cow' })).toMatchObject({
+    status: 409,
+    current: { name: 'Ram Patil' },
+  });
+});
+
+test('one with entries is archived, still takes a late entry, and can be restored', async () => {
+  const supplier = await dairy.supplier();
+  const target = supplier.id;
+  await dairy.write('addCollection', milkFrom(supplier));
+  expect(await dairy.write('deleteSupplier', {}, { target })).toMatchObject({ archived: true, deleted: false });
+  await dairy.write('addCollection', milkFrom(supplier, { shift: 'evening' }));
+  expect(await dairy.write('editSupplier', { archived: false }, { target })).toMatchObject({ archived: false });
+});
+
+test('a deleted one comes back archived when an entry arrives, under a free number', async () => {
+  const supplier = await dairy.supplier();
+  await dairy.write('deleteSupplier', {}, { target: supplier.id });
+  expect(dairy.all('suppliers')).toEqual([]);
+  await dairy.supplier({ number: 1 });
+  await dairy.write('addCollection', milkFrom(supplier));
+  expect(dairy.row('suppliers', supplier.id)).toMatchObject({ deleted: false, archived: true, number: 2 });
+});
