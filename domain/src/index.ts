@@ -12,6 +12,7 @@ export * from './figures';
 export * from './numbers';
 export * from './pack';
 export * from './rates';
+export * from './rateWords';
 export * from './refusal';
 export * from './report';
 export * from './revenue';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Day } from './dates';
+import { countDays, shiftDay, type Day, type DayRange } from './dates';
 import { scale, type Paise, type Percent, type Quantity } from './numbers';
 import { SHIFTS, type Collection, type Supplier } from './tables';
 
@@ -98,4 +98,18 @@ export function buildReport({ bySupplier, byDay }: Tallies, suppliers: readonly 
     days: days.sort((a, b) => (a.date < b.date ? -1 : 1)),
     totals: summarise(Object.values(bySupplier)),
   };
+}
+
+/** More bars than this would be thinner than a pixel. */
+const MOST_CHART_DAYS = 366;
+
+/** The range's days up to today, with zero for a day without milk. Of a longer range, the last year. */
+export function litresPerDay({ days }: CollectionReport, range: DayRange, today: Day): { day: Day; value: Quantity }[] {
+  const litres = new Map(days.map((day) => [day.date, day.litres]));
+  const to = range.to < today ? range.to : today;
+  const length = Math.min(countDays({ from: range.from, to }), MOST_CHART_DAYS);
+  return Array.from({ length }, (_, index) => {
+    const day = shiftDay(to, index + 1 - length);
+    return { day, value: litres.get(day) ?? 0 };
+  });
 }

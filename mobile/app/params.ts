@@ -24,6 +24,8 @@ export type ScreenParams = {
   // Rates and reports
   MilkRates: undefined;
   RateCardForm: (Fixing & { milkType?: MilkType }) | undefined;
+  RateCardDetail: { cardId: string };
+  Reprice: (Fixing & { range?: DayRange }) | undefined;
   Statement: { supplierId: string; range: DayRange };
 
   // Dashboard, sales, stock and deliveries

@@ -1,1 +1,3 @@
-export const reportScreens = {};
+import { Statement } from './Statement';
+
+export const reportScreens = { Statement };

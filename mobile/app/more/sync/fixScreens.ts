@@ -10,4 +10,5 @@ export const fixScreens: Partial<Record<Mutation, ScreenName>> = {
   editSupplier: 'SupplierForm',
 
   addRateCard: 'RateCardForm',
+  repriceCollections: 'Reprice',
 };

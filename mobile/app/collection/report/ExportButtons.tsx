@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Button, Column, Inline, toast } from '@/components';
+import type { HtmlDocument, TextDocument } from '@/src/platform/documents';
+import { printHtml, sharePdf } from '@/src/platform/print';
+import { shareFile } from '@/src/platform/share';
+
+interface ExportButtonsProps {
+  /** A document is made only when it is asked for. */
+  pdf: () => HtmlDocument;
+  csv?: () => TextDocument;
+}
+
+const orExplain = (exporting: Promise<void>): Promise<void> =>
+  exporting.catch((error: Error) => toast(`Not exported. ${error.message}`));
+
+export function ExportButtons({ pdf, csv }: ExportButtonsProps): ReactNode {
+  return (
+    <Inline wrap>
+      <Column style={{ flexGrow: 1 }}>
+        <Button variant="outline" label="Export PDF" onPress={() => orExplain(printHtml(pdf()))} />
+      </Column>
+      {csv && <Button variant="outline" label="CSV" onPress={() => orExplain(shareFile(csv()))} />}
+      <Column style={{ flexGrow: 1 }}>
+        <Button label="Share" icon="share-variant-outline" onPress={() => orExplain(sharePdf(pdf()))} />
+      </Column>
+    </Inline>
+  );
+}

@@ -1,0 +1,47 @@
+import { shiftDay, showInstant, startOfDay, type DayRange } from '@dairy/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Column, Heading, ListRow, Tag, Txt } from '@/components';
+import { SYNCED_LATELY_MS } from '@/src/hooks/useRangeNotes';
+import { useRows, useSyncStatus } from '@/src/hooks/useRecords';
+import { useTeam } from '@/src/hooks/useTeam';
+
+/** For the owner: an operator's entries are in no report until that phone has synced. */
+export function OperatorPhones({ range }: { range: DayRange }): ReactNode {
+  const hasOperators = useRows('members').some(({ role, active }) => active && role === 'operator');
+  return hasOperators && <LastSyncs range={range} />;
+}
+
+function LastSyncs({ range }: { range: DayRange }): ReactNode {
+  const { data: team, isError, refetch } = useTeam();
+  const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) void refetch({ cancelRefetch: false });
+  }, [isFocused, ownSyncAt, refetch]);
+  // A phone that has synced since the range ended has nothing more for it.
+  const upToDate = Math.min(startOfDay(shiftDay(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
+  return (
+    <Column gap={0}>
+      <Heading title="Operators’ phones" />
+      {!team && (
+        <Txt size={14} muted>
+          {isError ? 'Seeing when they last synced needs the network.' : 'Asking when they last synced…'}
+        </Txt>
+      )}
+      {team
+        ?.filter(({ role }) => role === 'operator')
+        .map(({ id, name, lastSyncAt }) => (
+          <ListRow
+            key={id}
+            title={name}
+            detail={lastSyncAt ? `Last synced ${showInstant(Date.parse(lastSyncAt))}` : 'Has never synced'}
+            tags={
+              !!lastSyncAt &&
+              Date.parse(lastSyncAt) < upToDate && <Tag icon="cloud-off-outline" label="may hold more entries" />
+            }
+          />
+        ))}
+    </Column>
+  );
+}

@@ -1,0 +1,147 @@
+import {
+  byTurn,
+  SHIFT_NAMES,
+  SHIFTS,
+  showDay,
+  showMoney,
+  showQuantity,
+  showRange,
+  showSupplier,
+  statementFileName,
+  statementHtml,
+  summariseEntries,
+  toFixed,
+  type Collection,
+} from '@dairy/domain';
+import groupBy from 'lodash/groupBy';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '@/app/params';
+import { Blank, Page, RowList, SyncBadge, Txt } from '@/components';
+import { space } from '@/constants/tokens';
+import { useRange } from '@/src/hooks/useRange';
+import { useRangeNotes } from '@/src/hooks/useRangeNotes';
+import { useRow } from '@/src/hooks/useRecords';
+import { useWork } from '@/src/hooks/useSession';
+import { usePalette } from '@/src/theme';
+import { ExportButtons } from './ExportButtons';
+import { NoEntries } from './NoEntries';
+import { RangeNotes } from './RangeNotes';
+import { SummaryTiles } from './SummaryTiles';
+
+/** One supplier's entries for a range: a line a day, with morning and evening side by side. */
+export function Statement({ route }: ScreenProps<'Statement'>): ReactNode {
+  const { supplierId, range } = route.params;
+  const { business, syncNow } = useWork();
+  const supplier = useRow('suppliers', supplierId);
+  const { rows: entries, ...olderDays } = useRange('collections', range, { supplierId });
+  const notes = useRangeNotes({ range, supplierId }, olderDays);
+  const days = useMemo(() => Object.values(groupBy([...entries].sort(byTurn), 'date')), [entries]);
+  const heading = { business, range, notes: notes.map(({ text }) => text) };
+  const hasMilk = entries.length > 0;
+
+  if (!supplier) {
+    return (
+      <Page title="Statement" onRefresh={syncNow}>
+        <Blank title="This supplier is not on this phone yet" action={{ label: 'Sync now', onPress: syncNow }} />
+      </Page>
+    );
+  }
+  const pdf = (): { html: string; fileName: string } => ({
+    html: statementHtml(supplier, entries, heading),
+    fileName: statementFileName(supplier, heading),
+  });
+  return (
+    <Page title="Statement" subtitle={showRange(range)} scroll={false} footer={hasMilk && <ExportButtons pdf={pdf} />}>
+      <RowList
+        data={days}
+        keyOf={([first]) => first!.date}
+        renderRow={(day) => <DayLine entries={day} />}
+        onRefresh={syncNow}
+        header={
+          <>
+            <Txt semibold>{showSupplier(supplier)}</Txt>
+            <RangeNotes notes={notes} />
+            {hasMilk && <SummaryTiles totals={summariseEntries(entries)} />}
+            {hasMilk && <ColumnNames />}
+          </>
+        }
+        empty={<NoEntries notes={notes} />}
+      />
+    </Page>
+  );
+}
+
+function ColumnNames(): ReactNode {
+  return (
+    <View style={styles.names}>
+      <Txt size={14} semibold muted style={[styles.date, styles.name]} maxFontSizeMultiplier={1}>
+        Day
+      </Txt>
+      {SHIFTS.map((shift) => (
+        <Txt key={shift} size={14} semibold muted align="right" style={[styles.shift, styles.name]}>
+          {SHIFT_NAMES[shift]}
+        </Txt>
+      ))}
+    </View>
+  );
+}
+
+function DayLine({ entries }: { entries: Collection[] }): ReactNode {
+  const palette = usePalette();
+  const [day, month] = showDay(entries[0]!.date).split(' ');
+  return (
+    <View testID="statement-day" style={[styles.line, { borderColor: palette.hairline }]}>
+      <View style={styles.date}>
+        <Txt semibold maxFontSizeMultiplier={1.3}>
+          {day}
+        </Txt>
+        <Txt size={14} muted maxFontSizeMultiplier={1.3}>
+          {month}
+        </Txt>
+      </View>
+      {SHIFTS.map((shift) => {
+        // Two can share a slot on an old day, until the server has refused the one that is waiting.
+        const inSlot = entries.filter((entry) => entry.shift === shift);
+        return (
+          <View key={shift} style={styles.shift}>
+            {inSlot.map((entry) => (
+              <EntryCell key={entry.id} entry={entry} />
+            ))}
+            {inSlot.length === 0 && (
+              <Txt muted align="right" aria-label={`${SHIFT_NAMES[shift]}: no milk`}>
+                —
+              </Txt>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function EntryCell({ entry }: { entry: Collection }): ReactNode {
+  return (
+    <View style={styles.cell}>
+      <Txt semibold align="right" aria-label={`${SHIFT_NAMES[entry.shift]}: ${showMoney(entry.amount)}`}>
+        {showMoney(entry.amount)}
+      </Txt>
+      <Txt size={14} align="right">
+        {showQuantity(entry.litres)} × {showMoney(entry.rate)}
+      </Txt>
+      <Txt size={14} muted align="right">
+        Fat {toFixed(entry.fatPct, 1)} · SNF {toFixed(entry.snfPct, 1)}
+      </Txt>
+      <SyncBadge id={entry.id} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flexDirection: 'row', gap: space.xs, paddingTop: space.sm },
+  name: { textTransform: 'uppercase' },
+  line: { flexDirection: 'row', gap: space.xs, paddingVertical: space.sm, borderBottomWidth: 1 },
+  date: { width: 40 },
+  shift: { flex: 1 },
+  cell: { alignItems: 'flex-end' },
+});
