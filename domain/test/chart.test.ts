@@ -1,16 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CHART_CHARACTERS, rateTermsInput, readChart, toFixed } from '../src';
-import './dairy';
+import { smallChart as chart } from './dairy';
 
-const chart = {
-  fat: ['6.0', '6.5'],
-  snf: ['8.0', '8.8'],
-  rates: [
-    ['28.84', '37.62'],
-    ['31.10', null],
-  ],
-};
 const BODY = '6.0,28.84,37.62\n6.5,31.10,';
 const CSV = `Fat/SNF,8.0,8.8\n${BODY}`;
 

@@ -141,3 +141,12 @@ export function storedSupplier(number: number, name: string, values: Partial<Sup
   const rest = { deleted: false, rev: 1, phone: null, village: null, milkType: 'cow', archived: false } as const;
   return { id: `s${number}`, number, name, ...rest, ...values };
 }
+
+export const smallChart = {
+  fat: ['6.0', '6.5'],
+  snf: ['8.0', '8.8'],
+  rates: [
+    ['28.84', '37.62'],
+    ['31.10', null],
+  ],
+};

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { entryBody, planRepricing, quoteRate, writeRoutes } from '../src';
-import { Dairy, milkFrom, TODAY } from './dairy';
+import { Dairy, milkFrom, smallChart as chart, TODAY } from './dairy';
 
 let dairy: Dairy;
 let supplier;
@@ -14,14 +14,6 @@ const add = (values = {}) => dairy.write('addCollection', milkFrom(supplier, val
 const tryAdd = (values = {}) => dairy.attempt('addCollection', milkFrom(supplier, values));
 const edit = (entry, changes, options = {}) => dairy.write('editCollection', changes, { target: entry.id, ...options });
 const NO_RATE = { status: 422, code: 'no_rate', field: 'rateOverride' };
-const chart = {
-  fat: ['6.0', '6.5'],
-  snf: ['8.0', '8.8'],
-  rates: [
-    ['28.84', '37.62'],
-    ['31.10', null],
-  ],
-};
 
 describe('a formula', () => {
   test.each([
