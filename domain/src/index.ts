@@ -9,6 +9,7 @@ export { reportFileName, statementFileName, type DocumentHeading } from './docum
 export * from './documents/printed';
 export * from './fields';
 export * from './figures';
+export * from './lines';
 export * from './numbers';
 export * from './pack';
 export * from './rates';

@@ -11,8 +11,18 @@ interface LayoutProps {
 }
 
 /** One under another. */
-export function Column({ gap = space.md, grow, style, children }: LayoutProps): ReactNode {
-  return <View style={[{ gap }, grow && { flex: 1 }, style]}>{children}</View>;
+export function Column({
+  gap = space.md,
+  grow,
+  style,
+  testID,
+  children,
+}: LayoutProps & { testID?: string }): ReactNode {
+  return (
+    <View testID={testID} style={[{ gap }, grow && { flex: 1 }, style]}>
+      {children}
+    </View>
+  );
 }
 
 /** In a line, each at its own width. */

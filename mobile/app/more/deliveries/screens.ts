@@ -1,1 +1,5 @@
-export const deliveryScreens = {};
+import { Deliveries } from './Deliveries';
+import { FailedStopForm } from './FailedStopForm';
+import { MyRoute } from './MyRoute';
+
+export const deliveryScreens = { Deliveries, FailedStopForm, MyRoute };

@@ -1,1 +1,5 @@
-export const financeScreens = {};
+import { Finance } from './Finance';
+import { IncomeForm } from './IncomeForm';
+import { Owed } from './Owed';
+
+export const financeScreens = { Finance, IncomeForm, Owed };

@@ -1,1 +1,4 @@
-export const productionScreens = {};
+import { BatchForm } from './BatchForm';
+import { Production } from './Production';
+
+export const productionScreens = { BatchForm, Production };

@@ -11,4 +11,19 @@ export const fixScreens: Partial<Record<Mutation, ScreenName>> = {
 
   addRateCard: 'RateCardForm',
   repriceCollections: 'Reprice',
+
+  addCustomer: 'CustomerForm',
+  editCustomer: 'CustomerForm',
+  addProduct: 'ProductForm',
+  editProduct: 'ProductForm',
+  addPrice: 'PriceForm',
+  adjustStock: 'StockForm',
+  addBatch: 'BatchForm',
+  editBatch: 'BatchForm',
+  addOrder: 'OrderForm',
+  editOrder: 'OrderForm',
+  addStandingOrders: 'StandingOrders',
+  recordSale: 'SaleForm',
+  addIncome: 'IncomeForm',
+  editIncome: 'IncomeForm',
 };

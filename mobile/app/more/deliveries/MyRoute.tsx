@@ -1,0 +1,87 @@
+import { dayOf, showCount, showDay, type Assignment, type Day } from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
+import { useMemo, type ReactNode } from 'react';
+import { Column, Contact, IconButton, Inline, NoneYet, Page, RowList, Tag, Txt } from '@/components';
+import { space } from '@/constants/tokens';
+import { useNames, type Names } from '@/src/hooks/useNames';
+import { useRow, useRows } from '@/src/hooks/useRecords';
+import { useToday, useWork } from '@/src/hooks/useSession';
+import { usePalette } from '@/src/theme';
+import { StopButtons } from './StopButtons';
+import { StopTags } from './StopTags';
+
+function Stop({ stop, today, names }: { stop: Assignment; today: Day; names: Names }): ReactNode {
+  const palette = usePalette();
+  const order = useRow('orders', stop.orderId);
+  const customer = useRow('customers', order?.customerId);
+  const pending = stop.outcome === 'pending';
+  return (
+    <Column
+      testID="stop"
+      gap={space.sm}
+      style={{ paddingVertical: space.page, borderBottomWidth: 1, borderColor: palette.hairline }}
+    >
+      {pending && stop.date < today && <Tag danger label={`Overdue since ${showDay(stop.date)}`} />}
+      <Column gap={0}>
+        <Txt semibold size={pending ? 20 : 16} muted={!pending}>
+          {names.customer(order?.customerId)}
+        </Txt>
+        {pending && customer && <Contact customer={customer} />}
+      </Column>
+      {order && <Txt muted={!pending}>{names.lines(order.lines)}</Txt>}
+      {pending ? (
+        // The key keeps one stop's refusal from showing in a recycled row.
+        order && <StopButtons key={stop.id} stop={stop} order={order} />
+      ) : (
+        <Inline wrap>
+          <StopTags stop={stop} />
+        </Inline>
+      )}
+    </Column>
+  );
+}
+
+export function MyRoute(): ReactNode {
+  const navigation = useNavigation();
+  const { syncNow } = useWork();
+  const names = useNames();
+  const today = useToday();
+  const assignments = useRows('assignments');
+  // A closed stop keeps its place, so that a second tap cannot land on the next customer's button.
+  const stops = useMemo(
+    () =>
+      sortBy(
+        assignments.filter(
+          ({ withdrawn, date, closedAt }) =>
+            !withdrawn && date <= today && (closedAt === null || dayOf(closedAt) === today),
+        ),
+        ['date', 'assignedAt', 'id'],
+      ),
+    [assignments, today],
+  );
+  const left = stops.filter(({ outcome }) => outcome === 'pending').length;
+  return (
+    <Page
+      title="My route"
+      subtitle={`${showDay(today)} · ${showCount(left, 'stop')} left`}
+      actions={<IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />}
+      scroll={false}
+    >
+      <RowList
+        data={stops}
+        keyOf={({ id }) => id}
+        onRefresh={syncNow}
+        renderRow={(stop) => <Stop stop={stop} today={today} names={names} />}
+        empty={
+          <NoneYet
+            icon="truck-outline"
+            title="No stops today"
+            message="They appear here when the owner assigns them."
+            action={{ label: 'Check again', onPress: syncNow }}
+          />
+        }
+      />
+    </Page>
+  );
+}

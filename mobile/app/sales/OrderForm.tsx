@@ -1,0 +1,88 @@
+import { linesToType, quoteLines, readTypedLines, showMoney, sumOf, type TypedLine } from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import type { ScreenProps } from '@/app/params';
+import {
+  BLANK_LINE,
+  DateField,
+  FormPage,
+  Heading,
+  inNameOrder,
+  LinesField,
+  Notice,
+  PickerField,
+  Txt,
+  Working,
+} from '@/components';
+import { useRows, useRowsById } from '@/src/hooks/useRecords';
+import { useToday } from '@/src/hooks/useSession';
+import { useWriteForm } from '@/src/hooks/useWriteForm';
+
+export function OrderForm({ route: { params = {} } }: ScreenProps<'OrderForm'>): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const form = useWriteForm('orders', params, (order) => ({
+    customerId: order?.customerId ?? params.customerId ?? '',
+    date: order?.date ?? today,
+    lines: order ? linesToType(order.lines) : [BLANK_LINE],
+  }));
+  const { customerId, date, lines } = form.values;
+  const products = useRowsById('products');
+  const quotes = quoteLines(lines, date, useRows('prices'), form.target);
+  const customers = useRows('customers');
+  const customerOptions = useMemo(
+    () =>
+      inNameOrder(customers)
+        .filter(({ id, archived }) => !archived || id === customerId)
+        .map(({ id, name, address }) => ({ value: id, title: name, detail: address })),
+    [customers, customerId],
+  );
+
+  function save(): Promise<boolean> {
+    const details = { customerId, date, lines: readTypedLines(lines) };
+    return form.targetId
+      ? form.finish('editOrder', { ...details, ifRev: form.target?.rev }, 'Order saved')
+      : form.finish('addOrder', { ...details, id: form.newId }, 'Order added');
+  }
+
+  function priceOf({ productId }: TypedLine, index: number): ReactNode {
+    const { unitPrice, amount } = quotes[index]!;
+    if (unitPrice === undefined) {
+      const setPrice = (): void => {
+        form.setErrors({});
+        navigation.navigate('PriceForm', { productId, from: date < today ? date : today });
+      };
+      return <Notice danger text="Set a price first" action={{ label: 'Set price', onPress: setPrice }} />;
+    }
+    return (
+      <Txt size={14} muted>
+        {showMoney(unitPrice)} per {products.get(productId)?.unit} · {showMoney(amount)}
+      </Txt>
+    );
+  }
+
+  return (
+    <FormPage
+      title={form.targetId ? 'Edit order' : 'New order'}
+      form={form}
+      save={{ label: 'Save', onPress: save }}
+      working={<Working testID="order-total" label="Total" value={showMoney(sumOf(quotes, 'amount'))} />}
+    >
+      <PickerField
+        label="Customer"
+        options={customerOptions}
+        onAdd={(name) => navigation.navigate('CustomerForm', { name })}
+        {...form.field('customerId')}
+      />
+      <DateField label="Date" {...form.field('date')} />
+      <Heading title="Products" />
+      <LinesField
+        name="lines"
+        value={lines}
+        onChange={(next) => form.set({ lines: next })}
+        errors={form.errors}
+        under={priceOf}
+      />
+    </FormPage>
+  );
+}
