@@ -58,6 +58,44 @@ export function findSuppliers<Item extends SupplierLabel>(suppliers: readonly It
   return found.sort((a, b) => a.rank - b.rank || a.supplier.number - b.supplier.number).map(({ supplier }) => supplier);
 }
 
+/** Who is meant at the counter: a number only if it is exact, and a name only if it fits nobody else. */
+export function supplierCalled<Item extends SupplierLabel>(
+  suppliers: readonly Item[],
+  typed: string,
+): Item | undefined {
+  const number = typedNumber(typed);
+  if (number !== undefined) return suppliers.find((supplier) => supplier.number === number);
+  const found = typed.trim() ? findSuppliers(suppliers, typed) : [];
+  return found.length === 1 ? found[0] : undefined;
+}
+
+export function typedNumber(typed: string): number | undefined {
+  const digits = readDigits(typed.trim());
+  return /^\d+$/.test(digits) ? Number(digits) : undefined;
+}
+
+/** A slot holds one entry, so a farmer with both herds has a second record. This is it, or what it would start with. */
+export function secondRecord(
+  suppliers: readonly Supplier[],
+  { name, phone, village, milkType }: Supplier,
+): Pick<Supplier, 'name' | 'phone' | 'village' | 'milkType'> & Partial<Supplier> {
+  const isTwin = (other: Supplier): boolean =>
+    other.name === name && other.village === village && other.phone === phone && other.milkType !== milkType;
+  return suppliers.find(isTwin) ?? { name, phone, village, milkType: milkType === 'buffalo' ? 'cow' : 'buffalo' };
+}
+
+export type Turn = Pick<Collection, 'date' | 'shift'>;
+
+/** `Morning, 6 Jan 2027` */
+export function showTurn({ date, shift }: Turn): string {
+  return `${SHIFT_NAMES[shift]}, ${showDay(date)}`;
+}
+
+/** `10 L · fat 4.5% · SNF 8.5%` */
+export function showReading({ litres, fatPct, snfPct }: Pick<Collection, 'litres' | 'fatPct' | 'snfPct'>): string {
+  return `${showQuantity(litres)} · fat ${showPercent(fatPct)} · SNF ${showPercent(snfPct)}`;
+}
+
 type Turnout = Summary & { suppliers: number };
 
 export interface ShiftSummary extends Turnout {

@@ -43,7 +43,11 @@ export function cardInEffect(cards: readonly RateCard[], milkType: MilkType, day
 }
 
 /** An edited entry keeps its card, unless it moves to another date or milk type. */
-export function keptCardId(before: Collection | undefined, milkType: MilkType, day: Day): string | null {
+export function keptCardId(
+  before: Pick<Collection, 'date' | 'milkType' | 'rateCardId'> | undefined,
+  milkType: MilkType,
+  day: Day,
+): string | null {
   return before?.milkType === milkType && before.date === day ? before.rateCardId : null;
 }
 

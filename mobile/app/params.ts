@@ -1,4 +1,4 @@
-import type { ApiRow, DayRange, MilkType } from '@dairy/domain';
+import type { ApiRow, DayRange, MilkType, Shift, Supplier } from '@dairy/domain';
 import type { RouteProp } from '@react-navigation/native';
 import type { FormTarget } from '@/src/hooks/useWriteForm';
 
@@ -15,11 +15,14 @@ export type ScreenParams = {
   // Collection
   CollectionHome: undefined;
   /** `basis` is the entry itself, where it is older than the cache. */
-  EntryForm: (Fixing & { entryId?: string; basis?: ApiRow }) | undefined;
+  EntryForm: (Fixing & { entryId?: string; basis?: ApiRow; supplierId?: string; shift?: Shift }) | undefined;
+  EntryDetail: { entryId: string; basis?: ApiRow };
+  DeletedEntries: undefined;
 
   // Suppliers
   SupplierList: undefined;
-  SupplierForm: (Fixing & { supplierId?: string }) | undefined;
+  /** `start` is what a new supplier begins with. By its id the caller knows the supplier afterwards. */
+  SupplierForm: (Fixing & { supplierId?: string; start?: Partial<Supplier> }) | undefined;
 
   // Rates and reports
   MilkRates: undefined;

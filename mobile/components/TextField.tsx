@@ -1,15 +1,18 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { corner, inputText, maxFontScale, space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { fieldBox, Labelled, type LabelledProps } from './Labelled';
 
+// react-native-web selects on a timer, which swallows a digit typed at once. There `onFocus` selects instead.
+const selectTextOnFocus = Platform.OS !== 'web';
+
 const inputKinds = {
   text: {},
-  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
-  integer: { inputMode: 'numeric', selectTextOnFocus: true },
+  decimal: { inputMode: 'decimal', selectTextOnFocus },
+  integer: { inputMode: 'numeric', selectTextOnFocus },
   phone: { inputMode: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none' },
   url: { inputMode: 'url', autoCapitalize: 'none' },
@@ -84,6 +87,8 @@ export function TextField({
           onChangeText={onChange}
           onFocus={(event) => {
             setFocused(true);
+            if (!selectTextOnFocus && 'selectTextOnFocus' in inputKinds[kind])
+              (event.target as { select?: () => void }).select?.();
             onFocus?.(event);
           }}
           onBlur={(event) => {

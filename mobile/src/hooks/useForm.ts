@@ -125,7 +125,7 @@ export function explainFailure(failure: unknown): Refused['error'] {
 }
 
 /** Asks before typed text is lost. It gives the function that leaves without asking, for after a save. */
-export function useLeaveGuard(dirty: boolean): () => void {
+export function useLeaveGuard(dirty: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
   usePreventRemove(dirty, async ({ data }) => {
@@ -136,7 +136,11 @@ export function useLeaveGuard(dirty: boolean): () => void {
       cancelLabel: 'Stay',
       danger: true,
     };
-    if (mayLeave.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!mayLeave.current) {
+      if (!(await confirm(question))) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     mayLeave.current = true;

@@ -1,5 +1,6 @@
 import { type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
-import { useMemo } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { BooksState } from '@/src/offline/books';
@@ -11,7 +12,21 @@ import { useWork } from './useSession';
 // Each hook reads the cache with the queue replayed on top, and renders again only when its own rows change.
 
 export function useBooks<Value>(select: (state: BooksState) => Value): Value {
-  return useStore(useWork().books.state, select);
+  const { state } = useWork().books;
+  const screen = useContext(NavigationContext);
+  // A screen that is out of sight catches up when it returns, so that it never slows the one in use.
+  const whileInSight = useMemo<typeof state>(
+    () => ({
+      ...state,
+      subscribe(listener) {
+        const notify = (): unknown => screen?.isFocused() !== false && (listener as () => void)();
+        const stops = [state.subscribe(notify), screen?.addListener('focus', notify)];
+        return () => stops.forEach((stop) => stop?.());
+      },
+    }),
+    [state, screen],
+  );
+  return useStore(whileInSight, select);
 }
 
 export function useSyncStatus<Value>(select: (status: SyncStatus) => Value): Value {

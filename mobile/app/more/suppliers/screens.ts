@@ -1,1 +1,4 @@
-export const supplierScreens = {};
+import { SupplierForm } from './SupplierForm';
+import { SupplierList } from './SupplierList';
+
+export const supplierScreens = { SupplierList, SupplierForm };

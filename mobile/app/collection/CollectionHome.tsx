@@ -1,0 +1,35 @@
+import { showDay } from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Choice, IconButton, Page } from '@/components';
+import { useToday, useWork } from '@/src/hooks/useSession';
+import { HistoryView } from './HistoryView';
+import { TodayView } from './TodayView';
+
+const VIEWS = { Today: TodayView, History: HistoryView };
+type ViewName = keyof typeof VIEWS;
+const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map((value) => ({ value, label: value }));
+
+export function CollectionHome(): ReactNode {
+  const navigation = useNavigation();
+  const { business, role } = useWork();
+  const today = useToday();
+  const [view, setView] = useState<ViewName>('Today');
+  const Shown = VIEWS[view];
+  return (
+    <Page
+      title="Collection"
+      subtitle={`${showDay(today)} · ${business.name}`}
+      actions={
+        role !== 'owner' && (
+          <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        )
+      }
+      above={<Choice variant="tabs" label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
+      scroll={false}
+      fab={{ label: 'Add collection', onPress: () => navigation.navigate('EntryForm') }}
+    >
+      <Shown />
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { showMoney, showPercent, showQuantity, type Collection, type Supplier } from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { ListRow, SyncBadge, Tag } from '@/components';
+import { aimAt } from '@/src/counter/start';
+import { useIsWaiting } from '@/src/hooks/useRecords';
+import { useWork } from '@/src/hooks/useSession';
+
+/** What the owner should know about an entry before paying for it. */
+export function marksOf({ changedBy, rateOverride, syncedLate }: Collection): string[] {
+  return [changedBy !== null && 'edited', rateOverride !== null && 'typed rate', syncedLate && 'synced late'].filter(
+    (mark) => mark !== false,
+  );
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  supplier,
+}: {
+  entry: Collection;
+  supplier?: Supplier;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { books, role } = useWork();
+  const waiting = useIsWaiting(entry.id);
+  const marks = role === 'owner' ? marksOf(entry) : [];
+
+  function open(): void {
+    navigation.navigate('EntryDetail', { entryId: entry.id, basis: aimAt(books, entry).basis });
+  }
+
+  return (
+    <ListRow
+      testID="entry"
+      avatar={{ text: supplier?.number ?? '?' }}
+      title={supplier?.name ?? 'Unknown supplier'}
+      detail={[supplier?.village, `${showPercent(entry.fatPct)} / ${showPercent(entry.snfPct)}`]
+        .filter(Boolean)
+        .join(' · ')}
+      value={showQuantity(entry.litres)}
+      subValue={showMoney(entry.amount)}
+      tags={
+        (waiting || marks.length > 0) && (
+          <>
+            <SyncBadge id={entry.id} />
+            {marks.map((mark) => (
+              <Tag key={mark} label={mark} />
+            ))}
+          </>
+        )
+      }
+      onPress={open}
+    />
+  );
+});

@@ -1,0 +1,93 @@
+import {
+  byTurn,
+  shiftDay,
+  showCount,
+  showMoney,
+  showQuantity,
+  showTurn,
+  sumOf,
+  type Collection,
+  type DayRange,
+} from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
+import groupBy from 'lodash/groupBy';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Blank, Button, Column, Heading, Inline, Notice, RangeField, RowList, Txt } from '@/components';
+import { space } from '@/constants/tokens';
+import { useRange } from '@/src/hooks/useRange';
+import { useRowsById } from '@/src/hooks/useRecords';
+import { useToday, useWork } from '@/src/hooks/useSession';
+import { EntryRow } from './EntryRow';
+
+/** An entry, or the heading of a whole shift. */
+type Line = Collection | Collection[];
+
+function showTotals(entries: readonly Collection[]): string {
+  const count = showCount(entries.length, 'entry', 'entries');
+  return `${count} · ${showQuantity(sumOf(entries, 'litres'))} · ${showMoney(sumOf(entries, 'amount'))}`;
+}
+
+export function HistoryView(): ReactNode {
+  const navigation = useNavigation();
+  const { role, syncNow } = useWork();
+  const today = useToday();
+  const [range, setRange] = useState<DayRange>({ from: shiftDay(today, -6), to: today });
+  const { rows, incomplete, loading, retry } = useRange('collections', range);
+  const suppliers = useRowsById('suppliers');
+
+  const lines = useMemo(() => {
+    const numberOf = ({ supplierId }: Collection): number => suppliers.get(supplierId)?.number ?? 0;
+    return Object.values(groupBy(rows, ({ date, shift }) => date + shift))
+      .sort((a, b) => byTurn(b[0]!, a[0]!))
+      .flatMap((shift): Line[] => [shift, ...shift.sort((a, b) => numberOf(a) - numberOf(b))]);
+  }, [rows, suppliers]);
+
+  return (
+    <RowList
+      data={lines}
+      keyOf={(line) => (Array.isArray(line) ? line[0]!.date + line[0]!.shift : line.id)}
+      typeOf={(line) => (Array.isArray(line) ? 'shift' : 'entry')}
+      renderRow={(line) =>
+        Array.isArray(line) ? (
+          <Column gap={0} style={{ paddingTop: space.sm }}>
+            <Heading title={showTurn(line[0]!)} />
+            <Txt size={14} muted>
+              {showTotals(line)}
+            </Txt>
+          </Column>
+        ) : (
+          <EntryRow entry={line} supplier={suppliers.get(line.supplierId)} />
+        )
+      }
+      onRefresh={syncNow}
+      header={
+        <>
+          <RangeField value={range} onChange={setRange} today={today} />
+          <Notice
+            danger={!loading}
+            text={incomplete}
+            action={loading ? undefined : { label: 'Try again', onPress: retry }}
+          />
+          <Inline wrap spread gap={0}>
+            <Txt size={14} semibold testID="history-totals">
+              {showTotals(rows)}
+            </Txt>
+            {role === 'owner' && (
+              <Button
+                variant="link"
+                label="Deleted"
+                accessibilityLabel="Deleted entries"
+                onPress={() => navigation.navigate('DeletedEntries')}
+              />
+            )}
+          </Inline>
+        </>
+      }
+      empty={
+        incomplete ? undefined : (
+          <Blank icon="calendar-blank-outline" title="No milk on these days" message="Try other dates." />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import type { ScreenProps } from '@/app/params';
+import { Blank, Page, toast } from '@/components';
+import { Desk } from '@/src/counter/desk';
+import { counterOf } from '@/src/counter/draft';
+import { startEdit, startFix } from '@/src/counter/start';
+import { hasReadings, type Typed } from '@/src/counter/typed';
+import { useCounter } from '@/src/hooks/useCounter';
+import { useLeaveGuard } from '@/src/hooks/useForm';
+import { useWriteToFix } from '@/src/hooks/useRecords';
+import { useWork } from '@/src/hooks/useSession';
+import { EntryPage } from './EntryPage';
+
+type Params = NonNullable<ScreenProps<'EntryForm'>['route']['params']>;
+
+export function EntryForm({ route: { params = {} } }: ScreenProps<'EntryForm'>): ReactNode {
+  return params.entryId || params.fixId ? <OneEntry {...params} /> : <Queue {...params} />;
+}
+
+/** Stays open from one farmer to the next. */
+function Queue({ supplierId, shift }: Params): ReactNode {
+  const { books } = useWork();
+  const counter = counterOf(books);
+  const { desk, flush } = counter;
+  const form = useCounter(counter, {});
+  const [choose] = useState(() => form.choose);
+  useLeaveGuard(hasReadings(form.typed), () => desk.clear());
+
+  useEffect(() => {
+    const supplier = supplierId && books.state.getState().ledger.get('suppliers', supplierId);
+    if (supplier) desk.setAside();
+    desk.begin();
+    if (supplier) {
+      if (shift) desk.chooseTurn({ shift });
+      choose(supplier);
+    }
+    const appState = AppState.addEventListener('change', flush);
+    return () => {
+      appState.remove();
+      flush();
+    };
+  }, [books, desk, flush, choose, supplierId, shift]);
+
+  return <EntryPage title={form.typed.editing ? 'Edit entry' : 'Add milk'} desk={desk} form={form} inQueue />;
+}
+
+/** Edits an entry or fixes a refused one, then goes back. */
+function OneEntry({ entryId = '', basis, fixId }: Params): ReactNode {
+  const { books } = useWork();
+  const navigation = useNavigation();
+  const refused = useWriteToFix(fixId);
+  const [start] = useState(() => (refused ? startFix(books, refused) : startEdit(books, entryId, basis)));
+  if (start) return <OneEntryPage start={start} fixId={fixId} reason={refused?.refusal?.error.message} />;
+  return (
+    <Page title="Edit entry">
+      <Blank title="This entry is no longer here" action={{ label: 'Go back', onPress: navigation.goBack }} />
+    </Page>
+  );
+}
+
+function OneEntryPage({ start, fixId, reason }: { start: Typed; fixId?: string; reason?: string }): ReactNode {
+  const { books } = useWork();
+  const [desk] = useState(() => new Desk(books.now, start));
+  const leave = useLeaveGuard(useStore(desk.state, ({ typed }) => typed !== start));
+  function onSaved(): void {
+    toast('Entry saved.');
+    leave();
+  }
+  const form = useCounter({ desk, flush: () => undefined }, { fixId, onSaved });
+  return <EntryPage title={fixId ? 'Fix entry' : 'Edit entry'} desk={desk} form={form} refusal={reason} />;
+}

@@ -1,0 +1,82 @@
+import { showMoney, showQuantity, showSupplier } from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Inline, Notice, SyncBadge, Tag, Txt } from '@/components';
+import { corner, space } from '@/constants/tokens';
+import type { Review } from '@/src/counter/review';
+import type { CounterForm, LastSave } from '@/src/hooks/useCounter';
+import { useBooks, useIsWaiting } from '@/src/hooks/useRecords';
+import { usePalette } from '@/src/theme';
+
+/** Pinned above the keyboard: the last save, the live sum, and Save. */
+export function SaveBar({ form }: { form: CounterForm }): ReactNode {
+  const failure = form.errors[''];
+  return (
+    <>
+      {failure ? <Notice danger text={failure} /> : form.last && <LastLine last={form.last} onUndo={form.undo} />}
+      <Inline>
+        <LiveSum review={form.review} />
+        <View style={{ minWidth: 104 }}>
+          {/* No spinner: the form is ready for the next farmer before the disk answers. */}
+          <Button label="Save" onPress={() => void form.save()} />
+        </View>
+      </Inline>
+    </>
+  );
+}
+
+function LiveSum({ review: { litres, rate, amount, noRate, target } }: { review: Review }): ReactNode {
+  const palette = usePalette();
+  const working = rate
+    ? `${litres ? showQuantity(litres) : '– L'} × ${showMoney(rate)}`
+    : noRate
+      ? 'No rate'
+      : 'Litres × rate';
+  return (
+    <View testID="working" aria-live="polite" style={[styles.sum, { backgroundColor: palette.tile }]}>
+      <Txt size={14} muted danger={!!noRate}>
+        {working}
+      </Txt>
+      <Inline wrap gap={0} style={styles.amounts}>
+        {target && <Txt size={14} muted>{`was ${showMoney(target.amount)}`}</Txt>}
+        <Txt size={20} semibold muted={!amount}>
+          {amount ? showMoney(amount) : '₹ –'}
+        </Txt>
+      </Inline>
+    </View>
+  );
+}
+
+function LastLine({ last: { entry, supplier }, onUndo }: { last: LastSave; onUndo: () => unknown }): ReactNode {
+  const navigation = useNavigation();
+  const waiting = useIsWaiting(entry.id);
+  const refused = useBooks(({ writes }) =>
+    writes.some(({ refusal, targetId, payload }) => refusal && (targetId ?? payload.id) === entry.id),
+  );
+  return (
+    <View testID="last-save" role="status" style={styles.last}>
+      <View style={styles.lastWords}>
+        <Txt size={14} muted numberOfLines={1}>
+          {showSupplier(supplier)}
+        </Txt>
+        <Txt size={14} semibold>{`${showQuantity(entry.litres)} · ${showMoney(entry.amount)}`}</Txt>
+      </View>
+      {refused ? (
+        <Tag danger label="needs attention" onPress={() => navigation.navigate('Sync')} />
+      ) : (
+        <>
+          {waiting ? <SyncBadge id={entry.id} /> : <Tag icon="check" label="saved" />}
+          <Button variant="link" label="Undo" onPress={onUndo} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sum: { flex: 1, borderRadius: corner.md, paddingHorizontal: space.md, paddingTop: 3 },
+  amounts: { columnGap: space.sm, marginTop: -4 },
+  last: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.sm },
+  lastWords: { flex: 1, minWidth: 100 },
+});

@@ -1,0 +1,74 @@
+import { dayField, rowSchemas, SHIFTS } from '@dairy/domain';
+import debounce from 'lodash/debounce';
+import { z } from 'zod';
+import type { Books } from '@/src/offline/books';
+import { parseStored, readKey } from '@/src/offline/keys';
+import { Desk } from './desk';
+import { hasReadings, type Typed } from './typed';
+
+const turn = z.object({ date: dayField, shift: z.enum(SHIFTS) });
+const storedDraft = z.array(
+  turn.extend({
+    id: z.string(),
+    supplier: z.string(),
+    supplierId: z.string().nullable(),
+    litres: z.string(),
+    fatPct: z.string(),
+    snfPct: z.string(),
+    rateOverride: z.string(),
+    setIn: turn.nullable(),
+    kept: z.boolean(),
+    editing: rowSchemas.collections.nullable(),
+  }),
+) as unknown as z.ZodType<Typed[]>;
+
+const PAUSE_MS = 300;
+
+export interface Counter {
+  desk: Desk;
+  /** Stores the draft now, not at the next pause in typing. */
+  flush(): void;
+}
+
+/** The app may have been killed after the entry was stored and before its draft was removed. */
+function wasSaved(books: Books, { id, editing }: Typed): boolean {
+  const { ledger, writes } = books.state.getState();
+  if (!editing) return writes.some(({ payload }) => payload.id === id) || !!ledger.get('collections', id);
+  const entry = ledger.get('collections', editing.id);
+  return !!entry && entry.rev > editing.rev && entry.changedBy === books.actor.memberId;
+}
+
+function openCounter(books: Books): Counter {
+  const desk = new Desk(books.now);
+  const key = `${books.scope}draft`;
+  const nothing = '[]';
+  let stored = nothing;
+
+  const store = debounce(() => {
+    const { typed, aside } = desk.state.getState();
+    const text = JSON.stringify(z.encode(storedDraft, [typed, ...aside].filter(hasReadings)));
+    if (text === stored) return;
+    stored = text;
+    // A draft is a courtesy. A disk that fails is reported by the save itself.
+    (text === nothing ? books.store.multiRemove([key]) : books.store.setItem(key, text)).catch(() => (stored = ''));
+  }, PAUSE_MS);
+
+  void readKey(books.store, key)
+    .catch(() => null)
+    .then((text) => {
+      stored = text ?? nothing;
+      for (const typed of parseStored(storedDraft, text) ?? [])
+        if (!wasSaved(books, typed)) desk.giveBack({ ...typed, note: 'This was being typed when the app closed.' });
+      desk.state.subscribe(() => store());
+      store();
+    });
+  return { desk, flush: () => store.flush() };
+}
+
+const counters = new WeakMap<Books, Counter>();
+
+/** The one desk of these books, whichever tab opens it. What is half typed on it survives an app kill. */
+export function counterOf(books: Books): Counter {
+  if (!counters.has(books)) counters.set(books, openCounter(books));
+  return counters.get(books)!;
+}

@@ -1,0 +1,80 @@
+import {
+  dayOf,
+  type entryBody,
+  readTyped,
+  shiftAt,
+  showTyped,
+  type Collection,
+  type Instant,
+  type Turn,
+} from '@dairy/domain';
+import { v4 as uuid } from 'uuid';
+
+export const READING_FIELDS = ['litres', 'fatPct', 'snfPct', 'rateOverride'] as const;
+export type Readings = Record<(typeof READING_FIELDS)[number], string>;
+export type EntryField = 'supplier' | keyof Readings;
+
+/** One entry as it stands in the form. */
+export interface Typed extends Turn, Readings {
+  /** What a new entry will be saved under. */
+  id: string;
+  /** A number or part of a name. */
+  supplier: string;
+  /** Set once the supplier is settled, so that a sync cannot change who `supplier` means. */
+  supplierId: string | null;
+  /** What the clock said when the date and shift were set. Null where they have nothing to do with the clock. */
+  setIn: Turn | null;
+  /** The user was asked, and kept this entry in a shift that has ended. */
+  kept: boolean;
+  /** The entry being changed, as the user saw it. */
+  editing: Collection | null;
+  /** How a refused entry was priced when the farmer was told. */
+  told?: Pick<Collection, 'supplierId' | 'date' | 'milkType' | 'rateCardId'>;
+  /** Why this is back in the form, or set aside. */
+  note?: string;
+}
+
+export function turnAt(now: Instant): Turn {
+  return { date: dayOf(now), shift: shiftAt(now) };
+}
+
+export function isSameTurn(a: Turn, b: Turn): boolean {
+  return a.date === b.date && a.shift === b.shift;
+}
+
+export function blankEntry({ date, shift }: Turn, setIn: Turn | null): Typed {
+  const fields = { supplier: '', litres: '', fatPct: '', snfPct: '', rateOverride: '' };
+  return { ...fields, id: uuid(), supplierId: null, date, shift, setIn, kept: false, editing: null };
+}
+
+export function hasReadings(typed: Readings): boolean {
+  return READING_FIELDS.some((field) => typed[field].trim() !== '');
+}
+
+export function isBlank(typed: Typed): boolean {
+  return typed.supplier.trim() === '' && !hasReadings(typed) && !typed.editing;
+}
+
+/** Noon or midnight has passed since the shift was set. */
+export function isOvertaken({ setIn }: Typed, now: Turn): boolean {
+  return setIn !== null && !isSameTurn(setIn, now);
+}
+
+export function readingsOf({ litres, fatPct, snfPct, rateOverride }: Collection): Readings {
+  return {
+    litres: showTyped(litres, 2),
+    fatPct: showTyped(fatPct, 1),
+    snfPct: showTyped(snfPct, 1),
+    rateOverride: rateOverride === null ? '' : showTyped(rateOverride, 2),
+  };
+}
+
+/** The readings as a request holds them. */
+export function readingsBody(typed: Readings): Pick<ReturnType<typeof entryBody>, keyof Readings> {
+  return {
+    litres: readTyped(typed.litres),
+    fatPct: readTyped(typed.fatPct),
+    snfPct: readTyped(typed.snfPct),
+    rateOverride: readTyped(typed.rateOverride) || null,
+  };
+}

@@ -1,0 +1,61 @@
+import { fromApi, listPaths, type ApiRow, type Collection, type Row } from '@dairy/domain';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { z } from 'zod';
+import { CallFailure } from '@/src/services/transport';
+import { fetchList } from './useRange';
+import { useBooks, useRow } from './useRecords';
+import { useSessionState } from './useSession';
+
+/** One entry, from the phone or else the server. `basis` stands in until the server answers. */
+export function useEntry(id: string, basis: ApiRow | undefined): Collection | undefined {
+  const client = useSessionState((state) => state.client);
+  const held = useRow('collections', id);
+  const phoneKnows = useBooks(({ overlays }) => overlays.has(id)) || !!held;
+  const cursor = useBooks((state) => state.cursor);
+  const { data, error } = useQuery({
+    queryKey: ['entry', id, cursor],
+    queryFn: () => client.call('GET', `${listPaths.collections}/${id}`, z.looseObject({ id: z.string() })),
+    enabled: !phoneKnows,
+    placeholderData: keepPreviousData,
+  });
+  if (phoneKnows) return held;
+  const row = error instanceof CallFailure && error.refused?.status === 404 ? undefined : (data ?? basis);
+  return row && !(row as ApiRow).deleted ? fromApi('collections', row) : undefined;
+}
+
+export type EntryChange = Row<'collectionChanges'>;
+
+export interface Changes {
+  /** Newest first. */
+  changes: EntryChange[];
+  /** Set while the server's part is missing. */
+  incomplete: string | null;
+  retry(): void;
+}
+
+/** The owner's record of edits, deletes and re-pricing. Only the server keeps it, so the phone adds what it has not sent. */
+export function useEntryChanges(only: { collectionId: string } | { kind: 'delete' }): Changes {
+  const client = useSessionState((state) => state.client);
+  const cursor = useBooks((state) => state.cursor);
+  const overlays = useBooks((state) => state.overlays);
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['changes', only, cursor],
+    queryFn: () => fetchList(client, 'collectionChanges', only),
+    placeholderData: keepPreviousData,
+  });
+  const unsent = [...overlays.values()].flatMap(({ table, row }) => (table === 'collectionChanges' ? [row] : []));
+  const all = uniqBy([...(data ?? []), ...unsent], 'id').filter((change) =>
+    'kind' in only ? change.kind === only.kind : change.collectionId === only.collectionId,
+  );
+  return {
+    changes: sortBy(all, 'at').reverse(),
+    incomplete: isError
+      ? 'The server cannot be reached, so changes that have synced may be missing here.'
+      : data
+        ? null
+        : 'Asking the server for earlier changes…',
+    retry: () => void refetch(),
+  };
+}
