@@ -110,7 +110,7 @@ export class Session {
       if (!me) return;
       const slot = tokenSlot(this.device.secrets, me.user.id);
       const body = { refreshToken: (await slot.read().catch(() => null))?.refreshToken };
-      await slot.remove();
+      await slot.remove().catch(() => undefined);
       new ServerClient(this.device.transport, oldAddress)
         .call('POST', '/auth/signout', z.unknown(), { body })
         .catch(() => undefined);
@@ -161,8 +161,12 @@ export class Session {
     await this.closeBooks();
     const { user, member, business } = identity.me ?? {};
     const { transport, secrets } = this.device;
-    const credentials = user && {
-      ...tokenSlot(secrets, user.id),
+    const slot = user && tokenSlot(secrets, user.id);
+    const credentials = slot && {
+      read: slot.read,
+      // A refresh that ends after a sign-out must not store that session again.
+      write: (tokens: Tokens) =>
+        this.inTurn(async () => (this.state.getState().client === client ? slot.write(tokens) : undefined)),
       businessId: business?.id,
       onExpired: () => this.expire(client),
     };

@@ -44,9 +44,14 @@ export class Cache {
     this.prefix = scope + CACHE;
   }
 
-  /** The oldest day worth holding. */
+  /** The oldest day worth holding. It is never after today, even if the clock was far ahead when room ran short. */
   keepFrom(today: Day): Day {
-    return [shiftDay(today, 1 - CACHED_DAYS), this.roomFrom].sort()[1]!;
+    return [shiftDay(today, 1 - CACHED_DAYS), this.roomFrom, today].sort()[1]!;
+  }
+
+  /** Lets evicted days come back. */
+  forgetShortage(): void {
+    this.roomFrom = FIRST_DAY;
   }
 
   /** Whatever cannot be read is left for the next pull to bring again. */
@@ -98,6 +103,8 @@ export class Cache {
         if (!(await this.makeRoom(today)) && !this.giveUpDays(kept, 4, today)) throw error;
       }
     }
+    // A screen may have come upon damage while this was being stored.
+    if (listParts(this.snapshot.ledger).some(({ part }) => part.damaged)) this.distrust();
     await this.sweep();
   }
 

@@ -12,6 +12,9 @@ import {
 
 /** The rows that are stored together. Text and rows are each made from the other only when needed, so start-up reads no old day. */
 export class Part {
+  /** Its text turned out not to be rows. */
+  damaged = false;
+
   constructor(
     private readonly table: Table,
     private stored?: string,
@@ -25,6 +28,7 @@ export class Part {
     try {
       for (const row of unpackRows(this.table, JSON.parse(this.text))) this.decoded.set(row.id, row);
     } catch {
+      this.damaged = true;
       this.onDamage?.();
     }
     return this.decoded;
@@ -73,6 +77,11 @@ export class Ledger {
   get<T extends Table>(table: T, id: string): Row<T> | undefined {
     const name = this.locate(table, id);
     return name === undefined ? undefined : (this.parts[table].get(name)?.rows.get(id) as unknown as Row<T>);
+  }
+
+  /** Whether the place where this row belongs has one with its id. It reads no other day. */
+  holds(table: Table, row: Row): boolean {
+    return this.parts[table].get(partName(table, row))?.rows.has(row.id) ?? false;
   }
 
   all<T extends Table>(table: T): Row<T>[] {
@@ -129,10 +138,10 @@ export class Draft extends Ledger {
     if ('date' in row) {
       // A row leaves its day only by an edit, so one that was never edited needs no search through the other days.
       const stayed = 'rev' in row && row.rev === 1;
-      const holds = (place: string): boolean | undefined => this.parts[table].get(place)?.rows.has(row.id);
+      const isIn = (place: string): boolean | undefined => this.parts[table].get(place)?.rows.has(row.id);
       const old = isNew
         ? undefined
-        : ([row.date, row.date + HELD].find(holds) ?? (stayed ? undefined : this.locate(table, row.id)));
+        : ([row.date, row.date + HELD].find(isIn) ?? (stayed ? undefined : this.locate(table, row.id)));
       if (old && (old !== name || row.deleted)) {
         const rows = this.rowsToChange(table, old);
         rows.delete(row.id);

@@ -29,6 +29,8 @@ const pendingWrite = z.object({
 });
 
 export type PendingWrite = z.infer<typeof pendingWrite>;
+/** A write that has no place in the queue yet. */
+export type NewWrite = Omit<PendingWrite, 'key' | 'order' | 'failuresBefore'>;
 
 /** A stored write that is damaged or from a newer app. It is shown as text, and stays until the user discards it. */
 export interface UnreadableWrite {

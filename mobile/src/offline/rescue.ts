@@ -1,7 +1,6 @@
 import {
   byPrecedence,
   dayOf,
-  derivedId,
   entryBody,
   startOfDay,
   toApi,
@@ -14,18 +13,25 @@ import {
   type Row,
   type Table,
 } from '@dairy/domain';
+import sortBy from 'lodash/sortBy';
+import { v4 as uuid } from 'uuid';
 import { describeRow } from './describe';
 import type { Ledger } from './ledger';
-import type { PendingWrite } from './queue';
+import type { NewWrite, PendingWrite } from './queue';
 
-export type Rescue = Omit<PendingWrite, 'key' | 'order' | 'failuresBefore'>;
+/** A cached record, and the refused write that would put it back on the server. */
+export interface Rescue {
+  table: Table;
+  row: Row;
+  write: NewWrite;
+}
 
 const refusal: Refused = {
   status: 409,
   error: { code: 'lost_in_restore', message: 'The server was restored from a backup that lacks this. Send it again.' },
 };
 
-const READING = ['supplierId', 'date', 'shift', 'litres', 'fatPct', 'snfPct'] as const;
+const READING = ['supplierId', 'date', 'shift', 'litres', 'fatPct', 'snfPct', 'rate'] as const;
 
 /** What the cache holds and a restored server lacks, as refused writes in the order in which they can be sent again. */
 export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instant): Rescue[] {
@@ -33,34 +39,25 @@ export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instan
     table: T,
     row: Row<T>,
     mutation: Mutation,
-    payload: Rescue['payload'],
-    more: Partial<Rescue> = {},
+    payload: NewWrite['payload'],
+    more: Partial<NewWrite> = {},
   ): Rescue => {
     const summary = describeRow(table, row, cached);
-    return {
-      format: 1,
-      id: derivedId(row.id, 'rescue', summary),
-      mutation,
-      payload,
-      summary,
-      createdAt: now,
-      after: [],
-      refusal,
-      rescued: true,
-      ...more,
-    };
+    const write = { id: uuid(), mutation, payload, summary, createdAt: now, after: [], refusal, rescued: true };
+    return { table, row: row as unknown as Row, write: { format: 1, ...write, ...more } };
   };
   const lacks = (table: Table, id: string): boolean => !server.get(table, id);
   const suppliers = cached.all('suppliers').filter(({ id }) => lacks('suppliers', id));
   const cards = role === 'owner' ? cached.all('rateCards').filter(({ id }) => lacks('rateCards', id)) : [];
 
   const onServer = new Map(server.all('collections').map((entry) => [entry.id, entry]));
-  const entries = cached.all('collections').flatMap((entry) => {
+  // Oldest first, since those days are the first to be evicted if the rescued writes need the room.
+  const entries = sortBy(cached.all('collections'), 'date').flatMap((entry) => {
     const theirs = onServer.get(entry.id);
-    const body = entryBody(entry);
+    // The server ignores `rate`. It is there to compare with another phone's copy.
+    const body = { ...entryBody(entry), rate: toFixed(entry.rate, 2) };
     // An operator cannot send a lost card again, so the rate that the farmer was told goes as a typed one.
-    if (role !== 'owner' && entry.rateCardId && lacks('rateCards', entry.rateCardId))
-      body.rateOverride = toFixed(entry.rate, 2);
+    if (role !== 'owner' && entry.rateCardId && lacks('rateCards', entry.rateCardId)) body.rateOverride = body.rate;
     if (!theirs)
       return rescue(
         'collections',
@@ -70,9 +67,7 @@ export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instan
         { createdAt: madeOnItsDay(entry) },
       );
     const lostEdit =
-      entry.rev > 1 &&
-      entry.rev >= theirs.rev &&
-      [...READING, 'rate' as const].some((field) => entry[field] !== theirs[field]);
+      entry.rev > 1 && entry.rev >= theirs.rev && READING.some((field) => entry[field] !== theirs[field]);
     return lostEdit
       ? rescue('collections', entry, 'editCollection', { ...body, ifRev: theirs.rev }, { targetId: entry.id })
       : [];
@@ -98,8 +93,10 @@ export function wasRescuedAlready(
 ): boolean {
   if (!rescued || status !== 409 || !current || current.id !== (targetId ?? payload.id)) return false;
   if (mutation === 'addSupplier' || mutation === 'addRateCard') return true;
-  const samePrice =
-    mutation === 'addCollection' ||
-    (current.rateCardId === payload.rateCardId && current.rateOverride === payload.rateOverride);
-  return samePrice && READING.every((field) => current[field] === payload[field]);
+  return READING.every((field) => current[field] === payload[field]);
+}
+
+/** The same for two rescues of one version of a record. */
+export function rescueName({ targetId, payload }: NewWrite): string {
+  return JSON.stringify([targetId ?? payload.id, ...READING.map((field) => payload[field])]);
 }

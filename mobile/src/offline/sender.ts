@@ -21,6 +21,9 @@ const FULL_BATCH = 500;
 const LONGEST_TIMEOUT_MS = 120_000;
 const FINAL_REFUSALS = [400, 403, 404, 409, 413, 422];
 
+const codeOf = (error: unknown): string | undefined =>
+  error instanceof CallFailure ? error.refused?.error.code : undefined;
+
 /**
  * Pushes the queue, then pulls. It never pulls while a sent write is unanswered, so every page is known to include
  * exactly the accepted writes. That is what keeps totals from dipping or doubling.
@@ -71,10 +74,16 @@ export class Sender {
   private async exchange(): Promise<void> {
     while (this.askedAgain && !this.stopped) {
       this.askedAgain = false;
-      const allAnswered = await this.push();
-      // Pushing goes on between pages, so that a first download holds up no entry.
-      if (await this.pull()) this.askedAgain = true;
-      else if (!allAnswered) throw new CallFailure('busy');
+      try {
+        await this.push();
+        // Pushing goes on between pages, so that a first download holds up no entry.
+        if (!this.stopped && (await this.pull())) this.askedAgain = true;
+      } catch (error) {
+        if (!this.mark || codeOf(error) !== 'history_changed') throw error;
+        this.mark = undefined;
+        this.books.intake.forgetAccepted();
+        this.askedAgain = true;
+      }
     }
     this.batchSize = FULL_BATCH;
     this.timeoutMs = TIMEOUT_MS;
@@ -84,37 +93,37 @@ export class Sender {
   private adaptTo(error: unknown): string {
     if (!(error instanceof CallFailure)) return 'The phone’s storage is full or failing. Free some space.';
     if (error.kind === 'timeout') this.timeoutMs = Math.min(this.timeoutMs * 2, LONGEST_TIMEOUT_MS);
-    if (error.refused?.error.code === 'not_a_member') this.onMembershipChanged();
-    if (error.refused?.error.code === 'history_changed') {
-      this.mark = undefined;
-      this.books.state.setState({ accepted: new Set() });
-    }
+    if (codeOf(error) === 'not_a_member') this.onMembershipChanged();
     return error.message;
   }
 
-  /** False if the server left some write for later. */
-  private async push(): Promise<boolean> {
-    const tried = new Set<string>();
-    for (;;) {
+  /** Resolves only once every write that can go is accepted or refused. */
+  private async push(): Promise<void> {
+    /** Writes that the server left for later. They do not hold up the rest. */
+    const putOff = new Set<string>();
+    while (!this.stopped) {
       const { writes, accepted } = this.books.state.getState();
-      const due = sendable(writes).filter(({ id }) => !accepted.has(id));
-      const batch = due.filter(({ key }) => !tried.has(key)).slice(0, this.batchSize);
-      if (batch.length === 0 || this.stopped) return due.length === 0;
+      const unanswered = writes.filter(({ id }) => !accepted.has(id));
+      const due = sendable(unanswered);
+      const batch = due.filter(({ key }) => !putOff.has(key)).slice(0, this.batchSize);
+      if (due.length === 0) return;
+      if (batch.length === 0) throw new CallFailure('busy');
       try {
-        await this.pushBatch(batch, new Map(writes.map(({ id, key }) => [id, key])));
-        for (const { key } of batch) tried.add(key);
+        const keys = new Map(unanswered.map(({ id, key }) => [id, key]));
+        for (const { key } of await this.pushBatch(batch, keys)) putOff.add(key);
       } catch (error) {
         if (!(error instanceof CallFailure)) throw error;
         if (error.status === 413 || error.kind === 'timeout') this.batchSize = Math.ceil(batch.length / 2);
         if (error.status !== 413) throw error;
         if (batch.length > 1) continue;
         if (!error.refused) throw error;
-        await this.books.settle([], [{ ...batch[0]!, refusal: error.refused }]);
+        await this.books.intake.takeAnswers([], [{ ...batch[0]!, refusal: error.refused }]);
       }
     }
   }
 
-  private async pushBatch(batch: PendingWrite[], keys: Map<string, string>): Promise<void> {
+  /** Gives the writes that the server left for later. */
+  private async pushBatch(batch: PendingWrite[], keys: Map<string, string>): Promise<PendingWrite[]> {
     const writes = batch.map(({ key, mutation, targetId = '', payload, createdAt, after }): PushedWrite => {
       const { method, path } = writeRoutes[mutation];
       const afterKeys = after.flatMap((id) => keys.get(id) ?? []);
@@ -138,26 +147,31 @@ export class Sender {
 
     const accepted: string[] = [];
     const refused: PendingWrite[] = [];
+    const left: PendingWrite[] = [];
     reply.results.forEach(({ status, error, current }, index) => {
       const write = batch[index]!;
       const refusal: Refused | undefined =
         error && FINAL_REFUSALS.includes(status) ? { status, error, current } : undefined;
       if ((status >= 200 && status < 300) || (refusal && wasRescuedAlready(write, refusal))) accepted.push(write.id);
       else if (refusal) refused.push({ ...write, refusal });
+      // What it waited for may count as accepted now, and then it can go at once.
+      else if (status !== 424 || !write.after.some((id) => accepted.includes(id))) left.push(write);
     });
-    await this.books.settle(accepted, refused);
+    await this.books.intake.takeAnswers(accepted, refused);
+    return left;
   }
 
   /** Pulls one page. True if there is more to pull. */
   private async pull(): Promise<boolean> {
-    const { books } = this;
-    const { snapshot } = books.cache;
-    const page = await this.fetchPage(snapshot, books.cache.keepFrom(books.today));
-    if (page.role !== books.actor.role) this.onMembershipChanged();
-    let more = false;
-    if (!page.restored) more = !(await books.takePage(snapshot, page)) || page.more;
-    else if (books.roomForRescues > 0) await books.takeRestored(await this.fetchAll(page, snapshot.floor));
-    if (books.state.getState().accepted.size === 0) this.mark = undefined;
+    const { intake, actor, state } = this.books;
+    const { snapshot, keepFrom } = intake;
+    const page = await this.fetchPage(snapshot, keepFrom);
+    if (page.role !== actor.role) this.onMembershipChanged();
+    // The page may have set a wrong clock back, and then other days are wanted.
+    let more = intake.keepFrom < keepFrom;
+    if (!page.restored) more = !(await intake.takePage(snapshot, page)) || page.more || more;
+    else if (intake.roomForRescues > 0) await intake.takeRestored(await this.fetchAll(page, snapshot.floor));
+    if (state.getState().accepted.size === 0) this.mark = undefined;
     return more;
   }
 

@@ -72,7 +72,11 @@ export async function replay(base: Ledger, writes: readonly PendingWrite[], acto
   for (const write of sendable(writes)) {
     const fits =
       !write.after.some((id) => leftOut.has(id)) &&
-      (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' })).outcome.ok;
+      (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' }).then(
+        ({ outcome }) => outcome.ok,
+        // One write that cannot be replayed must not keep the user from all the others.
+        () => false,
+      ));
     if (!fits) leftOut.add(write.id);
   }
   return view;

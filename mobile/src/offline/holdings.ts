@@ -1,0 +1,150 @@
+import { dayOf, type Day, type Instant } from '@dairy/domain';
+import { v4 as uuid } from 'uuid';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { takingTurns } from '@/src/services/turns';
+import { Cache } from './cache';
+import type { KeyValueStore } from './keys';
+import type { Ledger } from './ledger';
+import { readQueue, removeWrites, storeWrite, type NewWrite, type PendingWrite, type StoredQueue } from './queue';
+import { NO_SNAPSHOT, type Snapshot } from './snapshot';
+import { Status } from './status';
+import { replay, type Actor, type Overlay } from './view';
+
+export interface BooksState extends StoredQueue, Snapshot {
+  /** The cache with the queue replayed on top. */
+  ledger: Ledger;
+  overlays: ReadonlyMap<string, Overlay>;
+  /** Writes that the server has accepted. They stay queued and replayed until a pull brings them into the cache. */
+  accepted: ReadonlySet<string>;
+}
+
+/** In characters. A queue of this size may be what has filled the phone. */
+const LARGE_QUEUE = 1_000_000;
+
+/** Keeps the stored queue, the stored cache and the state that screens see in step. Change them only `inTurn`. */
+export class Holdings {
+  readonly state: StoreApi<BooksState> = createStore<BooksState>(() => ({
+    ...NO_SNAPSHOT,
+    writes: [],
+    unreadable: [],
+    overlays: new Map(),
+    accepted: new Set(),
+  }));
+  readonly status: Status;
+  readonly cache: Cache;
+  private readonly turns = takingTurns();
+  private closed = false;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly scope: string,
+    readonly actor: Actor,
+    readonly now: () => Instant,
+  ) {
+    this.status = new Status(store, scope);
+    this.cache = new Cache(store, scope, () => this.showSoon());
+  }
+
+  get today(): Day {
+    return dayOf(this.now());
+  }
+
+  /** One change to storage at a time. */
+  inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.turns(() => (this.closed ? Promise.reject(new Error('These books are closed.')) : job()));
+  }
+
+  close(): Promise<void> {
+    return this.turns(async () => void (this.closed = true));
+  }
+
+  async load(): Promise<void> {
+    const [{ writes, unreadable }] = await Promise.all([
+      readQueue(this.store, this.scope),
+      this.cache.load(),
+      this.status.load(),
+    ]);
+    const included = new Set(this.cache.included);
+    await this.show({ unreadable, writes: writes.filter(({ id }) => !included.has(id)) });
+  }
+
+  /** Gives writes new keys, and places at the end of the queue. */
+  stamp(writes: readonly NewWrite[]): PendingWrite[] {
+    const last = this.state.getState().writes.at(-1)?.order ?? 0;
+    const failuresBefore = this.status.state.getState().failures;
+    return writes.map((write, index) => ({ ...write, key: uuid(), order: last + 1 + index, failuresBefore }));
+  }
+
+  /** Stores a write without showing it. When storage is full, the cache gives way to the queue. */
+  async put(write: PendingWrite): Promise<void> {
+    for (;;) {
+      try {
+        return await storeWrite(this.store, this.scope, write);
+      } catch (error) {
+        if (!(await this.cache.makeRoom(this.today))) throw error;
+        this.showSoon();
+      }
+    }
+  }
+
+  /** Stores writes, and shows as many as were stored. */
+  async putAll(writes: readonly PendingWrite[]): Promise<void> {
+    const stored: PendingWrite[] = [];
+    try {
+      for (const write of writes) {
+        await this.put(write);
+        stored.push(write);
+      }
+    } finally {
+      if (stored.length > 0) await this.show({ writes: this.writesWith(stored) });
+    }
+  }
+
+  async remove(id: string): Promise<void> {
+    await removeWrites(this.store, this.scope, [id]);
+    const { writes, unreadable } = this.state.getState();
+    const isKept = (write: { id: string }): boolean => write.id !== id;
+    await this.show({ writes: writes.filter(isKept), unreadable: unreadable.filter(isKept) });
+  }
+
+  /** Stores a snapshot that includes every accepted write, and takes those out of the queue. */
+  async commit(next: Snapshot): Promise<void> {
+    const { store, scope, cache } = this;
+    const { writes, accepted } = this.state.getState();
+    const done = [...accepted];
+    // The last commit's writes leave storage before the manifest forgets that it includes them.
+    await removeWrites(store, scope, cache.included);
+    try {
+      await cache.commit(next, done, this.today).catch(async (error: unknown) => {
+        if (JSON.stringify(writes.filter(({ id }) => accepted.has(id))).length < LARGE_QUEUE) throw error;
+        // A queue that has filled the phone would otherwise never leave. The server has these writes.
+        await removeWrites(store, scope, done);
+        cache.forgetShortage();
+        await cache.commit(next, done, this.today);
+      });
+    } catch (error) {
+      await this.show();
+      throw error;
+    }
+    await this.show({ writes: writes.filter(({ id }) => !accepted.has(id)), accepted: new Set() });
+    await removeWrites(store, scope, done);
+  }
+
+  /** The queue, with these writes added or replaced. */
+  writesWith(changed: readonly PendingWrite[]): PendingWrite[] {
+    const byId = new Map([...this.state.getState().writes, ...changed].map((write) => [write.id, write]));
+    return [...byId.values()].sort((a, b) => a.order - b.order);
+  }
+
+  /** Publishes cache and queue in one step, so that no screen sees one without the other. */
+  async show(changes: Partial<BooksState> = {}): Promise<void> {
+    const { snapshot } = this.cache;
+    const writes = changes.writes ?? this.state.getState().writes;
+    const { ledger, overlays } = await replay(snapshot.ledger, writes, this.actor);
+    this.state.setState({ ...changes, ...snapshot, ledger, overlays });
+  }
+
+  private showSoon(): void {
+    this.inTurn(() => this.show()).catch(() => undefined);
+  }
+}
