@@ -1,5 +1,6 @@
 import { linesToType, quoteLines, readTypedLines, showMoney, sumOf, type TypedLine } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
+import omitBy from 'lodash/omitBy';
 import { useMemo, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import {
@@ -29,6 +30,10 @@ export function OrderForm({ route: { params = {} } }: ScreenProps<'OrderForm'>):
   const { customerId, date, lines } = form.values;
   const products = useRowsById('products');
   const quotes = quoteLines(lines, date, useRows('prices'), form.target);
+  // A line with no price says so itself, with a way to set one.
+  const unpriced = lines.flatMap(({ productId }, index) =>
+    productId && !quotes[index]!.unitPrice ? `lines.${index}.productId` : [],
+  );
   const customers = useRows('customers');
   const customerOptions = useMemo(
     () =>
@@ -66,7 +71,15 @@ export function OrderForm({ route: { params = {} } }: ScreenProps<'OrderForm'>):
       title={form.targetId ? 'Edit order' : 'New order'}
       form={form}
       save={{ label: 'Save', onPress: save }}
-      working={<Working testID="order-total" label="Total" value={showMoney(sumOf(quotes, 'amount'))} />}
+      working={
+        <Working
+          testID="order-total"
+          label="Total"
+          value={showMoney(sumOf(quotes, 'amount'))}
+          danger={unpriced.length > 0}
+          detail={unpriced.length > 0 ? 'A product has no price.' : undefined}
+        />
+      }
     >
       <PickerField
         label="Customer"
@@ -80,7 +93,7 @@ export function OrderForm({ route: { params = {} } }: ScreenProps<'OrderForm'>):
         name="lines"
         value={lines}
         onChange={(next) => form.set({ lines: next })}
-        errors={form.errors}
+        errors={omitBy(form.errors, (_, path) => unpriced.includes(path))}
         under={priceOf}
       />
     </FormPage>
