@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import type { Account } from './api';
 import type { Phone } from './phone';
 
 /** The Add form, worked as an operator works it. */
@@ -47,4 +48,20 @@ export class Counter {
   get working() {
     return this.part('working');
   }
+}
+
+/** A cow rate, and suppliers 1 to 3, of whom two share a name. */
+export async function village(owner: Account) {
+  await owner.rateCard();
+  return {
+    ram: await owner.supplier('Ram Patil', { number: 1 }),
+    otherRam: await owner.supplier('Ram Patil', { number: 2, village: 'Mogri' }),
+    lakshmi: await owner.supplier('लक्ष्मी त्रिपाठी', { number: 3 }),
+  };
+}
+
+/** Waits until the server's entries are exactly these, in order of litres. */
+export async function expectEntries(owner: Account, entries: object[]) {
+  const onServer = async () => (await owner.list('/collections')).sort((a, b) => a.litres - b.litres);
+  await expect.poll(onServer).toMatchObject(entries);
 }

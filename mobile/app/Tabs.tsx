@@ -1,7 +1,9 @@
 import type { Role } from '@dairy/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components';
 import { typeface } from '@/constants/tokens';
@@ -48,10 +50,12 @@ function TabStack({ home }: { home: ScreenName }): ReactNode {
 export function Tabs({ role }: { role: Role }): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // A browser tells of its keyboard only by shrinking, and the counter needs the tab bar's room then.
+  const isShort = useWindowDimensions().height < 420;
   if (role === 'delivery') return <TabStack home="MyRoute" />;
   return (
     <Tab.Navigator
-      screenOptions={{
+      screenOptions={({ route }) => ({
         headerShown: false,
         freezeOnBlur: true,
         tabBarHideOnKeyboard: true,
@@ -60,8 +64,13 @@ export function Tabs({ role }: { role: Role }): ReactNode {
         tabBarInactiveTintColor: palette.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: typeface.regular, fontSize: 11, lineHeight: 16 },
-        tabBarStyle: { height: 58 + insets.bottom, borderTopColor: palette.hairline, elevation: 0 },
-      }}
+        tabBarStyle: {
+          height: 58 + insets.bottom,
+          borderTopColor: palette.hairline,
+          elevation: 0,
+          display: isShort && getFocusedRouteNameFromRoute(route) === 'EntryForm' ? 'none' : 'flex',
+        },
+      })}
     >
       {TABS_BY_ROLE[role]
         .filter(({ home }) => home in screens)

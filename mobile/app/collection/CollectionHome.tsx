@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { Choice, IconButton, Page } from '@/components';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { HistoryView } from './HistoryView';
+import { ReportView } from './report/ReportView';
 import { TodayView } from './TodayView';
 
-const VIEWS = { Today: TodayView, History: HistoryView };
+const VIEWS = { Today: TodayView, History: HistoryView, Report: ReportView };
 type ViewName = keyof typeof VIEWS;
 const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map((value) => ({ value, label: value }));
 
