@@ -1,6 +1,5 @@
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
-import { NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -10,12 +9,13 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/DialogHost';
 import { typeface } from '@/constants/tokens';
+import type { Device } from '@/src/auth/session';
 import { libraryThemes, useAppearance, useColourMode, usePalette } from '@/src/theme';
 import { Root } from './Root';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App(): ReactNode {
+export function App({ device }: { device?: Device }): ReactNode {
   const [fontsLoaded, fontError] = useFonts({
     [typeface.regular]: Poppins_400Regular,
     [typeface.semibold]: Poppins_600SemiBold,
@@ -35,9 +35,7 @@ export function App(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
       <SafeAreaProvider>
         <PaperProvider theme={libraryThemes[mode].paper}>
-          <NavigationContainer theme={libraryThemes[mode].navigation} documentTitle={{ enabled: false }}>
-            <Root />
-          </NavigationContainer>
+          <Root device={device} />
           <DialogHost />
           <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
         </PaperProvider>

@@ -5,6 +5,7 @@ import type { SessionState } from '@/src/auth/session';
 import { LowStockNotifier } from '@/src/hooks/useAlerts';
 import { WorkContext } from '@/src/hooks/useSession';
 import { useSyncing } from '@/src/hooks/useSyncing';
+import { Banners } from './more/sync/Banners';
 import { Tabs } from './Tabs';
 
 type WorkspaceProps = NonNullable<SessionState['work']> & { business: Business };
@@ -20,7 +21,9 @@ export function Workspace({ books, sender, business }: WorkspaceProps): ReactNod
   return (
     <WorkContext value={work}>
       <QueryClientProvider client={queries}>
-        <Tabs role={role} />
+        <Banners>
+          <Tabs role={role} />
+        </Banners>
         {role === 'owner' && <LowStockNotifier />}
       </QueryClientProvider>
     </WorkContext>

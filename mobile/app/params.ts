@@ -11,6 +11,9 @@ interface Fixing {
 export type ScreenParams = {
   // Signing in
   SignUp: undefined;
+  ResetPassword: undefined;
+  JoinBusiness: undefined;
+  ServerAddress: undefined;
 
   // Collection
   CollectionHome: undefined;
@@ -61,8 +64,11 @@ export type ScreenParams = {
   // Team, settings and sync
   MoreHome: undefined;
   Team: undefined;
+  Invite: undefined;
   Settings: undefined;
+  ChangePassword: undefined;
   Sync: undefined;
+  LeftBehind: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

@@ -3,6 +3,7 @@ export * from './ArchiveButton';
 export * from './Avatar';
 export * from './Blank';
 export * from './Button';
+export * from './CallButton';
 export * from './Choice';
 export * from './Contact';
 export * from './DateField';

@@ -1,11 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { LeftBehind } from '../more/sync/LeftBehind';
 import { CreateBusiness } from './CreateBusiness';
+import { JoinBusiness } from './JoinBusiness';
+import { ResetPassword } from './ResetPassword';
+import { ServerAddress } from './ServerAddress';
 import { SignIn } from './SignIn';
 import { SignUp } from './SignUp';
 import { StorageFailed } from './StorageFailed';
 
-const screens = { SignIn, SignUp, CreateBusiness, StorageFailed };
+const screens = {
+  SignIn,
+  SignUp,
+  ResetPassword,
+  ServerAddress,
+  CreateBusiness,
+  JoinBusiness,
+  LeftBehind,
+  StorageFailed,
+};
 const Stack = createNativeStackNavigator();
 
 /** The screens of someone who is not working in a business yet. */

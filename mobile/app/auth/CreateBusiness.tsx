@@ -1,20 +1,58 @@
 import { accountInputs } from '@dairy/domain';
-import type { ReactNode } from 'react';
-import { Button, Choice, Notice, Page, TextField } from '@/components';
-import { useForm } from '@/src/hooks/useForm';
-import { useSession } from '@/src/hooks/useSession';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { Button, CallButton, Choice, MenuGroup, Notice, Page, TextField } from '@/components';
+import { useCallForm } from '@/src/hooks/useCallForm';
+import { useLeftBehind } from '@/src/hooks/useLeftBehind';
+import { useSession, useSessionState } from '@/src/hooks/useSession';
+import { useSignOut } from '@/src/hooks/useSignOut';
+import { LeftBehindNotice } from '../more/sync/LeftBehind';
 
 export function CreateBusiness(): ReactNode {
+  const navigation = useNavigation();
   const session = useSession();
-  const form = useForm({ name: '', city: '', milkUnit: 'litre' });
-  const submit = (): Promise<unknown> =>
-    form.send(accountInputs.createBusiness, form.values, (body) => session.join('/business', body));
+  const signOut = useSignOut();
+  const login = useSessionState(({ me }) => me?.user.login);
+  const left = useLeftBehind();
+  const city = useRef<TextInput>(null);
+  const form = useCallForm({ name: '', city: '', milkUnit: 'litre' }, accountInputs.createBusiness, (body) =>
+    session.join('/business', body),
+  );
   return (
-    <Page title="Create Business" footer={<Button label="Create business" onPress={submit} />}>
-      <TextField label="Business name" {...form.field('name')} />
-      <TextField label="City" {...form.field('city')} />
+    <Page
+      title="Create Business"
+      subtitle={login}
+      actions={<Button variant="link" label="Sign out" onPress={() => signOut()} />}
+      footer={<CallButton label="Create business" form={form} />}
+    >
+      <Notice icon="account-off-outline" text={left.wasMember ? 'You were removed from your dairy’s team.' : null} />
+      <LeftBehindNotice left={left} />
+      <MenuGroup
+        items={[
+          {
+            icon: 'account-key-outline',
+            title: 'Join with a code',
+            detail: 'If a dairy has invited you',
+            onPress: () => navigation.navigate('JoinBusiness'),
+          },
+        ]}
+      />
+      <TextField
+        label="Business name"
+        autoCapitalize="words"
+        {...form.field('name')}
+        onSubmit={() => city.current?.focus()}
+      />
+      <TextField
+        ref={city}
+        label="City"
+        autoCapitalize="words"
+        returnKeyType="go"
+        {...form.field('city')}
+        onSubmit={form.submit}
+      />
       <Choice label="Milk unit" options={[{ value: 'litre', label: 'Litre' }]} {...form.field('milkUnit')} />
-      <Notice danger text={form.error} />
     </Page>
   );
 }

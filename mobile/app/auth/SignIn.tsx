@@ -1,23 +1,55 @@
 import { accountInputs } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Button, Notice, Page, TextField } from '@/components';
-import { useForm } from '@/src/hooks/useForm';
-import { useSession } from '@/src/hooks/useSession';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { Button, CallButton, Column, Notice, Page, Tag, TextField } from '@/components';
+import { space } from '@/constants/tokens';
+import { useCallForm } from '@/src/hooks/useCallForm';
+import { useSession, useSessionState } from '@/src/hooks/useSession';
+import { LoginField } from './fields';
+import { Mark } from './Mark';
+import { PlainHttpNotice } from './PlainHttpNotice';
 
 export function SignIn(): ReactNode {
   const navigation = useNavigation();
   const session = useSession();
-  const form = useForm({ login: '', password: '' });
-  const submit = (): Promise<unknown> =>
-    form.send(accountInputs.signIn, form.values, (body) => session.enter('/auth/signin', body));
+  const address = useSessionState((state) => state.address);
+  const expired = useSessionState((state) => state.expired);
+  const password = useRef<TextInput>(null);
+  const form = useCallForm({ login: '', password: '' }, accountInputs.signIn, (body) =>
+    session.enter('/auth/signin', body),
+  );
   return (
-    <Page title="Dairy Management" centred>
-      <TextField pill kind="email" label="Phone or e-mail" {...form.field('login')} />
-      <TextField pill kind="password" label="Password" {...form.field('password')} onSubmit={submit} />
-      <Notice danger text={form.error} />
-      <Button label="Sign in" onPress={submit} />
-      <Button variant="link" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+    <Page centred>
+      <Column style={{ width: '100%', maxWidth: 400, alignSelf: 'center', paddingHorizontal: space.sm }}>
+        <Mark />
+        <Notice text={expired ? 'Your session has ended. Your unsent entries are kept.' : null} />
+        <LoginField {...form.field('login')} onSubmit={() => password.current?.focus()} />
+        <TextField
+          pill
+          ref={password}
+          kind="password"
+          label="Password"
+          returnKeyType="go"
+          {...form.field('password')}
+          onSubmit={form.submit}
+        />
+        <CallButton label="Sign in" form={form} />
+        {!!form.error && <PlainHttpNotice address={address} />}
+        <Button variant="outline" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+        <Column gap={0} style={{ alignItems: 'center' }}>
+          <Button
+            variant="link"
+            label="Forgot it? Reset with a code"
+            onPress={() => navigation.navigate('ResetPassword')}
+          />
+          <Tag
+            icon="server-network"
+            label={`Server: ${address.replace(/^https?:\/\//, '')}`}
+            onPress={() => navigation.navigate('ServerAddress')}
+          />
+        </Column>
+      </Column>
     </Page>
   );
 }

@@ -1,27 +1,35 @@
 import { accountInputs } from '@dairy/domain';
-import type { ReactNode } from 'react';
-import { Button, Notice, Page, TextField } from '@/components';
-import { useForm } from '@/src/hooks/useForm';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { CallButton, Page, TextField } from '@/components';
+import { useCallForm } from '@/src/hooks/useCallForm';
 import { useSession } from '@/src/hooks/useSession';
+import { LoginField, NewPasswordField } from './fields';
 
 export function SignUp(): ReactNode {
   const session = useSession();
-  const form = useForm({ name: '', login: '', password: '' });
-  const submit = (): Promise<unknown> =>
-    form.send(accountInputs.signUp, form.values, (body) => session.enter('/auth/signup', body));
+  const login = useRef<TextInput>(null);
+  const password = useRef<TextInput>(null);
+  const form = useCallForm({ name: '', login: '', password: '' }, accountInputs.signUp, (body) =>
+    session.enter('/auth/signup', body),
+  );
   return (
-    <Page title="Create an account" footer={<Button label="Sign up" onPress={submit} />}>
-      <TextField pill label="Your name" {...form.field('name')} />
-      <TextField pill kind="email" label="Phone or e-mail" {...form.field('login')} />
+    <Page title="Create an account" subtitle="For owners and staff" footer={<CallButton label="Sign up" form={form} />}>
       <TextField
         pill
-        kind="password"
-        label="Password"
-        help="At least 8 characters."
-        {...form.field('password')}
-        onSubmit={submit}
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        {...form.field('name')}
+        onSubmit={() => login.current?.focus()}
       />
-      <Notice danger text={form.error} />
+      <LoginField
+        ref={login}
+        help="If you were invited, use the one in the invitation."
+        {...form.field('login')}
+        onSubmit={() => password.current?.focus()}
+      />
+      <NewPasswordField pill ref={password} label="Password" {...form.field('password')} onSubmit={form.submit} />
     </Page>
   );
 }

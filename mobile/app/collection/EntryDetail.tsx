@@ -35,7 +35,7 @@ import { useEntry, useEntryChanges } from '@/src/hooks/useEntry';
 import { useRow } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { useWrite } from '@/src/hooks/useWrite';
-import { shareText } from '@/src/platform/share';
+import { offerText } from '@/src/sharing';
 import { ChangeRow } from './ChangeRow';
 import { marksOf } from './EntryRow';
 
@@ -72,13 +72,7 @@ function EntryFacts({ entry }: { entry: Collection }): ReactNode {
     navigation.goBack();
   }
 
-  async function share(): Promise<void> {
-    try {
-      if ((await shareText(slipText(business, supplier, entry))) === 'copied') toast('Slip copied.');
-    } catch (error) {
-      toast(`The slip was not shared. ${(error as Error).message}`);
-    }
-  }
+  const share = (): Promise<void> => offerText('Slip', slipText(business, supplier, entry));
 
   return (
     <Page

@@ -1,1 +1,5 @@
-export const settingsScreens = {};
+import { ServerAddress } from '../../auth/ServerAddress';
+import { ChangePassword } from './ChangePassword';
+import { Settings } from './Settings';
+
+export const settingsScreens = { Settings, ChangePassword, ServerAddress };

@@ -1,1 +1,4 @@
-export const syncScreens = {};
+import { LeftBehind } from './LeftBehind';
+import { Sync } from './Sync';
+
+export const syncScreens = { Sync, LeftBehind };

@@ -1,1 +1,4 @@
-export const teamScreens = {};
+import { Invite } from './Invite';
+import { Team } from './Team';
+
+export const teamScreens = { Team, Invite };

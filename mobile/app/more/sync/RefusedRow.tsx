@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Button, confirm, Split, toast } from '@/components';
+import { explainFailure } from '@/src/hooks/useForm';
+import { useBooks } from '@/src/hooks/useRecords';
+import { useWork } from '@/src/hooks/useSession';
+import { findConflict, isLostInRestore, keepTheirs, maySendAgain, preferMine } from '@/src/offline/conflicts';
+import type { PendingWrite, UnreadableWrite } from '@/src/offline/queue';
+import { ConflictSides, sharedParts } from './ConflictSides';
+import { fixScreens } from './fixScreens';
+import { UnreadableCard, WriteCard } from './WriteCard';
+
+export function toastFailure(failure: unknown): void {
+  toast(explainFailure(failure).message);
+}
+
+async function discardOnceSure(values: string, discard: () => Promise<void>): Promise<void> {
+  const message = `${values}\n\nIt will not be sent, and cannot be brought back.`;
+  if (await confirm({ title: 'Discard your change?', message, confirmLabel: 'Discard', danger: true }))
+    await discard().catch(toastFailure);
+}
+
+export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
+  const navigation = useNavigation();
+  const { books } = useWork();
+  const state = useBooks((all) => all);
+  const conflict = findConflict(write, state);
+  const form = fixScreens[write.mutation];
+
+  if (conflict) {
+    const takeMine = async (): Promise<void> =>
+      toast((await preferMine(books, conflict))?.message ?? 'Yours will replace theirs.');
+    return (
+      <WriteCard write={write} values={sharedParts(conflict).join(' · ')} note={conflict.caution}>
+        <ConflictSides conflict={conflict} />
+        <Split>
+          {conflict.mine && (
+            <Button variant="outline" label="Use mine" onPress={() => takeMine().catch(toastFailure)} />
+          )}
+          <Button
+            variant="outline"
+            label="Keep theirs"
+            onPress={() => discardOnceSure(conflict.myValues, () => keepTheirs(books, conflict))}
+          />
+        </Split>
+      </WriteCard>
+    );
+  }
+  return (
+    <WriteCard write={write}>
+      <Split>
+        {form && !isLostInRestore(write) && (
+          <Button
+            variant="outline"
+            label="Fix"
+            onPress={() => navigation.navigate(form as 'EntryForm', { fixId: write.id })}
+          />
+        )}
+        {maySendAgain(write) && (
+          <Button
+            variant="outline"
+            label="Send again"
+            onPress={() => books.sendAgain([write.id]).catch(toastFailure)}
+          />
+        )}
+        <Button
+          variant="outline"
+          label="Discard"
+          onPress={() => discardOnceSure(write.summary, () => books.discard(write.id))}
+        />
+      </Split>
+    </WriteCard>
+  );
+}
+
+export function UnreadableRow({ write }: { write: UnreadableWrite }): ReactNode {
+  const { books } = useWork();
+  return (
+    <UnreadableCard write={write}>
+      <Button
+        variant="outline"
+        label="Discard"
+        onPress={() => discardOnceSure('This change could not be read.', () => books.discard(write.id))}
+      />
+    </UnreadableCard>
+  );
+}

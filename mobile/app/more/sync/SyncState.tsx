@@ -1,0 +1,39 @@
+import { showInstant } from '@dairy/domain';
+import type { ReactNode } from 'react';
+import { Button, Notice } from '@/components';
+import { useLeftBehind } from '@/src/hooks/useLeftBehind';
+import { useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
+import { useSessionState, useWork } from '@/src/hooks/useSession';
+import { PlainHttpNotice } from '../../auth/PlainHttpNotice';
+import { LeftBehindNotice } from './LeftBehind';
+
+/** Such as `3 waiting · 1 needs attention`. */
+export function useQueueLine(): string {
+  const { waiting, needAttention } = useQueueCounts();
+  const parts = [
+    waiting && `${waiting} waiting`,
+    needAttention && `${needAttention} ${needAttention === 1 ? 'needs' : 'need'} attention`,
+  ];
+  return parts.filter(Boolean).join(' · ') || 'Nothing waiting';
+}
+
+/** How the last sync went. It has its own component so that a poll does not draw the list again. */
+export function SyncState(): ReactNode {
+  const { syncNow } = useWork();
+  const address = useSessionState((state) => state.address);
+  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
+  const problem = useSyncStatus((status) => status.problem);
+  const left = useLeftBehind();
+  const last = lastSyncAt ? `Last synced ${showInstant(lastSyncAt)}.` : 'This phone has not synced yet.';
+  return (
+    <>
+      <Notice
+        icon={problem ? 'cloud-off-outline' : 'cloud-check-outline'}
+        text={problem ? `${problem} The phone keeps trying.\n${last}` : last}
+      />
+      {!!problem && !lastSyncAt && <PlainHttpNotice address={address} />}
+      <Button variant="outline" icon="refresh" label="Sync now" onPress={syncNow} />
+      <LeftBehindNotice left={left} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { showInstant, writeRoutes, type Table } from '@dairy/domain';
+import type { ReactNode } from 'react';
+import { Avatar, Column, Inline, Txt, type IconName } from '@/components';
+import { space } from '@/constants/tokens';
+import { WRITE_TITLES } from '@/src/offline/describe';
+import type { PendingWrite, UnreadableWrite } from '@/src/offline/queue';
+import { usePalette } from '@/src/theme';
+
+const TABLE_ICONS: Partial<Record<Table, IconName>> = {
+  collections: 'water-outline',
+  suppliers: 'cow',
+  rateCards: 'tag-outline',
+  prices: 'tag-outline',
+  customers: 'account-outline',
+  products: 'package-variant',
+  movements: 'package-variant',
+  batches: 'factory',
+  orders: 'cart-outline',
+  assignments: 'truck-outline',
+  income: 'wallet-outline',
+};
+
+interface CardProps {
+  icon: IconName;
+  title: string;
+  values?: string;
+  note?: string;
+  /** Why the write needs attention. */
+  reason?: string;
+  trailing?: ReactNode;
+  /** Under the words, at full width. */
+  children?: ReactNode;
+}
+
+function Card({ icon, title, values, note, reason, trailing, children }: CardProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Column gap={space.sm} style={{ paddingVertical: space.md, borderBottomWidth: 1, borderColor: palette.hairline }}>
+      <Inline gap={10} style={{ alignItems: 'flex-start' }}>
+        <Avatar icon={icon} danger={!!reason} />
+        <Column grow gap={0}>
+          <Txt semibold>{title}</Txt>
+          {!!values && <Txt size={14}>{values}</Txt>}
+          {!!note && (
+            <Txt size={14} muted>
+              {note}
+            </Txt>
+          )}
+          {!!reason && (
+            <Txt size={14} danger>
+              {reason}
+            </Txt>
+          )}
+        </Column>
+        {trailing}
+      </Inline>
+      {children}
+    </Column>
+  );
+}
+
+/** A queued write with its values. */
+export function WriteCard({ write, note, ...rest }: Partial<CardProps> & { write: PendingWrite }): ReactNode {
+  const { table } = writeRoutes[write.mutation].rule;
+  return (
+    <Card
+      icon={(table && TABLE_ICONS[table]) ?? 'text-box-multiple-outline'}
+      title={WRITE_TITLES[write.mutation]}
+      values={write.summary}
+      note={[`Saved ${showInstant(write.createdAt)}`, note].filter(Boolean).join('\n')}
+      reason={write.refusal?.error.message}
+      {...rest}
+    />
+  );
+}
+
+export function UnreadableCard({ write, children }: { write: UnreadableWrite; children?: ReactNode }): ReactNode {
+  return (
+    <Card
+      icon="file-question-outline"
+      title="Unreadable change"
+      values={write.text.slice(0, 1500)}
+      reason="This is damaged, or comes from a newer version of the app. Share it as text before you discard it."
+    >
+      {children}
+    </Card>
+  );
+}
