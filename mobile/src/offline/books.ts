@@ -1,4 +1,5 @@
 import {
+  toApi,
   writeRoutes,
   type ApiRow,
   type BodyOf,
@@ -98,18 +99,21 @@ export class Books {
   private async saveNow<M extends Mutation>(
     mutation: M,
     body: BodyOf<M>,
-    { replaces, ...target }: SaveOptions,
+    { replaces, targetId, basis }: SaveOptions,
   ): Promise<Saved<M>> {
     const { held } = this;
     const { ledger, overlays, writes } = this.state.getState();
     const rule: Rule = writeRoutes[mutation].rule;
     const asked: PendingWrite['payload'] = body;
-    const old = writes.find(({ id, refusal }) => id === replaces && refusal);
+    const old = replaces ? writes.find(({ id, refusal }) => id === replaces && refusal) : undefined;
     const now = this.now();
     // A fixed entry still counts as made when it first was, so an operator can fix yesterday's.
     const createdAt =
       mutation === 'addCollection' && old && old.payload.date === asked.date ? Math.min(old.createdAt, now) : now;
-    const draft = { id: old?.id ?? uuid(), mutation, payload: asked, createdAt, ...target };
+    // A change to a batch moves today's stock, so it must still replay once the batch's day has been evicted.
+    const batch = rule.table === 'batches' && targetId ? ledger.get('batches', targetId) : undefined;
+    basis ??= batch && toApi('batches', batch);
+    const draft = { id: old?.id ?? uuid(), mutation, targetId, basis, payload: asked, createdAt };
     const view = new View(ledger, overlays);
     const { outcome, after } = await view.apply(draft, { ...this.actor, now, stage: 'first' });
     if (!outcome.ok) return outcome;
