@@ -34,6 +34,7 @@ function LastSyncs({ range }: { range: DayRange }): ReactNode {
         .map(({ id, name, lastSyncAt }) => (
           <ListRow
             key={id}
+            testID="operator-phone"
             title={name}
             detail={lastSyncAt ? `Last synced ${showInstant(Date.parse(lastSyncAt))}` : 'Has never synced'}
             tags={

@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Notice, type IconName } from '@/components';
+import { space } from '@/constants/tokens';
 import type { RangeNote } from '@/src/hooks/useRangeNotes';
 
 const noteIcons: Record<RangeNote['kind'], IconName> = {
@@ -12,15 +13,18 @@ const noteIcons: Record<RangeNote['kind'], IconName> = {
 };
 
 export function RangeNotes({ notes }: { notes: readonly RangeNote[] }): ReactNode {
-  const navigation = useNavigation();
-  const review = { label: 'Review', onPress: () => navigation.navigate('Sync') };
-  return notes.map(({ kind, text, retry }) => (
-    <Notice
-      key={text}
-      text={text}
-      icon={noteIcons[kind]}
-      danger={kind === 'short' || kind === 'attention'}
-      action={retry ? { label: 'Retry', onPress: retry } : kind === 'attention' ? review : undefined}
-    />
-  ));
+  if (notes.length === 0) return null;
+  return (
+    <View testID="range-notes" style={{ gap: space.sm }}>
+      {notes.map(({ kind, text, retry }) => (
+        <Notice
+          key={text}
+          text={text}
+          icon={noteIcons[kind]}
+          danger={kind === 'short' || kind === 'attention'}
+          action={retry && { label: 'Retry', onPress: retry }}
+        />
+      ))}
+    </View>
+  );
 }

@@ -7,22 +7,26 @@ import {
   showQuantity,
   showRange,
   showSupplier,
+  showTurn,
   statementFileName,
   statementHtml,
   summariseEntries,
   toFixed,
   type Collection,
 } from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
-import { Blank, Page, RowList, SyncBadge, Txt } from '@/components';
+import { Blank, Page, RowList, SyncBadge, Touch, Txt } from '@/components';
 import { space } from '@/constants/tokens';
+import { aimAt } from '@/src/counter/start';
 import { useRange } from '@/src/hooks/useRange';
 import { useRangeNotes } from '@/src/hooks/useRangeNotes';
 import { useRow } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
+import type { HtmlDocument } from '@/src/platform/documents';
 import { usePalette } from '@/src/theme';
 import { ExportButtons } from './ExportButtons';
 import { NoEntries } from './NoEntries';
@@ -47,7 +51,7 @@ export function Statement({ route }: ScreenProps<'Statement'>): ReactNode {
       </Page>
     );
   }
-  const pdf = (): { html: string; fileName: string } => ({
+  const pdf = (): HtmlDocument => ({
     html: statementHtml(supplier, entries, heading),
     fileName: statementFileName(supplier, heading),
   });
@@ -121,17 +125,28 @@ function DayLine({ entries }: { entries: Collection[] }): ReactNode {
 }
 
 function EntryCell({ entry }: { entry: Collection }): ReactNode {
+  const navigation = useNavigation();
+  const { books } = useWork();
+  const amount = showMoney(entry.amount);
+  const working = `${showQuantity(entry.litres)} × ${showMoney(entry.rate)}`;
+  const reading = `Fat ${toFixed(entry.fatPct, 1)} · SNF ${toFixed(entry.snfPct, 1)}`;
   return (
     <View style={styles.cell}>
-      <Txt semibold align="right" aria-label={`${SHIFT_NAMES[entry.shift]}: ${showMoney(entry.amount)}`}>
-        {showMoney(entry.amount)}
-      </Txt>
-      <Txt size={14} align="right">
-        {showQuantity(entry.litres)} × {showMoney(entry.rate)}
-      </Txt>
-      <Txt size={14} muted align="right">
-        Fat {toFixed(entry.fatPct, 1)} · SNF {toFixed(entry.snfPct, 1)}
-      </Txt>
+      <Touch
+        aria-label={[showTurn(entry), amount, working, reading].join('. ')}
+        onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id, basis: aimAt(books, entry).basis })}
+        style={styles.figures}
+      >
+        <Txt semibold align="right">
+          {amount}
+        </Txt>
+        <Txt size={14} align="right">
+          {working}
+        </Txt>
+        <Txt size={14} muted align="right">
+          {reading}
+        </Txt>
+      </Touch>
       <SyncBadge id={entry.id} />
     </View>
   );
@@ -143,5 +158,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.xs, paddingVertical: space.sm, borderBottomWidth: 1 },
   date: { width: 40 },
   shift: { flex: 1 },
+  figures: { alignSelf: 'stretch' },
   cell: { alignItems: 'flex-end' },
 });
