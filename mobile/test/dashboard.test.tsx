@@ -1,4 +1,3 @@
-import { dayOf } from '@dairy/domain';
 import { expect, jest, test } from '@jest/globals';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -22,7 +21,7 @@ function openDashboard() {
   const navigation = createNavigationContainerRef();
   function Figures() {
     useDashboardPoll();
-    rendered(useDayFigures(dayOf(Date.now())).activeItems);
+    rendered(useDayFigures('2027-01-06').activeItems);
     return null;
   }
   render(
