@@ -3,10 +3,12 @@ import { describe, expect, test } from 'vitest';
 import {
   findSuppliers,
   latestEntry,
+  secondRecord,
   shiftDay,
   shiftSummary,
   showSupplier,
   slipText,
+  supplierCalled,
   unusualValues,
   usualButAbsent,
   type Shift,
@@ -144,4 +146,34 @@ test('a slip says all that the farmer was told', () => {
     'Rate: ₹42.00 a litre',
     'Amount: ₹420.00',
   ]);
+});
+
+describe('who is at the counter', () => {
+  const ram = storedSupplier(12, 'Ram Patil', { village: 'Vadod' });
+  const otherRam = { ...ram, id: 'b', number: 120, village: 'Mogri', milkType: 'buffalo' as const };
+
+  test.each([
+    ['12', ram],
+    [' ०१२ ', ram],
+    ['1', undefined],
+    ['ram', undefined],
+    ['ram mog', otherRam],
+  ])('%j', (typed, meant) => {
+    expect(supplierCalled([ram, otherRam], typed)).toBe(meant);
+  });
+
+  test('nothing typed is nobody, even with one supplier', () => {
+    expect(supplierCalled([ram], ' ')).toBeUndefined();
+  });
+
+  test('a namesake in another village is not the second record', () => {
+    expect(secondRecord([ram, otherRam], ram)).toEqual({
+      name: 'Ram Patil',
+      phone: ram.phone,
+      village: 'Vadod',
+      milkType: 'buffalo',
+    });
+    const twin = { ...otherRam, village: 'Vadod' };
+    expect(secondRecord([ram, twin], ram)).toBe(twin);
+  });
 });

@@ -17,7 +17,7 @@ const storedDraft = z.array(
     snfPct: z.string(),
     rateOverride: z.string(),
     setIn: turn.nullable(),
-    kept: z.boolean(),
+    keptIn: turn.nullable(),
     editing: rowSchemas.collections.nullable(),
   }),
 ) as unknown as z.ZodType<Typed[]>;

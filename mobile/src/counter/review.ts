@@ -9,12 +9,13 @@ import {
   supplierCalled,
   typedNumber,
   type Collection,
-  type entryBody,
+  entryBody,
   type Paise,
   type Quantity,
   type RateCard,
   type Supplier,
 } from '@dairy/domain';
+import isEqual from 'lodash/isEqual';
 import { readingsBody, type Typed } from './typed';
 
 export interface Known {
@@ -34,6 +35,8 @@ export interface Review {
   target: Collection | undefined;
   /** The other entry that holds this slot. */
   holder: Collection | undefined;
+  /** An edit that would change nothing. */
+  unchanged: boolean;
   litres: Quantity | undefined;
   rateOverride: Paise | null;
   cardRate: Paise | undefined;
@@ -85,7 +88,7 @@ export function reviewEntry(typed: Typed, { suppliers, cards, dayEntries, fixing
 
   const rateCardId = readings.rateOverride ? null : (card?.id ?? null);
   const body = { supplierId: supplier?.id ?? '', date, shift, milkType, rateCardId, ...readings };
-  const { error } = entryInput.safeParse(body);
+  const { data, error } = entryInput.safeParse(body);
   const { supplierId: nobody, ...problems } = error ? problemsByField(error) : ({} as Record<string, string>);
   if (nobody) problems.supplier = whyNobody(suppliers, typed.supplier);
   if (noRate) problems.rateOverride = noRate;
@@ -94,6 +97,7 @@ export function reviewEntry(typed: Typed, { suppliers, cards, dayEntries, fixing
     supplier,
     target,
     holder: inSlot?.id === target?.id ? undefined : inSlot,
+    unchanged: !!target && isEqual(data, entryInput.parse(entryBody(target))),
     litres,
     rateOverride: override ?? null,
     cardRate: quote?.rate,

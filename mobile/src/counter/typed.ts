@@ -24,8 +24,8 @@ export interface Typed extends Turn, Readings {
   supplierId: string | null;
   /** What the clock said when the date and shift were set. Null where they have nothing to do with the clock. */
   setIn: Turn | null;
-  /** The user was asked, and kept this entry in a shift that has ended. */
-  kept: boolean;
+  /** What the clock said when the user chose to keep this entry in a shift that had ended. */
+  keptIn: Turn | null;
   /** The entry being changed, as the user saw it. */
   editing: Collection | null;
   /** How a refused entry was priced when the farmer was told. */
@@ -38,13 +38,13 @@ export function turnAt(now: Instant): Turn {
   return { date: dayOf(now), shift: shiftAt(now) };
 }
 
-export function isSameTurn(a: Turn, b: Turn): boolean {
+function isSameTurn(a: Turn, b: Turn): boolean {
   return a.date === b.date && a.shift === b.shift;
 }
 
 export function blankEntry({ date, shift }: Turn, setIn: Turn | null): Typed {
   const fields = { supplier: '', litres: '', fatPct: '', snfPct: '', rateOverride: '' };
-  return { ...fields, id: uuid(), supplierId: null, date, shift, setIn, kept: false, editing: null };
+  return { ...fields, id: uuid(), supplierId: null, date, shift, setIn, keptIn: null, editing: null };
 }
 
 export function hasReadings(typed: Readings): boolean {
@@ -58,6 +58,13 @@ export function isBlank(typed: Typed): boolean {
 /** Noon or midnight has passed since the shift was set. */
 export function isOvertaken({ setIn }: Typed, now: Turn): boolean {
   return setIn !== null && !isSameTurn(setIn, now);
+}
+
+/** A half-typed entry never changes shift by itself, nor stays in one that has ended: the user says which. */
+export function needsTurn(typed: Typed, now: Turn): boolean {
+  const isSettled =
+    isBlank(typed) || typed.editing || isSameTurn(typed, now) || (typed.keptIn && isSameTurn(typed.keptIn, now));
+  return isOvertaken(typed, now) && !isSettled;
 }
 
 export function readingsOf({ litres, fatPct, snfPct, rateOverride }: Collection): Readings {

@@ -18,15 +18,7 @@ import type { DeskState } from '@/src/counter/desk';
 import type { Counter } from '@/src/counter/draft';
 import { reviewEntry, type Review } from '@/src/counter/review';
 import { aimAt } from '@/src/counter/start';
-import {
-  isBlank,
-  isOvertaken,
-  isSameTurn,
-  READING_FIELDS,
-  readingsOf,
-  type EntryField,
-  type Typed,
-} from '@/src/counter/typed';
+import { isBlank, needsTurn, READING_FIELDS, readingsOf, type EntryField, type Typed } from '@/src/counter/typed';
 import { confirm, toast, type Question } from '@/src/dialogs';
 import { tick } from '@/src/platform/haptics';
 import { useRange } from './useRange';
@@ -71,10 +63,6 @@ interface Purpose {
 }
 
 const FIELDS: EntryField[] = ['supplier', ...READING_FIELDS];
-
-function needsTurn(typed: Typed, clock: Turn): boolean {
-  return isOvertaken(typed, clock) && !isBlank(typed) && !typed.editing && !typed.kept && !isSameTurn(typed, clock);
-}
 
 export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose): CounterForm {
   const { books } = useWork();
@@ -177,6 +165,8 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
       return setFocus({ field: FIELDS.find((field) => field in checked.problems) });
     }
     if (needsTurn(now, desk.clock)) return hold('Not saved yet: say which shift this is for.');
+    // Saving an entry as it stands must not mark it as edited.
+    if (checked.unchanged && !fixId) return onSaved ? onSaved() : clear();
     for (const [question, field] of questionsFor(now, checked)) {
       busy.current = true;
       const agreed = await confirm(question);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '@/app/params';
@@ -29,7 +29,7 @@ function Queue({ supplierId, shift }: Params): ReactNode {
   const [choose] = useState(() => form.choose);
   useLeaveGuard(hasReadings(form.typed), () => desk.clear());
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const supplier = supplierId && books.state.getState().ledger.get('suppliers', supplierId);
     if (supplier) desk.setAside();
     desk.begin();
@@ -44,7 +44,8 @@ function Queue({ supplierId, shift }: Params): ReactNode {
     };
   }, [books, desk, flush, choose, supplierId, shift]);
 
-  return <EntryPage title={form.typed.editing ? 'Edit entry' : 'Add milk'} desk={desk} form={form} inQueue />;
+  const title = form.typed.editing ? 'Edit entry' : form.typed.setIn ? 'Add milk' : 'Past date';
+  return <EntryPage title={title} desk={desk} form={form} inQueue />;
 }
 
 /** Edits an entry or fixes a refused one, then goes back. */

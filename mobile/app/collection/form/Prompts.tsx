@@ -84,7 +84,7 @@ export function TurnQuestion({ desk, form: { typed, newTurn } }: { desk: Desk; f
           : `This was begun for ${showTurn(typed)}. Only the owner can record for that day now.`
       }
     >
-      {mayKeep && <Button label={`Keep in ${showTurn(typed)}`} onPress={() => desk.set({ kept: true })} />}
+      {mayKeep && <Button label={`Keep in ${showTurn(typed)}`} onPress={() => desk.set({ keptIn: newTurn })} />}
       <Button variant="outline" label={`Move to ${showTurn(newTurn)}`} onPress={() => desk.chooseTurn(newTurn)} />
     </Prompt>
   );

@@ -1,0 +1,174 @@
+import { FIRST_DAY, startOfDay } from '@dairy/domain';
+import { expect, jest, test } from '@jest/globals';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { v4 as uuid } from 'uuid';
+import { createStore } from 'zustand/vanilla';
+import { EntryForm } from '@/app/collection/form/EntryForm';
+import { SessionContext, WorkContext } from '@/src/hooks/useSession';
+import { Books } from '@/src/offline/books';
+import { storeWrite } from '@/src/offline/queue';
+import { deviceStorage } from '@/src/platform/storage';
+import { Clock } from '@/src/services/clock';
+
+jest.useFakeTimers();
+jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
+
+const Stack = createNativeStackNavigator();
+const DAY = '2027-01-06';
+const HOUR = 3_600_000;
+const CARD = { milkType: 'cow', effectiveFrom: '2020-01-01', baseRate: '40', baseFat: '3.5', perFatPoint: '2' };
+
+/** Two suppliers and a rate, on a phone whose disk and clock the test holds. */
+async function newPhone() {
+  const store = { ...deviceStorage, setItem: jest.fn(deviceStorage.setItem) };
+  const time = { now: startOfDay(DAY) + 6 * HOUR };
+  const clock = new Clock(store, () => time.now);
+  const scope = `dairy/${uuid()}/`;
+  const start = async () => {
+    const books = new Books(store, scope, { memberId: 'asha', role: 'owner' }, clock.now);
+    await books.load();
+    books.state.setState({ floor: FIRST_DAY });
+    return books;
+  };
+  const books = await start();
+  await books.save('addRateCard', { id: uuid(), ...CARD });
+  const ram = uuid();
+  await books.save('addSupplier', { id: ram, name: 'Ram', milkType: 'cow' });
+  await books.save('addSupplier', { id: uuid(), name: 'Sita', milkType: 'cow' });
+
+  async function open({ on = books, role = 'owner', params = {} } = {}) {
+    render(
+      <SessionContext value={{ clock, state: createStore(() => ({})) }}>
+        <WorkContext value={{ books: on, role }}>
+          <QueryClientProvider client={new QueryClient()}>
+            <NavigationContainer initialState={{ index: 1, routes: [{ name: 'Home' }, { name: 'EntryForm', params }] }}>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Home">{() => null}</Stack.Screen>
+                <Stack.Screen name="EntryForm" component={EntryForm} />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </QueryClientProvider>
+        </WorkContext>
+      </SessionContext>,
+    );
+    await wait(0);
+  }
+  return { books, store, time, start, open, ram };
+}
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const FIELDS = ['Supplier', 'Litres', 'Fat %', 'SNF %'];
+const values = () => FIELDS.map((name) => screen.getByLabelText(name).props.value);
+const entries = (books) => books.state.getState().ledger.all('collections');
+
+async function type(...texts) {
+  for (const [index, text] of texts.entries()) {
+    fireEvent.changeText(screen.getByLabelText(FIELDS[index]), text);
+    await act(async () => fireEvent(screen.getByLabelText(FIELDS[index]), 'submitEditing'));
+  }
+}
+
+test('an entry that fails on a slow disk is set aside, and the next farmer’s digits stay', async () => {
+  const { books, store, open } = await newPhone();
+  await open();
+  store.setItem.mockImplementationOnce(() => new Promise((_, reject) => setTimeout(reject, 200)));
+  impactAsync.mockClear();
+  await type('1', '5', '4.5', '8.5');
+  await type('2', '6');
+  await wait(200);
+  expect(screen.getByText(/Still to save: 1 · Ram, 5 L\. Not saved/)).toBeTruthy();
+  expect(values()).toEqual(['2', '6', '', '']);
+  expect(impactAsync).not.toHaveBeenCalled();
+
+  await press('Bring back');
+  expect(values()).toEqual(['1', '5', '4.5', '8.5']);
+  await press('Save');
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(entries(books)).toMatchObject([{ litres: 500, amount: 21_000 }]);
+  await press('Bring back');
+  expect(values()).toEqual(['2', '6', '', '']);
+});
+
+test('after midnight an operator’s half-typed entry can only move to the new day', async () => {
+  const { books, time, open } = await newPhone();
+  await open({ role: 'operator' });
+  await type('1', '5', '4.5');
+  time.now += 19 * HOUR;
+  await type('1', '5', '4.5', '8.5');
+  expect(entries(books)).toEqual([]);
+  expect(screen.queryByText(/^Keep in/)).toBeNull();
+  await press('Move to Morning, 7 Jan 2027');
+  await press('Save');
+  expect(entries(books)).toMatchObject([{ date: '2027-01-07', shift: 'morning', litres: 500 }]);
+});
+
+test('a half-typed edit survives a kill, still as an edit', async () => {
+  const { open, start } = await newPhone();
+  await open();
+  await type('1', '5', '4.5', '8.5');
+  await type('1', '8');
+  await press('Edit existing entry');
+  await wait(1000);
+  screen.unmount();
+
+  const restarted = await start();
+  await open({ on: restarted });
+  expect(values()).toEqual(['1', '8', '4.5', '8.5']);
+  await press('Save');
+  expect(entries(restarted)).toMatchObject([{ litres: 800, rev: 2 }]);
+});
+
+test('an edit keeps its card and milk type, and one that changes nothing is not saved', async () => {
+  const { books, open, ram } = await newPhone();
+  await open();
+  await type('1', '5', '4.5', '8.5');
+  await act(async () => {
+    await books.save('addRateCard', { id: uuid(), ...CARD, baseRate: '50' });
+    await books.save('editSupplier', { milkType: 'buffalo' }, { targetId: ram });
+  });
+  await type('1');
+  await press('Edit existing entry');
+  await press('Save');
+  expect(entries(books)).toMatchObject([{ rev: 1 }]);
+
+  await type('1', '6');
+  await press('Edit existing entry');
+  expect(screen.getByText('6 L × ₹42.00')).toBeTruthy();
+  await press('Save');
+  expect(entries(books)).toMatchObject([{ milkType: 'cow', amount: 25_200, rev: 2 }]);
+});
+
+test('an entry that somebody changed meanwhile is shown before it is replaced', async () => {
+  const { books, open } = await newPhone();
+  await open();
+  await type('1', '5', '4.5', '8.5');
+  await type('1', '6');
+  await press('Edit existing entry');
+  await act(() => books.save('editCollection', { litres: '7' }, { targetId: entries(books)[0].id }));
+  await press('Save');
+  expect(screen.getByText('Somebody else changed this first.')).toBeTruthy();
+  expect(screen.getByText(/This replaces 7 L/)).toBeTruthy();
+  await press('Save');
+  expect(entries(books)).toMatchObject([{ litres: 600, rev: 3 }]);
+});
+
+test('a refused entry is fixed at the rate that the farmer was told', async () => {
+  const { books, open, ram } = await newPhone();
+  const reading = { supplierId: ram, date: DAY, shift: 'evening', litres: '5', fatPct: '4.5', snfPct: '8.5' };
+  await books.save('addCollection', { id: uuid(), ...reading });
+  const write = books.state.getState().writes.at(-1);
+  const refusal = { status: 422, error: { code: 'future_date', message: 'Too soon.' } };
+  await storeWrite(books.store, books.scope, { ...write, refusal });
+  await books.load();
+  await books.save('addRateCard', { id: uuid(), ...CARD, baseRate: '50' });
+  await open({ params: { fixId: write.id } });
+  expect(screen.getByText('Too soon.')).toBeTruthy();
+  await press('Save');
+  expect(entries(books)).toMatchObject([{ id: write.payload.id, shift: 'evening', rate: 4200 }]);
+  expect(books.state.getState().writes.filter(({ refusal }) => refusal)).toEqual([]);
+});
