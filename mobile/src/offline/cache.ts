@@ -1,4 +1,5 @@
 import { FIRST_DAY, LAST_DAY, shiftDay, TABLE_NAMES, type Day, type Table } from '@dairy/domain';
+import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { CACHE, keysWhere, readKey, type KeyValueStore } from './keys';
 import { Draft, isHistory, Ledger, Part } from './ledger';
@@ -12,15 +13,14 @@ const PIECE = 500_000;
 
 const manifestSchema = z.object({
   format: z.literal(1),
-  generation: z.int(),
   cursor: z.string().nullable(),
   floor: z.string(),
-  parts: z.array(z.tuple([z.enum(TABLE_NAMES), z.string(), z.int(), z.int()])),
+  parts: z.array(z.tuple([z.enum(TABLE_NAMES), z.string(), z.string(), z.int()])),
   included: z.array(z.string()),
 });
 
 type Manifest = z.infer<typeof manifestSchema>;
-type Listing = [table: Table, name: string, generation: number, length: number];
+type Listing = [table: Table, name: string, generation: string, length: number];
 
 /**
  * The stored snapshot. Changed parts go to new keys, and then one write of the manifest switches to them, so a kill at
@@ -31,7 +31,6 @@ export class Cache {
   /** Queued writes that the snapshot already includes. They must never be replayed again. */
   included: string[] = [];
   private listings = new Map<Part, Listing>();
-  private generation = 0;
   /** Raised when room is short, so that evicted days are not fetched again. */
   private roomFrom = FIRST_DAY;
   private readonly prefix: string;
@@ -58,7 +57,6 @@ export class Cache {
   async load(): Promise<void> {
     try {
       const manifest = manifestSchema.parse(JSON.parse((await readKey(this.store, `${this.prefix}manifest`)) ?? ''));
-      this.generation = manifest.generation;
       this.included = manifest.included;
       this.snapshot = await this.readParts(manifest);
     } catch {
@@ -124,10 +122,13 @@ export class Cache {
   }
 
   private async write(snapshot: Snapshot, included: string[]): Promise<void> {
-    const generation = ++this.generation;
+    // Not counted up: after a failed read of the manifest, a count would start again and overwrite parts in use.
+    const generation = uuid().slice(0, 8);
     const listings = new Map<Part, Listing>();
     for (const { table, name, part } of listParts(snapshot.ledger)) {
-      const stored = this.listings.get(part);
+      // A part that a fresh start has brought again is not stored twice, which could push other days out.
+      const old = this.snapshot.ledger.parts[table].get(name);
+      const stored = old?.text === part.text ? this.listings.get(old) : undefined;
       const listing: Listing = stored ?? [table, name, generation, part.text.length];
       listings.set(part, listing);
       if (stored) continue;
@@ -135,7 +136,7 @@ export class Cache {
         await this.store.setItem(key, part.text.slice(index * PIECE, (index + 1) * PIECE));
     }
     const { cursor, floor } = snapshot;
-    const manifest: Manifest = { format: 1, generation, cursor, floor, parts: [...listings.values()], included };
+    const manifest: Manifest = { format: 1, cursor, floor, parts: [...listings.values()], included };
     await this.store.setItem(`${this.prefix}manifest`, JSON.stringify(manifest));
     this.snapshot = snapshot;
     this.included = included;
