@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { accountInputs, brokenRule, Refusal, tokensReply, type Tokens } from '@dairy/domain';
+import { describe } from '../http/openapi';
+import type { App, Services } from '../services';
+import { signedOut, userGuard } from './guards';
+import { digestOf, hashPassword, isPassword } from './secrets';
+import { endSession, lockUser, renewSession, setPassword, startSession } from './sessions';
+
+export function wrongCode(): Refusal {
+  return brokenRule('wrong_code', 'This code is wrong, used or out of date. Ask the owner for a new one.', 'code');
+}
+
+export function addAuthRoutes(app: App, services: Services): void {
+  const { database, now, hashCost, throttle } = services;
+
+  function checkPassword(
+    login: string,
+    password: string,
+    address: string,
+  ): Promise<{ id: string; passwordHash: string } | undefined> {
+    return throttle(`password ${login}`, address, async () => {
+      const user = await database.peek.selectFrom('users').selectAll().where('login', '=', login).executeTakeFirst();
+      if (user) return (await isPassword(user.passwordHash, password)) ? user : undefined;
+      // An unknown login takes as long to refuse as a wrong password.
+      return void (await hashPassword(password, hashCost));
+    });
+  }
+
+  app.post(
+    '/auth/signup',
+    { schema: { ...describe('Create an account', tokensReply, 'public'), body: accountInputs.signUp } },
+    async ({ body: { login, name, password } }): Promise<Tokens> => {
+      const passwordHash = await hashPassword(password, hashCost);
+      return database.write(async (tx) => {
+        const user = await tx
+          .insertInto('users')
+          .values({ id: randomUUID(), login, name, passwordHash, createdAt: now() })
+          .onConflict((clash) => clash.column('login').doNothing())
+          .returning('id')
+          .executeTakeFirst();
+        if (!user) throw new Refusal(409, 'login_taken', 'This phone or e-mail already has an account.', 'login');
+        return startSession(tx, user.id, now());
+      });
+    },
+  );
+
+  app.post(
+    '/auth/signin',
+    { schema: { ...describe('Sign in', tokensReply, 'public'), body: accountInputs.signIn } },
+    async ({ body: { login, password }, ip }): Promise<Tokens> => {
+      const wrong = new Refusal(401, 'wrong_credentials', 'Wrong phone, e-mail or password.', 'password');
+      const user = await checkPassword(login, password, ip);
+      if (!user) throw wrong;
+      return database.write(async (tx) => {
+        // The password may have been changed while it was being checked.
+        if ((await lockUser(tx, user.id)).passwordHash !== user.passwordHash) throw wrong;
+        return startSession(tx, user.id, now());
+      });
+    },
+  );
+
+  app.post(
+    '/auth/refresh',
+    { schema: { ...describe('Get a new access token', tokensReply, 'public'), body: accountInputs.refresh } },
+    async ({ body }): Promise<Tokens> => {
+      const tokens = await database.write((tx) => renewSession(tx, body.refreshToken, now()));
+      if (!tokens) throw signedOut();
+      return tokens;
+    },
+  );
+
+  app.post(
+    '/auth/signout',
+    { schema: { ...describe('End a session', undefined, 'public'), body: accountInputs.refresh } },
+    async ({ body }, reply) => {
+      await database.write((tx) => endSession(tx, body.refreshToken));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/password',
+    {
+      onRequest: userGuard(services),
+      schema: { ...describe('Change the password and end other sessions'), body: accountInputs.changePassword },
+    },
+    async ({ body, session, ip }, reply) => {
+      const wrong = brokenRule('wrong_password', 'This is not your current password.', 'password');
+      const user = await checkPassword(session.login, body.password, ip);
+      if (!user) throw wrong;
+      const passwordHash = await hashPassword(body.newPassword, hashCost);
+      await database.write(async (tx) => {
+        if ((await lockUser(tx, user.id)).passwordHash !== user.passwordHash) throw wrong;
+        await setPassword(tx, user.id, passwordHash, session.refreshHash);
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/reset',
+    { schema: { ...describe('Set a password with a code', tokensReply, 'public'), body: accountInputs.resetPassword } },
+    async ({ body: { login, code, password }, ip }): Promise<Tokens> => {
+      const tokens = await throttle(`reset ${login}`, ip, async () => {
+        const passwordHash = await hashPassword(password, hashCost);
+        return database.write(async (tx) => {
+          const used = await tx
+            .deleteFrom('resetCodes')
+            .where('userId', 'in', tx.selectFrom('users').select('id').where('login', '=', login))
+            .where('codeHash', '=', digestOf(code))
+            .where('expiresAt', '>', now())
+            .returning('userId')
+            .executeTakeFirst();
+          if (!used) return undefined;
+          await setPassword(tx, used.userId, passwordHash);
+          return startSession(tx, used.userId, now());
+        });
+      });
+      if (!tokens) throw wrongCode();
+      return tokens;
+    },
+  );
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, type Me, type Member, type Role } from '@dairy/domain';
+import { sql } from 'kysely';
+import type { Ledger } from '../storage/history';
+import type { Scope } from '../storage/records';
+import type { Schema, Tx } from '../storage/schema';
+import { lockUser } from './sessions';
+
+function activeMember(tx: Tx, userId: string): Promise<Omit<Schema['members'], 'active'> | undefined> {
+  return tx
+    .selectFrom('members')
+    .select(['id', 'businessId', 'userId', 'name', 'role'])
+    .where('userId', '=', userId)
+    .where('active', '=', sql.lit(1))
+    .executeTakeFirst();
+}
+
+export async function describeUser(tx: Tx, userId: string): Promise<Me> {
+  const user = await tx
+    .selectFrom('users')
+    .select(['id', 'name', 'login'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const member = await activeMember(tx, userId);
+  if (!member) return { user, member: null, business: null };
+  const business = await tx
+    .selectFrom('businesses')
+    .select(['id', 'name', 'city', 'milkUnit', 'createdAt'])
+    .where('id', '=', member.businessId)
+    .executeTakeFirstOrThrow();
+  return {
+    user,
+    member: { ...member, active: true },
+    business: { ...business, createdAt: new Date(business.createdAt).toISOString() },
+  };
+}
+
+/** Somebody who comes back gets their old member id, so that their entries and their phone's queue are still theirs. */
+export async function join(ledger: Ledger, userId: string, role: Role, name?: string): Promise<Me> {
+  const user = await lockUser(ledger.tx, userId);
+  if (await activeMember(ledger.tx, userId)) {
+    throw new Refusal(409, 'already_a_member', 'You are already in a business, and can be in only one at a time.');
+  }
+  const [former] = await ledger.read.find('members', { userId }, 1);
+  const id = former?.id ?? randomUUID();
+  const row: Member = { id, userId, name: name ?? user.name, role, active: true, deleted: false };
+  await ledger.store([{ table: 'members', row, isNew: !former }]);
+  return describeUser(ledger.tx, userId);
+}
+
+/** A code is good only while the one who issued it, and the one whose password it resets, are both in the team. */
+export async function voidCodes({ tx, businessId }: Scope, { id, userId }: Member): Promise<void> {
+  await tx.deleteFrom('invites').where('businessId', '=', businessId).where('issuedBy', '=', id).execute();
+  await tx
+    .deleteFrom('resetCodes')
+    .where('businessId', '=', businessId)
+    .where((code) => code.or([code('issuedBy', '=', id), code('userId', '=', userId)]))
+    .execute();
+}
+
+/** By user id, for past members too. */
+export async function loginsOf({ tx, businessId }: Scope): Promise<Map<string, string>> {
+  const users = await tx
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['userId', 'login'])
+    .where('businessId', '=', businessId)
+    .execute();
+  return new Map(users.map(({ userId, login }) => [userId, login]));
+}

@@ -1,0 +1,87 @@
+import type { Instant } from '@dairy/domain';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import fastify, { type FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { addAuthRoutes } from './accounts/authRoutes';
+import { trackLastSyncs } from './accounts/lastSyncs';
+import type { HashCost } from './accounts/secrets';
+import { addTeamRoutes } from './accounts/teamRoutes';
+import { createThrottle, type ThrottleLimits } from './accounts/throttle';
+import { handleBodies } from './http/bodies';
+import { noSuchRoute, sendError } from './http/errors';
+import { addOpenApi, describe } from './http/openapi';
+import { addWebBuild } from './http/web';
+import { addListRoutes } from './reads/listRoutes';
+import { addPullRoute } from './reads/pull';
+import { addReportRoutes } from './reads/reportRoutes';
+import type { Services } from './services';
+import type { Database } from './storage/schema';
+import { addWriteRoutes } from './writes/routes';
+
+export interface AppOptions {
+  now?: () => Instant;
+  /** The folder of the web build, as an absolute path. */
+  webRoot?: string;
+  /** Log faults to standard error. Headers and bodies are never logged. */
+  log?: boolean;
+  /** The proxies whose X-Forwarded-For is believed, as addresses or ranges with commas between. */
+  trustProxy?: string;
+  hashCost?: HashCost;
+  throttle?: Partial<ThrottleLimits>;
+}
+
+/** The server over a database that is already open. Closing it leaves the database open. */
+export async function buildApp(database: Database, options: AppOptions = {}): Promise<FastifyInstance> {
+  const { now = Date.now, hashCost } = options;
+  const app = fastify({
+    logger: options.log && { level: 'warn', stream: process.stderr },
+    trustProxy: options.trustProxy,
+    // Long enough for the largest body on a slow link.
+    requestTimeout: 300_000,
+    frameworkErrors: sendError,
+    // Requests on open connections are served to the end, rather than refused in another shape than ours.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+  const services: Services = {
+    database,
+    now,
+    hashCost,
+    throttle: createThrottle(now, options.throttle),
+    lastSyncs: trackLastSyncs(database, now, app.log),
+  };
+
+  app.decorateRequest('session').decorateRequest('caller');
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(noSuchRoute(), request, reply));
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+    // These belong to the proxy that adds HTTPS. Over plain HTTP, browsers only complain of them.
+    strictTransportSecurity: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+  });
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  // Any origin may call: a token is the only credential, and a browser never sends one by itself.
+  await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  await handleBodies(app);
+  await addOpenApi(app);
+
+  app.get(
+    '/health',
+    { schema: describe('Whether the server can reach its database', z.object({ ok: z.boolean() }), 'public') },
+    async () => {
+      await database.peek.selectFrom('schemaVersion').select('version').execute();
+      return { ok: true };
+    },
+  );
+  for (const add of [addAuthRoutes, addTeamRoutes, addWriteRoutes, addListRoutes, addReportRoutes, addPullRoute]) {
+    add(app, services);
+  }
+  await addWebBuild(app, options.webRoot);
+  return app;
+}

@@ -1,0 +1,36 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { version } from '../../package.json';
+import { serve } from './commands/serve';
+import type { DatabaseSource } from './storage/open';
+
+function readPort(text: string): number {
+  if (!/^\d{1,5}$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('Give a number up to 65535.');
+  return Number(text);
+}
+
+function sourceOf({ data }: { data: string }): DatabaseSource {
+  const url = process.env.DATABASE_URL;
+  return url ? { url } : { dataDir: data };
+}
+
+const program = new Command('dairy')
+  .description('The Dairy Management server. It uses PostgreSQL if DATABASE_URL is set, and SQLite otherwise.')
+  .version(version);
+
+function addCommand(usage: string, description: string): Command {
+  return program
+    .command(usage)
+    .description(description)
+    .option('--data <dir>', 'where SQLite keeps its files', './data');
+}
+
+addCommand('serve', 'serve the API and the web app')
+  .option('--port <number>', 'the port to listen on, or 0 for any free one', readPort, 4000)
+  .option('--host <address>', 'the address to listen on; 0.0.0.0 opens it to the network', '127.0.0.1')
+  .option('--trust-proxy <addresses>', 'believe X-Forwarded-For from these addresses or ranges, such as 127.0.0.1')
+  .action((options) => serve(sourceOf(options), options));
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  console.error(`dairy: ${error.message || error.code}`);
+  process.exitCode = 1;
+});

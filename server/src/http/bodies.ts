@@ -1,0 +1,29 @@
+import { LIMITS, parseInput } from '@dairy/domain';
+import compress from '@fastify/compress';
+import type { z } from 'zod';
+import type { App } from '../services';
+
+/** How requests are read and replies are written. */
+export async function handleBodies(app: App): Promise<void> {
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    requestEncodings: ['gzip', 'identity'],
+  });
+
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients send their JSON content type on a DELETE that has no body.
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string', bodyLimit: LIMITS.bodyBytes },
+    (request, body: string, done) => (body ? void parseJson(request, body, done) : done(null, undefined)),
+  );
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    try {
+      return { value: parseInput(schema, input ?? {}) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+}

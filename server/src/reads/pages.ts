@@ -1,0 +1,128 @@
+import {
+  brokenRule,
+  dayField,
+  idField,
+  ORDER_STATUSES,
+  choiceField,
+  tables,
+  type Row,
+  type Table,
+} from '@dairy/domain';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { cursorOf, latestPoint, readCursor, refuseLostMark, type Point } from '../storage/history';
+import { everyRow, fromStored, liveRows, withColumns, type RecordQuery, type Scope } from '../storage/records';
+import { changedStops, ownStops } from './stops';
+
+const PAGE_ROWS = 1000;
+
+const anId = idField('This id must be a uuid.');
+const EQUALITY_FILTERS = {
+  supplierId: anId,
+  customerId: anId,
+  productId: anId,
+  collectionId: anId,
+  memberId: anId,
+  orderId: anId,
+  status: choiceField('Status', ORDER_STATUSES),
+};
+
+export type ListQuery = Partial<Record<'since' | 'from' | 'to' | keyof typeof EQUALITY_FILTERS, string>>;
+
+export function listQuery(table: Table): z.ZodType<ListQuery> {
+  const filters = Object.entries(EQUALITY_FILTERS).filter(([name]) => name in tables[table]);
+  const range = 'date' in tables[table] ? { from: dayField, to: dayField } : {};
+  return z
+    .object({ since: z.string().max(200), ...range, ...Object.fromEntries(filters) })
+    .partial() as z.ZodType<ListQuery>;
+}
+
+export interface Page {
+  rows: Row[];
+  cursor: string;
+  more: boolean;
+}
+
+/**
+ * A list first gives the rows that were live at `point`, and then the changes after it. In either phase, `last` is the
+ * sort key of the last row given, since one commit can fill many pages.
+ */
+interface Position {
+  point: Point;
+  phase: 'listing' | 'changes';
+  last?: { date: string; seq: number; id: string };
+}
+
+const positionParts = z.union([
+  z.tuple([]),
+  z.tuple([z.enum(['listing', 'changes']), z.string(), z.string().regex(/^\d{1,15}$/), z.string()]),
+]);
+
+async function readPosition(scope: Scope, since: string): Promise<Position> {
+  const point = readCursor(since);
+  const parts = positionParts.safeParse(point?.parts).data;
+  if (!point || !parts) throw brokenRule('bad_value', 'This is not a cursor from a list.', 'since');
+  await refuseLostMark(scope, since);
+  if (parts.length === 0) return { point, phase: 'changes' };
+  const [phase, date, seq, id] = parts;
+  return { point, phase, last: { date, seq: Number(seq), id } };
+}
+
+function narrow(query: RecordQuery, { from, to, ...equal }: Omit<ListQuery, 'since'>): RecordQuery {
+  if (from) query = query.where('date', '>=', from);
+  if (to) query = query.where('date', '<=', to);
+  return Object.entries(equal).reduce((narrowed, [name, value]) => narrowed.where(name, '=', value), query);
+}
+
+export async function listPage(scope: Scope, table: Table, { since, ...filters }: ListQuery): Promise<Page> {
+  const latest = await latestPoint(scope);
+  const start: Position = { point: latest, phase: 'listing' };
+  const { point, phase, last } = since ? await readPosition(scope, since) : start;
+  const isByDate = phase === 'listing' && 'date' in tables[table];
+  const order = isByDate ? (['date', 'seq', 'id'] as const) : (['seq', 'id'] as const);
+
+  // The sum keeps the planner on the index of dates.
+  let query =
+    phase === 'listing'
+      ? liveRows(scope, table).where(isByDate ? sql`seq + 0` : sql`seq`, '<=', point.seq)
+      : everyRow(scope, table).where('seq', '>', last ? last.seq - 1 : point.seq);
+  if (last) {
+    const columns = sql.join(order.map((name) => sql.ref(name)));
+    query = query.where(sql<boolean>`(${columns}) > (${sql.join(order.map((name) => last[name]))})`);
+  }
+  query = narrow(query, last && isByDate ? { ...filters, from: last.date } : filters);
+  query = order.reduce((sorted, name) => sorted.orderBy(name), query).limit(PAGE_ROWS + 1);
+
+  const found = await withColumns(table, query).select('seq').execute();
+  const rows = found.slice(0, PAGE_ROWS).map((stored) => fromStored(table, stored));
+  if (found.length > PAGE_ROWS) {
+    const { date = '-', seq, id } = found[PAGE_ROWS - 1]!;
+    return { rows, cursor: cursorOf(point, phase, date!, seq!, id!), more: true };
+  }
+  // Rows that changed while the listing was being paged are still to come.
+  const reached = phase === 'listing' ? point : latest;
+  return { rows, cursor: cursorOf(reached), more: reached.seq < latest.seq };
+}
+
+/** A list for delivery staff. It is a day's route, so it always fits one page. */
+export async function stopsPage(
+  scope: Scope,
+  table: Table,
+  { since, from, to, ...equal }: ListQuery,
+  memberId: string,
+  now: number,
+): Promise<Page> {
+  const after = since ? (await readPosition(scope, since)).point.seq : 0;
+  const visible = (await ownStops(scope, memberId, now))[table] ?? [];
+  const touched = since ? ((await changedStops(scope, memberId, after))[table] ?? []) : [];
+  const stillSeen = new Set(visible.map(({ row }) => row.id));
+  const rows = [
+    ...visible.filter(({ seq }) => seq > after).map(({ row }) => row),
+    ...touched.filter(({ row }) => !stillSeen.has(row.id)).map(({ row }) => ({ ...row, deleted: true })),
+  ];
+  const fits = (row: Record<string, unknown>): boolean =>
+    (!from || (row.date as string) >= from) &&
+    (!to || (row.date as string) <= to) &&
+    Object.entries(equal).every(([name, value]) => row[name] === value);
+  return { rows: rows.filter(fits), cursor: cursorOf(await latestPoint(scope)), more: false };
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, type Change, type Reader } from '@dairy/domain';
+import { sql } from 'kysely';
+import { readerOf, storeChanges, type Scope } from './records';
+import { runCached } from './statements';
+
+/**
+ * A point in a business's history. After a restore the counter passes through the same numbers again, so each has a
+ * random stamp that tells the two apart.
+ */
+export interface Point {
+  seq: number;
+  stamp: string;
+}
+
+export function markOf({ seq, stamp }: Point): string {
+  return `${seq}.${stamp}`;
+}
+
+/** A cursor is a mark with further parts after it. */
+export function cursorOf(point: Point, ...parts: (string | number)[]): string {
+  return [markOf(point), ...parts].join('.');
+}
+
+export function readCursor(cursor: string): (Point & { parts: string[] }) | undefined {
+  const [, seq, stamp, rest] = /^(\d{1,15})\.([0-9a-f]{12})((?:\.[\w-]+)*)$/.exec(cursor) ?? [];
+  return stamp ? { seq: Number(seq), stamp, parts: rest!.split('.').slice(1) } : undefined;
+}
+
+export async function latestPoint({ tx, businessId }: Scope): Promise<Point> {
+  const [point] = await runCached(tx, 'latest point', [businessId], () =>
+    tx
+      .selectFrom('history')
+      .select(['seq', 'stamp'])
+      .where('businessId', '=', businessId)
+      .orderBy('seq', 'desc')
+      .limit(sql.lit(1)),
+  );
+  return point!;
+}
+
+export async function isInHistory({ tx, businessId }: Scope, point: Point | undefined): Promise<boolean> {
+  if (!point) return false;
+  const [known] = await runCached(tx, 'stamp at', [businessId, point.seq], () =>
+    tx.selectFrom('history').select('stamp').where('businessId', '=', businessId).where('seq', '=', point.seq),
+  );
+  return known?.stamp === point.stamp;
+}
+
+export async function refuseLostMark(scope: Scope, mark: string | undefined): Promise<void> {
+  if (!mark || (await isInHistory(scope, readCursor(mark)))) return;
+  throw new Refusal(409, 'history_changed', 'The server was restored from a backup, and has lost some changes.');
+}
+
+/** A business that nobody else can write to until the transaction ends. */
+export interface Ledger extends Scope {
+  read: Reader;
+  store(changes: readonly Change[]): Promise<void>;
+}
+
+async function moveCounter({ tx, businessId }: Scope, by: number): Promise<number> {
+  const [business] = await runCached(tx, 'move counter', [by, businessId], () =>
+    tx
+      .updateTable('businesses')
+      .set((row) => ({ seq: row('seq', '+', by) }))
+      .where('id', '=', businessId)
+      .returning('seq'),
+  );
+  return business!.seq;
+}
+
+/** Raising the counter first locks the business, so its changes commit in the order of their numbers. */
+export async function withLedger<Result>(
+  scope: Scope,
+  work: (ledger: Ledger) => Promise<Result>,
+): Promise<{ result: Result; point: Point }> {
+  const { tx, businessId } = scope;
+  const seq = await moveCounter(scope, 1);
+  let changed = false;
+  const result = await work({
+    ...scope,
+    read: readerOf(scope),
+    async store(changes) {
+      await storeChanges(scope, seq, changes);
+      changed ||= changes.length > 0;
+    },
+  });
+  if (!changed) {
+    // A repeat or a refusal leaves every cursor current.
+    await moveCounter(scope, -1);
+    return { result, point: await latestPoint(scope) };
+  }
+  const stamp = randomUUID().slice(-12);
+  await runCached(tx, 'add point', [businessId, seq, stamp], () =>
+    tx.insertInto('history').values({ businessId, seq, stamp }),
+  );
+  return { result, point: { seq, stamp } };
+}

@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import { firstFormat } from './migrations/firstFormat';
+import type { Database, Tx } from './schema';
+
+/** Each is a list of statements that both databases run. Add to the end; a released one never changes. */
+const MIGRATIONS: readonly (readonly string[])[] = [firstFormat];
+
+const MIGRATION_LOCK = 0x64616972;
+
+export function refuseNewerFormat(version: number): void {
+  if (version <= MIGRATIONS.length) return;
+  throw new Error(
+    `This database is from a newer version of Dairy Management (format ${version}; this one reads up to ` +
+      `${MIGRATIONS.length}). Nothing was changed. Install the newer version.`,
+  );
+}
+
+/** One transaction, which a second process waits for. Kysely's migrator would run SQLite's outside any. */
+export async function migrate(db: Tx, kind: Database['kind']): Promise<void> {
+  await db.transaction().execute(async (tx) => {
+    if (kind === 'postgres') await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx);
+    await sql`create table if not exists "schemaVersion" (version integer primary key)`.execute(tx);
+    const applied = await tx.selectFrom('schemaVersion').select('version').execute();
+    const current = Math.max(0, ...applied.map(({ version }) => version));
+    refuseNewerFormat(current);
+    for (let version = current + 1; version <= MIGRATIONS.length; version++) {
+      for (const statement of MIGRATIONS[version - 1]!) await sql.raw(statement).execute(tx);
+      await tx.insertInto('schemaVersion').values({ version }).execute();
+    }
+  });
+}

@@ -1,0 +1,132 @@
+import {
+  TABLE_NAMES,
+  tables,
+  type Change,
+  type Column,
+  type Columns,
+  type Reader,
+  type Row,
+  type Table,
+} from '@dairy/domain';
+import { sql, type Compilable, type Kysely, type SelectQueryBuilder } from 'kysely';
+import type { Stored, StoredRow, Tx } from './schema';
+import { runCached } from './statements';
+
+type AnyRecords = { records: StoredRow };
+export type RecordQuery<Output = object> = SelectQueryBuilder<AnyRecords, 'records', Output>;
+
+/** One business's records, inside a transaction. */
+export interface Scope {
+  tx: Tx;
+  businessId: string;
+}
+
+const COLUMNS = Object.fromEntries(
+  TABLE_NAMES.map((table) => [table, Object.entries(tables[table] as Columns)]),
+) as Record<Table, [string, Column][]>;
+
+function toStored({ holds }: Column, value: unknown): Stored {
+  if (value === null) return null;
+  return holds === 'json' ? JSON.stringify(value) : holds === 'flag' ? Number(value) : (value as Stored);
+}
+
+export function fromStored<T extends Table>(table: T, stored: StoredRow): Row<T> {
+  const row: Record<string, unknown> = {};
+  for (const [name, { holds }] of COLUMNS[table]) {
+    const value = stored[name];
+    row[name] = holds === 'flag' ? value === 1 : holds === 'json' && value ? JSON.parse(value as string) : value;
+  }
+  return row as Row<T>;
+}
+
+const anyRecords = (tx: Tx): Kysely<AnyRecords> => tx as unknown as Kysely<AnyRecords>;
+
+/** Every query of business records starts here, so none can reach another business's. */
+export function everyRow({ tx, businessId }: Scope, table: Table): RecordQuery {
+  return anyRecords(tx)
+    .selectFrom(table as 'records')
+    .where('businessId', '=', businessId);
+}
+
+export function liveRows(scope: Scope, table: Table): RecordQuery {
+  // A literal, since a parameter would rule out the partial indexes.
+  return everyRow(scope, table).where('deleted', '=', sql.lit(0));
+}
+
+export function withColumns(table: Table, query: RecordQuery): RecordQuery<StoredRow> {
+  return query.select(COLUMNS[table].map(([name]) => name)) as RecordQuery<StoredRow>;
+}
+
+export async function fetchRows<T extends Table>(table: T, query: RecordQuery): Promise<Row<T>[]> {
+  return (await withColumns(table, query).execute()).map((stored) => fromStored(table, stored));
+}
+
+export function readerOf(scope: Scope): Reader {
+  async function select<T extends Table>(
+    table: T,
+    name: string,
+    values: Stored[],
+    build: () => RecordQuery,
+  ): Promise<Row<T>[]> {
+    const found = await runCached(scope.tx, `${table} ${name}`, [scope.businessId, ...values], () =>
+      withColumns(table, build()),
+    );
+    return found.map((stored) => fromStored(table, stored));
+  }
+  return {
+    get: async (table, id) => (await select(table, 'get', [id], () => everyRow(scope, table).where('id', '=', id)))[0],
+    find(table, where, limit) {
+      const tests = Object.entries(where).map(
+        ([name, value]) => [name, toStored((tables[table] as Columns)[name]!, value)] as const,
+      );
+      const shape = tests.map(([name, value]) => (value === null ? `no ${name}` : name));
+      const values = tests.map(([, value]) => value).filter((value) => value !== null);
+      return select(table, `find ${shape} ${limit}`, values, () => {
+        const query = tests.reduce(
+          (narrowed, [name, value]) => narrowed.where(name, value === null ? 'is' : '=', value),
+          liveRows(scope, table),
+        );
+        return limit ? query.limit(sql.lit(limit)) : query;
+      });
+    },
+    between: (table, { from, to }) =>
+      select(table, 'between', [from, to], () =>
+        liveRows(scope, table).where('date', '>=', from).where('date', '<=', to),
+      ),
+  };
+}
+
+const ROWS_A_STATEMENT = 100;
+
+async function putRows({ tx, businessId }: Scope, seq: number, changes: Change[]): Promise<void> {
+  const { table, isNew } = changes[0]!;
+  const columns = COLUMNS[table];
+  const rows = changes.map(({ row }) => [
+    businessId,
+    seq,
+    ...columns.map(([name, column]) => toStored(column, row[name as keyof typeof row])),
+  ]);
+  await runCached(tx, `${table} put ${isNew} ${rows.length}`, rows.flat(), (): Compilable => {
+    const names = ['businessId', 'seq', ...columns.map(([name]) => name)];
+    const insert = anyRecords(tx)
+      .insertInto(table as 'records')
+      .values(rows.map((values) => Object.fromEntries(names.map((name, index) => [name, values[index]!]))));
+    if (isNew) return insert;
+    const key = ['businessId', 'id'];
+    const updates = names.filter((name) => !key.includes(name)).map((name) => [name, sql.ref(`excluded.${name}`)]);
+    return insert.onConflict((clash) => clash.columns(key).doUpdateSet(Object.fromEntries(updates)));
+  });
+}
+
+/** Edits go first, since one may free a slot or a number that a new row takes. */
+export async function storeChanges(scope: Scope, seq: number, changes: readonly Change[]): Promise<void> {
+  for (const isNew of [false, true]) {
+    for (const table of new Set(changes.map((change) => change.table))) {
+      const alike = changes.filter((change) => change.isNew === isNew && change.table === table);
+      // Only two sizes of statement, so that both stay prepared.
+      while (alike.length > 0) {
+        await putRows(scope, seq, alike.splice(0, alike.length < ROWS_A_STATEMENT ? 1 : ROWS_A_STATEMENT));
+      }
+    }
+  }
+}

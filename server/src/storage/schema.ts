@@ -1,0 +1,48 @@
+import type { Role } from '@dairy/domain';
+import type { Kysely } from 'kysely';
+
+export type Stored = string | number | null;
+/** A business record as both databases hold it: flags as 0 or 1, lists as JSON text. */
+export type StoredRow = Record<string, Stored>;
+
+/** The server's own tables. Those of business records take their shape from the domain. */
+export interface Schema {
+  schemaVersion: { version: number };
+  users: { id: string; login: string; name: string; passwordHash: string; createdAt: number };
+  sessions: { refreshHash: string; userId: string; expiresAt: number };
+  accessTokens: { hash: string; refreshHash: string; userId: string; expiresAt: number };
+  businesses: { id: string; name: string; city: string; milkUnit: string; createdAt: number; seq: number };
+  history: { businessId: string; seq: number; stamp: string };
+  answers: { businessId: string; key: string; fingerprint: string; status: number; body: string };
+  invites: {
+    businessId: string;
+    login: string;
+    name: string;
+    role: Role;
+    codeHash: string;
+    issuedBy: string;
+    expiresAt: number;
+  };
+  resetCodes: { userId: string; businessId: string; codeHash: string; issuedBy: string; expiresAt: number };
+  lastSyncs: { businessId: string; memberId: string; at: number };
+  members: { businessId: string; id: string; userId: string; name: string; role: Role; active: number };
+}
+
+export type Tx = Kysely<Schema>;
+export type Work<Result> = (tx: Tx) => Promise<Result>;
+
+export interface Database {
+  kind: 'sqlite' | 'postgres';
+  /**
+   * Resolves once the work is on disk, and keeps none of it if it throws. Work that waits in one lane shares a
+   * commit. Give the business's id as the lane, since its writes wait for one another anyway.
+   */
+  write<Result>(work: Work<Result>, lane?: string): Promise<Result>;
+  /** For a single statement. */
+  peek: Tx;
+  /** Sees the database as it was at one moment. */
+  read<Result>(work: Work<Result>): Promise<Result>;
+  /** A read that pauses between its steps, on a connection that other requests do not wait for. */
+  scan<Result>(work: Work<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

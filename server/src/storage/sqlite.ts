@@ -1,0 +1,98 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteDialect, type Driver, type SqliteDatabase } from 'kysely';
+import { groupCommits } from './groupCommit';
+import { migrate } from './migrate';
+import type { Database, Tx } from './schema';
+
+const STATEMENTS_KEPT = 500;
+const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
+
+export function databaseFile(dataDir: string): string {
+  return join(dataDir, 'dairy.sqlite');
+}
+
+/** SQLite gives its journal files the permissions of the database, so this keeps all of them private. */
+export function createPrivately(file: string, flags: 'a' | 'wx'): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  closeSync(openSync(file, flags, 0o600));
+}
+
+export function isBusy(error: unknown): boolean {
+  return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+}
+
+function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => connection.close(),
+    prepare(sql) {
+      if (statements.size > STATEMENTS_KEPT) statements.clear();
+      return statements.get(sql) ?? statements.set(sql, connection.prepare(sql)).get(sql)!;
+    },
+  };
+}
+
+/** Takes the write lock at the start. Taken later, it would fail at once if another process had written meanwhile. */
+class WritingDialect extends SqliteDialect {
+  override createDriver(): Driver {
+    const driver = super.createDriver();
+    driver.beginTransaction = async (connection) => void (await connection.executeQuery(BEGIN_WRITING));
+    return driver;
+  }
+}
+
+/** SQLite does not wait for the lock that this switch needs, and another process may be starting too. */
+async function switchToWal(connection: Sqlite.Database, triesLeft = 50): Promise<void> {
+  try {
+    connection.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (!isBusy(error) || triesLeft === 0) throw error;
+    await sleep(100);
+    await switchToWal(connection, triesLeft - 1);
+  }
+}
+
+function openReader(file: string): Tx {
+  const database = async (): Promise<SqliteDatabase> => {
+    const connection = new Sqlite(file, { fileMustExist: true });
+    connection.pragma('query_only = ON');
+    connection.pragma('cache_size = -4000');
+    return keepingStatements(connection);
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+}
+
+/** Without a file, the database is in memory and has one connection for everything. */
+export async function openSqlite(file?: string): Promise<Database> {
+  if (file) createPrivately(file, 'a');
+  const connection = new Sqlite(file ?? ':memory:');
+  const writer: Tx = new Kysely({ dialect: new WritingDialect({ database: keepingStatements(connection) }) });
+  try {
+    // In WAL mode, anything less loses acknowledged rows in a power cut.
+    connection.pragma('synchronous = FULL');
+    connection.pragma('fullfsync = ON');
+    connection.pragma('temp_store = MEMORY');
+    // Before the switch, so that a newer version's file is left as it was.
+    await migrate(writer, 'sqlite');
+    await switchToWal(connection);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  const [reader, scanner] = file ? [openReader(file), openReader(file)] : [writer, writer];
+  const commit = groupCommits(writer);
+  return {
+    kind: 'sqlite',
+    // SQLite has one writer, so everything shares a lane.
+    write: (work) => commit(work, ''),
+    peek: reader,
+    read: (work) => reader.transaction().execute(work),
+    scan: (work) => scanner.transaction().execute(work),
+    async close() {
+      for (const db of new Set([scanner, reader, writer])) await db.destroy();
+    },
+  };
+}
