@@ -5,6 +5,11 @@ import type { App } from '../services';
 
 /** How requests are read and replies are written. */
 export async function handleBodies(app: App): Promise<void> {
+  // React Native on Android strips Content-Encoding from a binary body, so the app sends it under this name.
+  app.addHook('onRequest', ({ raw: { headers } }, _, done) => {
+    if (headers['body-encoding']) headers['content-encoding'] = String(headers['body-encoding']);
+    done();
+  });
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     requestEncodings: ['gzip', 'identity'],
