@@ -1,0 +1,97 @@
+import type { Table } from '@dairy/domain';
+import { Session } from '@/src/auth/session';
+import type { BooksState } from '@/src/offline/books';
+import type { Transport } from '@/src/services/transport';
+import { PASSWORD } from '../../support/api';
+import { Network } from './network';
+import { ADDRESS, type Dairy, type User } from './server';
+import { FakeStore } from './store';
+
+/** The app's real session, queue, cache and sender, on a fake device. It syncs only when told to. */
+export class Phone {
+  readonly store = new FakeStore();
+  readonly secrets = new Map<string, string>();
+  readonly network: Network;
+  transport: Transport;
+  address = ADDRESS;
+  /** How far the phone's clock is ahead. */
+  skew = 0;
+  session!: Session;
+  run = { alive: false };
+  /** Hears every state that a screen could see, across restarts and changes of user. */
+  onState: (state: BooksState) => void = () => {};
+
+  constructor(private readonly dairy: Pick<Dairy, 'answer' | 'time'>) {
+    this.network = new Network(dairy);
+    this.transport = this.network.transport;
+  }
+
+  /** A phone that is signed in and has synced. */
+  static async of(dairy: Dairy, user: User) {
+    const phone = new Phone(dairy);
+    await phone.start();
+    await phone.signIn(user);
+    await phone.sync();
+    return phone;
+  }
+
+  /** Kills the app if it is running, and starts it from storage. */
+  start() {
+    this.run.alive = false;
+    const run = (this.run = { alive: true });
+    const whileAlive =
+      <Input extends unknown[], Result>(act: (...input: Input) => Result) =>
+      async (...input: Input) =>
+        run.alive ? act(...input) : new Promise<never>(() => {});
+    this.session = new Session({
+      store: this.store.connect(run),
+      secrets: {
+        get: whileAlive((key) => this.secrets.get(key) ?? null),
+        set: whileAlive((key, value) => void this.secrets.set(key, value)),
+        remove: whileAlive((key) => void this.secrets.delete(key)),
+      },
+      transport: whileAlive((request) => this.transport(request)),
+      phoneTime: () => this.dairy.time + this.skew,
+      defaultAddress: this.address,
+    });
+    this.session.state.subscribe(({ work }, before) => {
+      if (!work || work === before.work) return;
+      const tell = () => run.alive && this.work === work && this.onState(work.books.state.getState());
+      work.books.state.subscribe(tell);
+      tell();
+    });
+    return this.session.start();
+  }
+
+  signIn({ login }: User) {
+    return this.session.enter('/auth/signin', { login, password: PASSWORD });
+  }
+
+  sync() {
+    return this.work!.sender.sync();
+  }
+
+  get work() {
+    return this.session.state.getState().work;
+  }
+
+  get books() {
+    return this.work!.books;
+  }
+
+  get state() {
+    return this.books.state.getState();
+  }
+
+  get status() {
+    return this.books.status.state.getState();
+  }
+
+  get needingAttention() {
+    return this.state.writes.filter(({ refusal }) => refusal);
+  }
+
+  rows<T extends Table>(table: T) {
+    return this.state.ledger.all(table);
+  }
+}
