@@ -6,6 +6,22 @@ export const today = () => dayOf(Date.now());
 export const daysAgo = (days: number) => shiftDay(today(), -days);
 export const freshLogin = () => `${randomUUID().slice(0, 13)}@example.com`;
 
+/** Creates many records through `/sync/push`, and gives their ids. */
+export async function createByPush(send: (push: object) => Promise<any>, path: string, bodies: object[]) {
+  const writes = bodies.map((body) => ({
+    key: randomUUID(),
+    method: 'POST',
+    path,
+    body: { id: randomUUID(), ...body },
+  }));
+  for (let start = 0; start < writes.length; start += 1000) {
+    const { results } = await send({ writes: writes.slice(start, start + 1000) });
+    const refused = results.find(({ status }) => status >= 300);
+    if (refused) throw new Error(`POST ${path}: ${JSON.stringify(refused)}`);
+  }
+  return writes.map(({ body }) => body.id);
+}
+
 /** One user of the real server's API, for setting a scene and for checking what arrived. */
 export class Account {
   token = '';
@@ -54,20 +70,8 @@ export class Account {
     return this.call('POST', path, { id: randomUUID(), ...body });
   }
 
-  /** Creates many records through `/sync/push`, and gives their ids. */
-  async createAll(path: string, bodies: object[]) {
-    const writes = bodies.map((body) => ({
-      key: randomUUID(),
-      method: 'POST',
-      path,
-      body: { id: randomUUID(), ...body },
-    }));
-    for (let start = 0; start < writes.length; start += 1000) {
-      const { results } = await this.call('POST', '/sync/push', { writes: writes.slice(start, start + 1000) });
-      const refused = results.find(({ status }) => status >= 300);
-      if (refused) throw new Error(`POST ${path}: ${JSON.stringify(refused)}`);
-    }
-    return writes.map(({ body }) => body.id);
+  createAll(path: string, bodies: object[]) {
+    return createByPush((push) => this.call('POST', '/sync/push', push), path, bodies);
   }
 
   /** Every live item of a list. */

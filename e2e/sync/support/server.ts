@@ -5,7 +5,7 @@ import type { HttpRequest } from '@/src/services/transport';
 import { buildApp, CHEAPEST_HASH, openDatabase, type Database, type DatabaseSource } from '../../../server/src';
 import { everyRow, fromStored, withColumns } from '../../../server/src/storage/records';
 import { runCached } from '../../../server/src/storage/statements';
-import { PASSWORD } from '../../support/api';
+import { createByPush, PASSWORD } from '../../support/api';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -108,19 +108,8 @@ export class Dairy {
   }
 
   /** Creates records as the owner, and gives their ids. */
-  async create(path: string, ...bodies: object[]): Promise<string[]> {
-    const writes = bodies.map((body) => ({
-      key: randomUUID(),
-      method: 'POST',
-      path,
-      body: { id: randomUUID(), ...body },
-    }));
-    for (let start = 0; start < writes.length; start += 1000) {
-      const { results } = await this.ask('POST', '/sync/push', { writes: writes.slice(start, start + 1000) });
-      const refused = results.find(({ status }) => status >= 300);
-      if (refused) throw new Error(`POST ${path}: ${JSON.stringify(refused)}`);
-    }
-    return writes.map(({ body }) => body.id);
+  create(path: string, ...bodies: object[]): Promise<string[]> {
+    return createByPush((push) => this.ask('POST', '/sync/push', push), path, bodies);
   }
 
   async hire(name: string, role: Role): Promise<User> {
