@@ -5,10 +5,10 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { chmod, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { expoCommand } from './expo';
 
 interface Part {
   name: string;
@@ -60,12 +60,9 @@ async function compress(file: string): Promise<void> {
 }
 
 async function buildWeb(): Promise<void> {
-  const expo = createRequire(resolve('mobile/package.json')).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', resolve(webFolder)], {
-    cwd: 'mobile',
-    stdio: 'inherit',
-    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  execFileSync(
+    ...expoCommand(['export', '--platform', 'web', '--output-dir', resolve(webFolder)], { NODE_ENV: 'production' }),
+  );
   if (flags.quick) return;
   const compressible = filesIn(webFolder).filter((file) => /\.(js|css|html|json|ttf|ico)$/.test(file));
   await Promise.all(compressible.map(compress));
