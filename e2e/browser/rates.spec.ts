@@ -1,0 +1,263 @@
+import { showDay } from '@dairy/domain';
+import { daysAgo, today } from '../support/api';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+import { expectRows, Report, setDate, setRange } from '../support/report';
+
+async function openRates(phone: Phone) {
+  await phone.more('Prices');
+  await phone.press(/Milk rates/);
+}
+
+async function openForm(phone: Phone) {
+  await openRates(phone);
+  await phone.press('Set a rate');
+}
+
+async function pickFile(phone: Phone, text: string) {
+  const choosing = phone.page.waitForEvent('filechooser');
+  await phone.press('Pick a CSV file');
+  await (await choosing).setFiles({ name: 'chart.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+async function expectTrial(phone: Phone, fat: string, snf: string, rate: string) {
+  await phone.fill({ 'Trial fat %': fat, 'Trial SNF %': snf });
+  await expect(phone.page.getByTestId('trial-rate')).toContainText(rate);
+}
+
+test('a formula names its unit, previews rates, refuses bad figures and starts the next card', async ({
+  owner,
+  phone,
+}) => {
+  await phone.signIn(owner);
+  await openForm(phone);
+  await phone.fill({ 'Base rate': '1e3', 'Rate per fat point': '8.555' });
+  await phone.press('Save');
+  await expect(phone.text('Base rate must be a number')).toBeVisible();
+  await expect(phone.text('Base fat is needed.')).toBeVisible();
+  await expect(phone.text('Rate per fat point can have at most 2 decimals.')).toBeVisible();
+  await expect(phone.field('Base rate')).toHaveValue('1e3');
+
+  await phone.fill({ 'Base rate': '३०', 'Base fat %': '3,5', 'Rate per fat point': '3' });
+  await expect(phone.text('A point is 1% fat: ₹0.30 for each 0.1%.')).toBeVisible();
+  await expect(phone.page.getByTestId('sample-rate')).toContainText(['3.5%₹30.00', '3.6%₹30.30', '4.5%₹33.00']);
+  await phone.page.getByRole('switch', { name: 'Pay for SNF too' }).click();
+  await phone.fill({ 'Base SNF %': '8.5', 'Rate per SNF point': '3' });
+  await expectTrial(phone, '4.5', '8.3', '₹32.40');
+  await phone.press('Save');
+
+  await expect(phone.page.getByTestId('rate-card')).toContainText('₹30.00 at fat 3.5%, SNF 8.5%');
+  await expect
+    .poll(() => owner.list('/rate-cards'))
+    .toMatchObject([
+      { milkType: 'cow', baseRate: '30.00', baseFat: '3.5', perFatPoint: '3.00', baseSnf: '8.5', perSnfPoint: '3.00' },
+    ]);
+
+  await phone.press('Set a rate');
+  await expect(phone.field('Rate per SNF point')).toHaveValue('3.00');
+  await phone.choose('Buffalo');
+  await expect(phone.field('Base rate')).toHaveValue('');
+  await phone.fill({ 'Base rate': '0', 'Base fat %': '0', 'Rate per fat point': '8.50' });
+  await expect(phone.page.getByTestId('sample-rate')).toContainText(['6.5%₹55.25']);
+  await phone.choose('Mixed');
+  await expect(phone.field('Rate per fat point')).toHaveValue('8.50');
+});
+
+test('a pasted chart is previewed, a fault names its cell, and it saves offline', async ({ owner, phone }) => {
+  await phone.signIn(owner);
+  await openForm(phone);
+  await phone.setOffline(true);
+  await phone.choose('Buffalo');
+  await phone.choose('Chart');
+  await phone.press('Save');
+  await expect(phone.text('Paste a chart, or pick a CSV file.')).toBeVisible();
+
+  const pasted = 'Buffalo rates\n\nFat/SNF\t8.0%\t8.8%\n6.0\t₹28,84\t37.62\n6.5\t31.10\t\n';
+  await phone.fill({ 'Paste the chart': pasted.replace('37.62', '37.6x') });
+  await expect(phone.text(/Row 4, column 3.*37\.6x.*is not a number/)).toBeVisible();
+  await phone.fill({ 'Paste the chart': pasted });
+  await expect(phone.page.getByLabel('Fat 6.5, SNF 8.8: no rate')).toBeVisible();
+  await expectTrial(phone, '6.2', '8.5', '₹28.84');
+  await expectTrial(phone, '6.5', '8.8', 'No rate');
+  await expectTrial(phone, '6.0', '8.8', '₹37.62');
+  await expectTrial(phone, '5.9', '8.0', 'No rate');
+  await phone.press('Save');
+
+  await expect(phone.page.getByTestId('rate-card')).toContainText(/Fat 6\.0–6\.5, SNF 8\.0–8\.8.*waiting to sync/);
+  await phone.setOffline(false);
+  const rates = [
+    ['28.84', '37.62'],
+    ['31.10', null],
+  ];
+  await expect
+    .poll(() => owner.list('/rate-cards'))
+    .toMatchObject([{ milkType: 'buffalo', chart: { fat: ['6.0', '6.5'], snf: ['8.0', '8.8'], rates } }]);
+
+  await phone.press('Set a rate');
+  await expectTrial(phone, '6.5', '8.0', '₹31.10');
+});
+
+test('a file of 200 by 100 cells is drawn in part and saved whole, and a larger one is refused', async ({
+  owner,
+  phone,
+}) => {
+  const steps = (count, first) => Array.from({ length: count }, (_, index) => ((first + index) / 10).toFixed(1));
+  const rateAt = (row, column) => `${20 + row}.${String(column).padStart(2, '0')}`;
+  const snf = steps(100, 50);
+  const fileOf = (rows) =>
+    [['Fat/SNF', ...snf], ...steps(rows, 10).map((fat, row) => [fat, ...snf.map((_, column) => rateAt(row, column))])]
+      .map((cells) => cells.join(','))
+      .join('\r\n');
+
+  await phone.signIn(owner);
+  await openForm(phone);
+  await phone.choose('Chart');
+  await pickFile(phone, 'x'.repeat(2_000_000));
+  await expect(phone.text('chart.csv is too large')).toBeVisible();
+  await pickFile(phone, fileOf(201));
+  await expect(phone.text(/Row 202.*at most 200 fat rows/)).toBeVisible();
+  await pickFile(phone, `\ufeff${fileOf(200)}`);
+
+  const grid = phone.page.getByTestId('chart-grid');
+  await expect(grid.getByLabel('Fat 1.0, SNF 5.0: ₹20.00')).toBeVisible();
+  await grid.scrollIntoViewIfNeeded();
+  for (const part of ['chart-rows', 'chart-columns'])
+    await grid.getByTestId(part).evaluate((box) => box.scroll({ top: box.scrollHeight, left: box.scrollWidth }));
+  await expect(grid.getByLabel('Fat 20.9, SNF 14.9: ₹219.99')).toBeInViewport();
+  await expect(grid.getByLabel('SNF 14.9', { exact: true })).toBeInViewport();
+  expect(await grid.getByLabel('Fat').count()).toBeLessThan(300);
+
+  await phone.press('Save');
+  await expect.poll(async () => (await owner.list('/rate-cards')).length).toBe(1);
+  const [{ chart }] = await owner.list('/rate-cards');
+  expect(chart.rates).toEqual(steps(200, 10).map((_, row) => snf.map((_step, column) => rateAt(row, column))));
+});
+
+test('an operator reads the card in effect, those to come and the history, and can change none', async ({
+  owner,
+  phone,
+}) => {
+  await owner.rateCard({ baseRate: '38' });
+  await owner.rateCard({ baseRate: '39', effectiveFrom: daysAgo(5) });
+  await owner.rateCard({ baseRate: '41', perFatPoint: '8.55', effectiveFrom: daysAgo(5) });
+  await owner.rateCard({ baseRate: '44', effectiveFrom: daysAgo(-5) });
+  await phone.signIn(await owner.staff('operator', 'Meena'));
+  await phone.press('Settings');
+  await phone.press(/Milk rates/);
+
+  await expectRows(phone.text(/^(In effect|Upcoming|History|₹\d+\.00 at fat.*|replaced)$/), [
+    'In effect',
+    /₹41/,
+    'Upcoming',
+    /₹44/,
+    'History',
+    /₹39/,
+    'replaced',
+    /₹38/,
+  ]);
+  await expect(phone.button(/Set a rate|Re-price/)).toHaveCount(0);
+  await phone.press(/₹41/);
+  await expect(phone.text('In effect today.')).toBeVisible();
+  await expect(phone.text('₹0.855 for each 0.1%')).toBeVisible();
+});
+
+test.describe('re-pricing', () => {
+  const amounts = async (owner) => (await owner.list('/collections')).map(({ amount }) => amount).sort();
+
+  test('is offered after a back-dated card, shows the difference first, and leaves the rest alone', async ({
+    owner,
+    phone,
+  }) => {
+    const from = daysAgo(2);
+    await owner.rateCard();
+    const ram = await owner.supplier('Ram Patil');
+    await owner.entry(ram, { date: daysAgo(3), litres: '1' });
+    await owner.entry(ram, { date: from });
+    await owner.entry(ram, { date: from, shift: 'evening', litres: '8.25', fatPct: '4.0' });
+    await owner.entry(ram, { date: daysAgo(1), rateOverride: '50' });
+    await owner.entry(ram, { date: daysAgo(1), shift: 'evening', fatPct: '3.5' });
+    const before = await amounts(owner);
+
+    await phone.signIn(owner);
+    await openForm(phone);
+    await setDate(phone, 'Effective from', from);
+    await phone.choose('Chart');
+    await phone.fill({ 'Paste the chart': 'Fat/SNF;8,0;9,0\n4,0;40,10;41\n4,5;45;46' });
+    await phone.press('Save');
+    await phone.press('See difference');
+
+    await expectRows(phone.page.getByTestId('repriced-line'), [
+      /Fat 3\.5%.*stays ₹400\.00/,
+      /\+₹30\.00.*10 L at ₹45\.00, was ₹42\.00/,
+      /-₹7\.42.*8\.25 L at ₹40\.10, was ₹41\.00/,
+    ]);
+    await expect(phone.page.getByTestId('difference')).toContainText('+₹22.58');
+    expect(await amounts(owner)).toEqual(before);
+    await phone.press('Re-price 2 entries');
+    await expect(phone.text('suppliers will be owed ₹22.58 more')).toBeVisible();
+    await phone.page.getByRole('dialog').getByRole('button', { name: 'Re-price' }).click();
+
+    await expect(phone.button('Set a rate')).toBeVisible();
+    await expect.poll(() => amounts(owner)).toEqual(['330.83', '400.00', '42.00', '450.00', '500.00']);
+  });
+
+  test('is offered by the report, and one that the server finds changed is reviewed again', async ({
+    owner,
+    phone,
+  }) => {
+    const date = daysAgo(1);
+    const old = await owner.rateCard();
+    const ram = await owner.supplier('Ram Patil');
+    await owner.entry(ram, { date });
+    await owner.rateCard({ baseRate: '41', effectiveFrom: date });
+
+    await phone.signIn(owner);
+    const report = new Report(phone);
+    await report.open(date, date);
+    await expect(phone.text('1 entry is priced by a rate that has been replaced.')).toBeVisible();
+    await phone.setOffline(true);
+    await phone.press('Re-price');
+    await phone.press('Re-price 1 entry');
+    await phone.page.getByRole('dialog').getByRole('button', { name: 'Re-price' }).click();
+    await report.expectTotals('10 L', '₹430.00');
+    await expect(report.notes).toContainText(['Includes 1 change not yet synced.']);
+
+    // An operator's phone that had only the old card syncs first.
+    await owner.entry(ram, { date, shift: 'evening', rateCardId: old.id });
+    await phone.setOffline(false);
+    await report.expectTotals('20 L', '₹840.00');
+    await expect(report.notes).toHaveText([/Leaves out 1 change/]);
+    await phone.press('Review');
+    await phone.press(/^Fix/);
+    await phone.press('Re-price 2 entries');
+    await phone.page.getByRole('dialog').getByRole('button', { name: 'Re-price' }).click();
+    await expect.poll(() => amounts(owner)).toEqual(['430.00', '430.00']);
+    await phone.press('Back');
+    await report.expectTotals('20 L', '₹860.00');
+    await report.expectNotes();
+  });
+
+  test('of days older than the cache waits for the server, and covers 62 days at most', async ({ owner, phone }) => {
+    const date = daysAgo(50);
+    await owner.rateCard();
+    const ram = await owner.supplier('Ram Patil');
+    await owner.entry(ram, { date });
+    await owner.entry(ram, { date: daysAgo(1) });
+    await owner.rateCard({ baseRate: '39', effectiveFrom: date });
+
+    await phone.signIn(owner);
+    await openRates(phone);
+    await phone.press('Re-price');
+    const reconnect = await phone.blockApi();
+    await setRange(phone, daysAgo(100), today());
+    await expect(phone.text(`62 days at most, so this is ${showDay(daysAgo(61))}`)).toBeVisible();
+    await expect(phone.text(/Incomplete.*cannot be reached/)).toBeVisible();
+    await expect(phone.button(/^Re-price/)).toHaveCount(0);
+
+    await reconnect();
+    await expect(phone.page.getByTestId('difference')).toContainText('-₹20.00');
+    await phone.press('Re-price 2 entries');
+    await phone.page.getByRole('dialog').getByRole('button', { name: 'Re-price' }).click();
+    await expect.poll(() => amounts(owner)).toEqual(['410.00', '410.00']);
+  });
+});
