@@ -1,10 +1,10 @@
 import { fromApi, listPaths, shiftDay, showRange, type DatedTable, type DayRange, type Row } from '@dairy/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 import type { ServerClient } from '@/src/services/client';
 import { useBooks, useCachedRange } from './useRecords';
-import { useSessionState } from './useSession';
+import { useSessionState, useWork } from './useSession';
 
 export interface OlderDays<Data> {
   /** The part of the range that the phone holds whole. `from` is after `to` if there is none. */
@@ -36,6 +36,12 @@ export function useOlderDays<Data>(
     enabled: !!older,
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[0] === request ? last : undefined),
   });
+  // A sync that goes through shows that the server is back, so a failed request is made again.
+  const { status } = useWork().books;
+  useEffect(() => {
+    if (!isError) return;
+    return status.state.subscribe((now, before) => now.lastSyncAt !== before.lastSyncAt && void refetch());
+  }, [isError, status, refetch]);
   const missing = older && (data === undefined || isPlaceholderData) && showRange(older);
   return {
     cached: { from: floor ?? range.from, to: range.to },
