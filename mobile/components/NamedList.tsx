@@ -19,9 +19,9 @@ export function inNameOrder<Item extends { name: string }>(items: readonly Item[
   return [...items].sort((a, b) => compare(a.name, b.name));
 }
 
-/** For a list with no rows. Until a new phone's first sync, that does not mean that the business has none. */
-export function NoneYet(blank: Parameters<typeof Blank>[0]): ReactNode {
-  return useHasSynced() ? <Blank {...blank} /> : <Blank loading title="Fetching your records…" />;
+/** For a list with no rows. Before a new phone's first sync, or with days missing, the business may still have some. */
+export function NoneYet({ unless, ...blank }: Parameters<typeof Blank>[0] & { unless?: string | null }): ReactNode {
+  return useHasSynced() ? !unless && <Blank {...blank} /> : <Blank loading title="Fetching your records…" />;
 }
 
 interface NamedListProps<Item> {

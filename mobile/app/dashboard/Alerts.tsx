@@ -58,6 +58,7 @@ export function Alerts(): ReactNode {
         empty={
           <NoneYet
             icon="bell-outline"
+            unless={recent.incomplete}
             title="No alerts"
             message="One appears here when a product falls to its low-stock threshold."
           />

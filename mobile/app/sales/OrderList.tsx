@@ -54,6 +54,7 @@ export function OrderList(): ReactNode {
       empty={
         <NoneYet
           icon="cart-outline"
+          unless={recent.incomplete}
           title={status === 'all' ? 'No orders' : `No ${status} orders`}
           message="Tap + to take an order."
         />

@@ -74,6 +74,7 @@ export function Revenue(): ReactNode {
       empty={
         <NoneYet
           icon="cash"
+          unless={orders.incomplete}
           title="No sales in these days"
           message="An order counts once it is delivered or its sale is recorded."
         />

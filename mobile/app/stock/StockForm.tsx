@@ -41,7 +41,7 @@ export function StockForm({ route: { params = {} } }: ScreenProps<'StockForm'>):
       working={
         product && (
           <Working
-            label={`From ${showQuantity(product.onHand, product.unit)} to`}
+            label="Stock after this"
             value={showQuantity(product.onHand + change, product.unit)}
             danger={product.onHand + change < 0}
           />

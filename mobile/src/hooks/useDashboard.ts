@@ -7,39 +7,21 @@ import {
   type Shift,
   type ShiftSummary,
 } from '@dairy/domain';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
-import type { BooksState } from '@/src/offline/books';
 import { liveRows } from '@/src/offline/ledger';
 import { isForeground } from '@/src/platform/wake';
+import { useBooks } from './useRecords';
 import { useSessionState, useWork } from './useSession';
-
-/** Like `useBooks`, but a screen that is out of sight catches up only when it returns. */
-function useBooksInSight<Value>(select: (state: BooksState) => Value): Value {
-  const { state } = useWork().books;
-  const navigation = useNavigation();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        state.subscribe(() => navigation.isFocused() && onChange()),
-        navigation.addListener('focus', onChange),
-      ];
-      return (): void => stops.forEach((stop) => stop());
-    },
-    [state, navigation],
-  );
-  const selectStable = useShallow(select);
-  return useSyncExternalStore(subscribe, () => selectStable(state.getState()));
-}
 
 export type SetupStep = 'loading' | 'supplier' | 'rate' | null;
 
 /** What a new business has to do next before it can record milk. */
 export function useSetupStep(): SetupStep {
-  return useBooksInSight(({ ledger, cursor }) => {
+  return useBooks(({ ledger, cursor }) => {
     if (ledger.find('suppliers', {}, 1).length === 0) return cursor === null ? 'loading' : 'supplier';
     return ledger.find('rateCards', {}, 1).length === 0 ? 'rate' : null;
   });
@@ -48,10 +30,10 @@ export function useSetupStep(): SetupStep {
 /** From the phone's own view, so a figure moves with a local write and holds still while that syncs. */
 export function useDayFigures(day: Day): DayFigures & { shifts: (ShiftSummary & { shift: Shift })[] } {
   const range = { from: day, to: day };
-  const entries = useBooksInSight(({ ledger }) => ledger.partsBetween('collections', range));
-  const orders = useBooksInSight(({ ledger }) => ledger.partsBetween('orders', range));
-  const batches = useBooksInSight(({ ledger }) => ledger.partsBetween('batches', range));
-  const products = useBooksInSight(({ ledger }) => [...ledger.parts.products.values()]);
+  const entries = useBooks(useShallow(({ ledger }) => ledger.partsBetween('collections', range)));
+  const orders = useBooks(useShallow(({ ledger }) => ledger.partsBetween('orders', range)));
+  const batches = useBooks(useShallow(({ ledger }) => ledger.partsBetween('batches', range)));
+  const products = useBooks(useShallow(({ ledger }) => [...ledger.parts.products.values()]));
   return useMemo(() => {
     const collections = liveRows<'collections'>(entries);
     return {

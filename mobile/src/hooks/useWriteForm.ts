@@ -1,6 +1,6 @@
 import { fromApi, type ApiRow, type BodyOf, type Mutation, type Row, type Table } from '@dairy/domain';
 import mapValues from 'lodash/mapValues';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { confirm, toast, type Question } from '@/src/dialogs';
 import { useForm, useLeaveGuard, type Form } from './useForm';
@@ -54,11 +54,15 @@ export function useWriteForm<T extends Table, Values extends object>(
       : start(target),
   );
   const leave = useLeaveGuard(form.dirty);
+  const finished = useRef(false);
 
   const finish: WriteForm<Values, Row<T>>['finish'] = async (mutation, body, done) => {
+    // A second tap can arrive while the screen is still leaving.
+    if (finished.current) return false;
     // A fix keeps what the form has no field for, such as `archived`.
     const whole = fix?.mutation === mutation ? { ...fix.payload, ...body } : body;
     if (!(await form.save(mutation, whole, { targetId, basis, replaces: fix?.id }))) return false;
+    finished.current = true;
     toast(done);
     leave();
     return true;

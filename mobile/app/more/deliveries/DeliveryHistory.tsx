@@ -46,7 +46,14 @@ export function DeliveryHistory(): ReactNode {
           <Incomplete of={assignments.incomplete ? assignments : orders} />
         </>
       }
-      empty={<NoneYet icon="history" title="No assignments in these days" message="Try another range." />}
+      empty={
+        <NoneYet
+          icon="history"
+          unless={assignments.incomplete}
+          title="No assignments in these days"
+          message="Try another range."
+        />
+      }
     />
   );
 }

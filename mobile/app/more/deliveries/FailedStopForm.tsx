@@ -5,7 +5,7 @@ import { useNames } from '@/src/hooks/useNames';
 import { useRow } from '@/src/hooks/useRecords';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 
-const USUAL_REASONS = ['Not at home', 'Refused', 'Wrong address', 'Out of stock'].map((value) => ({
+const USUAL_REASONS = ['Not at home', 'Refused', 'Wrong address'].map((value) => ({
   value,
   label: value,
 }));

@@ -22,12 +22,14 @@ function Stop({ stop, today, names }: { stop: Assignment; today: Day; names: Nam
       gap={space.sm}
       style={{ paddingVertical: space.page, borderBottomWidth: 1, borderColor: palette.hairline }}
     >
-      {pending && stop.date < today && <Tag danger label={`Overdue since ${showDay(stop.date)}`} />}
+      {stop.date < today && (
+        <Tag danger={pending} label={`${pending ? 'Overdue since' : 'Was due'} ${showDay(stop.date)}`} />
+      )}
       <Column gap={0}>
-        <Txt semibold size={pending ? 20 : 16} muted={!pending}>
+        <Txt semibold size={20} muted={!pending}>
           {names.customer(order?.customerId)}
         </Txt>
-        {pending && customer && <Contact customer={customer} />}
+        {customer && <Contact customer={customer} />}
       </Column>
       {order && <Txt muted={!pending}>{names.lines(order.lines)}</Txt>}
       {pending ? (
@@ -48,7 +50,7 @@ export function MyRoute(): ReactNode {
   const names = useNames();
   const today = useToday();
   const assignments = useRows('assignments');
-  // A closed stop keeps its place, so that a second tap cannot land on the next customer's button.
+  // A closed stop keeps its place and its size, so that a second tap cannot land on the next customer's button.
   const stops = useMemo(
     () =>
       sortBy(

@@ -110,6 +110,7 @@ export function Finance(): ReactNode {
           ) : (
             <NoneYet
               icon="wallet-outline"
+              unless={income.incomplete}
               title="No income in these days"
               message="Record a sale, or tap + for other income."
             />

@@ -16,7 +16,7 @@ export function Prices(): ReactNode {
     <NamedList
       title="Prices"
       items={products}
-      fab={{ label: 'Set a price', onPress: () => navigation.navigate('PriceForm') }}
+      fab={products.length > 0 ? { label: 'Set a price', onPress: () => navigation.navigate('PriceForm') } : undefined}
       header={
         <>
           <MenuGroup

@@ -43,6 +43,7 @@ export function Production(): ReactNode {
         empty={
           <NoneYet
             icon="factory"
+            unless={recent.incomplete}
             title="No batches"
             message="Tap + when milk is packed or made into a product. That adds it to stock."
           />
