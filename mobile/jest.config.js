@@ -12,6 +12,8 @@ function project(platform) {
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    globalSetup: '<rootDir>/test/support/startServer.ts',
+    globalTeardown: '<rootDir>/test/support/stopServer.ts',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${esModules.join('|')}|`), ...otherPatterns],
   };

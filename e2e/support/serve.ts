@@ -14,10 +14,17 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Starts the built `dairy serve` on loopback. */
-export async function serve({ dataDir, port = 0 }: { dataDir?: string; port?: number } = {}): Promise<RunningServer> {
+interface ServeOptions {
+  dataDir?: string;
+  port?: number;
+  /** Node's arguments for the `dairy` command. By default, the built one. */
+  command?: string[];
+}
+
+/** Starts `dairy serve` on loopback. */
+export async function serve({ dataDir, port = 0, command = [COMMAND] }: ServeOptions = {}): Promise<RunningServer> {
   const folder = dataDir ?? mkdtempSync(join(tmpdir(), 'dairy-'));
-  const child = spawn(process.execPath, [COMMAND, 'serve', '--port', String(port), '--data', folder], {
+  const child = spawn(process.execPath, [...command, 'serve', '--port', String(port), '--data', folder], {
     env: { ...process.env, DATABASE_URL: undefined },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -10,21 +10,6 @@ import { sharePdf } from '@/src/platform/print';
 import { deviceStorage } from '@/src/platform/storage';
 import { onWake } from '@/src/platform/wake';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/random.pdf' })) }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'cache' },
-  File: class {
-    size = 5000;
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    move = async () => {};
-    text = async () => 'name,village';
-  },
-}));
-
 test('a full disk is reported to the caller', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full'));
   await expect(deviceStorage.setItem('entry', '1')).rejects.toThrow('disk is full');

@@ -2,7 +2,8 @@ import { accountInputs } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, CallButton, Choice, MenuGroup, Notice, Page, TextField } from '@/components';
+import { Button, CallButton, Column, MenuGroup, Notice, Page, TextField } from '@/components';
+import { space } from '@/constants/tokens';
 import { useCallForm } from '@/src/hooks/useCallForm';
 import { useLeftBehind } from '@/src/hooks/useLeftBehind';
 import { useSession, useSessionState } from '@/src/hooks/useSession';
@@ -23,7 +24,11 @@ export function CreateBusiness(): ReactNode {
     <Page
       title="Create Business"
       subtitle={login}
-      actions={<Button variant="link" label="Sign out" onPress={() => signOut()} />}
+      actions={
+        <Column style={{ marginRight: space.sm }}>
+          <Button variant="link" label="Sign out" onPress={() => signOut()} />
+        </Column>
+      }
       footer={<CallButton label="Create business" form={form} />}
     >
       <Notice icon="account-off-outline" text={left.wasMember ? 'You were removed from your dairy’s team.' : null} />
@@ -52,7 +57,7 @@ export function CreateBusiness(): ReactNode {
         {...form.field('city')}
         onSubmit={form.submit}
       />
-      <Choice label="Milk unit" options={[{ value: 'litre', label: 'Litre' }]} {...form.field('milkUnit')} />
+      <TextField label="Milk unit" editable={false} {...form.field('milkUnit')} />
     </Page>
   );
 }

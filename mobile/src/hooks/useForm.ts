@@ -115,11 +115,10 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
 export function explainFailure(failure: unknown): Refused['error'] {
   if (!(failure instanceof CallFailure))
     return { code: 'not_stored', message: 'The phone’s storage is full or failing. Free some space, then try again.' };
-  const needsNetwork = failure.kind === 'offline';
   return (
     failure.refused?.error ?? {
       code: failure.kind,
-      message: `${needsNetwork ? 'This needs the network. ' : ''}${failure.message}`,
+      message: failure.kind === 'offline' ? 'This needs the network. The server cannot be reached.' : failure.message,
     }
   );
 }

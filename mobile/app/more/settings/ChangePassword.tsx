@@ -7,8 +7,8 @@ import { useCallForm } from '@/src/hooks/useCallForm';
 import { useSessionState } from '@/src/hooks/useSession';
 import { NewPasswordField } from '../../auth/fields';
 
-/** The server answers with no body or with JSON. A Wi-Fi login page is neither. */
-const acknowledgement = z.union([z.literal(''), z.looseObject({})]).nullish();
+/** The server answers with no body, so a Wi-Fi login page cannot pass for it. */
+const acknowledgement = z.literal('');
 
 export function ChangePassword(): ReactNode {
   const client = useSessionState((state) => state.client);

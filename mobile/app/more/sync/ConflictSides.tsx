@@ -22,7 +22,12 @@ export function ConflictSides({ conflict }: { conflict: Conflict }): ReactNode {
   return (
     <Split>
       <Side testID="mine" heading="Yours" lines={mine} others={theirs} />
-      <Side testID="theirs" heading={conflict.author ?? 'On the server'} lines={theirs} others={mine} />
+      <Side
+        testID="theirs"
+        heading={conflict.author ? `By ${conflict.author}` : 'On the server'}
+        lines={theirs}
+        others={mine}
+      />
     </Split>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import debounce from 'lodash/debounce';
 import type { ReactNode } from 'react';
 import { Button, confirm, Split, toast } from '@/components';
 import { explainFailure } from '@/src/hooks/useForm';
@@ -20,6 +21,9 @@ async function discardOnceSure(values: string, discard: () => Promise<void>): Pr
     await discard().catch(toastFailure);
 }
 
+/** A settled conflict leaves at once, so the second half of a double tap would land on the next one. */
+const unlessDoubleTap = debounce((action: () => Promise<void>) => action(), 300, { leading: true, trailing: false });
+
 export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
   const navigation = useNavigation();
   const { books } = useWork();
@@ -35,7 +39,11 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
         <ConflictSides conflict={conflict} />
         <Split>
           {conflict.mine && (
-            <Button variant="outline" label="Use mine" onPress={() => takeMine().catch(toastFailure)} />
+            <Button
+              variant="outline"
+              label="Use mine"
+              onPress={() => unlessDoubleTap(() => takeMine().catch(toastFailure))}
+            />
           )}
           <Button
             variant="outline"

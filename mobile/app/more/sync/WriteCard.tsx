@@ -59,6 +59,12 @@ function Card({ icon, title, values, note, reason, trailing, children }: CardPro
   );
 }
 
+/** The supplier, then the shift, the reading and the amount, each on a line. */
+function entryLines(summary: string): string {
+  const parts = summary.split(' · ');
+  return [parts.slice(0, -3).join(' · '), ...parts.slice(-3)].filter(Boolean).join('\n');
+}
+
 /** A queued write with its values. */
 export function WriteCard({ write, note, ...rest }: Partial<CardProps> & { write: PendingWrite }): ReactNode {
   const { table } = writeRoutes[write.mutation].rule;
@@ -66,7 +72,7 @@ export function WriteCard({ write, note, ...rest }: Partial<CardProps> & { write
     <Card
       icon={(table && TABLE_ICONS[table]) ?? 'text-box-multiple-outline'}
       title={WRITE_TITLES[write.mutation]}
-      values={write.summary}
+      values={table === 'collections' ? entryLines(write.summary) : write.summary}
       note={[`Saved ${showInstant(write.createdAt)}`, note].filter(Boolean).join('\n')}
       reason={write.refusal?.error.message}
       {...rest}

@@ -1,0 +1,58 @@
+import { expect, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { screens } from '@/app/screens';
+import { Account, today } from '../../e2e/support/api';
+import { eventually, phoneOf } from './support/app';
+import { SERVER } from './support/network';
+
+/** A dairy with one record of each kind, and what each screen needs to show it. */
+async function busyDairy() {
+  const owner = await Account.owner(SERVER);
+  const [operator, delivery] = [await owner.staff('operator', 'Meena'), await owner.staff('delivery', 'Suresh')];
+  const date = today();
+  const card = await owner.rateCard();
+  const supplier = await owner.supplier('लक्ष्मी त्रिपाठी');
+  const entry = await owner.entry(supplier);
+  const { id: productId } = await owner.create('/products', { name: 'Milk', unit: 'litre', lowStockThreshold: '5' });
+  await owner.create('/prices', { productId, price: '60', effectiveFrom: date });
+  await owner.create('/batches', { date, milkLitresUsed: '4', productId, qtyProduced: '4' });
+  const lines = [{ productId, qty: '2' }];
+  const { id: customerId } = await owner.create('/customers', { name: 'Gita', address: 'Fort', standingOrder: lines });
+  const { id: orderId } = await owner.create('/orders', { customerId, date, lines });
+  await owner.create(`/orders/${orderId}/assign`, { memberId: delivery.memberId });
+  await owner.create('/income', { date, amount: '100' });
+  const [stop] = await owner.list('/assignments');
+  const params = {
+    EntryDetail: { entryId: entry.id },
+    RateCardDetail: { cardId: card.id },
+    Statement: { supplierId: supplier.id, range: { from: date, to: date } },
+    OrderDetail: { orderId },
+    SaleForm: { targetId: orderId },
+    ProductDetail: { productId },
+    CustomerDetail: { customerId },
+    Owed: { customerId },
+    FailedStopForm: { targetId: stop.id },
+  };
+  return { accounts: { owner, operator, delivery }, params };
+}
+
+const everyone = ['Settings', 'ChangePassword', 'ServerAddress', 'Sync', 'LeftBehind'];
+const reachable = {
+  owner: Object.keys(screens),
+  operator: ['EntryForm', 'EntryDetail', 'SupplierList', 'SupplierForm', 'MilkRates', 'RateCardDetail', ...everyone],
+  delivery: ['FailedStopForm', ...everyone],
+};
+
+test.each(Object.keys(reachable))('every screen of the %s opens, with a way back', async (role) => {
+  const { accounts, params } = await busyDairy();
+  await phoneOf(accounts[role]);
+  const [home] = screen.UNSAFE_root.findAll(({ type, props }) => type === screens[props.route?.name]);
+  const { navigation } = home.props;
+
+  for (const name of reachable[role]) {
+    await act(async () => navigation.push(name, params[name]));
+    await eventually(() => expect([name, screen.queryAllByLabelText('Back').length]).toEqual([name, 1]));
+    expect(navigation.getState().routes.at(-1).name).toBe(name);
+    await act(async () => navigation.pop());
+  }
+});

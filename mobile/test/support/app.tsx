@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { thisDevice } from '@/src/auth/phone';
+import { PASSWORD } from '../../../e2e/support/api';
+import { fetchOverHttp, Network, SERVER } from './network';
+
+globalThis.fetch = fetchOverHttp;
+
+const patience = { timeout: 20_000 };
+
+export const see = async (text) => (await screen.findAllByText(text, { exact: false }, patience))[0];
+export const eventually = (check) => waitFor(check, patience);
+
+/** Controls are found by label, which is far quicker than by role. Screens out of sight are passed over. */
+async function fire(label, event, value?) {
+  const control = (await screen.findAllByLabelText(label, {}, patience)).at(-1);
+  await act(async () => void fireEvent(control, event, value));
+}
+
+export const press = (label) => fire(label, 'press');
+
+/** A row, which is named by its words. */
+export async function open(text) {
+  const row = await see(text);
+  await act(async () => void fireEvent.press(row));
+}
+
+export async function fill(fields) {
+  for (const [label, value] of Object.entries(fields)) await fire(label, 'changeText', value);
+}
+
+export const enter = (label) => fire(label, 'submitEditing');
+
+/** The whole app on a phone with empty storage. All but the network is the app's own platform code, over its mocks. */
+export async function newPhone(defaultAddress = SERVER) {
+  await AsyncStorage.clear();
+  const network = new Network();
+  const start = () => render(<App device={{ ...thisDevice(), transport: network.transport, defaultAddress }} />);
+  start();
+  return {
+    network,
+    restart() {
+      screen.unmount();
+      start();
+    },
+  };
+}
+
+/** A new phone that is signed in and has had its first page. */
+export async function phoneOf({ login }) {
+  const phone = await newPhone();
+  await fill({ 'Phone or e-mail': login, Password: PASSWORD });
+  await press('Sign in');
+  await eventually(async () => {
+    if (!(await AsyncStorage.getAllKeys()).some((key) => key.endsWith('/status'))) throw new Error('No sync yet.');
+  });
+  return phone;
+}
+
+export async function openCounter() {
+  await press('Add collection');
+  await press('Morning');
+}
+
+export async function record(supplier, litres) {
+  await fill({ Supplier: supplier });
+  await enter('Supplier');
+  await fill({ Litres: litres, 'Fat %': '4.5', 'SNF %': '8.5' });
+  await press('Save');
+}
