@@ -152,3 +152,19 @@ test('an edit of an entry that was deleted keeps its values, and Fix records the
   await expect(phone.text('All sent')).toBeVisible();
   await expectEntries(owner, [{ litres: '12.00' }]);
 });
+
+test('a refused change can be sent again once its cause is gone', async ({ phone, owner }) => {
+  const { lakshmi } = await cutOff(phone, owner);
+  await phone.tab('Suppliers');
+  await phone.text('लक्ष्मी त्रिपाठी').click();
+  await phone.fill({ Number: '9' });
+  await phone.press('Save');
+  await expect(phone.button('Add supplier')).toBeVisible();
+  const holder = await owner.supplier('Hari Das', { number: 9 });
+
+  await review(phone);
+  await expect(phone.text('Number 9 belongs to Hari Das.')).toBeVisible();
+  await owner.call('DELETE', `/suppliers/${holder.id}`);
+  await phone.press('Send again');
+  await expect.poll(() => owner.call('GET', `/suppliers/${lakshmi.id}`)).toMatchObject({ number: 9 });
+});

@@ -6,7 +6,7 @@ import { Counter, expectEntries, village } from '../support/counter';
 import { expect, test } from '../support/fixtures';
 import { Phone } from '../support/phone';
 import { serve } from '../support/serve';
-import { answer, openSync, recordAll, startShift, watchShares } from '../support/sync';
+import { answer, openSettings, openSync, recordAll, startShift, watchShares } from '../support/sync';
 
 test('behind a Wi-Fi login page nothing leaves the queue, and a waiting entry can be undone', async ({
   phone,
@@ -93,6 +93,34 @@ test('two tabs both record, only one sends, and the other takes over when it clo
   await phone.page.close();
   await recordAll(second, [3, '7']);
   await expectEntries(owner, [{ litres: '5.00' }, { litres: '6.00' }, { litres: '7.00' }]);
+});
+
+test('a half-typed entry survives another tab renewing the identity, and that tab’s sign-out ends both', async ({
+  phone,
+  owner,
+}) => {
+  await village(owner);
+  await startShift(phone, owner);
+  const second = new Phone(await phone.page.context().newPage(), phone.address);
+  await second.open();
+  const counter = await new Counter(phone).open();
+  await counter.type(1, 5);
+  await phone.page.waitForFunction(() => Object.values(localStorage).some((text) => text.includes('"litres":"5"')));
+
+  // Any change to the stored identity makes the first tab open its books afresh.
+  const synced = phone.page.waitForResponse(/\/sync\/pull/);
+  await second.page.evaluate(() => (localStorage['dairy/identity'] += ' '));
+  await synced;
+  await expect(phone.field('Litres')).toHaveValue('5');
+  await phone.fill({ 'Fat %': '4.5', 'SNF %': '8.5' });
+  await phone.press('Save');
+  await expectEntries(owner, [{ litres: '5.00' }]);
+
+  await openSettings(second);
+  await expect(second.text('Nothing waiting')).toBeVisible();
+  await second.press('Sign out');
+  await answer(second, 'Sign out');
+  await expect(phone.button('Sign in')).toBeVisible();
 });
 
 test('after the server is restored from a backup, the phone sends again what it lost', async ({ page }) => {

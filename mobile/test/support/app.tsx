@@ -1,4 +1,6 @@
+import { beforeEach } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { thisDevice } from '@/src/auth/phone';
@@ -6,6 +8,16 @@ import { PASSWORD } from '../../../e2e/support/api';
 import { fetchOverHttp, Network, SERVER } from './network';
 
 globalThis.fetch = fetchOverHttp;
+// The query cache's clean-up timers would keep Jest waiting for a minute after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// The app syncs in the background, so its screens change between a test's steps as well as in them.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 const patience = { timeout: 20_000 };
 
