@@ -53,10 +53,10 @@ async function startApp() {
     channel: localAlertChannel(() => books.state.getState().ledger),
     stop: unmount,
     async pull(alerts) {
-      const { snapshot } = books.cache;
+      const { snapshot } = books.intake;
       const tables = { products: packRows('products', [milk]), alerts: packRows('alerts', alerts) };
       const page = { cursor: uuid(), floor: FIRST_DAY, more: false, restored: false, role: 'owner', now, tables };
-      await books.takePage(snapshot, { ...page, replace: snapshot.cursor === null });
+      await books.intake.takePage(snapshot, { ...page, replace: snapshot.cursor === null });
       await settled();
     },
     async spill() {
@@ -78,7 +78,7 @@ test('an alert notifies once: not again for the server’s copy, or after a rest
   await app.spill();
   expect(notified()).toEqual([{ title: 'Milk is low', body: 'Fell to 2 L. Low at 5 L.' }]);
 
-  await app.books.settle([app.books.state.getState().writes[0].id], []);
+  await app.books.intake.takeAnswers([app.books.state.getState().writes[0].id], []);
   await app.pull(app.channel.list());
   app.stop();
   const again = await startApp();
