@@ -19,7 +19,7 @@ function showClockError(offsetMs: number): string | null {
       : hours < 24
         ? showCount(hours, 'hour')
         : showCount(Math.round(hours / 24), 'day');
-  return `This phone’s clock is ${gap} ${offsetMs > 0 ? 'slow' : 'fast'}. Entries use the server’s time.`;
+  return `This phone’s clock is ${gap} ${offsetMs > 0 ? 'slow' : 'fast'}. Using server time.`;
 }
 
 /** The days held so far while older ones are being fetched, and otherwise 0. */

@@ -37,7 +37,7 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
     return (
       <WriteCard write={write} values={sharedParts(conflict).join(' · ')} note={conflict.caution}>
         <ConflictSides conflict={conflict} />
-        <Split>
+        <Split minWidth={140}>
           {conflict.mine && (
             <Button
               variant="outline"
@@ -56,7 +56,7 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
   }
   return (
     <WriteCard write={write}>
-      <Split>
+      <Split minWidth={140}>
         {form && !isLostInRestore(write) && (
           <Button
             variant="outline"
