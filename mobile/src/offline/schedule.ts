@@ -53,7 +53,10 @@ export function scheduleSync(
   const stopWatching = books.state.subscribe((state, before) => {
     const isNewWrite = (state.writes.at(-1)?.order ?? 0) > (before.writes.at(-1)?.order ?? 0);
     // During backoff a save waits its turn: with no signal, trying again for each farmer only slows the form.
-    if (retryMs === 0 && (isNewWrite || (before.cursor && !state.cursor))) runIn(0, run);
+    if (retryMs > 0 || !(isNewWrite || (before.cursor && !state.cursor))) return;
+    // A sync that is just ending must not put its poll in place of this run.
+    latest++;
+    runIn(0, run);
   });
   runIn(0, run);
 

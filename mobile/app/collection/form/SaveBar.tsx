@@ -38,12 +38,12 @@ function LiveSum({ review: { litres, rate, amount, noRate, target } }: { review:
       <Txt size={14} muted danger={!!noRate}>
         {working}
       </Txt>
-      <Inline wrap gap={0} style={styles.amounts}>
+      <View style={styles.amounts}>
         {target && <Txt size={14} muted>{`was ${showMoney(target.amount)}`}</Txt>}
         <Txt size={20} semibold muted={!amount}>
           {amount ? showMoney(amount) : '₹ –'}
         </Txt>
-      </Inline>
+      </View>
     </View>
   );
 }
@@ -76,7 +76,7 @@ function LastLine({ last: { entry, supplier }, onUndo }: { last: LastSave; onUnd
 
 const styles = StyleSheet.create({
   sum: { flex: 1, borderRadius: corner.md, paddingHorizontal: space.md, paddingTop: 3 },
-  amounts: { columnGap: space.sm, marginTop: -4 },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm, marginTop: -4 },
   last: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.sm },
   lastWords: { flex: 1, minWidth: 100 },
 });

@@ -67,7 +67,7 @@ export function SupplierField({ input: { error, ...input }, form, onAdd }: Suppl
               <Txt size={supplier.name.length > 20 ? 16 : 20} semibold numberOfLines={2}>
                 {supplier.name}
               </Txt>
-              <Txt size={14} muted numberOfLines={2}>
+              <Txt size={14} muted numberOfLines={1}>
                 {[
                   `No. ${supplier.number}`,
                   supplier.village,
