@@ -1,5 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../../package.json';
+import { backUp, restore } from './commands/backup';
+import { fillDemo } from './commands/demo';
+import { resetPassword } from './commands/resetPassword';
 import { serve } from './commands/serve';
 import type { DatabaseSource } from './storage/open';
 
@@ -29,6 +32,22 @@ addCommand('serve', 'serve the API and the web app')
   .option('--host <address>', 'the address to listen on; 0.0.0.0 opens it to the network', '127.0.0.1')
   .option('--trust-proxy <addresses>', 'believe X-Forwarded-For from these addresses or ranges, such as 127.0.0.1')
   .action((options) => serve(sourceOf(options), options));
+
+addCommand('backup <file>', 'copy the database to a new file; the server can keep running').action((file, options) =>
+  backUp(sourceOf(options), file),
+);
+
+addCommand('restore <file>', 'replace the database with a backup, keeping the old one; stop the server first').action(
+  (file, options) => restore(sourceOf(options), file),
+);
+
+addCommand('reset-password <login>', 'give an account a new random password, and sign it out everywhere').action(
+  (login, options) => resetPassword(sourceOf(options), login),
+);
+
+addCommand('demo', 'add a new business with sample data, and print its sign-ins').action((options) =>
+  fillDemo(sourceOf(options)),
+);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   console.error(`dairy: ${error.message || error.code}`);

@@ -28,3 +28,7 @@ const CODE_CHARACTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export function randomCode(length = 8): string {
   return Array.from({ length }, () => CODE_CHARACTERS[randomInt(CODE_CHARACTERS.length)]).join('');
 }
+
+export function randomPassword(): string {
+  return randomCode(14).toLowerCase();
+}

@@ -1,7 +1,18 @@
+import { createGunzip, type Gunzip } from 'node:zlib';
 import { LIMITS, parseInput } from '@dairy/domain';
 import compress from '@fastify/compress';
 import type { z } from 'zod';
 import type { App } from '../services';
+
+/** Fastify refuses a body that unpacks past the limit, but would let the rest of it go on unpacking. */
+function limitedGunzip(): Gunzip {
+  let unpacked = 0;
+  const gunzip = createGunzip();
+  return gunzip.on('data', ({ length }: Buffer) => {
+    unpacked += length;
+    if (unpacked > LIMITS.bodyBytes) gunzip.destroy();
+  });
+}
 
 /** How requests are read and replies are written. */
 export async function handleBodies(app: App): Promise<void> {
@@ -13,6 +24,7 @@ export async function handleBodies(app: App): Promise<void> {
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     requestEncodings: ['gzip', 'identity'],
+    zlib: { createGunzip: limitedGunzip },
   });
 
   const parseJson = app.getDefaultJsonParser('error', 'error');

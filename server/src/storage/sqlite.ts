@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -15,9 +15,10 @@ export function databaseFile(dataDir: string): string {
 }
 
 /** SQLite gives its journal files the permissions of the database, so this keeps all of them private. */
-export function createPrivately(file: string, flags: 'a' | 'wx'): void {
+export function createPrivately(file: string): void {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  closeSync(openSync(file, flags, 0o600));
+  // Closing a file that is already open would drop SQLite's locks on it.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
 }
 
 export function isBusy(error: unknown): boolean {
@@ -67,7 +68,7 @@ function openReader(file: string): Tx {
 
 /** Without a file, the database is in memory and has one connection for everything. */
 export async function openSqlite(file?: string): Promise<Database> {
-  if (file) createPrivately(file, 'a');
+  if (file) createPrivately(file);
   const connection = new Sqlite(file ?? ':memory:');
   const writer: Tx = new Kysely({ dialect: new WritingDialect({ database: keepingStatements(connection) }) });
   try {
@@ -78,6 +79,8 @@ export async function openSqlite(file?: string): Promise<Database> {
     // Before the switch, so that a newer version's file is left as it was.
     await migrate(writer, 'sqlite');
     await switchToWal(connection);
+    // From its first read on, a connection holds the lock by which a restore knows that the file is in use.
+    connection.pragma('schema_version');
   } catch (error) {
     connection.close();
     throw error;
