@@ -1,6 +1,5 @@
 import type { Instant } from '@dairy/domain';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -32,6 +31,16 @@ export interface AppOptions {
   throttle?: Partial<ThrottleLimits>;
 }
 
+/** Few, since every poll carries them. Strict-Transport-Security belongs to the proxy that adds HTTPS. */
+const SAFE_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'",
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'SAMEORIGIN',
+};
+
 /** The server over a database that is already open. Closing it leaves the database open. */
 export async function buildApp(database: Database, options: AppOptions = {}): Promise<FastifyInstance> {
   const { now = Date.now, hashCost } = options;
@@ -55,15 +64,8 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
   app.decorateRequest('session').decorateRequest('caller');
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(noSuchRoute(), request, reply));
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
-    // These belong to the proxy that adds HTTPS. Over plain HTTP, browsers only complain of them.
-    strictTransportSecurity: false,
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-  });
   app.addHook('onRequest', (_, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(SAFE_HEADERS);
     done();
   });
   // Any origin may call: a token is the only credential, and a browser never sends one by itself.

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { liveRows, type RecordQuery, type Scope } from '../storage/records';
 
 /** SQLite blocks the event loop, so a long range is added up in steps of about this many entries. */
-const ENTRIES_A_STEP = 3000;
+const ENTRIES_A_STEP = 1500;
 
 function entriesIn(scope: Scope, { from, to }: DayRange): RecordQuery {
   return liveRows(scope, 'collections').where('date', '>=', from).where('date', '<=', to);
@@ -12,7 +12,7 @@ function entriesIn(scope: Scope, { from, to }: DayRange): RecordQuery {
 
 async function sumBy(scope: Scope, range: DayRange, column: 'supplierId' | 'date'): Promise<Record<string, Tally>> {
   // The concatenation stops SQLite from walking all of history in the order of its supplier index.
-  const group = sql<string>`${sql.ref(column)} || ''`;
+  const group = column === 'date' ? sql<string>`date` : sql<string>`"supplierId" || ''`;
   const sums = await entriesIn(scope, range)
     .select([
       group.as('key'),

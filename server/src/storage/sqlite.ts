@@ -8,6 +8,7 @@ import { migrate } from './migrate';
 import type { Database, Tx } from './schema';
 
 const STATEMENTS_KEPT = 500;
+const BEGIN_READING = CompiledQuery.raw('begin');
 const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
 
 export function databaseFile(dataDir: string): string {
@@ -36,11 +37,13 @@ function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
-/** Takes the write lock at the start. Taken later, it would fail at once if another process had written meanwhile. */
+/** A write takes its lock at the start. Taken later, it would fail at once if another process had written meanwhile. */
 class WritingDialect extends SqliteDialect {
   override createDriver(): Driver {
     const driver = super.createDriver();
-    driver.beginTransaction = async (connection) => void (await connection.executeQuery(BEGIN_WRITING));
+    driver.beginTransaction = async (connection, { accessMode }) => {
+      await connection.executeQuery(accessMode === 'read only' ? BEGIN_READING : BEGIN_WRITING);
+    };
     return driver;
   }
 }
@@ -56,7 +59,7 @@ async function switchToWal(connection: Sqlite.Database, triesLeft = 50): Promise
   }
 }
 
-function openReader(file: string): Tx {
+function openScanner(file: string): Tx {
   const database = async (): Promise<SqliteDatabase> => {
     const connection = new Sqlite(file, { fileMustExist: true });
     connection.pragma('query_only = ON');
@@ -76,6 +79,7 @@ export async function openSqlite(file?: string): Promise<Database> {
     connection.pragma('synchronous = FULL');
     connection.pragma('fullfsync = ON');
     connection.pragma('temp_store = MEMORY');
+    connection.pragma('cache_size = -8000');
     // Before the switch, so that a newer version's file is left as it was.
     await migrate(writer, 'sqlite');
     await switchToWal(connection);
@@ -85,17 +89,18 @@ export async function openSqlite(file?: string): Promise<Database> {
     connection.close();
     throw error;
   }
-  const [reader, scanner] = file ? [openReader(file), openReader(file)] : [writer, writer];
+  // Only a scan gives way to other requests midway. Other reads share the writer's connection, whose cache stays warm.
+  const scanner = file ? openScanner(file) : writer;
   const commit = groupCommits(writer);
   return {
     kind: 'sqlite',
     // SQLite has one writer, so everything shares a lane.
     write: (work) => commit(work, ''),
-    peek: reader,
-    read: (work) => reader.transaction().execute(work),
+    peek: writer,
+    read: (work) => writer.transaction().setAccessMode('read only').execute(work),
     scan: (work) => scanner.transaction().execute(work),
     async close() {
-      for (const db of new Set([scanner, reader, writer])) await db.destroy();
+      for (const db of new Set([scanner, writer])) await db.destroy();
     },
   };
 }
