@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { listPaths, TABLE_NAMES, tables } from '@dairy/domain';
+import { sql } from 'kysely';
+import { afterAll, expect, it } from 'vitest';
+import { openDatabase } from '../src';
+import { withLedger } from '../src/storage/history';
+import { firstFormat } from '../src/storage/migrations/firstFormat';
+import stored from './fixtures/format-1.json';
+import { Client } from './support/client';
+import { wholeBusiness } from './support/dairy';
+import { atEnd, cleanUpAll, freshDatabase, onPostgres, scratchFolder } from './support/databases';
+import { startServer } from './support/server';
+
+afterAll(cleanUpAll);
+
+async function open(source) {
+  const database = await openDatabase(source ?? (await freshDatabase()));
+  atEnd(() => database.close());
+  return database;
+}
+
+it('has a column of the right kind for every field of the domain, and no other', async () => {
+  const found = await (await open()).peek.introspection.getTables();
+  const kinds = { text: /^text$/i, json: /^text$/i, integer: /^(bigint|int8)$/i, flag: /^(smallint|int2)$/i };
+  for (const table of TABLE_NAMES) {
+    const columns = found.find(({ name }) => name === table).columns;
+    const expected = Object.entries(tables[table]).map(([name, { holds, api }]) => [
+      name,
+      [expect.stringMatching(kinds[holds]), api.safeParse(null).success],
+    ]);
+    expect(Object.fromEntries(columns.map(({ name, dataType, isNullable }) => [name, [dataType, isNullable]]))).toEqual(
+      {
+        businessId: expect.anything(),
+        seq: expect.anything(),
+        ...Object.fromEntries(expected),
+      },
+    );
+  }
+});
+
+it('opens a database of the first format with its records, sign-ins, keys and cursors', async () => {
+  const dataDir = scratchFolder();
+  const file = gunzipSync(readFileSync(join(__dirname, 'fixtures/format-1.sqlite.gz')));
+  writeFileSync(join(dataDir, 'dairy.sqlite'), file);
+  const { guest } = await startServer({ database: { dataDir } });
+  expect((await guest.signIn(stored.login)).status).toBe(200);
+  const owner = new Client(guest.transport, { refreshToken: stored.refreshToken });
+  await owner.refresh();
+  expect(await owner.push([stored.write])).toEqual([{ status: 201 }]);
+  for (const [table, rows] of Object.entries(stored.lists))
+    expect(await owner.list(listPaths[table])).toMatchObject(rows);
+  expect(await owner.get('/sync/pull', { since: stored.cursor })).toMatchObject({ restored: false, replace: false });
+});
+
+it('refuses a database from a newer version, untouched', async () => {
+  const source = await freshDatabase();
+  const database = await openDatabase(source);
+  await database.write((tx) => tx.insertInto('schemaVersion').values({ version: 999 }).execute());
+  if (!onPostgres) await sql`pragma journal_mode = delete`.execute(database.peek);
+  await database.close();
+  const bytes = () => source.dataDir && readFileSync(join(source.dataDir, 'dairy.sqlite'), 'base64');
+  const before = bytes();
+  await expect(openDatabase(source)).rejects.toThrow('newer version');
+  expect(bytes() === before).toBe(true);
+});
+
+it('keeps nothing of a migration that fails', async () => {
+  const source = await freshDatabase();
+  firstFormat.push('select * from nowhere');
+  await expect(openDatabase(source).finally(() => firstFormat.pop())).rejects.toThrow('nowhere');
+  expect(await (await open(source)).peek.selectFrom('schemaVersion').selectAll().execute()).toContainEqual({
+    version: 1,
+  });
+});
+
+it('refuses a second entry in a slot even without the rule', async () => {
+  const server = await startServer();
+  const { owner, ids } = await wholeBusiness(server.guest);
+  const copyEntry = async ({ read, store }) => {
+    const row = { ...(await read.get('collections', ids.collections)), id: randomUUID() };
+    await store([{ table: 'collections', row, isNew: true }]);
+  };
+  const database = await open(server.database);
+  await expect(database.write((tx) => withLedger({ tx, businessId: owner.business.id }, copyEntry))).rejects.toThrow(
+    /unique/i,
+  );
+});
+
+it('lets a write commit during a scan, which goes on seeing its own moment', async () => {
+  const database = await open();
+  const versions = (tx) => tx.selectFrom('schemaVersion').selectAll().execute();
+  await database.scan(async (snapshot) => {
+    const before = await versions(snapshot);
+    await database.write((tx) => tx.insertInto('schemaVersion').values({ version: 0 }).execute());
+    expect(await versions(snapshot)).toEqual(before);
+    expect(await database.read(versions)).toHaveLength(before.length + 1);
+  });
+});
+
+it.skipIf(onPostgres)('syncs SQLite’s log to disk at every commit', async () => {
+  const { peek } = await open();
+  const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(peek);
+  expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
+});
