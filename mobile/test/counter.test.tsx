@@ -157,18 +157,38 @@ test('an entry that somebody changed meanwhile is shown before it is replaced', 
   expect(entries(books)).toMatchObject([{ litres: 600, rev: 3 }]);
 });
 
-test('a refused entry is fixed at the rate that the farmer was told', async () => {
-  const { books, open, ram } = await newPhone();
-  const reading = { supplierId: ram, date: DAY, shift: 'evening', litres: '5', fatPct: '4.5', snfPct: '8.5' };
+/** Queues an evening entry of 5 L, as the server refused it. */
+async function refusedEntry(books, supplierId) {
+  const reading = { supplierId, date: DAY, shift: 'evening', litres: '5', fatPct: '4.5', snfPct: '8.5' };
   await books.save('addCollection', { id: uuid(), ...reading });
   const write = books.state.getState().writes.at(-1);
   const refusal = { status: 422, error: { code: 'future_date', message: 'Too soon.' } };
   await storeWrite(books.store, books.scope, { ...write, refusal });
   await books.load();
+  return write;
+}
+
+const refusals = (books) => books.state.getState().writes.filter(({ refusal }) => refusal);
+
+test('a refused entry is fixed at the rate that the farmer was told', async () => {
+  const { books, open, ram } = await newPhone();
+  const write = await refusedEntry(books, ram);
   await books.save('addRateCard', { id: uuid(), ...CARD, baseRate: '50' });
   await open({ params: { fixId: write.id } });
   expect(screen.getByText('Too soon.')).toBeTruthy();
   await press('Save');
   expect(entries(books)).toMatchObject([{ id: write.payload.id, shift: 'evening', rate: 4200 }]);
-  expect(books.state.getState().writes.filter(({ refusal }) => refusal)).toEqual([]);
+  expect(refusals(books)).toEqual([]);
+});
+
+test('a refused entry whose slot is taken is fixed as an edit of the other', async () => {
+  const { books, open, ram } = await newPhone();
+  const write = await refusedEntry(books, ram);
+  const id = uuid();
+  await books.save('addCollection', { ...write.payload, id, litres: '10' });
+  await open({ params: { fixId: write.id } });
+  expect(screen.getByText('was ₹420.00')).toBeTruthy();
+  await press('Save');
+  expect(entries(books)).toMatchObject([{ id, litres: 500, rev: 2 }]);
+  expect(refusals(books)).toEqual([]);
 });
