@@ -133,6 +133,26 @@ test('a file of 200 by 100 cells is drawn in part and saved whole, and a larger 
   expect(chart.rates).toEqual(steps(200, 10).map((_, row) => snf.map((_step, column) => rateAt(row, column))));
 });
 
+test('a refused card opens with its values and the reason, and is saved once', async ({ owner, phone }) => {
+  await phone.signIn(owner);
+  await openForm(phone);
+  const results = [{ status: 422, error: { code: 'bad_value', message: 'The server says no.' } }];
+  const json = { ...(await owner.call('POST', '/sync/push', { writes: [] })), results };
+  await phone.page.route('**/sync/push', (route) => route.fulfill({ json }), { times: 1 });
+  await phone.choose('Mixed');
+  await phone.fill({ 'Base rate': '40', 'Base fat %': '3.5', 'Rate per fat point': '2' });
+  await phone.press('Save');
+
+  await phone.press('Review');
+  await phone.press('Fix');
+  await expect(phone.field('Base rate')).toHaveValue('40');
+  await expect(phone.text('The server says no.')).toBeVisible();
+  await phone.fill({ 'Base rate': '41' });
+  await phone.press('Save');
+  await expect.poll(() => owner.list('/rate-cards')).toMatchObject([{ milkType: 'mixed', baseRate: '41.00' }]);
+  await expect(phone.button('Fix')).toHaveCount(0);
+});
+
 test('an operator reads the card in effect, those to come and the history, and can change none', async ({
   owner,
   phone,

@@ -21,10 +21,12 @@ test('offline, the report has its cached days and says what is unsynced, left ou
   await report.expectNotes();
 
   const reconnect = await phone.blockApi();
+  await phone.tab('Today');
   const counter = await new Counter(phone).open();
   await counter.record(1, '8');
   await counter.record(3, '5');
   await counter.close();
+  await report.open(yesterday, daysAgo(-1));
   await report.expectTotals('23 L', '₹966.00');
   await report.expectNotes(OFFLINE, /^Includes 2 entries not yet synced\.$/);
   await setRange(phone, yesterday, yesterday);

@@ -28,7 +28,8 @@ export function CollectionHome(): ReactNode {
       }
       above={<Choice variant="tabs" label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
       scroll={false}
-      fab={{ label: 'Add collection', onPress: () => navigation.navigate('EntryForm') }}
+      // On the report it would cover Share and the amounts.
+      fab={view === 'Report' ? undefined : { label: 'Add collection', onPress: () => navigation.navigate('EntryForm') }}
     >
       <Shown />
     </Page>

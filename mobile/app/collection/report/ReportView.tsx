@@ -16,7 +16,7 @@ import {
   type DayRange,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Blank, DayBars, Heading, ListRow, Notice, RangeField, RowList, SearchField, Txt } from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
 import { useRows } from '@/src/hooks/useRecords';
@@ -123,7 +123,9 @@ function SupplierLine({ line, onPress }: SupplierLineProps): ReactNode {
 function RepriceOffer({ entries, range }: { entries: readonly Collection[]; range: DayRange }): ReactNode {
   const navigation = useNavigation();
   const cards = useRows('rateCards');
-  const { changes } = useMemo(() => planRepricing(entries, cards), [entries, cards]);
+  // Pricing thousands of entries again can wait until the report is on the screen.
+  const settled = useDeferredValue(entries, []);
+  const { changes } = useMemo(() => planRepricing(settled, cards), [settled, cards]);
   if (changes.length === 0) return null;
   return (
     <Notice

@@ -4,14 +4,13 @@ import {
   LIMITS,
   monthOf,
   planRepricing,
-  SHIFT_NAMES,
   shiftDay,
   showCount,
-  showDay,
   showMoney,
   showPercent,
   showQuantity,
   showRange,
+  showTurn,
   toFixed,
   type Collection,
   type DayRange,
@@ -71,7 +70,13 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
   const notes = useRangeNotes({ range }, olderDays);
   const cards = useRows('rateCards');
   const suppliers = useRowsById('suppliers');
-  const { changes, unpriced, difference } = useMemo(() => planRepricing([...rows].sort(byTurn), cards), [rows, cards]);
+  const { changes, unpriced, difference } = useMemo(() => {
+    const numberOf = ({ supplierId }: Collection): number => suppliers.get(supplierId)?.number ?? 0;
+    return planRepricing(
+      [...rows].sort((a, b) => byTurn(a, b) || numberOf(a) - numberOf(b)),
+      cards,
+    );
+  }, [rows, cards, suppliers]);
   const items = useMemo<(string | Repriced)[]>(
     () => [
       ...(unpriced.length ? ['No new rate: these stay as they are', ...unpriced.map((entry) => ({ entry }))] : []),
@@ -159,7 +164,7 @@ function RepricedLine({ entry, rate, amount, supplier }: Repriced & { supplier?:
       avatar={{ text: supplier?.number ?? '?' }}
       title={supplier?.name ?? 'Unknown supplier'}
       value={amount === undefined ? undefined : showDifference(amount - entry.amount)}
-      detail={[supplier?.village, `${showDay(entry.date)}, ${SHIFT_NAMES[entry.shift]}`].filter(Boolean).join(' · ')}
+      detail={[supplier?.village, showTurn(entry)].filter(Boolean).join(' · ')}
       tags={
         <Txt size={14} muted>
           {working}
