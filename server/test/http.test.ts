@@ -41,6 +41,11 @@ describe('limits', () => {
     expect(await post(bomb, AS_GZIP)).toMatchObject(refusal(413, 'too_large'));
   });
 
+  it('refuse a write that is one endless list', async () => {
+    const lines = Array(500_000).fill(0);
+    expect(await owner.send('POST', '/orders', { lines })).toMatchObject(refusal(413, 'too_large'));
+  });
+
   it('take 1,000 writes in a push, and apply none of 1,001', async () => {
     const income = () => ({
       key: randomUUID(),

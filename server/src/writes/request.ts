@@ -24,6 +24,8 @@ const PATTERNS = Object.values(writeRoutes).map(({ method, path, rule }) => ({
 export const keyField = z.guid();
 const timeField = z.iso.datetime({ offset: true });
 const DEEPEST_BODY = 20;
+/** More than any real write has. A schema would find fault with each of them before it looked at the list's length. */
+const MOST_VALUES = 100_000;
 
 export function readKey(key: string | undefined): string {
   if (keyField.safeParse(key).success) return key!.toLowerCase();
@@ -42,12 +44,17 @@ const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** JSON with its keys in order, so that a client which sends them in another order still sends the same request. */
-function canonical(value: unknown, depth = 0): string {
-  if (depth > DEEPEST_BODY) throw new Refusal(400, 'unreadable', 'The body is nested too deeply.');
-  if (Array.isArray(value)) return `[${value.map((item) => canonical(item, depth + 1))}]`;
-  if (!isObject(value)) return JSON.stringify(value);
-  const names = Object.keys(value).sort();
-  return `{${names.map((name) => `${JSON.stringify(name)}:${canonical(value[name], depth + 1)}`)}}`;
+function canonical(request: unknown): string {
+  let values = 0;
+  function spell(value: unknown, depth: number): string {
+    if (depth > DEEPEST_BODY) throw new Refusal(400, 'unreadable', 'The body is nested too deeply.');
+    if (++values > MOST_VALUES) throw new Refusal(413, 'too_large', `A write can have at most ${MOST_VALUES} values.`);
+    if (Array.isArray(value)) return `[${value.map((item) => spell(item, depth + 1))}]`;
+    if (!isObject(value)) return JSON.stringify(value);
+    const names = Object.keys(value).sort();
+    return `{${names.map((name) => `${JSON.stringify(name)}:${spell(value[name], depth + 1)}`)}}`;
+  }
+  return spell(request, 0);
 }
 
 export interface ResolvedWrite {
