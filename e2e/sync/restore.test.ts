@@ -1,18 +1,16 @@
 import { shiftDay } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { checkAgreement } from './simulation/agreement';
 import { clear, offline, on } from './support/network';
 import { Phone } from './support/phone';
-import { CARD, litresIn, openScene, refusalCodes, saved, watch } from './support/scene';
+import { CARD, litresIn, openScene, refusalCodes, saved, scratchFolder, sendAllAgain, watch } from './support/scene';
 
 /** A dairy on disk. `backUp` gives the function that takes the server back to that moment. */
 async function openRestorable(supplierCount?: number) {
-  const folder = mkdtempSync(join(tmpdir(), 'dairy-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const folder = scratchFolder();
   const [dataDir, copy] = [join(folder, 'data'), join(folder, 'copy')];
   const scene = await openScene(supplierCount, { dataDir });
   const copyWhileStopped = async (from: string, to: string) => {
@@ -26,11 +24,6 @@ async function openRestorable(supplierCount?: number) {
     return () => copyWhileStopped(copy, dataDir);
   };
   return { ...scene, backUp, owner: await Phone.of(scene.dairy, scene.dairy.owner) };
-}
-
-async function sendAllAgain(phone: Phone) {
-  await phone.books.sendAgain(phone.needingAttention.map(({ id }) => id));
-  expect(await phone.sync()).toBe(true);
 }
 
 const amounts = (rows: { id: string; amount: number }[]) => new Map(rows.map(({ id, amount }) => [id, amount]));

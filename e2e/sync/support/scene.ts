@@ -1,5 +1,8 @@
 import type { BodyOf, Mutation } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import type { SaveOptions } from '@/src/offline/books';
 import type { Ledger } from '@/src/offline/ledger';
@@ -9,6 +12,13 @@ import { Dairy } from './server';
 
 /** ₹40 at fat 3.5, and ₹2 a fat point. */
 export const CARD = { milkType: 'cow', effectiveFrom: '2020-01-01', baseRate: '40', baseFat: '3.5', perFatPoint: '2' };
+
+/** It is removed when the test ends. */
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'dairy-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
 
 /** It closes when the test ends. */
 export async function openDairy(source?: DatabaseSource) {
@@ -49,6 +59,11 @@ export async function saved<M extends Mutation>(phone: Phone, mutation: M, body:
   const outcome = await phone.books.save(mutation, body, options);
   if (!outcome.ok) expect.unreachable(`${mutation} was refused: ${outcome.error.message}`);
   return outcome.result;
+}
+
+export async function sendAllAgain(phone: Phone) {
+  await phone.books.sendAgain(phone.needingAttention.map(({ id }) => id));
+  expect(await phone.sync()).toBe(true);
 }
 
 export const litresIn = (ledger: Ledger) => ledger.all('collections').reduce((sum, { litres }) => sum + litres, 0);
