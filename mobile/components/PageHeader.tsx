@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { centredColumn, space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
@@ -24,7 +24,7 @@ function useStackBack(): (() => void) | undefined {
   return state?.type === 'stack' && state.routes[0]?.key !== route?.key ? () => navigation?.goBack() : undefined;
 }
 
-export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps): ReactNode {
+export const PageHeader = memo(function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps): ReactNode {
   const palette = usePalette();
   const stackBack = useStackBack();
   const back = onBack ?? stackBack;
@@ -47,7 +47,7 @@ export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { ...centredColumn, flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingRight: space.sm },

@@ -65,7 +65,7 @@ async function claimSlot(
   { read }: Context,
   { supplierId, date, shift }: Pick<Collection, 'supplierId' | 'date' | 'shift'>,
 ): Promise<void> {
-  const [holder] = await read.find('collections', { date, shift, supplierId }, 1);
+  const [holder] = await read.find('collections', { supplierId, date, shift }, 1);
   if (holder)
     throw conflict(
       'slot_taken',

@@ -12,7 +12,7 @@ import {
   type Supplier,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SupplierRow } from '@/app/more/suppliers/SupplierRow';
 import { Blank, Button, Column, Heading, RowList, Tiles, Txt } from '@/components';
 import { space } from '@/constants/tokens';
@@ -69,6 +69,9 @@ export function TodayView(): ReactNode {
     });
   }, [entries, habit, suppliers, today, shiftNow, unfolded]);
 
+  // The totals and the round button are drawn first, and the rows follow.
+  const drawn = useDeferredValue(lines, []);
+
   function renderLine(line: Line): ReactElement {
     const { shift } = line;
     switch (line.kind) {
@@ -105,7 +108,7 @@ export function TodayView(): ReactNode {
 
   return (
     <RowList
-      data={lines}
+      data={drawn}
       keyOf={({ key }) => key}
       typeOf={({ kind }) => kind}
       renderRow={renderLine}
@@ -129,7 +132,7 @@ export function TodayView(): ReactNode {
         />
       }
       empty={
-        !hasSynced ? (
+        lines.length > 0 ? undefined : !hasSynced ? (
           <Blank loading title="Fetching today’s entries" />
         ) : suppliers.size === 0 ? (
           <Blank

@@ -1,14 +1,15 @@
-import { SHIFT_NAMES, SHIFTS, showDay, showMoney, showReading, showTurn } from '@dairy/domain';
+import { showDay, showMoney, showReading, showTurn } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
-import { Choice, Column, DateField, Notice, Page, Split, TextField, Txt, type TextFieldProps } from '@/components';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Column, Notice, Page, Split, Txt } from '@/components';
 import { space } from '@/constants/tokens';
 import type { Desk } from '@/src/counter/desk';
-import type { EntryField } from '@/src/counter/typed';
 import type { CounterForm } from '@/src/hooks/useCounter';
 import { useNewSupplier } from '@/src/hooks/useNewSupplier';
 import { useToday, useWork } from '@/src/hooks/useSession';
+import { useSteady } from '@/src/hooks/useSteady';
+import { DayInput, EntryInput, ShiftInput, type Wiring } from './Inputs';
 import { EditNote, Guard, TurnQuestion, Unsaved } from './Prompts';
 import { SaveBar } from './SaveBar';
 import { SupplierField } from './SupplierField';
@@ -22,8 +23,6 @@ interface EntryPageProps {
   refusal?: string;
 }
 
-const SHIFT_OPTIONS = SHIFTS.map((value) => ({ value, label: SHIFT_NAMES[value] }));
-
 /** All that an ordinary entry needs stays in sight above the keyboard of a small phone. */
 export function EntryPage({ title, desk, form, inQueue, refusal }: EntryPageProps): ReactNode {
   const { role } = useWork();
@@ -31,47 +30,27 @@ export function EntryPage({ title, desk, form, inQueue, refusal }: EntryPageProp
   const today = useToday();
   const { typed, errors, review, previous, focus } = form;
   const addSupplier = useNewSupplier(form);
-  const [inputs] = useState(() => new Map<EntryField, TextInput | null>());
+  const next = useSteady(form.next);
+  const wiring = useMemo((): Wiring => ({ desk, next, inputs: new Map() }), [desk, next]);
+  const shiftInput = useMemo(() => <ShiftInput desk={desk} />, [desk]);
 
   useEffect(() => {
-    if (focus.field) inputs.get(focus.field)?.focus();
+    if (focus.field) wiring.inputs.get(focus.field)?.focus();
     else Keyboard.dismiss();
-  }, [focus, inputs]);
-
-  const field = (name: EntryField): Omit<TextFieldProps, 'label'> => ({
-    ref: (input) => void inputs.set(name, input),
-    kind: 'decimal',
-    value: typed[name],
-    error: errors[name],
-    onChange: (text) => desk.set({ [name]: text, ...(name === 'supplier' && { supplierId: null }) }),
-    onSubmit: () => form.next(name),
-  });
+  }, [focus, wiring]);
 
   return (
-    <Page
-      title={title}
-      subtitle={showDay(typed.date)}
-      actions={
-        <Choice
-          hideLabel
-          label="Shift"
-          options={SHIFT_OPTIONS}
-          value={typed.shift}
-          onChange={(shift) => desk.chooseTurn({ shift })}
-        />
-      }
-      footer={<SaveBar form={form} />}
-    >
+    <Page title={title} subtitle={showDay(typed.date)} actions={shiftInput} footer={<SaveBar form={form} />}>
       <Column gap={space.sm} style={{ marginTop: -6 }}>
         <Notice danger text={refusal} />
         <Unsaved desk={desk} form={form} />
         <TurnQuestion desk={desk} form={form} />
-        <SupplierField input={field('supplier')} form={form} onAdd={addSupplier} />
+        <SupplierField wiring={wiring} form={form} onAdd={addSupplier} />
         <Guard form={form} onAdd={addSupplier} />
         <Split minWidth={90}>
-          <TextField label="Litres" {...field('litres')} />
-          <TextField label="Fat %" {...field('fatPct')} />
-          <TextField label="SNF %" returnKeyType="done" {...field('snfPct')} />
+          <EntryInput label="Litres" name="litres" wiring={wiring} error={errors.litres} />
+          <EntryInput label="Fat %" name="fatPct" wiring={wiring} error={errors.fatPct} />
+          <EntryInput label="SNF %" returnKeyType="done" name="snfPct" wiring={wiring} error={errors.snfPct} />
         </Split>
         <EditNote form={form} onCancel={inQueue ? form.clear : undefined} />
         {previous && (
@@ -88,22 +67,15 @@ export function EntryPage({ title, desk, form, inQueue, refusal }: EntryPageProp
           />
         )}
         <Split minWidth={140}>
-          <TextField
+          <EntryInput
             label="Rate override"
             placeholder={review.noRate ? '₹ a litre' : 'Optional'}
             returnKeyType="done"
-            {...field('rateOverride')}
+            name="rateOverride"
+            wiring={wiring}
             error={review.problems.rateOverride && errors.rateOverride}
           />
-          {role === 'owner' && (
-            <DateField
-              label="Date"
-              value={typed.date}
-              max={today}
-              error={typed.date > today ? 'The date cannot be in the future.' : review.problems.date}
-              onChange={(date) => desk.chooseTurn({ date })}
-            />
-          )}
+          {role === 'owner' && <DayInput desk={desk} today={today} error={review.problems.date} />}
         </Split>
         <Notice text={form.incomplete && `${form.incomplete} A second entry is caught when it syncs.`} />
       </Column>

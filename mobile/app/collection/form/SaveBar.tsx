@@ -1,26 +1,28 @@
 import { showMoney, showQuantity, showSupplier } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Inline, Notice, SyncBadge, Tag, Txt } from '@/components';
 import { corner, space } from '@/constants/tokens';
 import type { Review } from '@/src/counter/review';
 import type { CounterForm, LastSave } from '@/src/hooks/useCounter';
 import { useBooks, useIsWaiting } from '@/src/hooks/useRecords';
+import { useSteady } from '@/src/hooks/useSteady';
 import { usePalette } from '@/src/theme';
 
 /** Pinned above the keyboard: the last save, the live sum, and Save. */
 export function SaveBar({ form }: { form: CounterForm }): ReactNode {
   const failure = form.errors[''];
+  const save = useSteady(() => void form.save());
+  const undo = useSteady(form.undo);
+  // No spinner: the form is ready for the next farmer before the disk answers.
+  const saveButton = useMemo(() => <Button label="Save" onPress={save} />, [save]);
   return (
     <>
-      {failure ? <Notice danger text={failure} /> : form.last && <LastLine last={form.last} onUndo={form.undo} />}
+      {failure ? <Notice danger text={failure} /> : form.last && <LastLine last={form.last} onUndo={undo} />}
       <Inline>
         <LiveSum review={form.review} />
-        <View style={{ minWidth: 104 }}>
-          {/* No spinner: the form is ready for the next farmer before the disk answers. */}
-          <Button label="Save" onPress={() => void form.save()} />
-        </View>
+        <View style={{ minWidth: 104 }}>{saveButton}</View>
       </Inline>
     </>
   );
@@ -48,7 +50,13 @@ function LiveSum({ review: { litres, rate, amount, noRate, target } }: { review:
   );
 }
 
-function LastLine({ last: { entry, supplier }, onUndo }: { last: LastSave; onUndo: () => unknown }): ReactNode {
+const LastLine = memo(function LastLine({
+  last: { entry, supplier },
+  onUndo,
+}: {
+  last: LastSave;
+  onUndo: () => unknown;
+}): ReactNode {
   const navigation = useNavigation();
   const waiting = useIsWaiting(entry.id);
   const refused = useBooks(({ writes }) =>
@@ -72,7 +80,7 @@ function LastLine({ last: { entry, supplier }, onUndo }: { last: LastSave; onUnd
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sum: { flex: 1, borderRadius: corner.md, paddingHorizontal: space.md, paddingTop: 3 },

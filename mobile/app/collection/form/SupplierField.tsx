@@ -2,27 +2,15 @@ import { findSuppliers, MILK_TYPE_NAMES, showSupplier, typedNumber, type Supplie
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SupplierRow } from '@/app/more/suppliers/SupplierRow';
-import {
-  Blank,
-  Button,
-  Column,
-  Icon,
-  Inline,
-  RowList,
-  SearchField,
-  Sheet,
-  TextField,
-  Touch,
-  Txt,
-  type TextFieldProps,
-} from '@/components';
+import { Blank, Button, Column, Icon, Inline, RowList, SearchField, Sheet, Touch, Txt } from '@/components';
 import { space } from '@/constants/tokens';
 import { activeOf } from '@/src/counter/review';
 import type { CounterForm } from '@/src/hooks/useCounter';
 import type { AddSupplier } from '@/src/hooks/useNewSupplier';
+import { EntryInput, type Wiring } from './Inputs';
 
 interface SupplierFieldProps {
-  input: Omit<TextFieldProps, 'label'>;
+  wiring: Wiring;
   form: CounterForm;
   onAdd: AddSupplier;
 }
@@ -35,25 +23,26 @@ function startFrom(query: string): Partial<Supplier> {
 }
 
 /** The number pad comes first. Beside it stands who that is, which also opens the search by name. */
-export function SupplierField({ input: { error, ...input }, form, onAdd }: SupplierFieldProps): ReactNode {
+export function SupplierField({ wiring, form, onAdd }: SupplierFieldProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [searching, setSearching] = useState(false);
   const { supplier } = form.review;
-  const text = input.value.trim();
+  const text = form.typed.supplier.trim();
   const isName = !supplier && text !== '' && typedNumber(text) === undefined;
   const matches = isName ? findSuppliers(activeOf(form.suppliers), text) : [];
-  const problem = !supplier && error;
+  const problem = !supplier && form.errors.supplier;
 
   return (
     <Column gap={space.xs}>
       <Inline gap={space.md}>
         <View style={{ width: 105 * Math.min(fontScale, 1.4) }}>
-          <TextField
+          <EntryInput
             hideLabel
             label="Supplier"
             placeholder="Supplier"
             aria-invalid={!!problem}
-            {...input}
+            name="supplier"
+            wiring={wiring}
             kind="integer"
           />
         </View>
@@ -111,7 +100,7 @@ function SupplierSearch({
   first,
   onAdd,
   onClose,
-}: Omit<SupplierFieldProps, 'input'> & { first: string; onClose: () => void }): ReactNode {
+}: Omit<SupplierFieldProps, 'wiring'> & { first: string; onClose: () => void }): ReactNode {
   const [query, setQuery] = useState(first);
   const found = findSuppliers(activeOf(form.suppliers), query);
 
