@@ -12,7 +12,7 @@ import {
   type Supplier,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SupplierRow } from '@/app/more/suppliers/SupplierRow';
 import { Blank, Button, Column, Heading, RowList, Tiles, Txt } from '@/components';
 import { space } from '@/constants/tokens';
@@ -69,8 +69,12 @@ export function TodayView(): ReactNode {
     });
   }, [entries, habit, suppliers, today, shiftNow, unfolded]);
 
-  // The totals and the round button are drawn first, and the rows follow.
-  const drawn = useDeferredValue(lines, []);
+  // The totals and the round button are drawn first, and the rows follow. FlashList breaks under useDeferredValue.
+  const [isUp, setUp] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(true));
+    return () => clearTimeout(timer);
+  }, []);
 
   function renderLine(line: Line): ReactElement {
     const { shift } = line;
@@ -108,7 +112,7 @@ export function TodayView(): ReactNode {
 
   return (
     <RowList
-      data={drawn}
+      data={isUp ? lines : []}
       keyOf={({ key }) => key}
       typeOf={({ kind }) => kind}
       renderRow={renderLine}

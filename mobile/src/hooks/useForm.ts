@@ -124,10 +124,11 @@ export function explainFailure(failure: unknown): Refused['error'] {
 }
 
 /** Asks before typed text is lost. It gives the function that leaves without asking, for after a save. */
-export function useLeaveGuard(dirty: boolean, onDiscard?: () => void): () => void {
+export function useLeaveGuard(dirty: boolean | (() => boolean), onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
-  usePreventRemove(dirty, async ({ data }) => {
+  // Turning the guard on or off draws every navigator again, so a form where that happens often passes a function.
+  usePreventRemove(!!dirty, async ({ data }) => {
     const question = {
       title: 'Leave without saving?',
       message: 'What you typed here will be lost.',
@@ -135,7 +136,7 @@ export function useLeaveGuard(dirty: boolean, onDiscard?: () => void): () => voi
       cancelLabel: 'Stay',
       danger: true,
     };
-    if (!mayLeave.current) {
+    if (!mayLeave.current && (typeof dirty !== 'function' || dirty())) {
       if (!(await confirm(question))) return;
       onDiscard?.();
     }

@@ -27,7 +27,10 @@ function Queue({ supplierId, shift }: Params): ReactNode {
   const { desk, flush } = counter;
   const form = useCounter(counter, {});
   const [choose] = useState(() => form.choose);
-  useLeaveGuard(hasReadings(form.typed), () => desk.clear());
+  useLeaveGuard(
+    () => hasReadings(desk.typed),
+    () => desk.clear(),
+  );
 
   useLayoutEffect(() => {
     const supplier = supplierId && books.state.getState().ledger.get('suppliers', supplierId);
