@@ -13,18 +13,18 @@ test('Today sums each shift, and names who has not come', async ({ owner, phone 
   await phone.signIn(owner);
   await phone.tab('Collection');
   const counter = new Counter(phone);
-  const summary = counter.part('morning-summary');
+  const summary = phone.part('morning-summary');
   await expect(summary).toContainText('All · 3 suppliers50 LFat 4.4% · SNF 8.6%₹2,220.00');
   await expect(summary).toContainText('Cow · 2 suppliers40 LFat 3.8% · SNF 8.5%₹1,620.00');
   await expect(summary).toContainText('Buffalo · 1 supplier10 LFat 7% · SNF 9%₹600.00');
 
-  await expect(counter.part('absent')).toHaveText(/लक्ष्मी त्रिपाठी/);
-  await counter.part('absent').click();
+  await expect(phone.part('absent')).toHaveText(/लक्ष्मी त्रिपाठी/);
+  await phone.part('absent').click();
   await expect(phone.field('Litres')).toBeFocused();
   await counter.type('9', '4.5', '8.5');
   await counter.close();
   await expect(summary).toContainText('All · 4 suppliers59 L');
-  await expect(counter.part('absent')).toHaveCount(0);
+  await expect(phone.part('absent')).toHaveCount(0);
 });
 
 test('an entry is moved, shared and deleted, and the owner reads what happened', async ({ owner, phone, context }) => {
@@ -33,8 +33,7 @@ test('an entry is moved, shared and deleted, and the owner reads what happened',
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await phone.signIn(owner);
   await phone.tab('Collection');
-  const counter = new Counter(phone);
-  await counter.part('entry').click();
+  await phone.part('entry').click();
   await phone.setOffline(true);
   await phone.press('Edit');
   await phone.fill({ Supplier: '2', 'Rate override': '45' });
@@ -43,12 +42,12 @@ test('an entry is moved, shared and deleted, and the owner reads what happened',
   await phone.press('Move');
   for (const text of [/^edited$/, /^typed rate$/, 'The server cannot be reached'])
     await expect(phone.text(text)).toBeVisible();
-  await expect(counter.part('change')).toHaveText(/Edited by Asha.*₹420\.00.*1 · Ram Patil · Vadod/s);
+  await expect(phone.part('change')).toHaveText(/Edited by Asha.*₹420\.00.*1 · Ram Patil · Vadod/s);
 
   await phone.setOffline(false);
   await expectEntries(owner, [{ supplierId: otherRam.id, amount: '450.00' }]);
   await expect(phone.text(/The server cannot be reached|Asking the server|waiting to sync/)).toHaveCount(0);
-  await expect(counter.part('change')).toHaveCount(1);
+  await expect(phone.part('change')).toHaveCount(1);
 
   await phone.press('Share slip');
   await expect
@@ -60,7 +59,7 @@ test('an entry is moved, shared and deleted, and the owner reads what happened',
   await expectEntries(owner, []);
   await phone.tab('History');
   await phone.press('Deleted entries');
-  await expect(counter.part('change')).toHaveText(/Deleted by Asha.*₹450\.00/s);
+  await expect(phone.part('change')).toHaveText(/Deleted by Asha.*₹450\.00/s);
 });
 
 test('History reaches past the cache, where an entry can still be edited', async ({ owner, phone }) => {
@@ -70,15 +69,14 @@ test('History reaches past the cache, where an entry can still be edited', async
   await phone.signIn(owner);
   await phone.tab('Collection');
   await phone.tab('History');
-  const counter = new Counter(phone);
-  await expect(counter.part('history-totals')).toHaveText('1 entry · 20 L · ₹840.00');
+  await expect(phone.part('history-totals')).toHaveText('1 entry · 20 L · ₹840.00');
   await phone.setOffline(true);
   await phone.page.getByLabel('From', { exact: true }).fill(daysAgo(60));
   await expect(phone.text(/^Incomplete: .*cannot be reached/)).toBeVisible();
   await phone.setOffline(false);
   await expect(phone.text(`Morning, ${showDay(daysAgo(60))}`)).toBeVisible();
 
-  await counter.part('entry').filter({ hasText: '8 L' }).click();
+  await phone.part('entry').filter({ hasText: '8 L' }).click();
   for (const litres of ['9', '11']) {
     await phone.press('Edit');
     await phone.fill({ Litres: litres });
@@ -87,7 +85,7 @@ test('History reaches past the cache, where an entry can still be edited', async
     await expect(phone.text(new RegExp(`^${litres} L$`))).toBeVisible();
   }
   await phone.press('Back');
-  await expect(counter.part('history-totals')).toHaveText('2 entries · 31 L · ₹1,302.00');
+  await expect(phone.part('history-totals')).toHaveText('2 entries · 31 L · ₹1,302.00');
 });
 
 test('an operator changes only today’s entries, and sees no marks', async ({ owner, phone }) => {
@@ -98,12 +96,12 @@ test('an operator changes only today’s entries, and sees no marks', async ({ o
   await expect(phone.page.getByLabel('Date', { exact: true })).toHaveCount(0);
   await counter.record(2, '6');
   await counter.close();
-  await counter.part('entry').getByText('Ram Patil').click();
+  await phone.part('entry').getByText('Ram Patil').click();
   await expect(phone.text('Mohan')).toBeVisible();
   await expect(phone.button('Edit')).toBeVisible();
   await phone.press('Back');
   await phone.tab('History');
-  await counter.part('entry').filter({ hasText: '10 L' }).click();
+  await phone.part('entry').filter({ hasText: '10 L' }).click();
   await expect(phone.text('Only the owner can change another day’s entries.')).toBeVisible();
   await expect(phone.button(/Edit|Delete/)).toHaveCount(0);
   await expect(phone.text('typed rate')).toHaveCount(0);

@@ -20,7 +20,7 @@ test('a restart with no signal loses nothing', async ({ owner, phone }) => {
   await counter.open();
   await counter.record(3, '7');
   await counter.close();
-  await expect(counter.part('today-litres')).toContainText('18 L');
+  await expect(phone.part('today-litres')).toContainText('18 L');
   await expect(phone.text('waiting to sync')).toHaveCount(3);
   await reconnect();
   await expectEntries(owner, [{ litres: '5.00' }, { litres: '6.00' }, { litres: '7.00' }]);

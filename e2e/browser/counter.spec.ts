@@ -7,12 +7,12 @@ test('acceptance check 2: collection amount', async ({ owner, phone }) => {
   await phone.signIn(owner);
   const counter = await new Counter(phone).open();
   await phone.fill({ Supplier: '1', Litres: '10', 'Fat %': '4.5', 'SNF %': '8.5' });
-  await expect(counter.part('chosen-supplier')).toHaveText('Ram PatilNo. 1 · Vadod · Cow');
+  await expect(phone.part('chosen-supplier')).toHaveText('Ram PatilNo. 1 · Vadod · Cow');
   await expect(counter.working).toHaveText('10 L × ₹42.00₹420.00');
   await phone.press('Save');
   await expect(counter.lastSave).toContainText('10 L · ₹420.00');
   await counter.close();
-  await expect(counter.part('today-litres')).toContainText('10 L');
+  await expect(phone.part('today-litres')).toContainText('10 L');
   await expectEntries(owner, [{ date: today(), shift: 'morning', litres: '10.00', rate: '42.00', amount: '420.00' }]);
 });
 
@@ -48,7 +48,7 @@ test('acceptance check 9: offline collection', async ({ owner, phone }) => {
   await counter.type(1);
   await expect(counter.guard).toBeVisible();
   await counter.close();
-  await expect(counter.part('entry')).toContainText('waiting to sync');
+  await expect(phone.part('entry')).toContainText('waiting to sync');
   await expectEntries(owner, []);
 
   await phone.setOffline(false);
@@ -85,7 +85,7 @@ test('the essentials stay in sight with the keyboard up', async ({ owner, phone 
   const fields = ['Supplier', 'Litres', 'Fat %', 'SNF %'].map((name) => phone.field(name));
   for (const part of [
     ...fields,
-    counter.part('chosen-supplier'),
+    phone.part('chosen-supplier'),
     counter.working,
     counter.lastSave,
     phone.button('Save'),
@@ -136,7 +136,7 @@ test('a supplier is found by name, or added without leaving the queue', async ({
   await phone.press('Add “Sita”');
   await expect(phone.field('Name')).toHaveValue('Sita');
   await phone.press('Save');
-  await expect(counter.part('chosen-supplier')).toContainText('SitaNo. 4');
+  await expect(phone.part('chosen-supplier')).toContainText('SitaNo. 4');
   await expect(phone.field('Litres')).toBeFocused();
   await counter.type('6', '4.5', '8.5');
   await expectEntries(owner, [{ supplierId: otherRam.id }, { litres: '6.00' }]);
@@ -151,7 +151,7 @@ test('the guard adds a second record for buffalo milk, which needs a typed rate'
   await phone.press('Buffalo milk too? Add a second record');
   await expect(phone.field('Village')).toHaveValue('Vadod');
   await phone.press('Save');
-  await expect(counter.part('chosen-supplier')).toHaveText('Ram PatilNo. 4 · Vadod · Buffalo');
+  await expect(phone.part('chosen-supplier')).toHaveText('Ram PatilNo. 4 · Vadod · Buffalo');
   await expect(phone.text(/No milk rate is set/)).toBeVisible();
   await counter.type('4', '6.5', '9');
   await expect(phone.field('Rate override')).toBeFocused();
@@ -167,7 +167,7 @@ test('the last entry shows, and a slip of the thumb asks once', async ({ owner, 
   await phone.signIn(owner);
   const counter = await new Counter(phone).open();
   await counter.type(1);
-  await expect(counter.part('previous-entry')).toContainText('Last: 5.5 L');
+  await expect(phone.part('previous-entry')).toContainText('Last: 5.5 L');
   await counter.type('55', '4.5', '8.5');
   await expect(phone.text('Is 55 L right? The usual is 5.5 L.')).toBeVisible();
   await phone.press('Correct it');

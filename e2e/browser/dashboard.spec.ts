@@ -1,6 +1,6 @@
 import { freshLogin, PASSWORD } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { pick, Shop, shown } from '../support/shop';
+import { pick, Shop } from '../support/shop';
 
 test('acceptance check 1: new account, empty business', async ({ phone }) => {
   await phone.open();
@@ -10,10 +10,10 @@ test('acceptance check 1: new account, empty business', async ({ phone }) => {
   await phone.fill({ 'Business name': 'Gokul Dairy', City: 'Anand' });
   await phone.press('Create business');
 
-  await expect(shown(phone, 'milk-collected')).toHaveText('Milk collected0 L');
-  await expect(shown(phone, 'sales-total')).toHaveText('Sales₹0.00');
-  await expect(shown(phone, 'active-items')).toHaveText('Inventory0 items');
-  await expect(shown(phone, 'utilisation')).toHaveText('Utilisation—');
+  await expect(phone.part('milk-collected')).toHaveText('Milk collected0 L');
+  await expect(phone.part('sales-total')).toHaveText('Sales₹0.00');
+  await expect(phone.part('active-items')).toHaveText('Inventory0 items');
+  await expect(phone.part('utilisation')).toHaveText('Utilisation—');
   await phone.press('Add your first supplier');
   await phone.fill({ Name: 'Ramesh' });
   await phone.press('Save');
@@ -25,7 +25,7 @@ test('acceptance check 4: utilisation', async ({ owner, phone }) => {
   await owner.entry(await owner.supplier('Ramesh'), { litres: '100' });
   await new Shop(owner).product('Paneer', { unit: 'kg' });
   await phone.signIn(owner);
-  await expect(shown(phone, 'utilisation')).toHaveText('Utilisation0%');
+  await expect(phone.part('utilisation')).toHaveText('Utilisation0%');
 
   await phone.more('Production');
   await phone.press('New batch');
@@ -33,23 +33,23 @@ test('acceptance check 4: utilisation', async ({ owner, phone }) => {
   await phone.fill({ 'Milk used': '40', 'Quantity produced': '8' });
   await phone.press('Save');
   await phone.tab('Dashboard');
-  await expect(shown(phone, 'utilisation')).toHaveText('Utilisation40%');
+  await expect(phone.part('utilisation')).toHaveText('Utilisation40%');
 
   await test.step('an edit past 100% is flagged, and a delete takes the stock back', async () => {
     await phone.tab('More');
-    await shown(phone, 'batch').click();
+    await phone.part('batch').click();
     await phone.fill({ 'Milk used': '120' });
     await phone.press('Save');
     await phone.tab('Dashboard');
-    await expect(shown(phone, 'utilisation')).toHaveText('Utilisation120%More than was collected');
+    await expect(phone.part('utilisation')).toHaveText('Utilisation120%More than was collected');
     await phone.tab('More');
-    await shown(phone, 'batch').click();
+    await phone.part('batch').click();
     await phone.press('Delete batch');
     await phone.press('Delete');
     await expect(phone.text('No batches')).toBeVisible();
     await phone.tab('Dashboard');
-    await expect(shown(phone, 'utilisation')).toHaveText('Utilisation0%');
-    await expect(shown(phone, 'low-stock')).toHaveText(/Paneer.*0 kg$/);
+    await expect(phone.part('utilisation')).toHaveText('Utilisation0%');
+    await expect(phone.part('low-stock')).toHaveText(/Paneer.*0 kg$/);
   });
 });
 
@@ -70,5 +70,5 @@ test('the poll is empty with nothing new, and another phone’s write reaches th
 
   await owner.entry(supplier, { litres: '12.5' });
   await phone.page.clock.fastForward(15_000);
-  await expect(shown(phone, 'milk-collected')).toHaveText('Milk collected12.5 L', { timeout: 45_000 });
+  await expect(phone.part('milk-collected')).toHaveText('Milk collected12.5 L', { timeout: 45_000 });
 });

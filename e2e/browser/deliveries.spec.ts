@@ -1,6 +1,6 @@
 import { daysAgo, type Account } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { pick, Shop, shown, watchNotifications } from '../support/shop';
+import { pick, Shop, watchNotifications } from '../support/shop';
 
 /** Meera's order for milk, and Vijay to deliver it. */
 async function scene(owner: Account, qty: string, product: object, date?: string) {
@@ -24,18 +24,18 @@ test('acceptance check 6: delivery staff view', async ({ owner, phone, newPhone 
   await expect(salims.text('Meera')).toBeHidden();
   await expect(salims.page.getByRole('tab')).toHaveCount(0);
   await vijays.signIn(vijay);
-  await expect(shown(vijays, 'stop')).toContainText('Meera4 Station RoadMilk 2 L');
+  await expect(vijays.part('stop')).toContainText('Meera4 Station RoadMilk 2 L');
 
   await test.step('a reassigned stop leaves the first phone and stays in history', async () => {
     await pick(phone, 'Reassign Meera', 'Salim');
     await expect.poll(() => owner.list('/assignments')).toHaveLength(2);
     await salims.press('Check again');
-    await expect(shown(salims, 'stop')).toContainText('Meera');
+    await expect(salims.part('stop')).toContainText('Meera');
     await vijays.page.reload();
     await expect(vijays.text('No stops today')).toBeVisible();
     await phone.tab('History');
-    await expect(shown(phone, 'past-stop').filter({ hasText: 'Vijay' })).toContainText('Reassigned');
-    await expect(shown(phone, 'past-stop').filter({ hasText: 'Salim' })).toContainText('Pending');
+    await expect(phone.part('past-stop').filter({ hasText: 'Vijay' })).toContainText('Reassigned');
+    await expect(phone.part('past-stop').filter({ hasText: 'Salim' })).toContainText('Pending');
   });
 });
 
@@ -44,7 +44,7 @@ test('acceptance check 7: delivery reduces stock', async ({ owner, phone, newPho
   await shop.assign(order, vijay);
   const notifications = await watchNotifications(phone);
   await phone.signIn(owner);
-  await expect(shown(phone, 'low-stock')).toHaveText(/5 L$/);
+  await expect(phone.part('low-stock')).toHaveText(/5 L$/);
 
   const vijays = await newPhone();
   await vijays.signIn(vijay);
@@ -53,15 +53,15 @@ test('acceptance check 7: delivery reduces stock', async ({ owner, phone, newPho
   await expect.poll(() => shop.stockOf(milk)).toBe('2.00');
 
   await phone.page.reload();
-  await expect(shown(phone, 'low-stock')).toHaveText(/2 L$/);
+  await expect(phone.part('low-stock')).toHaveText(/2 L$/);
   await expect.poll(() => notifications).toEqual(['Milk is low']);
 
   await test.step('neither a further fall nor a restart raises another', async () => {
     await shop.adjust(milk, '-1');
     await phone.page.reload();
-    await expect(shown(phone, 'low-stock')).toHaveText(/1 L$/);
+    await expect(phone.part('low-stock')).toHaveText(/1 L$/);
     await phone.press('Alerts');
-    await expect(shown(phone, 'alert')).toHaveText(/Milk is lowFell to 2 L/);
+    await expect(phone.part('alert')).toHaveText(/Milk is lowFell to 2 L/);
     expect(notifications).toEqual(['Milk is low']);
   });
 });
@@ -85,17 +85,17 @@ test('stock that ran out while the phone had no signal puts the stop back, with 
   const { shop, milk, order, vijay } = await scene(owner, '2', { stock: '2' });
   await shop.assign(order, vijay);
   await phone.signIn(vijay);
-  await expect(shown(phone, 'stop')).toBeVisible();
+  await expect(phone.part('stop')).toBeVisible();
   const reconnect = await phone.blockApi();
   await shop.adjust(milk, '-1');
   await phone.press('Delivered');
-  await expect(shown(phone, 'stop')).toContainText('waiting to sync');
+  await expect(phone.part('stop')).toContainText('waiting to sync');
   await reconnect();
-  await expect(shown(phone, 'stop')).toContainText('Not enough stock');
+  await expect(phone.part('stop')).toContainText('Not enough stock');
 
   await shop.adjust(milk, '5');
   await phone.page.reload();
-  await expect(shown(phone, 'stop')).toContainText('In stock: Milk 6 L');
+  await expect(phone.part('stop')).toContainText('In stock: Milk 6 L');
   await phone.press('Delivered');
   await expect.poll(() => shop.stockOf(milk)).toBe('4.00');
 });
@@ -105,7 +105,7 @@ test('an overdue stop fails with a reason, and the owner takes it over', async (
   await shop.assign(order, vijay);
   const vijays = await newPhone();
   await vijays.signIn(vijay);
-  await expect(shown(vijays, 'stop')).toContainText('Overdue');
+  await expect(vijays.part('stop')).toContainText('Overdue');
   await vijays.press('Failed');
   await vijays.press('Save');
   await expect(vijays.text('Say why it failed.')).toBeVisible();
@@ -115,7 +115,7 @@ test('an overdue stop fails with a reason, and the owner takes it over', async (
 
   await phone.signIn(owner);
   await phone.more('Deliveries');
-  await expect(shown(phone, 'delivery')).toContainText('Failed: Not at home');
+  await expect(phone.part('delivery')).toContainText('Failed: Not at home');
   await pick(phone, 'Reassign Meera', 'Asha');
   await phone.text('Meera').click();
   await phone.press('Delivered');

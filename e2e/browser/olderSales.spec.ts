@@ -1,6 +1,6 @@
 import { daysAgo } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { Shop, shown } from '../support/shop';
+import { Shop } from '../support/shop';
 
 test('sales and income older than the cache come from the server, and can be edited', async ({ owner, phone }) => {
   const shop = new Shop(owner);
@@ -11,8 +11,8 @@ test('sales and income older than the cache come from the server, and can be edi
 
   await phone.tab('Sales');
   for (let days = 30; days <= 200; days *= 2) await phone.press('Show earlier');
-  await shown(phone, 'order').click();
-  await expect(shown(phone, 'total')).toHaveText('Total₹120.00');
+  await phone.part('order').click();
+  await expect(phone.part('total')).toHaveText('Total₹120.00');
 
   await phone.more('Finance');
   await phone.tab('Income');
@@ -20,11 +20,11 @@ test('sales and income older than the cache come from the server, and can be edi
   await phone.field('From').fill(daysAgo(250));
   await expect(phone.text(/Incomplete.*cannot be reached/)).toBeVisible();
   await reconnect();
-  await expect(shown(phone, 'income')).toContainText('₹620.00');
+  await expect(phone.part('income')).toContainText('₹620.00');
   await phone.press(/^Subsidy/);
   await phone.fill({ Amount: '700' });
   await phone.press('Save');
   await expect.poll(() => owner.call('GET', `/income/${subsidy.id}`)).toMatchObject({ amount: '700.00' });
   await expect(phone.text('waiting to sync')).toBeHidden();
-  await expect(shown(phone, 'income')).toContainText('₹820.00');
+  await expect(phone.part('income')).toContainText('₹820.00');
 });

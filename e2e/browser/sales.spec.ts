@@ -1,7 +1,7 @@
 import { showDay } from '@dairy/domain';
 import { daysAgo, today } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { pick, Shop, shown } from '../support/shop';
+import { pick, Shop } from '../support/shop';
 
 test('acceptance check 5: price locked on order', async ({ owner, phone }) => {
   const shop = new Shop(owner);
@@ -15,7 +15,7 @@ test('acceptance check 5: price locked on order', async ({ owner, phone }) => {
   await pick(phone, 'Product 1', 'Toned milk');
   await phone.fill({ 'Quantity 1': '2' });
   await phone.press('Save');
-  await expect(shown(phone, 'order')).toContainText('₹120.00');
+  await expect(phone.part('order')).toContainText('₹120.00');
 
   await phone.more('Prices');
   await phone.press(/^Toned milk/);
@@ -25,14 +25,14 @@ test('acceptance check 5: price locked on order', async ({ owner, phone }) => {
   await expect.poll(() => owner.list('/prices')).toHaveLength(2);
 
   await phone.tab('Sales');
-  await shown(phone, 'order').click();
-  await expect(shown(phone, 'total')).toHaveText('Total₹120.00');
+  await phone.part('order').click();
+  await expect(phone.part('total')).toHaveText('Total₹120.00');
   expect(await owner.list('/orders')).toMatchObject([{ total: '120.00' }]);
 
   await test.step('an edit keeps the price too', async () => {
     await phone.press('Edit order');
     await phone.fill({ 'Quantity 1': '3' });
-    await expect(shown(phone, 'order-total')).toHaveText('Total₹180.00');
+    await expect(phone.part('order-total')).toHaveText('Total₹180.00');
     await phone.press('Save');
     await expect.poll(() => owner.list('/orders')).toMatchObject([{ total: '180.00' }]);
   });
@@ -46,25 +46,25 @@ test('acceptance check 10: credit in Finance', async ({ owner, phone }) => {
   await phone.signIn(owner);
 
   await phone.tab('Sales');
-  await shown(phone, 'order').click();
+  await phone.part('order').click();
   await phone.press('Record sale');
   await phone.choose('Credit');
   await phone.press('Save');
   await expect(phone.text('On credit')).toBeVisible();
 
   await phone.more('Finance');
-  await expect(shown(phone, 'debt')).toHaveText(/^Meera₹120\.00/);
-  await expect(shown(phone, 'income')).toContainText('₹0.00');
+  await expect(phone.part('debt')).toHaveText(/^Meera₹120\.00/);
+  await expect(phone.part('income')).toContainText('₹0.00');
 
   await test.step('settling it moves it to income', async () => {
-    await shown(phone, 'debt').click();
+    await phone.part('debt').click();
     await phone.press('Settle');
     await phone.choose('UPI');
     await phone.press('Save');
     await expect(phone.text('All settled')).toBeVisible();
     await phone.press('Back');
-    await expect(shown(phone, 'income')).toContainText('₹120.00');
-    await expect(shown(phone, 'outstanding')).toContainText('₹0.00');
+    await expect(phone.part('income')).toContainText('₹120.00');
+    await expect(phone.part('outstanding')).toContainText('₹0.00');
     await expect.poll(() => owner.list('/income')).toMatchObject([{ amount: '120.00', source: 'sale' }]);
   });
 });
@@ -79,7 +79,7 @@ test('a business is set up and makes a counter sale with no signal', async ({ ow
   await phone.fill({ Name: 'Curd', 'Low-stock threshold': '1' });
   await phone.choose('Kg');
   await phone.press('Save');
-  await shown(phone, 'product').click();
+  await phone.part('product').click();
   await phone.press('Adjust stock');
   await phone.choose('Remove');
   await phone.fill({ Quantity: '5', Reason: 'Opening stock' });
@@ -87,13 +87,13 @@ test('a business is set up and makes a counter sale with no signal', async ({ ow
   await expect(phone.text('Not enough stock')).toBeVisible();
   await phone.choose('Add');
   await phone.press('Save');
-  await expect(shown(phone, 'on-hand')).toHaveText('In stock5 kg');
+  await expect(phone.part('on-hand')).toHaveText('In stock5 kg');
 
   await phone.more('Customers');
   await phone.press('Add a customer');
   await phone.fill({ Name: 'लक्ष्मी त्रिपाठी', Address: '4 Station Road' });
   await phone.press('Save');
-  await expect(shown(phone, 'customer')).toContainText('waiting to sync');
+  await expect(phone.part('customer')).toContainText('waiting to sync');
 
   await phone.tab('Sales');
   await phone.press('New order');
@@ -105,18 +105,18 @@ test('a business is set up and makes a counter sale with no signal', async ({ ow
   await phone.press('Set price');
   await phone.fill({ Price: '80.50' });
   await phone.press('Save');
-  await expect(shown(phone, 'order-total')).toHaveText('Total₹120.75');
+  await expect(phone.part('order-total')).toHaveText('Total₹120.75');
   await phone.press('Save');
-  await shown(phone, 'order').click();
+  await phone.part('order').click();
   await phone.press('Record sale');
   await phone.page.getByRole('switch', { name: 'Handed over now' }).click();
   await phone.press('Save');
   await expect(phone.text('Paid · Cash')).toBeVisible();
 
   await phone.page.reload();
-  await expect(shown(phone, 'sales-total')).toHaveText('Sales₹120.75');
+  await expect(phone.part('sales-total')).toHaveText('Sales₹120.75');
   await phone.tab('Sales');
-  await expect(shown(phone, 'order')).toContainText('waiting to sync');
+  await expect(phone.part('order')).toContainText('waiting to sync');
   await reconnect();
   await expect(phone.text('waiting to sync')).toHaveCount(0);
   expect(await owner.list('/orders')).toMatchObject([{ total: '120.75', status: 'delivered', paid: true }]);
@@ -145,10 +145,10 @@ test('standing orders are made once a day, and those skipped are listed', async 
     await phone.press("Create this day's orders");
     await phone.press('Create orders');
     await expect(phone.text(summary)).toBeVisible();
-    for (const reason of skipped) await expect(shown(phone, 'skipped').filter({ hasText: reason })).toBeVisible();
+    for (const reason of skipped) await expect(phone.part('skipped').filter({ hasText: reason })).toBeVisible();
     await phone.press('Done');
   }
-  await expect(shown(phone, 'order')).toHaveText(/^Meera₹90\.00/);
+  await expect(phone.part('order')).toHaveText(/^Meera₹90\.00/);
   await expect.poll(() => owner.list('/orders')).toMatchObject([{ total: '90.00', date: today() }]);
 });
 
@@ -165,19 +165,19 @@ test('cancelling a paid order refunds it and takes it out of revenue', async ({ 
   await phone.press('Yes, cancel');
   await phone.press('Back');
   await phone.choose('Cancelled');
-  await expect(shown(phone, 'order')).toHaveText(/^Meera.*Refunded/);
+  await expect(phone.part('order')).toHaveText(/^Meera.*Refunded/);
 
   await phone.tab('Revenue');
-  await expect(shown(phone, 'share')).toHaveText(`${showDay(today())}1 order₹60.00`);
+  await expect(phone.part('share')).toHaveText(`${showDay(today())}1 order₹60.00`);
   await phone.choose('Product');
-  await expect(shown(phone, 'share')).toHaveText('Milk1 L₹60.00');
+  await expect(phone.part('share')).toHaveText('Milk1 L₹60.00');
   await phone.choose('Customer');
-  await expect(shown(phone, 'share')).toHaveText('Kiran1 order₹60.00');
+  await expect(phone.part('share')).toHaveText('Kiran1 order₹60.00');
 
   await phone.more('Finance');
   await phone.tab('Income');
-  await expect(shown(phone, 'income-entry').filter({ hasText: 'Refund' })).toContainText('-₹120.00');
-  await expect(shown(phone, 'income')).toContainText('₹60.00');
+  await expect(phone.part('income-entry').filter({ hasText: 'Refund' })).toContainText('-₹120.00');
+  await expect(phone.part('income')).toContainText('₹60.00');
 });
 
 test('other income is added, edited and deleted', async ({ owner, phone }) => {
@@ -194,7 +194,7 @@ test('other income is added, edited and deleted', async ({ owner, phone }) => {
   await phone.text('Manure').click();
   await phone.fill({ Amount: '900' });
   await phone.press('Save');
-  await expect(shown(phone, 'income')).toContainText('₹900.00');
+  await expect(phone.part('income')).toContainText('₹900.00');
   await phone.text('Manure').click();
   await phone.press('Delete income');
   await phone.press('Delete');
@@ -212,19 +212,19 @@ test('a customer’s patterns, with a last order that only the server still has'
   await phone.signIn(owner);
   await phone.more('Customers');
   await phone.press(/^Meera/);
-  await expect(shown(phone, 'average')).toHaveText('Milk1.5 L');
-  await expect(shown(phone, 'most-ordered')).toContainText('Milk');
-  await expect(shown(phone, 'last-order')).toContainText(showDay(daysAgo(2)));
+  await expect(phone.part('average')).toHaveText('Milk1.5 L');
+  await expect(phone.part('most-ordered')).toContainText('Milk');
+  await expect(phone.part('last-order')).toContainText(showDay(daysAgo(2)));
   await phone.press('Back');
 
   const asked = phone.page.waitForResponse(/\/orders\?.*customerId=/);
   await phone.press(/^Kiran/);
   await asked;
-  await expect(shown(phone, 'last-order')).toContainText(showDay(daysAgo(800)));
+  await expect(phone.part('last-order')).toContainText(showDay(daysAgo(800)));
 
   await phone.press('Delete or archive');
   await phone.press('Delete');
-  await expect(shown(phone, 'customer')).toHaveText(/Meera/);
+  await expect(phone.part('customer')).toHaveText(/Meera/);
   await phone.choose('Archived');
   await phone.press(/^Kiran/);
   await phone.press('Restore');
@@ -245,7 +245,7 @@ test('an order that the server refuses keeps its values, and can be fixed', asyn
   await owner.call('PATCH', `/products/${milk.id}`, { active: false });
   const reconnect = await phone.blockApi();
   await phone.press('Save');
-  await expect(shown(phone, 'order')).toContainText('waiting to sync');
+  await expect(phone.part('order')).toContainText('waiting to sync');
   await reconnect();
   await expect(phone.text('No orders')).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { today } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { Shop, shown } from '../support/shop';
+import { Shop } from '../support/shop';
 
 test('a product is edited, hidden from new orders, and archived', async ({ owner, phone }) => {
   const shop = new Shop(owner);
@@ -16,7 +16,7 @@ test('a product is edited, hidden from new orders, and archived', async ({ owner
   await phone.page.getByRole('switch', { name: 'Active' }).click();
 
   await phone.tab('Dashboard');
-  await expect(shown(phone, 'active-items')).toHaveText('Inventory1 item');
+  await expect(phone.part('active-items')).toHaveText('Inventory1 item');
   await phone.tab('Sales');
   await phone.press('New order');
   await phone.press('Product 1');
@@ -26,7 +26,7 @@ test('a product is edited, hidden from new orders, and archived', async ({ owner
   await phone.tab('Stock');
   await phone.press('Delete or archive');
   await phone.press('Delete');
-  await expect(shown(phone, 'product')).toHaveText(/Curd/);
+  await expect(phone.part('product')).toHaveText(/Curd/);
   await expect
     .poll(() => owner.call('GET', `/products/${milk.id}`))
     .toMatchObject({ lowStockThreshold: '4.00', active: false, archived: true });
@@ -37,16 +37,16 @@ test('a removal that the server refuses comes back as it was typed', async ({ ow
   const milk = await shop.product('Milk', { stock: '5' });
   await phone.signIn(owner);
   await phone.tab('Stock');
-  await shown(phone, 'product').click();
+  await phone.part('product').click();
   const reconnect = await phone.blockApi();
   await shop.adjust(milk, '-2');
   await phone.press('Adjust stock');
   await phone.choose('Remove');
   await phone.fill({ Quantity: '4', Reason: 'Spoiled' });
   await phone.press('Save');
-  await expect(shown(phone, 'on-hand')).toHaveText('In stock1 L');
+  await expect(phone.part('on-hand')).toHaveText('In stock1 L');
   await reconnect();
-  await expect(shown(phone, 'on-hand')).toHaveText('In stock3 L');
+  await expect(phone.part('on-hand')).toHaveText('In stock3 L');
 
   await phone.press('Review');
   await phone.press(/^Fix/);
@@ -76,8 +76,8 @@ test('lists of 1,000 rows draw only those near the screen', async ({ owner, phon
   await phone.signIn(owner);
 
   const expectFew = async (row: string) => {
-    await expect(shown(phone, row).first()).toBeVisible();
-    expect(await shown(phone, row).count()).toBeLessThan(60);
+    await expect(phone.part(row).first()).toBeVisible();
+    expect(await phone.part(row).count()).toBeLessThan(60);
   };
   await expectFew('low-stock');
   await phone.tab('Sales');
@@ -90,5 +90,5 @@ test('lists of 1,000 rows draw only those near the screen', async ({ owner, phon
   await phone.more('Customers');
   await expectFew('customer');
   await phone.fill({ Search: 'house 1000' });
-  await expect(shown(phone, 'customer')).toHaveText(/House 1000/);
+  await expect(phone.part('customer')).toHaveText(/House 1000/);
 });

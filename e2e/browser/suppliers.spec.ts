@@ -20,7 +20,7 @@ test('a supplier is added with the next free number, found and edited', async ({
   await phone.press('Save');
 
   await phone.fill({ Search: 'karam' });
-  const rows = new Counter(phone).part('supplier');
+  const rows = phone.part('supplier');
   await expect(rows).toHaveText(/40<b>Ram & Sons<\/b>Karamsad · Buffalo.*waiting to sync/);
   await rows.getByText('<b>Ram & Sons</b>').click();
   await phone.fill({ Phone: '9123456789' });

@@ -31,22 +31,17 @@ export class Counter {
     await this.phone.press('Back');
   }
 
-  /** A part of the screen that is in sight, by its test id. */
-  part(id: string) {
-    return this.phone.page.getByTestId(id).and(this.phone.page.locator(':visible:not([aria-hidden="true"] *)'));
-  }
-
   get lastSave() {
-    return this.part('last-save');
+    return this.phone.part('last-save');
   }
 
   get guard() {
-    return this.part('duplicate-guard');
+    return this.phone.part('duplicate-guard');
   }
 
   /** The live rate and amount. */
   get working() {
-    return this.part('working');
+    return this.phone.part('working');
   }
 }
 

@@ -16,9 +16,17 @@ export class Phone {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
-  /** Screens that are out of sight stay in the page, marked as hidden. */
   text(text: string | RegExp) {
-    return this.page.getByText(text).and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
+    return this.page.getByText(text).and(this.inSight);
+  }
+
+  part(testId: string) {
+    return this.page.getByTestId(testId).and(this.inSight);
+  }
+
+  /** Screens that are out of sight stay in the page, marked as hidden. */
+  private get inSight() {
+    return this.page.locator(':visible:not([aria-hidden="true"] *)');
   }
 
   async open() {

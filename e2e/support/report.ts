@@ -33,22 +33,17 @@ export class Report {
     await setRange(this.phone, from, to);
   }
 
-  private inSight(testId: string) {
-    const { page } = this.phone;
-    return page.getByTestId(testId).and(page.locator(':visible:not([aria-hidden="true"] *)'));
-  }
-
   get notes() {
-    return this.inSight('range-notes').locator('[role=status], [role=alert]');
+    return this.phone.part('range-notes').locator('[role=status], [role=alert]');
   }
 
   line(name: string) {
-    return this.inSight('report-line').filter({ hasText: name });
+    return this.phone.part('report-line').filter({ hasText: name });
   }
 
   async expectTotals(litres: string, amount: string) {
-    await expect(this.inSight('report-litres').getByText(litres, { exact: true })).toBeVisible();
-    await expect(this.inSight('report-amount').getByText(amount, { exact: true })).toBeVisible();
+    await expect(this.phone.part('report-litres').getByText(litres, { exact: true })).toBeVisible();
+    await expect(this.phone.part('report-amount').getByText(amount, { exact: true })).toBeVisible();
   }
 
   /** Chromium prints the HTML that the app hands to its print frame, and the PDF is read back. */

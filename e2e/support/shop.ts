@@ -44,11 +44,6 @@ export class Shop {
   }
 }
 
-/** What has this test id on the screen in sight. */
-export function shown({ page }: Phone, testId: string) {
-  return page.getByTestId(testId).and(page.locator(':visible:not([aria-hidden="true"] *)'));
-}
-
 /** Opens a picker, and takes the option that has this text. */
 export async function pick(phone: Phone, button: string, option: string) {
   await phone.press(button);

@@ -72,20 +72,18 @@ export function Tabs({ role }: { role: Role }): ReactNode {
         },
       })}
     >
-      {TABS_BY_ROLE[role]
-        .filter(({ home }) => home in screens)
-        .map(({ name, home, icons }) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            options={{
-              tabBarAccessibilityLabel: name,
-              tabBarIcon: ({ focused, color }) => <Icon name={icons[focused ? 1 : 0]} size={26} color={color} />,
-            }}
-          >
-            {() => <TabStack home={home} />}
-          </Tab.Screen>
-        ))}
+      {TABS_BY_ROLE[role].map(({ name, home, icons }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused, color }) => <Icon name={icons[focused ? 1 : 0]} size={26} color={color} />,
+          }}
+        >
+          {() => <TabStack home={home} />}
+        </Tab.Screen>
+      ))}
     </Tab.Navigator>
   );
 }

@@ -5,6 +5,8 @@ import { usePalette } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
+export const AVATAR_SIZE = 40;
+
 export interface AvatarProps {
   /** Shown as it is, such as a supplier's number. */
   text?: string | number;
@@ -40,8 +42,8 @@ export function Avatar({ text, name = '', icon, danger }: AvatarProps): ReactNod
 
 const styles = StyleSheet.create({
   disc: {
-    minWidth: 40,
-    height: 40,
+    minWidth: AVATAR_SIZE,
+    height: AVATAR_SIZE,
     paddingHorizontal: space.xs,
     borderRadius: corner.pill,
     alignItems: 'center',

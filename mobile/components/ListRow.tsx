@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
-import { Avatar, type AvatarProps } from './Avatar';
+import { Avatar, AVATAR_SIZE, type AvatarProps } from './Avatar';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
+
+const GAP = 10;
 
 export interface ListRowProps {
   title: string;
@@ -15,6 +17,7 @@ export interface ListRowProps {
   subValue?: string;
   /** Draws the value in red. */
   danger?: boolean;
+  /** On a line of their own, since a tag can be a button too. */
   tags?: ReactNode;
   /** A control of its own at the right, outside what `onPress` covers. */
   trailing?: ReactNode;
@@ -41,46 +44,57 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const palette = usePalette();
   return (
-    <View testID={testID} style={[styles.line, hairline && { borderBottomWidth: 1, borderColor: palette.hairline }]}>
-      <Touch onPress={onPress} style={[styles.line, styles.main]}>
-        {avatar && <Avatar {...avatar} />}
-        <View style={styles.words}>
-          <View style={styles.pair}>
-            <Txt semibold numberOfLines={2} style={styles.words}>
-              {title}
-            </Txt>
-            {!!value && (
-              <Txt semibold danger={danger} align="right" style={styles.figure}>
-                {value}
-              </Txt>
-            )}
-          </View>
-          {!!(detail || subValue) && (
+    <View testID={testID} style={hairline && { borderBottomWidth: 1, borderColor: palette.hairline }}>
+      <View style={styles.line}>
+        <Touch onPress={onPress} style={[styles.line, styles.main]}>
+          {avatar && <Avatar {...avatar} />}
+          <View style={styles.words}>
             <View style={styles.pair}>
-              <Txt size={14} muted style={styles.words}>
-                {detail}
+              <Txt semibold numberOfLines={2} style={styles.words}>
+                {title}
               </Txt>
-              {!!subValue && (
-                <Txt size={14} muted align="right" style={styles.figure}>
-                  {subValue}
+              {!!value && (
+                <Txt semibold danger={danger} align="right" style={styles.figure}>
+                  {value}
                 </Txt>
               )}
             </View>
-          )}
-          {tags ? <View style={styles.tags}>{tags}</View> : null}
-        </View>
-        {chevron && <Icon name="chevron-right" size={20} color={palette.muted} />}
-      </Touch>
-      {trailing}
+            {!!(detail || subValue) && (
+              <View style={styles.pair}>
+                <Txt size={14} muted style={styles.words}>
+                  {detail}
+                </Txt>
+                {!!subValue && (
+                  <Txt size={14} muted align="right" style={styles.figure}>
+                    {subValue}
+                  </Txt>
+                )}
+              </View>
+            )}
+          </View>
+          {chevron && <Icon name="chevron-right" size={20} color={palette.muted} />}
+        </Touch>
+        {trailing}
+      </View>
+      {tags ? (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onPress && (() => onPress())}
+          style={[styles.tags, avatar && { paddingLeft: AVATAR_SIZE + GAP }]}
+        >
+          {tags}
+        </Pressable>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   main: { flex: 1, minHeight: 56, paddingVertical: space.sm },
   words: { flex: 1 },
   pair: { flexDirection: 'row', gap: space.sm },
   figure: { maxWidth: '65%' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs, top: -2 },
 });

@@ -22,7 +22,7 @@ export function Tag({ label, icon, danger, filled, onPress }: TagProps): ReactNo
       ? [palette.onFill, palette.action]
       : [palette.muted, palette.tile];
   return (
-    <Touch aria-label={label} onPress={onPress} style={styles.box}>
+    <Touch aria-label={label} onPress={onPress} style={[styles.box, onPress && styles.pressable]}>
       <View style={[styles.pill, { backgroundColor: ground }]}>
         {icon && <Icon name={icon} size={14} color={ink} />}
         <Txt size={14} color={ink} style={{ flexShrink: 1 }}>
@@ -35,6 +35,8 @@ export function Tag({ label, icon, danger, filled, onPress }: TagProps): ReactNo
 
 const styles = StyleSheet.create({
   box: { alignItems: 'flex-start', flexShrink: 1 },
+  // The room for a thumb reaches into the padding around it.
+  pressable: { marginVertical: -space.sm },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,7 +19,7 @@ export function OrderTags({ order }: { order: Order }): ReactNode {
     <>
       <Tag label={upperFirst(order.status)} danger={order.status === 'failed'} filled={order.status === 'open'} />
       {payment && <Tag label={payment} />}
-      <SyncBadge plain id={order.id} />
+      <SyncBadge id={order.id} />
     </>
   );
 }

@@ -10,7 +10,7 @@ export function ProductTags({ product }: { product: Product }): ReactNode {
     <>
       {isLowOnStock(product) && <Tag danger label="Low stock" />}
       {product.archived ? <Tag label="Archived" /> : !product.active && <Tag label="Inactive" />}
-      <SyncBadge plain id={product.id} />
+      <SyncBadge id={product.id} />
     </>
   );
 }

@@ -17,7 +17,7 @@ export function CustomerList(): ReactNode {
           avatar={{ name }}
           title={name}
           detail={address}
-          tags={<SyncBadge plain id={id} />}
+          tags={<SyncBadge id={id} />}
           onPress={() => navigation.navigate('CustomerDetail', { customerId: id })}
         />
       )}

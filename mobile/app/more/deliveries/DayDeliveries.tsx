@@ -32,7 +32,7 @@ function DeliveryRow({ order, names, overdue, onAssign }: DeliveryRowProps): Rea
           {overdue && <Tag danger label={`Due ${showDay(order.date)}`} />}
           {order.status === 'assigned' && stop && <Tag icon="truck-outline" label={names.member(stop.memberId)} />}
           {order.status === 'failed' && <Tag danger label={stop ? `Failed: ${stop.reason}` : 'Failed'} />}
-          <SyncBadge plain id={order.id} />
+          <SyncBadge id={order.id} />
         </>
       }
       trailing={

@@ -14,7 +14,7 @@ export function StopTags({ stop: { id, outcome, withdrawn, reason } }: { stop: A
         danger={outcome === 'failed' && !withdrawn}
         icon={outcome === 'delivered' ? 'check' : undefined}
       />
-      <SyncBadge plain id={id} />
+      <SyncBadge id={id} />
     </>
   );
 }

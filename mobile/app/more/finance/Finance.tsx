@@ -40,7 +40,7 @@ function IncomeRow({ entry, isOlder, names }: { entry: IncomeEntry; isOlder: boo
       title={about ?? kind}
       detail={about ? `${showDay(entry.date)} · ${kind}` : showDay(entry.date)}
       value={showMoney(entry.amount)}
-      tags={<SyncBadge plain id={entry.id} />}
+      tags={<SyncBadge id={entry.id} />}
       onPress={isSale ? order && ((): void => open(order)) : edit}
     />
   );

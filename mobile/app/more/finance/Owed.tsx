@@ -32,7 +32,7 @@ export function Owed({
             names={names}
             title={showDay(order.date)}
             subValue={undefined}
-            tags={<SyncBadge plain id={order.id} />}
+            tags={<SyncBadge id={order.id} />}
             trailing={
               <Button
                 variant="outline"

@@ -49,7 +49,7 @@ export function Prices(): ReactNode {
                   ? `Since ${showDay(current.effectiveFrom)}`
                   : 'Tap to set one'
             }
-            tags={<SyncBadge plain id={own.map((price) => price.id)} />}
+            tags={<SyncBadge id={own.map((price) => price.id)} />}
             chevron
             onPress={() => navigation.navigate('PriceForm', { productId: id })}
           />

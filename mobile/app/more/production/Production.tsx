@@ -30,7 +30,7 @@ export function Production(): ReactNode {
             detail={[showDay(batch.date), batch.note].filter(Boolean).join(' · ')}
             value={names.quantity({ productId: batch.productId, qty: batch.qtyProduced })}
             subValue={`from ${showQuantity(batch.milkLitresUsed)}`}
-            tags={<SyncBadge plain id={batch.id} />}
+            tags={<SyncBadge id={batch.id} />}
             onPress={() =>
               navigation.navigate('BatchForm', {
                 targetId: batch.id,
