@@ -43,6 +43,13 @@ describe('a refused write', () => {
     ]);
   });
 
+  test('a form that was opened on it cannot overwrite the other person’s edit', async () => {
+    const { phone, targetId } = await editConflict();
+    const late = await phone.books.save('editCollection', { litres: '12', ifRev: 2 }, { targetId });
+    expect(late).toMatchObject({ ok: false, error: { code: 'in_conflict' } });
+    expect(litresIn(phone.state.ledger)).toBe(2000);
+  });
+
   test('"Use mine" is an ordinary edit that takes its place', async () => {
     const { dairy, phone, theirs, operator } = await slotConflict();
     await phone.sync();

@@ -30,6 +30,8 @@ export interface SaveOptions {
   basis?: ApiRow;
   /** The refused write that this one fixes. */
   replaces?: string;
+  /** The user has both sides of the target's conflict in front of them. */
+  settling?: boolean;
 }
 
 type NotSaved = { ok: false } & Refused;
@@ -44,6 +46,11 @@ const notSaved = (status: number, code: string, message: string): NotSaved => ({
   error: { code, message },
 });
 const SAVED_ALREADY = notSaved(409, 'already_saved', 'This is already saved.');
+const IN_CONFLICT = notSaved(
+  409,
+  'in_conflict',
+  'Not saved: somebody else changed this too. Settle that under “Needs attention” first.',
+);
 const TOO_LARGE = notSaved(413, 'too_large', 'Not saved: this is too large to store on the phone.');
 const NOT_STORED = notSaved(
   507,
@@ -99,13 +106,19 @@ export class Books {
   private async saveNow<M extends Mutation>(
     mutation: M,
     body: BodyOf<M>,
-    { replaces, targetId, basis }: SaveOptions,
+    { replaces, targetId, basis, settling }: SaveOptions,
   ): Promise<Saved<M>> {
     const { held } = this;
     const { ledger, overlays, writes } = this.state.getState();
     const rule: Rule = writeRoutes[mutation].rule;
     const asked: PendingWrite['payload'] = body;
     const old = replaces ? writes.find(({ id, refusal }) => id === replaces && refusal) : undefined;
+    // A form opened on the refused edit names a `rev` that is now somebody else's, and would overwrite theirs unseen.
+    const lostTheRace = (write: PendingWrite): boolean =>
+      write.targetId === targetId &&
+      write.refusal?.error.code === 'changed' &&
+      Number(write.payload.ifRev) < Number(asked.ifRev);
+    if (!old && !settling && writes.some(lostTheRace)) return IN_CONFLICT;
     const now = this.now();
     // A fixed entry still counts as made when it first was, so an operator can fix yesterday's.
     const createdAt =

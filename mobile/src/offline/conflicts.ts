@@ -108,7 +108,12 @@ export async function preferMine(books: Books, conflict: Conflict): Promise<Refu
   if (slotIsFree(books, conflict)) return void (await books.sendAgain([write.id]));
   // Replacing the write would set its later changes free, to be made a second time.
   const replaces = later.length === 0 ? write.id : undefined;
-  const saved = await books.save(mine!.mutation, mine!.body, { targetId: theirs.id, basis: theirs, replaces });
+  const saved = await books.save(mine!.mutation, mine!.body, {
+    targetId: theirs.id,
+    basis: theirs,
+    replaces,
+    settling: true,
+  });
   if (!saved.ok) return saved.error;
   if (!replaces) await keepTheirs(books, conflict);
   if (!write.targetId || write.targetId === theirs.id) return undefined;
