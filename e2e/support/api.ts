@@ -16,7 +16,7 @@ export async function createByPush(send: (push: object) => Promise<any>, path: s
   }));
   for (let start = 0; start < writes.length; start += 1000) {
     const { results } = await send({ writes: writes.slice(start, start + 1000) });
-    const refused = results.find(({ status }) => status >= 300);
+    const refused = results.find(({ status }: { status: number }) => status >= 300);
     if (refused) throw new Error(`POST ${path}: ${JSON.stringify(refused)}`);
   }
   return writes.map(({ body }) => body.id);
@@ -82,7 +82,7 @@ export class Account {
         'GET',
         since ? `${path}${path.includes('?') ? '&' : '?'}since=${encodeURIComponent(since)}` : path,
       );
-      items.push(...page.items.filter(({ deleted }) => !deleted));
+      items.push(...page.items.filter(({ deleted }: { deleted?: boolean }) => !deleted));
       ({ cursor: since, more } = page);
     }
     return items;
