@@ -68,6 +68,11 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
     reply.headers(SAFE_HEADERS);
     done();
   });
+  // `?from=&to=` leaves both out.
+  app.addHook('preValidation', (request, _, done) => {
+    request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
+    done();
+  });
   // Any origin may call: a token is the only credential, and a browser never sends one by itself.
   await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await handleBodies(app);

@@ -89,6 +89,14 @@ describe('errors', () => {
 });
 
 describe('replies', () => {
+  it.each(['/collections?since=&from=&to=', '/reports/collections?from=&to=', '/finance?from=&to='])(
+    'take the empty parameters of %s as left out',
+    async (path) => {
+      const [empty, absent] = [await owner.send('GET', path), await owner.send('GET', path.split('?')[0])];
+      expect(empty).toMatchObject({ status: 200, body: absent.body });
+    },
+  );
+
   it('are compressed, and the API’s document has decimals as strings both ways', async () => {
     const { rawPayload } = await app.inject({ url: '/openapi.json', headers: { 'accept-encoding': 'gzip' } });
     const { requestBody, responses } = JSON.parse(gunzipSync(rawPayload)).paths['/collections'].post;
