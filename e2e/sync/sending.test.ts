@@ -160,9 +160,16 @@ describe('when the sender runs', () => {
     const { phone, entry } = await openScene();
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'], now: 0 });
     onTestFinished(() => void vi.useRealTimers());
-    const world = { online: false, foreground: true, seconds: [] as number[], wake: () => {} };
+    const world = {
+      online: false,
+      foreground: true,
+      seconds: [] as number[],
+      wake: () => {},
+      ending: async (): Promise<unknown> => null,
+    };
     const sync = async () => {
       world.seconds.push(Date.now() / 1000);
+      await world.ending();
       return world.online;
     };
     const onWake = (callback: () => void) => {
@@ -198,6 +205,19 @@ describe('when the sender runs', () => {
     await record(1);
     await wait(1);
     expect(world.seconds).toEqual([0, 1, 3, 7, 9]);
+  });
+
+  test('a save that comes just as a sync ends does not wait for the poll', async () => {
+    const { world, wait, record } = await scheduled();
+    world.online = true;
+    let end = () => {};
+    world.ending = () => new Promise<void>((resolve) => (end = resolve));
+    await wait(2);
+    await record(0);
+    end();
+    await Promise.resolve();
+    await wait(1);
+    expect(world.seconds).toEqual([0, 2]);
   });
 
   test('it polls every 15 s in the foreground only, and not once stopped', async () => {
