@@ -32,7 +32,12 @@ test('waking follows a reconnect and a return to the front, and nothing else', (
 
 test('a PDF is A4, and its name cannot leave the cache folder', async () => {
   await sharePdf({ html: '<p>420.00</p>', fileName: '../Ramesh s/o Gopal.pdf' });
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>420.00</p>', width: 595, height: 842 });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>420.00</p>',
+    width: 595,
+    height: 842,
+    margins: { top: 40, right: 37, bottom: 45, left: 37 },
+  });
   expect(shareAsync.mock.lastCall[0]).toBe('cache/-Ramesh s-o Gopal.pdf');
 });
 

@@ -4,7 +4,12 @@ import { shareAsync } from 'expo-sharing';
 import { withoutPdfEnding, type HtmlDocument } from './documents';
 
 /** In points. Without it expo-print uses US Letter. */
-const a4 = { width: 595, height: 842 };
+const a4 = {
+  width: 595,
+  height: 842,
+  // iOS takes its margins from here, and has none otherwise. Android takes them from the page's own styles.
+  margins: { top: 40, right: 37, bottom: 45, left: 37 },
+};
 
 export async function sharePdf({ html, fileName }: HtmlDocument): Promise<void> {
   const { uri } = await Print.printToFileAsync({ html, ...a4 });
