@@ -86,6 +86,12 @@ test('a removed member is told, and can read and share what was unsent, also in 
   await hers.press('Show');
   await expect(hers.text(/7\.25 L/)).toBeVisible();
   expect([await owner.list('/collections'), await next.list('/collections')]).toEqual([[], []]);
+
+  await hers.press('Discard all');
+  await answer(hers, 'Discard');
+  await expect(hers.text('Last synced')).toBeVisible();
+  await expect(hers.button('Show')).toHaveCount(0);
+  expect(await hers.page.evaluate(() => Object.keys(localStorage).join())).not.toContain('/queue/');
 });
 
 test('the owner’s code lets a driver set a new password', async ({ phone, newPhone, owner }) => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { keysWhere, userScope } from '@/src/offline/keys';
-import { readLeftBehind, type StoredQueue } from '@/src/offline/queue';
+import { discardLeftBehind, readLeftBehind, type StoredQueue } from '@/src/offline/queue';
 import { useSession, useSessionState } from './useSession';
 
 export interface LeftBehind {
@@ -13,12 +14,16 @@ export interface LeftBehind {
 
 const NOTHING: LeftBehind = { wasMember: false, queue: { writes: [], unreadable: [] }, failed: false };
 
+/** Counts discards, so that the screens underneath read storage again. */
+const useDiscards = create(() => 0);
+
 /** What the signed-in user left unsent in businesses that they are no longer in. */
-export function useLeftBehind(): LeftBehind {
+export function useLeftBehind(): LeftBehind & { discard(): Promise<void> } {
   const { store } = useSession().device;
   const userId = useSessionState(({ me }) => me?.user.id);
   const scope = useSessionState(({ work }) => work?.books.scope);
   const [found, setFound] = useState(NOTHING);
+  const discards = useDiscards();
   useEffect(() => {
     if (!userId) return;
     Promise.all([
@@ -28,6 +33,11 @@ export function useLeftBehind(): LeftBehind {
       ([keys, queue]) => setFound({ wasMember: keys.length > 0, queue, failed: false }),
       () => setFound({ ...NOTHING, failed: true }),
     );
-  }, [store, userId, scope]);
-  return found;
+  }, [store, userId, scope, discards]);
+
+  async function discard(): Promise<void> {
+    if (userId) await discardLeftBehind(store, userId, scope);
+    useDiscards.setState((count) => count + 1);
+  }
+  return { ...found, discard };
 }

@@ -61,12 +61,18 @@ export function readQueue(store: KeyValueStore, scope: string): Promise<StoredQu
   return readWrites(store, (key) => key.startsWith(scope));
 }
 
+function isLeftBehind(userId: string, currentScope?: string): (key: string) => boolean {
+  return (key) =>
+    key.includes(`/${QUEUE}`) && key.startsWith(userScope(userId)) && !(currentScope && key.startsWith(currentScope));
+}
+
 /** What a user left unsent in businesses that they are no longer in. */
 export function readLeftBehind(store: KeyValueStore, userId: string, currentScope?: string): Promise<StoredQueue> {
-  return readWrites(
-    store,
-    (key) => key.startsWith(userScope(userId)) && !(currentScope && key.startsWith(currentScope)),
-  );
+  return readWrites(store, isLeftBehind(userId, currentScope));
+}
+
+export async function discardLeftBehind(store: KeyValueStore, userId: string, currentScope?: string): Promise<void> {
+  await store.multiRemove(await keysWhere(store, isLeftBehind(userId, currentScope)));
 }
 
 /** One key for each write, so that saving one can never damage another. */

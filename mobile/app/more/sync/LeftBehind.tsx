@@ -1,7 +1,9 @@
 import { showCount } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, Notice, Page, RowList } from '@/components';
+import { Button, IconButton, Notice, Page, RowList } from '@/components';
+import { confirm, toast } from '@/src/dialogs';
+import { explainFailure } from '@/src/hooks/useForm';
 import { useLeftBehind, type LeftBehind as Found } from '@/src/hooks/useLeftBehind';
 import { queueAsText } from '@/src/offline/describe';
 import { offerText } from '@/src/sharing';
@@ -20,13 +22,22 @@ export function LeftBehindNotice({ left: { queue, failed } }: { left: Found }): 
   );
 }
 
-/** What a removed member had not sent. It can only be read and shared. */
+/** What a removed member had not sent. It can be read, shared and discarded, but never sent. */
 export function LeftBehind(): ReactNode {
-  const { queue } = useLeftBehind();
+  const navigation = useNavigation();
+  const { queue, discard } = useLeftBehind();
+
+  async function askToDiscard(): Promise<void> {
+    const message = 'They are only on this phone. Share them first if the owner still needs them.';
+    if (await confirm({ title: 'Discard all of these?', message, confirmLabel: 'Discard', danger: true }))
+      await discard().then(navigation.goBack, (failure: unknown) => toast(explainFailure(failure).message));
+  }
+
   return (
     <Page
       title="Not sent"
       subtitle="From your earlier dairy"
+      actions={<IconButton danger icon="delete-outline" label="Discard all" onPress={askToDiscard} />}
       scroll={false}
       footer={
         <Button
