@@ -1,5 +1,8 @@
-import { daysAgo, type Account } from '../support/api';
+import { dayOf } from '@dairy/domain';
+import { randomUUID } from 'node:crypto';
+import { daysAgo, today, type Account } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { expectRows } from '../support/report';
 import { pick, Shop, watchNotifications } from '../support/shop';
 
 /** Meera's order for milk, and Vijay to deliver it. */
@@ -120,4 +123,22 @@ test('an overdue stop fails with a reason, and the owner takes it over', async (
   await phone.text('Meera').click();
   await phone.press('Delivered');
   await expect.poll(() => shop.statusOf(order)).toBe('delivered');
+});
+
+test('a route opens on the next stop, and a stop closed on screen keeps its place', async ({ owner, phone }) => {
+  const { shop, milk, order, vijay } = await scene(owner, '2', { stock: '9' });
+  const done = await shop.assign(order, vijay);
+  for (const name of ['Kiran', 'Gita'])
+    await shop.assign(await shop.order(await shop.customer(name), milk, '1'), vijay);
+  const madeAt = Date.now() - 90_000;
+  test.skip(dayOf(madeAt) !== today(), 'No stop can have been closed that long ago today.');
+  const [path, body] = [`/assignments/${done.id}/outcome`, { outcome: 'delivered' }];
+  const write = { key: randomUUID(), method: 'POST', path, body, madeAt: new Date(madeAt).toISOString() };
+  await vijay.call('POST', '/sync/push', { writes: [write] });
+
+  await phone.signIn(vijay);
+  await expectRows(phone.part('stop'), ['Kiran', 'Gita', 'Meera']);
+  await phone.part('stop').filter({ hasText: 'Kiran' }).getByRole('button', { name: 'Delivered' }).click();
+  await expect(phone.text('1 stop left')).toBeVisible();
+  await expectRows(phone.part('stop'), ['Kiran', 'Gita', 'Meera']);
 });

@@ -1,7 +1,7 @@
 import { dayOf, showCount, showDay, type Assignment, type Day } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Column, Contact, IconButton, Inline, NoneYet, Page, RowList, Tag, Txt } from '@/components';
 import { space } from '@/constants/tokens';
 import { useNames, type Names } from '@/src/hooks/useNames';
@@ -46,11 +46,13 @@ function Stop({ stop, today, names }: { stop: Assignment; today: Day; names: Nam
 
 export function MyRoute(): ReactNode {
   const navigation = useNavigation();
-  const { syncNow } = useWork();
+  const { books, syncNow } = useWork();
   const names = useNames();
   const today = useToday();
   const assignments = useRows('assignments');
-  // A closed stop keeps its place and its size, so that a second tap cannot land on the next customer's button.
+  // A stop closed here keeps its place and its size, so that a second tap cannot land on the next customer's button.
+  // Those closed well before the screen opened go last, which leaves the next stop on top.
+  const [longAgo] = useState(() => books.now() - 60_000);
   const stops = useMemo(
     () =>
       sortBy(
@@ -58,9 +60,9 @@ export function MyRoute(): ReactNode {
           ({ withdrawn, date, closedAt }) =>
             !withdrawn && date <= today && (closedAt === null || dayOf(closedAt) === today),
         ),
-        ['date', 'assignedAt', 'id'],
+        [({ closedAt }) => closedAt !== null && closedAt < longAgo, 'date', 'assignedAt', 'id'],
       ),
-    [assignments, today],
+    [assignments, today, longAgo],
   );
   const left = stops.filter(({ outcome }) => outcome === 'pending').length;
   return (
