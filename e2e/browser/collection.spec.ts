@@ -59,7 +59,7 @@ test('an entry is moved, shared and deleted, and the owner reads what happened',
   await expectEntries(owner, []);
   await phone.tab('History');
   await phone.press('Deleted entries');
-  await expect(phone.part('change')).toHaveText(/Deleted by Asha.*₹450\.00/s);
+  await expect(phone.part('change')).toHaveText(/^\d · .*₹450\.00.*Deleted by Asha/s);
 });
 
 test('History reaches past the cache, where an entry can still be edited', async ({ owner, phone }) => {

@@ -18,6 +18,9 @@ test('acceptance check 1: new account, empty business', async ({ phone }) => {
   await phone.fill({ Name: 'Ramesh' });
   await phone.press('Save');
   await expect(phone.button('Set a milk rate')).toBeVisible();
+  await phone.tab('Collection');
+  await expect(phone.text('No milk yet today')).toBeVisible();
+  await expect(phone.page.getByLabel('Add collection')).toHaveCount(1);
 });
 
 test('acceptance check 4: utilisation', async ({ owner, phone }) => {

@@ -63,7 +63,14 @@ export function Tabs({ role }: { role: Role }): ReactNode {
         tabBarActiveTintColor: palette.text,
         tabBarInactiveTintColor: palette.muted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: typeface.regular, fontSize: 11, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: typeface.regular,
+          fontSize: 11,
+          lineHeight: 16,
+          // The label may use its tab's padding, or a narrow phone cuts "Dashboard" short.
+          marginHorizontal: -5,
+          maxWidth: 80,
+        },
         tabBarStyle: {
           height: 58 + insets.bottom,
           borderTopColor: palette.hairline,

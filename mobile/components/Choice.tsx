@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { corner, space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 import { Labelled, type LabelledProps } from './Labelled';
@@ -26,6 +26,14 @@ export function Choice<Value extends string | number>({
   const palette = usePalette();
   const tabs = variant === 'tabs';
   const chips = variant === 'chips';
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+
+  /** A screen can open on a chip that lies past its edge, such as "This month". */
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const beyond = layout.x + layout.width + space.page - width;
+    if (beyond > 0) scroller.current?.scrollTo({ x: beyond, animated: false });
+  }
 
   const items = options.map((option) => {
     const chosen = option.value === value;
@@ -43,6 +51,7 @@ export function Choice<Value extends string | number>({
         {...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
         disabled={disabled}
         onPress={() => onChange(option.value)}
+        onLayout={chips && chosen ? reveal : undefined}
         style={!chips && styles.share}
       >
         <View style={face}>
@@ -78,6 +87,7 @@ export function Choice<Value extends string | number>({
       >
         {chips ? (
           <ScrollView
+            ref={scroller}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"

@@ -21,7 +21,7 @@ export function FieldFace({ text, icon, muted, error, focused }: FieldFaceProps)
     <View
       style={[
         fieldBox(palette, { error, focused }),
-        { minHeight: touchTarget + 2, paddingHorizontal: space.md, gap: space.xs },
+        { minHeight: touchTarget + 2, paddingLeft: space.md, paddingRight: space.sm },
       ]}
     >
       <Txt muted={muted} style={{ flex: 1, paddingVertical: space.xs }}>

@@ -12,6 +12,8 @@ const GAP = 10;
 export interface ListRowProps {
   title: string;
   detail?: string;
+  /** A last line, which also runs under the figures. */
+  note?: string;
   avatar?: AvatarProps;
   value?: string;
   subValue?: string;
@@ -31,6 +33,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   detail,
+  note,
   avatar,
   value,
   subValue,
@@ -71,6 +74,11 @@ export function ListRow({
                 )}
               </View>
             )}
+            {!!note && (
+              <Txt size={14} muted>
+                {note}
+              </Txt>
+            )}
           </View>
           {chevron && <Icon name="chevron-right" size={20} color={palette.muted} />}
         </Touch>
@@ -96,5 +104,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   pair: { flexDirection: 'row', gap: space.sm },
   figure: { maxWidth: '65%' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs, top: -2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs, top: -6 },
 });

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -79,15 +80,7 @@ export function Page({
           ) : (
             <ListEndRoom value={endRoom}>{children}</ListEndRoom>
           )}
-          {fab && (
-            <Touch
-              aria-label={fab.label}
-              onPress={fab.onPress}
-              style={[styles.fab, { backgroundColor: palette.action }]}
-            >
-              <Icon name={fab.icon ?? 'plus'} size={28} color={palette.onFill} />
-            </Touch>
-          )}
+          {fab && <RoundButton {...fab} />}
         </View>
         {footer ? (
           <View style={{ borderTopWidth: 1, borderColor: palette.hairline }}>
@@ -96,6 +89,17 @@ export function Page({
         ) : null}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+function RoundButton({ label, icon = 'plus', onPress }: NonNullable<PageProps['fab']>): ReactNode {
+  const palette = usePalette();
+  // A browser keeps the other tabs in the page, where two buttons would answer to one name.
+  const name = useIsFocused() ? label : undefined;
+  return (
+    <Touch aria-label={name} onPress={onPress} style={[styles.fab, { backgroundColor: palette.action }]}>
+      <Icon name={icon} size={28} color={palette.onFill} />
+    </Touch>
   );
 }
 

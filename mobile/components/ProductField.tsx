@@ -34,7 +34,7 @@ export function ProductField({ label = 'Product', onSaleOnly, ...field }: Produc
   return (
     <PickerField
       label={label}
-      placeholder="Product"
+      placeholder={field.hideLabel ? 'Product' : undefined}
       options={options}
       onAdd={(name) => navigation.navigate('ProductForm', { name })}
       {...field}

@@ -34,7 +34,8 @@ export function Tag({ label, icon, danger, filled, onPress }: TagProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  box: { alignItems: 'flex-start', flexShrink: 1 },
+  // Plain and pressable tags take the same height in a line.
+  box: { alignItems: 'flex-start', justifyContent: 'center', flexShrink: 1, paddingVertical: space.xs },
   // The room for a thumb reaches into the padding around it.
   pressable: { marginVertical: -space.sm },
   pill: {

@@ -10,18 +10,13 @@ const VERBS: Record<EntryChange['kind'], string> = { edit: 'Edited', delete: 'De
 export function ChangeRow({ change: { kind, memberId, at, before } }: { change: EntryChange }): ReactNode {
   const member = useRow('members', memberId);
   const supplier = useRow('suppliers', before.supplierId);
-  const detail = [
-    showInstant(at),
-    `Was ${showReading(before)}`,
-    `${showMoney(before.amount)} at ${showMoney(before.rate)} a litre`,
-    supplier ? showSupplier(supplier) : 'A deleted supplier',
-    showTurn(before),
-  ];
-  return (
-    <ListRow
-      testID="change"
-      title={`${VERBS[kind]} by ${member?.name ?? 'a former member'}`}
-      detail={detail.join('\n')}
-    />
-  );
+  const who = `${VERBS[kind]} by ${member?.name ?? 'a former member'}`;
+  const whose = supplier ? showSupplier(supplier) : 'A deleted supplier';
+  const values = [`Was ${showReading(before)}`, `${showMoney(before.amount)} at ${showMoney(before.rate)} a litre`];
+  // Deleted entries are listed together, and are looked for by their farmer.
+  const [title, ...detail] =
+    kind === 'delete'
+      ? [whose, showTurn(before), ...values, `${who}, ${showInstant(at)}`]
+      : [who, showInstant(at), ...values, whose, showTurn(before)];
+  return <ListRow testID="change" title={title} detail={detail.join('\n')} />;
 }

@@ -68,7 +68,7 @@ function EntryFacts({ entry }: { entry: Collection }): ReactNode {
     const message = `${showSupplier(supplier)}: ${showQuantity(entry.litres)}, ${showMoney(entry.amount)}. It leaves the totals and the report.`;
     if (!(await confirm({ title: 'Delete this entry?', message, confirmLabel: 'Delete', danger: true }))) return;
     if (!(await write('deleteCollection', { ifRev: entry.rev }, aimAt(books, entry)))) return;
-    toast('Entry deleted.');
+    toast('Entry deleted');
     navigation.goBack();
   }
 

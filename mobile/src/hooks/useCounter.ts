@@ -199,7 +199,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
       : write('deleteCollection', { ifRev: entry.rev }, aimAt(books, entry)));
     if (!undone) return;
     setLast(null);
-    if (before) toast('The old values are back.');
+    if (before) toast('The old values are back');
     else desk.giveBack({ ...last.typed, id: uuid(), note: 'Undone. Correct it, or clear it.' });
     setFocus({ field: 'supplier' });
   }

@@ -70,7 +70,7 @@ function OneEntryPage({ start, fixId, reason }: { start: Typed; fixId?: string; 
   const [desk] = useState(() => new Desk(books.now, start));
   const leave = useLeaveGuard(useStore(desk.state, ({ typed }) => typed !== start));
   function onSaved(): void {
-    toast('Entry saved.');
+    toast('Entry saved');
     leave();
   }
   const form = useCounter({ desk, flush: () => undefined }, { fixId, onSaved });

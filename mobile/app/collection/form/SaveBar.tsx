@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   sum: { flex: 1, borderRadius: corner.md, paddingHorizontal: space.md, paddingTop: 3 },
   amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm, marginTop: -4 },
   last: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.sm },
-  lastWords: { flex: 1, minWidth: 100 },
+  lastWords: { flex: 1, minWidth: 88 },
 });

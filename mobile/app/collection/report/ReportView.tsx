@@ -17,7 +17,7 @@ import {
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { Blank, DayBars, Heading, ListRow, Notice, RangeField, RowList, SearchField, Txt } from '@/components';
+import { Blank, DayBars, Heading, ListRow, Notice, RangeField, RowList, SearchField } from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
@@ -110,11 +110,7 @@ function SupplierLine({ line, onPress }: SupplierLineProps): ReactNode {
       value={showMoney(line.amount)}
       detail={[line.village, showCount(line.entries, 'entry', 'entries')].filter(Boolean).join(' · ')}
       subValue={showQuantity(line.litres)}
-      tags={
-        <Txt size={14} muted>
-          Fat {showPercent(line.fatPct)} · SNF {showPercent(line.snfPct)} · {showMoney(line.rate)} a litre
-        </Txt>
-      }
+      note={`Fat ${showPercent(line.fatPct)} · SNF ${showPercent(line.snfPct)} · ${showMoney(line.rate)} a litre`}
       onPress={onPress}
     />
   );

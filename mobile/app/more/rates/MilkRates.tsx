@@ -10,7 +10,7 @@ import {
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Blank, Button, Choice, Heading, ListRow, Page, RowList, Split, SyncBadge, Tag, Txt } from '@/components';
+import { Blank, Button, Choice, Heading, ListRow, Page, RowList, Split, SyncBadge, Tag } from '@/components';
 import { useHasSynced, useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 
@@ -40,15 +40,13 @@ export function MilkRates(): ReactNode {
       testID="rate-card"
       avatar={{ icon: card.chart ? 'table' : 'calculator-variant-outline' }}
       {...showTerms(card)}
+      note={`From ${showDay(card.effectiveFrom)}`}
       tags={
         <>
-          <Txt size={14} muted>
-            From {showDay(card.effectiveFrom)}
-          </Txt>
+          <SyncBadge id={card.id} />
           {inEffect(cards, card.effectiveFrom) !== card && <Tag label="replaced" />}
         </>
       }
-      trailing={<SyncBadge id={card.id} />}
       onPress={() => navigation.navigate('RateCardDetail', { cardId: card.id })}
     />
   );

@@ -32,7 +32,6 @@ import {
   RangeField,
   RowList,
   toast,
-  Txt,
   Working,
 } from '@/components';
 import { useRange } from '@/src/hooks/useRange';
@@ -165,11 +164,7 @@ function RepricedLine({ entry, rate, amount, supplier }: Repriced & { supplier?:
       title={supplier?.name ?? 'Unknown supplier'}
       value={amount === undefined ? undefined : showDifference(amount - entry.amount)}
       detail={[supplier?.village, showTurn(entry)].filter(Boolean).join(' · ')}
-      tags={
-        <Txt size={14} muted>
-          {working}
-        </Txt>
-      }
+      note={working}
     />
   );
 }

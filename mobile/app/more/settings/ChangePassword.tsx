@@ -15,7 +15,7 @@ export function ChangePassword(): ReactNode {
   const next = useRef<TextInput>(null);
   const form = useCallForm({ password: '', newPassword: '' }, accountInputs.changePassword, async (body, leave) => {
     await client.call('POST', '/auth/password', acknowledgement, { body });
-    toast('Password changed.');
+    toast('Password changed');
     leave();
   });
   return (

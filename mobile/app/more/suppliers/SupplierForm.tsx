@@ -65,7 +65,7 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
       ? form.save('editSupplier', { ...changes, ifRev: saved.rev }, { targetId, replaces })
       : form.save('addSupplier', { ...body, id: start.id }, { replaces }));
     if (!supplier) return;
-    toast(`Saved ${showSupplier(supplier)}.`);
+    toast(`Saved ${showSupplier(supplier)}`);
     leave();
   }
 
@@ -74,7 +74,7 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
     if (!(await confirm({ title: 'Delete this supplier?', message, confirmLabel: 'Delete', danger: true }))) return;
     const result = await write('deleteSupplier', { ifRev: supplier.rev }, { targetId });
     if (!result) return;
-    toast(`${showSupplier(supplier)} is ${result.deleted ? 'deleted' : 'archived'}.`);
+    toast(`${showSupplier(supplier)} is ${result.deleted ? 'deleted' : 'archived'}`);
     leave();
   }
 

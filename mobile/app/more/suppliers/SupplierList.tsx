@@ -64,7 +64,7 @@ function ListedSupplier({ supplier }: { supplier: Supplier }): ReactNode {
 
   async function restore(): Promise<void> {
     if (await write('editSupplier', { archived: false, ifRev: rev }, { targetId: id }))
-      toast(`${showSupplier(supplier)} is restored.`);
+      toast(`${showSupplier(supplier)} is restored`);
   }
 
   return (

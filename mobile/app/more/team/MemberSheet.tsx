@@ -38,7 +38,7 @@ export function MemberSheet({ member, lastSync, onClose, onRemoved }: MemberShee
     if (!(await confirm(question))) return;
     await client.call('DELETE', `/members/${member.id}`, z.object({ id: z.string() }));
     onClose();
-    toast(`${member.name} was removed.`);
+    toast(`${member.name} was removed`);
     onRemoved();
     // Their stops were reopened on the server.
     void syncNow();
