@@ -44,6 +44,8 @@ export function RowList<Item>({
       ListFooterComponent={footer ? <Column style={{ paddingTop: space.md }}>{footer}</Column> : null}
       ListEmptyComponent={empty}
       refreshControl={refreshControl}
+      // As on phones. The web's default draws twice as many rows out of sight before the first paint.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       // Left on, a row added at the top would arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { lineHeights, maxFontScale, typeface, type TextSize } from '@/constants/tokens';
-import { usePalette } from '@/src/theme';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { lineHeights, maxFontScale, palettes, typeface, type TextSize } from '@/constants/tokens';
+import { useColourMode } from '@/src/theme';
 
 interface TxtProps extends TextProps {
   size?: TextSize;
@@ -13,22 +14,26 @@ interface TxtProps extends TextProps {
 }
 
 export function Txt({ size = 16, semibold, muted, danger, color, align, style, ...rest }: TxtProps): ReactNode {
-  const palette = usePalette();
+  const mode = useColourMode();
   return (
     <Text
       // Large text is easy to read already, and doubled it would leave no room for anything else.
       maxFontSizeMultiplier={size >= 20 ? 1.4 : maxFontScale}
       style={[
-        {
-          fontFamily: semibold ? typeface.semibold : typeface.regular,
-          fontSize: size,
-          lineHeight: lineHeights[size],
-          color: color ?? (danger ? palette.danger : muted ? palette.muted : palette.text),
-          textAlign: align,
-        },
+        sizes[size],
+        semibold ? faces.semibold : faces.regular,
+        color ? { color } : inks[mode][danger ? 'danger' : muted ? 'muted' : 'text'],
+        align && { textAlign: align },
         style,
       ]}
       {...rest}
     />
   );
 }
+
+// Made once, since a screen has hundreds of texts. In a browser these become classes, which cost far less than inline styles.
+const sizes = StyleSheet.create(mapValues(lineHeights, (lineHeight, size) => ({ fontSize: Number(size), lineHeight })));
+const faces = StyleSheet.create(mapValues(typeface, (fontFamily) => ({ fontFamily })));
+const inks = mapValues(palettes, ({ text, muted, danger }) =>
+  StyleSheet.create({ text: { color: text }, muted: { color: muted }, danger: { color: danger } }),
+);

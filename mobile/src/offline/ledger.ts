@@ -104,11 +104,15 @@ export class Ledger {
   find<T extends Table>(table: T, where: Partial<Row<T>>, limit = Infinity): Row<T>[] {
     const { date } = where as { date?: string };
     const fields = Object.keys(where) as (keyof Row<T>)[];
+    // The narrowest field is named last. Trying it alone first keeps the replay of a long queue quick.
+    const last = fields.at(-1);
+    const wanted = last && where[last];
     const found: Row<T>[] = [];
     for (const part of date && isDated(table)
       ? this.partsBetween(table, { from: date, to: date })
       : this.parts[table].values()) {
       for (const row of part.rows.values() as Iterable<Row<T>>) {
+        if (last && row[last] !== wanted) continue;
         if (!row.deleted && fields.every((field) => row[field] === where[field]) && found.push(row) >= limit)
           return found;
       }

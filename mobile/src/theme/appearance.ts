@@ -1,4 +1,4 @@
-import { Appearance, Platform, useColorScheme } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { create } from 'zustand';
 import { palettes, type ColourMode, type Colours } from '@/constants/tokens';
 import { deviceStorage } from '@/src/platform/storage';
@@ -7,6 +7,7 @@ export type AppearanceChoice = ColourMode | 'system';
 
 interface AppearanceState {
   appearance: AppearanceChoice;
+  system: ColourMode;
   loaded: boolean;
   /** Applies at once, and rejects if the choice could not be stored. */
   setAppearance: (appearance: AppearanceChoice) => Promise<void>;
@@ -14,8 +15,11 @@ interface AppearanceState {
 
 const storageKey = 'appearance';
 
+const systemMode = (): ColourMode => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
 export const useAppearance = create<AppearanceState>(() => ({
   appearance: 'system',
+  system: systemMode(),
   loaded: false,
   setAppearance: (appearance) => {
     apply(appearance);
@@ -24,9 +28,9 @@ export const useAppearance = create<AppearanceState>(() => ({
 }));
 
 function apply(appearance: AppearanceChoice): void {
-  useAppearance.setState({ appearance, loaded: true });
   // The keyboard and the date picker are the system's, and follow only this.
   if (Platform.OS !== 'web') Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  useAppearance.setState({ appearance, system: systemMode(), loaded: true });
 }
 
 deviceStorage.multiGet([storageKey]).then(
@@ -34,11 +38,13 @@ deviceStorage.multiGet([storageKey]).then(
   () => apply('system'),
 );
 
+// One listener for all. With `useColorScheme`, each of a screen’s hundreds of texts would add its own.
+Appearance.addChangeListener(() => useAppearance.setState({ system: systemMode() }));
+
+const modeOf = ({ appearance, system }: AppearanceState): ColourMode => (appearance === 'system' ? system : appearance);
+
 export function useColourMode(): ColourMode {
-  const system = useColorScheme();
-  const appearance = useAppearance((state) => state.appearance);
-  if (appearance !== 'system') return appearance;
-  return system === 'dark' ? 'dark' : 'light';
+  return useAppearance(modeOf);
 }
 
 export function usePalette(): Colours {
