@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   pair: { flexDirection: 'row', gap: space.sm },
   figure: { maxWidth: '65%' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs, top: -6 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs, top: -2 },
 });
