@@ -4,6 +4,7 @@ import { space } from '@/constants/tokens';
 import { Column } from './Layout';
 import { ListEndRoom } from './Page';
 import { usePullToRefresh } from './usePullToRefresh';
+import { WhileInSight } from './WhileInSight';
 
 interface RowListProps<Item> {
   data: readonly Item[];
@@ -34,23 +35,25 @@ export function RowList<Item>({
   const endRoom = useContext(ListEndRoom);
   const refreshControl = usePullToRefresh(onRefresh);
   return (
-    <FlashList
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderRow(item, index)}
-      getItemType={typeOf}
-      ListHeaderComponent={
-        header ? <Column style={{ paddingTop: space.page, paddingBottom: space.xs }}>{header}</Column> : null
-      }
-      ListFooterComponent={footer ? <Column style={{ paddingTop: space.md }}>{footer}</Column> : null}
-      ListEmptyComponent={empty}
-      refreshControl={refreshControl}
-      // As on phones. The web's default draws twice as many rows out of sight before the first paint.
-      drawDistance={250}
-      keyboardShouldPersistTaps="handled"
-      // Left on, a row added at the top would arrive out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: space.page, paddingBottom: endRoom }}
-      {...list}
-    />
+    <WhileInSight>
+      <FlashList
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        getItemType={typeOf}
+        ListHeaderComponent={
+          header ? <Column style={{ paddingTop: space.page, paddingBottom: space.xs }}>{header}</Column> : null
+        }
+        ListFooterComponent={footer ? <Column style={{ paddingTop: space.md }}>{footer}</Column> : null}
+        ListEmptyComponent={empty}
+        refreshControl={refreshControl}
+        // As on phones. The web's default draws twice as many rows out of sight before the first paint.
+        drawDistance={250}
+        keyboardShouldPersistTaps="handled"
+        // Left on, a row added at the top would arrive out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: space.page, paddingBottom: endRoom }}
+        {...list}
+      />
+    </WhileInSight>
   );
 }
