@@ -74,7 +74,7 @@ test('a waiting move out of a day older than the cache marks the report as incom
   await report.expectNotes(OFFLINE, /^Incomplete: the figures for older days wait for 1 change to sync\.$/);
 
   await phone.page.unroute('**/sync/push');
-  await phone.press('Retry');
+  await phone.reconnect();
   await report.expectTotals('10 L', '₹420.00');
   await report.expectNotes();
 });

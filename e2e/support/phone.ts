@@ -69,14 +69,19 @@ export class Phone {
     await this.page.context().setOffline(offline);
   }
 
+  /** The signal comes back, which makes the app sync at once. */
+  async reconnect() {
+    await this.setOffline(true);
+    await this.setOffline(false);
+  }
+
   /** Cuts off the API but not the app's own files, so that a reload is a restart with no signal. Gives the way back. */
   async blockApi() {
     const isApi = (url: URL) => !url.pathname.startsWith('/app');
     await this.page.context().route(isApi, (route) => route.abort());
     return async () => {
       await this.page.context().unroute(isApi);
-      await this.setOffline(true);
-      await this.setOffline(false);
+      await this.reconnect();
     };
   }
 }
