@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import type { Instant } from './dates';
 import { dayField, LIMITS } from './fields';
 import type { Packed } from './pack';
+import { writeRoutes, type Mutation } from './routes';
 import { ROLES, type Assignment, type Order, type Row, type Table } from './tables';
 import type { ApiRow } from './wire';
 import { awaitsDelivery } from './writes/deliveries';
@@ -75,6 +77,18 @@ export const pullReply = z.object({
 export type PushedWrite = z.infer<typeof pushInput>['writes'][number];
 export type PushReply = z.infer<typeof pushReply>;
 export type PullReply = z.infer<typeof pullReply>;
+
+/** A write as `/sync/push` takes it. */
+export function pushedWrite(
+  key: string,
+  mutation: Mutation,
+  body: unknown,
+  madeAt: Instant,
+  targetId = '',
+): PushedWrite {
+  const { method, path } = writeRoutes[mutation];
+  return { key, method, path: path.replace(':id', targetId), body, madeAt: new Date(madeAt).toISOString() };
+}
 
 /** Work still to do or money still to come. A phone holds these however old they are. */
 export function isUnsettled(table: Table, row: Row): boolean {

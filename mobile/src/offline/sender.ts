@@ -3,7 +3,7 @@ import {
   LAST_DAY,
   pullReply,
   pushReply,
-  writeRoutes,
+  pushedWrite,
   type Day,
   type PullReply,
   type PushedWrite,
@@ -125,15 +125,9 @@ export class Sender {
   /** Gives the writes that the server left for later. */
   private async pushBatch(batch: PendingWrite[], keys: Map<string, string>): Promise<PendingWrite[]> {
     const writes = batch.map(({ key, mutation, targetId = '', payload, createdAt, after }): PushedWrite => {
-      const { method, path } = writeRoutes[mutation];
       const afterKeys = after.flatMap((id) => keys.get(id) ?? []);
-      const madeAt = new Date(createdAt).toISOString();
       return {
-        key,
-        method,
-        path: path.replace(':id', targetId),
-        body: payload,
-        madeAt,
+        ...pushedWrite(key, mutation, payload, createdAt, targetId),
         after: afterKeys.length ? afterKeys : undefined,
       };
     });

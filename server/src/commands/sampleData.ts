@@ -4,7 +4,7 @@ import {
   shiftDay,
   startOfDay,
   toFixed,
-  writeRoutes,
+  pushedWrite,
   type BodyOf,
   type Day,
   type Instant,
@@ -34,9 +34,7 @@ export function sampleWrites(now: Instant, driverId: string): PushedWrite[] {
   let madeAt = timeOn(firstDay, 5);
 
   function send<M extends Mutation>(mutation: M, body: BodyOf<M>, targetId = ''): void {
-    const { method, path } = writeRoutes[mutation];
-    const at = new Date(madeAt).toISOString();
-    writes.push({ key: randomUUID(), method, path: path.replace(':id', targetId), body, madeAt: at });
+    writes.push(pushedWrite(randomUUID(), mutation, body, madeAt, targetId));
   }
   function create<M extends Mutation>(mutation: M, body: Omit<BodyOf<M>, 'id'>, targetId?: string): string {
     const id = randomUUID();
