@@ -1,28 +1,28 @@
-import type { Columns } from './columns';
-import { tables, type Row, type Table } from './tables';
-
-type PackedColumn = unknown[] | { all: unknown } | { words: unknown[]; at: number[] };
+import { instant, type Columns } from './columns';
+import { packColumn, unpackColumn, type PackedColumn } from './packColumn';
+import { tables, type Collection, type Row, type Table } from './tables';
 
 /** Rows laid out by column, with repeated values written once. Sync pages and the phone's cache both use it. */
 export interface Packed {
   count: number;
-  columns: Record<string, PackedColumn>;
+  /** `follows` stands for the amounts of entries, if each is its litres times its rate. */
+  columns: Record<string, PackedColumn | { follows: true }>;
 }
 
-function packColumn(values: unknown[], isText: boolean): PackedColumn {
-  if (values.every((value) => value === values[0])) return { all: values[0] ?? null };
-  if (!isText) return values;
-  const places = new Map<unknown, number>();
-  const at = values.map((value) => places.get(value) ?? places.set(value, places.size).size - 1);
-  return places.size < values.length * 0.9 ? { words: [...places.keys()], at } : values;
-}
+/** This prices nothing. An amount is left out only where this gives the very one that is stored. */
+const likelyAmount = ({ litres, rate }: Collection): number => Math.round((litres * rate) / 100);
 
 export function packRows<T extends Table>(table: T, rows: readonly Row<T>[], hidden: readonly string[] = []): Packed {
   const columns: Packed['columns'] = {};
-  for (const [name, { holds }] of Object.entries(tables[table] as Columns)) {
+  for (const [name, column] of Object.entries(tables[table] as Columns)) {
     if (hidden.includes(name)) continue;
     const values = rows.map((row) => row[name as keyof Row<T>]);
-    columns[name] = packColumn(values, holds === 'text');
+    const follows =
+      table === 'collections' &&
+      name === 'amount' &&
+      (rows as unknown as Collection[]).every((entry) => entry.amount === likelyAmount(entry));
+    const kind = column === instant ? 'time' : column.holds === 'text' ? 'text' : 'other';
+    columns[name] = follows ? { follows } : packColumn(values, kind);
   }
   return { count: rows.length, columns };
 }
@@ -40,7 +40,8 @@ export function unpackRows<T extends Table>(table: T, { count, columns }: Packed
   for (const name of names) {
     const column = columns[name];
     if (!column || 'all' in column) continue;
-    const values = Array.isArray(column) ? column : column.at.map((place) => column.words[place]);
+    // Litres and rate come before the amount, so they are filled in by now.
+    const values = 'follows' in column ? (rows as unknown as Collection[]).map(likelyAmount) : unpackColumn(column);
     if (values.length !== count) throw new Error(`Column ${name} of ${table} has the wrong length.`);
     for (let index = 0; index < count; index++) rows[index]![name] = values[index];
   }

@@ -79,7 +79,7 @@ describe('a long history', () => {
   beforeAll(async () => {
     owner = await guest.startBusiness();
     await addCard(owner);
-    entries = await fillHistory(owner, 150, 35, { rateOverride: null });
+    entries = await fillHistory(owner, 240, 35, { rateOverride: null });
   }, 120_000);
   const between = (newest, oldest) =>
     idsOf(entries.filter(({ date }) => date <= daysAgo(newest) && date >= daysAgo(oldest)));
@@ -88,11 +88,11 @@ describe('a long history', () => {
     const first = await pull(owner);
     expect([first.floor, first.more, idsIn(first, 'collections')]).toEqual([TODAY, true, []]);
     const second = await pull(owner, { since: first.cursor });
-    expect([second.floor, second.more, second.replace]).toEqual([daysAgo(27), true, false]);
-    expect(idsIn(second, 'collections')).toEqual(between(1, 27));
+    expect([second.floor, second.more, second.replace]).toEqual([daysAgo(30), true, false]);
+    expect(idsIn(second, 'collections')).toEqual(between(1, 30));
     const third = await pull(owner, { since: second.cursor });
     expect([third.floor, third.more]).toEqual([FIRST_DAY, false]);
-    expect(idsIn(third, 'collections')).toEqual(between(28, 35));
+    expect(idsIn(third, 'collections')).toEqual(between(31, 35));
   });
 
   it('stops at `keep`, and starts from the phone’s own floor', async () => {
@@ -111,8 +111,8 @@ describe('a long history', () => {
       owner.ok('PATCH', `/collections/${moved.id}`, { date: daysAgo(36) }),
     ]);
     await owner.ok('PATCH', `/collections/${moved.id}`, { date: moved.date });
-    expect(report.totals).toMatchObject({ entries: 5250, litres: '52500.00', amount: '2205000.00', fatPct: '4.5' });
-    expect(report.suppliers.map(({ amount }) => amount)).toEqual(Array(150).fill('14700.00'));
+    expect(report.totals).toMatchObject({ entries: 8400, litres: '84000.00', amount: '3528000.00', fatPct: '4.5' });
+    expect(report.suppliers.map(({ amount }) => amount)).toEqual(Array(240).fill('14700.00'));
   });
 
   it('is replaced when more has changed than a page should hold', async () => {
@@ -121,8 +121,8 @@ describe('a long history', () => {
     await owner.ok('POST', '/collections/reprice', {
       from: daysAgo(35),
       to: TODAY,
-      entries: 5250,
-      difference: '52500',
+      entries: 8400,
+      difference: '84000',
     });
     expect(await pull(owner, { since: cursor })).toMatchObject({ replace: true, restored: false, floor: TODAY });
   });

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { liveRows, type Scope } from '../storage/records';
 import { runCached } from '../storage/statements';
 
-const ROWS_OF_OLDER_DAYS = 4000;
+const ROWS_OF_OLDER_DAYS = 7000;
 
 /** The date of each of the `count` newest rows before a day, newest first. */
 async function datesBefore(scope: Scope, tables: DatedTable[], day: Day, count: number): Promise<Day[]> {
