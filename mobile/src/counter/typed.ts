@@ -8,7 +8,7 @@ import {
   type Instant,
   type Turn,
 } from '@dairy/domain';
-import { v4 as uuid } from 'uuid';
+import { nextId } from '@/src/services/ids';
 
 export const READING_FIELDS = ['litres', 'fatPct', 'snfPct', 'rateOverride'] as const;
 export type Readings = Record<(typeof READING_FIELDS)[number], string>;
@@ -44,7 +44,7 @@ function isSameTurn(a: Turn, b: Turn): boolean {
 
 export function blankEntry({ date, shift }: Turn, setIn: Turn | null): Typed {
   const fields = { supplier: '', litres: '', fatPct: '', snfPct: '', rateOverride: '' };
-  return { ...fields, id: uuid(), supplierId: null, date, shift, setIn, keptIn: null, editing: null };
+  return { ...fields, id: nextId(), supplierId: null, date, shift, setIn, keptIn: null, editing: null };
 }
 
 export function hasReadings(typed: Readings): boolean {

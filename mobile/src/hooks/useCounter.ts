@@ -12,7 +12,6 @@ import {
 } from '@dairy/domain';
 import pickBy from 'lodash/pickBy';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
 import type { DeskState } from '@/src/counter/desk';
 import type { Counter } from '@/src/counter/draft';
@@ -21,6 +20,7 @@ import { aimAt } from '@/src/counter/start';
 import { isBlank, needsTurn, READING_FIELDS, readingsOf, type EntryField, type Typed } from '@/src/counter/typed';
 import { confirm, toast, type Question } from '@/src/dialogs';
 import { tick } from '@/src/platform/haptics';
+import { nextId } from '@/src/services/ids';
 import { useRange } from './useRange';
 import { useCachedRange, useRows } from './useRecords';
 import { useClock, useToday, useWork } from './useSession';
@@ -200,7 +200,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
     if (!undone) return;
     setLast(null);
     if (before) toast('The old values are back');
-    else desk.giveBack({ ...last.typed, id: uuid(), note: 'Undone. Correct it, or clear it.' });
+    else desk.giveBack({ ...last.typed, id: nextId(), note: 'Undone. Correct it, or clear it.' });
     setFocus({ field: 'supplier' });
   }
 

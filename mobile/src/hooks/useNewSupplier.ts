@@ -1,7 +1,7 @@
 import type { Supplier } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { v4 as uuid } from 'uuid';
+import { nextId } from '@/src/services/ids';
 import type { CounterForm } from './useCounter';
 
 export type AddSupplier = (start: Partial<Supplier>) => void;
@@ -17,7 +17,7 @@ export function useNewSupplier({ suppliers, choose }: CounterForm): AddSupplier 
     choose(added);
   }, [suppliers, choose]);
   return (start) => {
-    awaited.current = uuid();
+    awaited.current = nextId();
     navigation.navigate('SupplierForm', { start: { ...start, id: awaited.current } });
   };
 }

@@ -1,8 +1,8 @@
 import { fromApi, type ApiRow, type BodyOf, type Mutation, type Row, type Table } from '@dairy/domain';
 import mapValues from 'lodash/mapValues';
 import { useRef, useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import { confirm, toast, type Question } from '@/src/dialogs';
+import { nextId } from '@/src/services/ids';
 import { useForm, useLeaveGuard, type Form } from './useForm';
 import { useRow, useWriteToFix } from './useRecords';
 
@@ -43,7 +43,7 @@ export function useWriteForm<T extends Table, Values extends object>(
   const held = useRow(table, targetId);
   const [target] = useState(() => held ?? (basis && fromApi(table, basis)));
   // Writes that wait for a refused one name its id.
-  const [newId] = useState(() => String(fix?.payload.id ?? uuid()));
+  const [newId] = useState(() => String(fix?.payload.id ?? nextId()));
   const form = useForm<Values>(() =>
     fix
       ? fromPayload(

@@ -1,6 +1,6 @@
 import { dayOf, type Day, type Instant } from '@dairy/domain';
-import { v4 as uuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { nextKey } from '@/src/services/ids';
 import { takingTurns } from '@/src/services/turns';
 import { Cache } from './cache';
 import type { KeyValueStore } from './keys';
@@ -72,7 +72,7 @@ export class Holdings {
   stamp(writes: readonly NewWrite[]): PendingWrite[] {
     const last = this.state.getState().writes.at(-1)?.order ?? 0;
     const failuresBefore = this.status.state.getState().failures;
-    return writes.map((write, index) => ({ ...write, key: uuid(), order: last + 1 + index, failuresBefore }));
+    return writes.map((write, index) => ({ ...write, key: nextKey(), order: last + 1 + index, failuresBefore }));
   }
 
   /** Stores a write without showing it. When storage is full, the cache gives way to the queue. */

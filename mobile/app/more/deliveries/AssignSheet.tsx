@@ -1,9 +1,9 @@
 import { mayDeliver } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
 import { inNameOrder, PickerSheet } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
+import { nextId } from '@/src/services/ids';
 
 export function AssignSheet({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
   const write = useWrite();
@@ -16,7 +16,7 @@ export function AssignSheet({ orderId, onClose }: { orderId: string; onClose: ()
         title: name,
         detail: role === 'owner' ? 'Owner' : 'Delivery staff',
       }))}
-      onChange={(memberId) => void write('assignOrder', { id: uuid(), memberId }, { targetId: orderId })}
+      onChange={(memberId) => void write('assignOrder', { id: nextId(), memberId }, { targetId: orderId })}
       onClose={onClose}
     />
   );

@@ -11,13 +11,13 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
 import { useMemo, useState, type ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
 import type { ScreenProps } from '@/app/params';
 import { Button, Choice, confirm, DateField, Notice, Page, toast } from '@/components';
 import { useForm, useLeaveGuard } from '@/src/hooks/useForm';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import type { Books } from '@/src/offline/books';
+import { nextId } from '@/src/services/ids';
 import { formulaBody, valuesOfBody, valuesOfCard, type CardValues, type TermValues } from './cardValues';
 import { ChartFields } from './ChartFields';
 import { FormulaFields } from './FormulaFields';
@@ -40,7 +40,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
   const fixing = refused?.payload as BodyOf<'addRateCard'> | undefined;
   const currentTerms = (type: MilkType): TermValues => valuesOfCard(cardInEffect(cards, type, today));
   // Entries that wait for a refused card name it by its id.
-  const [id] = useState(() => fixing?.id ?? uuid());
+  const [id] = useState(() => fixing?.id ?? nextId());
   const form = useForm<CardValues>(() =>
     fixing
       ? { ...valuesOfBody(fixing), milkType: fixing.milkType, effectiveFrom: fixing.effectiveFrom }

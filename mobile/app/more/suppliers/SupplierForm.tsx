@@ -10,12 +10,12 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import pickBy from 'lodash/pickBy';
 import { useState, type ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
 import type { ScreenProps } from '@/app/params';
 import { Blank, Button, Choice, confirm, IconButton, Notice, Page, Split, TextField, toast } from '@/components';
 import { useForm, useLeaveGuard } from '@/src/hooks/useForm';
 import { useRow, useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
+import { nextId } from '@/src/services/ids';
 
 type Values = Record<'name' | 'number' | 'phone' | 'village', string> & { milkType: MilkType };
 
@@ -41,7 +41,7 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
   // As the user saw it when the form opened.
   const [saved] = useState(current);
   const [start] = useState<Partial<Supplier> & { id: string }>(() => ({
-    id: uuid(),
+    id: nextId(),
     number: nextSupplierNumber(suppliers),
     ...saved,
     ...params.start,
