@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { objectSchema } from './columns';
+import { objectSchema, showFields } from './columns';
 import { TABLE_NAMES, tables, type Row, type Table } from './tables';
 
 /** A record as the API shows it: decimals as strings, times as ISO text. */
@@ -11,9 +11,7 @@ export const rowSchemas = Object.fromEntries(
 ) as Record<Table, z.ZodObject>;
 
 export function toApi<T extends Table>(table: T, row: Row<T>): ApiRow {
-  return row.deleted
-    ? { id: row.id, deleted: true }
-    : ((rowSchemas[table] as z.ZodObject).encode(row as Record<string, unknown>) as ApiRow);
+  return row.deleted ? { id: row.id, deleted: true } : (showFields(tables[table], row) as ApiRow);
 }
 
 /** Reads a live record from a reply, and throws if it is not one. */

@@ -1,6 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fromApi, hiddenColumns, mayRead, packRows, TABLE_NAMES, tables, toApi, unpackRows, writeRoutes } from '../src';
+import {
+  amountFor,
+  fromApi,
+  hiddenColumns,
+  mayRead,
+  packRows,
+  rowSchemas,
+  TABLE_NAMES,
+  tables,
+  toApi,
+  unpackRows,
+  writeRoutes,
+} from '../src';
 import { instant } from '../src/columns';
 import { Dairy, storedEntry } from './dairy';
 
@@ -45,6 +57,7 @@ describe.each(TABLE_NAMES)('%s', (table) => {
       fc.property(anyRow, (values) => {
         const row = { ...values, deleted: false };
         expect(fromApi(table, asSent(toApi(table, row)))).toEqual(row);
+        expect(toApi(table, row)).toEqual(rowSchemas[table].encode(row));
       }),
       { numRuns: 30 },
     );
@@ -55,6 +68,43 @@ test('the API has fixed places, and shows nothing of a deleted record', () => {
   const entry = storedEntry();
   expect(toApi('collections', entry)).toMatchObject({ litres: '10.00', fatPct: '4.5', amount: '420.00' });
   expect(toApi('collections', { ...entry, deleted: true })).toEqual({ id: entry.id, deleted: true });
+});
+
+describe('packed entries', () => {
+  const anyEntry = fc
+    .record({
+      id: fc.uuid(),
+      supplierId: fc.constantFrom(...fc.sample(fc.uuid(), { seed: 1, numRuns: 3 })),
+      litres: fc.integer({ min: 10, max: 200_000 }),
+      rate: fc.integer({ min: 1, max: 99_999 }),
+      createdAt: fc.integer({ min: 0, max: 4e12 }),
+    })
+    .map((values) => ({ ...storedEntry(), ...values, amount: amountFor(values.litres, values.rate) }));
+  const someEntries = fc.array(anyEntry, { minLength: 2 });
+
+  test('come back to the paisa, without their amounts or the dashes of their ids', () => {
+    fc.assert(
+      fc.property(someEntries, (entries) => {
+        const packed = asSent(packRows('collections', entries));
+        expect(packed.columns).toMatchObject({ amount: { follows: true }, id: { uuids: expect.any(String) } });
+        expect(unpackRows('collections', packed)).toEqual(entries);
+      }),
+    );
+  });
+
+  test.each([
+    ['an amount that is not litres times rate', ({ amount }) => ({ amount: amount + 1 })],
+    ['an id in capitals', () => ({ id: 'ABCDEF00-0000-4000-8000-000000000000' })],
+    ['an id with more after it', ({ id }) => ({ id: `${id}\n` })],
+  ])('keep %s as it is', (_, oddity) => {
+    fc.assert(
+      fc.property(someEntries, ([first, ...rest]) => {
+        const entries = [...rest, { ...first, ...oddity(first) }];
+        expect(unpackRows('collections', asSent(packRows('collections', entries)))).toEqual(entries);
+      }),
+      { numRuns: 20 },
+    );
+  });
 });
 
 test('a page with a short column is not read', () => {

@@ -8,6 +8,7 @@ import { afterAll, expect, it } from 'vitest';
 import { openDatabase } from '../src';
 import { withLedger } from '../src/storage/history';
 import { firstFormat } from '../src/storage/migrations/firstFormat';
+import { keepAnswer } from '../src/writes/idempotency';
 import stored from './fixtures/format-1.json';
 import { Client } from './support/client';
 import { wholeBusiness } from './support/dairy';
@@ -105,3 +106,28 @@ it.skipIf(onPostgres)('syncs SQLite’s log to disk at every commit', async () =
   const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(peek);
   expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
 });
+
+it.skipIf(onPostgres)(
+  'names a full disk, keeps only what it acknowledged, and goes on once there is room',
+  async () => {
+    const database = await open();
+    const fingerprint = 'x'.repeat(20_000);
+    const keep = (key) =>
+      database.write(async (tx) => {
+        for (const part of [1, 2])
+          await keepAnswer({ tx, businessId: key }, `${part}`, { fingerprint, status: 200, body: '' });
+      });
+    const { rows } = await sql`pragma page_count`.execute(database.peek);
+    await sql.raw(`pragma max_page_count = ${rows[0].page_count + 25}`).execute(database.peek);
+    await keep('before');
+    const keys = ['a', 'b', 'c', 'd'];
+    const outcomes = await Promise.allSettled(keys.map(keep));
+    expect(outcomes.at(-1).reason.code).toBe('SQLITE_FULL');
+
+    await sql`pragma max_page_count = 100000`.execute(database.peek);
+    await keep('later');
+    const acknowledged = ['before', 'later', ...keys.filter((_, index) => outcomes[index].status === 'fulfilled')];
+    const kept = await database.peek.selectFrom('answers').select('businessId').execute();
+    expect(kept.map(({ businessId }) => businessId).sort()).toEqual([...acknowledged, ...acknowledged].sort());
+  },
+);

@@ -138,6 +138,15 @@ describe('a push', () => {
     expect(await owner.list('/suppliers')).toHaveLength(2);
     expect(await owner.push([write])).toEqual([{ status: 201 }]);
   });
+
+  it('shows each write what those before it did, and nothing of one that was undone', async () => {
+    await record();
+    const edit = (ifRev, litres) => ({ method: 'PATCH', path: `/collections/${entry.id}`, body: { ifRev, litres } });
+    vi.mocked(idempotency.keepAnswer).mockRejectedValueOnce(new Error('A fault'));
+    const results = await owner.push([edit(1, '11'), edit(1, '12'), edit(1, '13'), edit(2, '14')]);
+    expect(statusesOf(results)).toEqual([500, 200, 409, 200]);
+    expect(await owner.list('/collections')).toMatchObject([{ litres: '14.00', rev: 3 }]);
+  });
 });
 
 describe('writes at the same moment', () => {

@@ -108,19 +108,16 @@ export const addCollection = defineRule({
     checkDate(context, input.date);
     const supplier = await supplierForEntry(context, input.supplierId);
     await claimSlot(context, input);
-    const reading = {
-      ...input,
-      milkType: input.milkType ?? supplier.milkType,
-      rateOverride: input.rateOverride ?? null,
-    };
+    const { milkType = supplier.milkType, rateOverride = null, rateCardId, ...typed } = input;
+    const reading = { milkType, rateOverride, ...typed };
     return context.insert('collections', {
-      ...reading,
-      ...(await price(context, reading, input.rateCardId)),
       enteredBy: context.memberId,
       changedBy: null,
       createdAt: context.madeAt,
       syncedLate: dayOf(context.now) > context.today,
       rev: 1,
+      ...reading,
+      ...(await price(context, reading, rateCardId)),
     });
   },
   pin: pinPricing,

@@ -19,7 +19,9 @@ async function runTogether(tx: Tx, jobs: Job[]): Promise<PromiseSettledResult<un
 }
 
 /** Work that arrives during one commit goes into the next together, so that many writes share one sync to disk. */
-export function groupCommits(db: Tx): <Result>(work: Work<Result>, lane: string) => Promise<Result> {
+export function groupCommits(
+  inTransaction: <Result>(work: Work<Result>) => Promise<Result>,
+): <Result>(work: Work<Result>, lane: string) => Promise<Result> {
   const lanes = new Map<string, Job[]>();
 
   async function drain(lane: string, waiting: Job[]): Promise<void> {
@@ -27,7 +29,7 @@ export function groupCommits(db: Tx): <Result>(work: Work<Result>, lane: string)
       await nextTurn();
       const jobs = waiting.splice(0, MOST_IN_A_COMMIT);
       try {
-        const outcomes = await db.transaction().execute((tx) => runTogether(tx, jobs));
+        const outcomes = await inTransaction((tx) => runTogether(tx, jobs));
         outcomes.forEach((outcome, index) =>
           outcome.status === 'fulfilled' ? jobs[index]!.resolve(outcome.value) : jobs[index]!.reject(outcome.reason),
         );

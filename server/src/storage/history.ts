@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, type Change, type Reader } from '@dairy/domain';
 import { sql } from 'kysely';
 import { readerOf, storeChanges, type Scope } from './records';
+import { remembering } from './remembering';
 import { runCached } from './statements';
 
 /**
@@ -76,11 +77,14 @@ export async function withLedger<Result>(
 ): Promise<{ result: Result; point: Point }> {
   const { tx, businessId } = scope;
   const seq = await moveCounter(scope, 1);
+  const read = remembering(readerOf(scope));
   let changed = false;
   const result = await work({
-    ...scope,
-    read: readerOf(scope),
+    tx,
+    businessId,
+    read,
     async store(changes) {
+      for (const { table } of changes) read.forget(table);
       await storeChanges(scope, seq, changes);
       changed ||= changes.length > 0;
     },

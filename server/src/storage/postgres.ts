@@ -24,14 +24,15 @@ export async function openPostgres(url: string): Promise<Database> {
     await db.destroy();
     throw error;
   }
-  const commit = groupCommits(db);
+  const inTransaction: Database['read'] = (work) => db.transaction().execute(work);
+  const commit = groupCommits(inTransaction);
   const snapshotOn =
     (pool: Tx): Database['read'] =>
     (work) =>
       pool.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work);
   return {
     kind: 'postgres',
-    write: (work, lane) => (lane ? commit(work, lane) : db.transaction().execute(work)),
+    write: (work, lane) => (lane ? commit(work, lane) : inTransaction(work)),
     peek: db,
     read: snapshotOn(db),
     scan: snapshotOn(scanner),

@@ -2,14 +2,16 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, type Driver, type SqliteDatabase } from 'kysely';
+import { CompiledQuery, Kysely, SqliteDialect, type AccessMode, type Driver, type SqliteDatabase } from 'kysely';
 import { groupCommits } from './groupCommit';
 import { migrate } from './migrate';
 import type { Database, Tx } from './schema';
+import { keepingStatements, runInTransaction } from './sqliteStatements';
+import { withShortcut } from './statements';
 
-const STATEMENTS_KEPT = 500;
 const BEGIN_READING = CompiledQuery.raw('begin');
 const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
+const ROLL_BACK = CompiledQuery.raw('rollback');
 
 export function databaseFile(dataDir: string): string {
   return join(dataDir, 'dairy.sqlite');
@@ -26,23 +28,20 @@ export function isBusy(error: unknown): boolean {
   return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
 }
 
-function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => connection.close(),
-    prepare(sql) {
-      if (statements.size > STATEMENTS_KEPT) statements.clear();
-      return statements.get(sql) ?? statements.set(sql, connection.prepare(sql)).get(sql)!;
-    },
-  };
-}
-
-/** A write takes its lock at the start. Taken later, it would fail at once if another process had written meanwhile. */
 class WritingDialect extends SqliteDialect {
+  constructor(private readonly database: SqliteDatabase) {
+    super({ database });
+  }
+
   override createDriver(): Driver {
     const driver = super.createDriver();
+    // A write takes its lock at the start. Taken later, it would fail at once if another process had written meanwhile.
     driver.beginTransaction = async (connection, { accessMode }) => {
       await connection.executeQuery(accessMode === 'read only' ? BEGIN_READING : BEGIN_WRITING);
+    };
+    // On a full disk SQLite has rolled back already, and a second try would hide the cause.
+    driver.rollbackTransaction = async (connection) => {
+      if (this.database.inTransaction) await connection.executeQuery(ROLL_BACK);
     };
     return driver;
   }
@@ -73,13 +72,16 @@ function openScanner(file: string): Tx {
 export async function openSqlite(file?: string): Promise<Database> {
   if (file) createPrivately(file);
   const connection = new Sqlite(file ?? ':memory:');
-  const writer: Tx = new Kysely({ dialect: new WritingDialect({ database: keepingStatements(connection) }) });
+  const statements = keepingStatements(connection);
+  const writer: Tx = new Kysely({ dialect: new WritingDialect(statements) });
   try {
     // In WAL mode, anything less loses acknowledged rows in a power cut.
     connection.pragma('synchronous = FULL');
     connection.pragma('fullfsync = ON');
     connection.pragma('temp_store = MEMORY');
     connection.pragma('cache_size = -8000');
+    // Writes change the same index pages again and again, so a longer log means fewer pages to copy back.
+    connection.pragma('wal_autocheckpoint = 4000');
     // Before the switch, so that a newer version's file is left as it was.
     await migrate(writer, 'sqlite');
     await switchToWal(connection);
@@ -91,13 +93,20 @@ export async function openSqlite(file?: string): Promise<Database> {
   }
   // Only a scan gives way to other requests midway. Other reads share the writer's connection, whose cache stays warm.
   const scanner = file ? openScanner(file) : writer;
-  const commit = groupCommits(writer);
+  const transactions =
+    (mode: AccessMode): Database['read'] =>
+    (work) =>
+      writer
+        .transaction()
+        .setAccessMode(mode)
+        .execute((tx) => withShortcut(tx, (sql, values) => runInTransaction(statements, sql, values), work));
+  const commit = groupCommits(transactions('read write'));
   return {
     kind: 'sqlite',
     // SQLite has one writer, so everything shares a lane.
     write: (work) => commit(work, ''),
     peek: writer,
-    read: (work) => writer.transaction().setAccessMode('read only').execute(work),
+    read: transactions('read only'),
     scan: (work) => scanner.transaction().execute(work),
     async close() {
       for (const db of new Set([scanner, writer])) await db.destroy();

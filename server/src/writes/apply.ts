@@ -46,6 +46,6 @@ export async function applyWrite(ledger: Ledger, member: Member, write: AskedWri
   }
   const occasion = { memberId: member.id, role: member.role, madeAt, now, stage: 'server' } as const;
   const answer = await carryOut(ledger, occasion, resolved);
-  await keepAnswer(ledger, key, { ...answer, fingerprint });
+  await keepAnswer(ledger, key, { fingerprint, ...answer });
   return answer;
 }

@@ -1,0 +1,20 @@
+import type { Reader, Table } from '@dairy/domain';
+
+/**
+ * A reader that fetches a row by its id once. Every entry of a push names the same few rate cards, and a chart is slow
+ * to read. Call `forget` before a table is changed.
+ */
+export function remembering(reader: Reader): Reader & { forget(table: Table): void } {
+  const known = new Map<Table, Map<string, Promise<unknown>>>();
+  return {
+    find: reader.find,
+    between: reader.between,
+    get(table, id) {
+      const rows = known.get(table) ?? known.set(table, new Map()).get(table)!;
+      return (rows.get(id) ?? rows.set(id, reader.get(table, id)).get(id)) as ReturnType<
+        typeof reader.get<typeof table>
+      >;
+    },
+    forget: (table) => void known.delete(table),
+  };
+}
