@@ -11,8 +11,8 @@ import {
   type Turn,
 } from '@dairy/domain';
 import pickBy from 'lodash/pickBy';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { DeskState } from '@/src/counter/desk';
 import type { Counter } from '@/src/counter/draft';
 import { reviewEntry, type Review } from '@/src/counter/review';
@@ -43,7 +43,8 @@ export interface CounterForm extends DeskState {
   newTurn: Turn | undefined;
   /** Set while the phone lacks the entries of the form's date. */
   incomplete: string | null;
-  last: LastSave | null;
+  /** A store of its own, so that it draws only its own line. */
+  lastSave: StoreApi<LastSave | null>;
   /** A new object for each move. Without a field, the keyboard closes. */
   focus: { field?: EntryField };
   choose(supplier: Pick<Supplier, 'id' | 'number'>): void;
@@ -72,9 +73,11 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
   const clock = { date: useToday(), shift: useClock(shiftAt) };
   const suppliers = useRows('suppliers');
   const cards = useRows('rateCards');
-  const day = useRange('collections', { from: typed.date, to: typed.date });
-  const recent = useCachedRange('collections', habitRange(typed.date));
-  const [last, setLast] = useState<LastSave | null>(null);
+  // A blank form shows no entry, so storing the last farmer's need not draw it again.
+  const isNeeded = useCallback(() => !isBlank(desk.typed), [desk]);
+  const day = useRange('collections', { from: typed.date, to: typed.date }, { isNeeded });
+  const recent = useCachedRange('collections', habitRange(typed.date), isNeeded);
+  const [lastSave] = useState(() => createStore<LastSave | null>(() => null));
   const [focus, setFocus] = useState<CounterForm['focus']>({ field: onSaved ? undefined : 'supplier' });
   const busy = useRef(false);
   const hasSaved = useRef(false);
@@ -138,7 +141,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
       : books.save('addCollection', { ...body, id: now.id }, { replaces: fixId }));
     if (saved.ok) {
       tick();
-      setLast({ entry: saved.result, supplier: supplier!, before: target, typed: now });
+      lastSave.setState({ entry: saved.result, supplier: supplier!, before: target, typed: now });
     } else {
       const { code, field, message } = saved.error;
       const errors = { [FIELDS.find((name) => name === field) ?? '']: message };
@@ -192,13 +195,14 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
   }
 
   async function undo(): Promise<void> {
+    const last = lastSave.getState();
     if (!last) return;
     const { entry, before } = last;
     const undone = await (before
       ? write('editCollection', { ...entryBody(before), ifRev: entry.rev }, aimAt(books, entry))
       : write('deleteCollection', { ifRev: entry.rev }, aimAt(books, entry)));
     if (!undone) return;
-    setLast(null);
+    lastSave.setState(null);
     if (before) toast('The old values are back');
     else desk.giveBack({ ...last.typed, id: nextId(), note: 'Undone. Correct it, or clear it.' });
     setFocus({ field: 'supplier' });
@@ -211,7 +215,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
     previous: supplierId ? latestEntry(earlier, supplierId) : undefined,
     newTurn: needsTurn(typed, clock) ? clock : undefined,
     incomplete: day.incomplete,
-    last,
+    lastSave,
     focus,
     choose,
     next,

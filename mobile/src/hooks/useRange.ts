@@ -87,10 +87,10 @@ export type RangeRows<T extends DatedTable> = Omit<OlderDays<unknown>, 'data'> &
 export function useRange<T extends DatedTable>(
   table: T,
   range: DayRange,
-  only: { supplierId?: string; customerId?: string } = {},
+  { isNeeded, ...only }: { supplierId?: string; customerId?: string; isNeeded?: () => boolean } = {},
 ): RangeRows<T> {
   const { supplierId, customerId } = only;
-  const held = useCachedRange(table, range);
+  const held = useCachedRange(table, range, isNeeded);
   const { data, ...rest } = useOlderDays(`${table} ${supplierId} ${customerId}`, range, (client, older) =>
     fetchList(client, table, { ...older, ...only }),
   );

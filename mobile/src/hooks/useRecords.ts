@@ -11,7 +11,8 @@ import { useWork } from './useSession';
 
 // Each hook reads the cache with the queue replayed on top, and renders again only when its own rows change.
 
-export function useBooks<Value>(select: (state: BooksState) => Value): Value {
+/** While `isNeeded` says no, a change causes no render. Any other render still reads the newest value. */
+export function useBooks<Value>(select: (state: BooksState) => Value, isNeeded?: () => boolean): Value {
   const { state } = useWork().books;
   const screen = useContext(NavigationContext);
   // A screen that is out of sight catches up when it returns, so that it never slows the one in use.
@@ -19,12 +20,12 @@ export function useBooks<Value>(select: (state: BooksState) => Value): Value {
     () => ({
       ...state,
       subscribe(listener) {
-        const notify = (): unknown => screen?.isFocused() !== false && (listener as () => void)();
+        const notify = (): unknown => screen?.isFocused() !== false && isNeeded?.() !== false && (listener as () => void)();
         const stops = [state.subscribe(notify), screen?.addListener('focus', notify)];
         return () => stops.forEach((stop) => stop?.());
       },
     }),
-    [state, screen],
+    [state, screen, isNeeded],
   );
   return useStore(whileInSight, select);
 }
@@ -50,8 +51,8 @@ export function useRow<T extends Table>(table: T, id: string | null | undefined)
 }
 
 /** The rows of a range that the phone holds. For a range that may be older than the cache, see `useRange`. */
-export function useCachedRange<T extends DatedTable>(table: T, range: DayRange): Row<T>[] {
-  const parts = useBooks(useShallow(({ ledger }) => ledger.partsBetween(table, range)));
+export function useCachedRange<T extends DatedTable>(table: T, range: DayRange, isNeeded?: () => boolean): Row<T>[] {
+  const parts = useBooks(useShallow(({ ledger }) => ledger.partsBetween(table, range)), isNeeded);
   return useMemo(() => liveRows<T>(parts), [parts]);
 }
 

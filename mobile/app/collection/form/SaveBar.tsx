@@ -2,10 +2,11 @@ import { showMoney, showQuantity, showSupplier } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button, Inline, Notice, SyncBadge, Tag, Txt } from '@/components';
 import { corner, space } from '@/constants/tokens';
 import type { Review } from '@/src/counter/review';
-import type { CounterForm, LastSave } from '@/src/hooks/useCounter';
+import type { CounterForm } from '@/src/hooks/useCounter';
 import { useBooks, useIsWaiting } from '@/src/hooks/useRecords';
 import { useSteady } from '@/src/hooks/useSteady';
 import { usePalette } from '@/src/theme';
@@ -19,7 +20,7 @@ export function SaveBar({ form }: { form: CounterForm }): ReactNode {
   const saveButton = useMemo(() => <Button label="Save" onPress={save} />, [save]);
   return (
     <>
-      {failure ? <Notice danger text={failure} /> : form.last && <LastLine last={form.last} onUndo={undo} />}
+      {failure ? <Notice danger text={failure} /> : <LastLine lastSave={form.lastSave} onUndo={undo} />}
       <Inline>
         <LiveSum review={form.review} />
         <View style={{ minWidth: 104 }}>{saveButton}</View>
@@ -51,17 +52,22 @@ function LiveSum({ review: { litres, rate, amount, noRate, target } }: { review:
 }
 
 const LastLine = memo(function LastLine({
-  last: { entry, supplier },
+  lastSave,
   onUndo,
 }: {
-  last: LastSave;
+  lastSave: CounterForm['lastSave'];
   onUndo: () => unknown;
 }): ReactNode {
   const navigation = useNavigation();
-  const waiting = useIsWaiting(entry.id);
+  const last = useStore(lastSave);
+  const waiting = useIsWaiting(last?.entry.id);
   const refused = useBooks(({ writes }) =>
-    writes.some(({ refusal, targetId, payload }) => refusal && (targetId ?? payload.id) === entry.id),
+    writes.some(({ refusal, targetId, payload }) => refusal && (targetId ?? payload.id) === last?.entry.id),
   );
+  // The same element each time, so that only the words are drawn again for the next farmer.
+  const undoButton = useMemo(() => <Button variant="link" label="Undo" onPress={onUndo} />, [onUndo]);
+  if (!last) return null;
+  const { entry, supplier } = last;
   return (
     <View testID="last-save" role="status" style={styles.last}>
       <View style={styles.lastWords}>
@@ -75,7 +81,7 @@ const LastLine = memo(function LastLine({
       ) : (
         <>
           {waiting ? <SyncBadge id={entry.id} /> : <Tag icon="check" label="saved" />}
-          <Button variant="link" label="Undo" onPress={onUndo} />
+          {undoButton}
         </>
       )}
     </View>
