@@ -54,8 +54,9 @@ export function showInstant(at: Instant): string {
 }
 
 export function monthOf(day: Day, monthsBack = 0): DayRange {
-  const start = moment.tz(day, ZONE).startOf('month').subtract(monthsBack, 'months');
-  return { from: dayOf(start.valueOf()), to: dayOf(start.endOf('month').valueOf()) };
+  const [year, month] = [Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1 - monthsBack];
+  // Day 0 of a month is the last of the one before.
+  return { from: dayOf(Date.UTC(year, month, 1)), to: dayOf(Date.UTC(year, month + 1, 0)) };
 }
 
 const PAY_CYCLES = [

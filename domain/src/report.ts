@@ -55,8 +55,7 @@ export function mergeTallies(parts: readonly Tallies[]): Tallies {
   return merged;
 }
 
-function summarise(parts: readonly Tally[]): Summary {
-  const { entries, litres, amount, fatLitres, snfLitres } = parts.reduce(addInto, emptyTally());
+export function summaryOf({ entries, litres, amount, fatLitres, snfLitres }: Tally): Summary {
   const perLitre = (sum: number, times: number): number => (litres ? scale(sum, times, litres) : 0);
   return {
     entries,
@@ -66,6 +65,10 @@ function summarise(parts: readonly Tally[]): Summary {
     snfPct: perLitre(snfLitres, 1),
     rate: perLitre(amount, 100),
   };
+}
+
+function summarise(parts: readonly Tally[]): Summary {
+  return summaryOf(parts.reduce(addInto, emptyTally()));
 }
 
 export function summariseEntries(entries: readonly Collection[]): Summary {
@@ -78,8 +81,8 @@ export function byTurn(a: Collection, b: Collection): number {
 }
 
 export interface CollectionReport {
-  /** In order of supplier number. */
-  suppliers: (Summary & { supplierId: string } & Pick<Supplier, 'number' | 'name' | 'village'>)[];
+  /** In order of supplier number. Dividing is slow, so a line's averages are left to `summaryOf`, once it is shown. */
+  suppliers: (Tally & { supplierId: string } & Pick<Supplier, 'number' | 'name' | 'village'>)[];
   days: { date: Day; litres: Quantity; amount: Paise }[];
   totals: Summary;
 }
@@ -90,7 +93,7 @@ export function buildReport({ bySupplier, byDay }: Tallies, suppliers: readonly 
   const lines = Object.entries(bySupplier).map(([supplierId, sums]) => {
     // The server's sums can name a supplier that the phone has not pulled yet. Their milk still counts.
     const { number = 0, name = 'Unknown supplier', village = null } = known.get(supplierId) ?? {};
-    return { supplierId, number, name, village, ...summarise([sums]) };
+    return { supplierId, number, name, village, ...sums };
   });
   const days = Object.entries(byDay).map(([date, { litres, amount }]) => ({ date, litres, amount }));
   return {

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useContext, type ReactElement, type ReactNode } from 'react';
 import { space } from '@/constants/tokens';
+import { usePainted } from '@/src/hooks/usePainted';
 import { Column } from './Layout';
 import { ListEndRoom } from './Page';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -14,31 +15,43 @@ interface RowListProps<Item> {
   /** Tells headings from rows, so that each is recycled as its own kind. */
   typeOf?: (item: Item) => string;
   header?: ReactNode;
+  /** How many rows the first frame needs at most. A header that fills the screen leaves room for few. */
+  firstRows?: number;
   footer?: ReactNode;
   empty?: ReactElement;
   onRefresh?: () => unknown;
-  onEndReached?: () => void;
   testID?: string;
 }
 
 /** A virtual list, for a Page or Sheet with `scroll={false}`. */
 export function RowList<Item>({
+  data,
   keyOf,
   renderRow,
   typeOf,
   header,
+  firstRows = 20,
   footer,
   empty,
   onRefresh,
-  ...list
+  testID,
 }: RowListProps<Item>): ReactNode {
   const endRoom = useContext(ListEndRoom);
   const refreshControl = usePullToRefresh(onRefresh);
+  // The first frame lays out only the rows in sight. FlashList breaks under useDeferredValue.
+  const isPainted = usePainted();
+  // A new function would draw every row again.
+  const renderItem = useCallback(
+    ({ item, index }: { item: Item; index: number }) => renderRow(item, index),
+    [renderRow],
+  );
   return (
     <WhileInSight>
       <FlashList
+        testID={testID}
+        data={isPainted ? data : data.slice(0, firstRows)}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderRow(item, index)}
+        renderItem={renderItem}
         getItemType={typeOf}
         ListHeaderComponent={
           header ? <Column style={{ paddingTop: space.page, paddingBottom: space.xs }}>{header}</Column> : null
@@ -46,13 +59,12 @@ export function RowList<Item>({
         ListFooterComponent={footer ? <Column style={{ paddingTop: space.md }}>{footer}</Column> : null}
         ListEmptyComponent={empty}
         refreshControl={refreshControl}
-        // As on phones. The web's default draws twice as many rows out of sight before the first paint.
-        drawDistance={250}
+        // As on phones. The web's default draws twice as many rows out of sight.
+        drawDistance={isPainted ? 250 : 0}
         keyboardShouldPersistTaps="handled"
         // Left on, a row added at the top would arrive out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: space.page, paddingBottom: endRoom }}
-        {...list}
       />
     </WhileInSight>
   );

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { showRange } from '../dates';
 import { toFixed } from '../numbers';
-import type { CollectionReport, Summary } from '../report';
+import { summaryOf, type CollectionReport, type Summary } from '../report';
 import type { DocumentHeading } from './heading';
 
 /** Without it, Excel reads UTF-8 as the system's code page. */
@@ -28,7 +28,9 @@ export function reportCsv(
     ...notes.map((note) => line(`Note: ${note}`)),
     line(),
     labels,
-    ...suppliers.map((each) => line(String(each.number || ''), each.name, each.village ?? '', ...figureFields(each))),
+    ...suppliers.map((each) =>
+      line(String(each.number || ''), each.name, each.village ?? '', ...figureFields(summaryOf(each))),
+    ),
     line('', 'Total', '', ...figureFields(totals)),
   ];
   // Some spreadsheets also split on semicolons and tabs, which would start a new cell in the middle of a name.

@@ -1,7 +1,7 @@
 import { MILK_TYPE_NAMES, SHIFT_NAMES, showSupplier, type SupplierLabel } from '../counter';
 import { showDay } from '../dates';
 import { showGrouped, showMoney, showPercent, showQuantity, toFixed } from '../numbers';
-import { byTurn, summariseEntries, type CollectionReport, type Summary } from '../report';
+import { byTurn, summariseEntries, summaryOf, type CollectionReport, type Summary } from '../report';
 import type { Collection } from '../tables';
 import { reportTitle, statementTitle, type DocumentHeading } from './heading';
 import { pageHtml, type PrintedPage } from './page';
@@ -43,7 +43,7 @@ export function reportHtml({ suppliers, totals }: CollectionReport, heading: Doc
       line.name,
       line.village ?? '',
       String(line.entries),
-      ...figureCells(line),
+      ...figureCells(summaryOf(line)),
     ]),
     totals: ['', 'Total', '', String(totals.entries), ...figureCells(totals)],
     footnote: 'Fat, SNF and rate are averages weighted by litres. Each amount is the sum of its entries.',

@@ -7,7 +7,7 @@ import {
   type ShiftSummary,
   type Summary,
 } from '@dairy/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Inline, Txt } from '@/components';
 import { corner, space } from '@/constants/tokens';
@@ -35,7 +35,13 @@ function Line({ title, sums }: { title: string; sums: Summary }): ReactNode {
 }
 
 /** A shift's sums, with each kind of milk apart. Fat and SNF are weighted by litres. */
-export function ShiftFigures({ summary, testID }: { summary: ShiftSummary; testID: string }): ReactNode {
+export const ShiftFigures = memo(function ShiftFigures({
+  summary,
+  testID,
+}: {
+  summary: ShiftSummary;
+  testID: string;
+}): ReactNode {
   const palette = usePalette();
   const parts = summary.byMilkType.map((part) => ({ name: MILK_TYPE_NAMES[part.milkType], sums: part }));
   return (
@@ -55,4 +61,4 @@ export function ShiftFigures({ summary, testID }: { summary: ShiftSummary; testI
       ))}
     </View>
   );
-}
+});

@@ -12,7 +12,7 @@ import {
   type Supplier,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SupplierRow } from '@/app/more/suppliers/SupplierRow';
 import { Blank, Button, Column, Heading, RowList, Tiles, Txt } from '@/components';
 import { space } from '@/constants/tokens';
@@ -69,13 +69,6 @@ export function TodayView(): ReactNode {
     });
   }, [entries, habit, suppliers, today, shiftNow, unfolded]);
 
-  // The totals and the round button are drawn first, and the rows follow. FlashList breaks under useDeferredValue.
-  const [isUp, setUp] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(true));
-    return () => clearTimeout(timer);
-  }, []);
-
   function renderLine(line: Line): ReactElement {
     const { shift } = line;
     switch (line.kind) {
@@ -112,7 +105,7 @@ export function TodayView(): ReactNode {
 
   return (
     <RowList
-      data={isUp ? lines : []}
+      data={lines}
       keyOf={({ key }) => key}
       typeOf={({ kind }) => kind}
       renderRow={renderLine}
@@ -136,7 +129,7 @@ export function TodayView(): ReactNode {
         />
       }
       empty={
-        lines.length > 0 ? undefined : !hasSynced ? (
+        !hasSynced ? (
           <Blank loading title="Fetching today’s entries" />
         ) : suppliers.size === 0 ? (
           <Blank

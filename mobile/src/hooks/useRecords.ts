@@ -20,7 +20,8 @@ export function useBooks<Value>(select: (state: BooksState) => Value, isNeeded?:
     () => ({
       ...state,
       subscribe(listener) {
-        const notify = (): unknown => screen?.isFocused() !== false && isNeeded?.() !== false && (listener as () => void)();
+        const notify = (): unknown =>
+          screen?.isFocused() !== false && isNeeded?.() !== false && (listener as () => void)();
         const stops = [state.subscribe(notify), screen?.addListener('focus', notify)];
         return () => stops.forEach((stop) => stop?.());
       },
@@ -52,7 +53,10 @@ export function useRow<T extends Table>(table: T, id: string | null | undefined)
 
 /** The rows of a range that the phone holds. For a range that may be older than the cache, see `useRange`. */
 export function useCachedRange<T extends DatedTable>(table: T, range: DayRange, isNeeded?: () => boolean): Row<T>[] {
-  const parts = useBooks(useShallow(({ ledger }) => ledger.partsBetween(table, range)), isNeeded);
+  const parts = useBooks(
+    useShallow(({ ledger }) => ledger.partsBetween(table, range)),
+    isNeeded,
+  );
   return useMemo(() => liveRows<T>(parts), [parts]);
 }
 

@@ -9,6 +9,7 @@ import {
   LAST_DAY,
   outstandingByCustomer,
   OWNER,
+  summaryOf,
   tables,
   talliesReply,
   type DayRange,
@@ -75,7 +76,9 @@ export function addReportRoutes(app: App, services: Services): void {
       database.scan(async (tx) => {
         refuseBackwards(query);
         const suppliers = await readerOf({ tx, businessId }).find('suppliers', {});
-        return reportReply.encode(buildReport(await tallyRange({ tx, businessId }, query), suppliers));
+        const report = buildReport(await tallyRange({ tx, businessId }, query), suppliers);
+        const lines = report.suppliers.map((line) => Object.assign(summaryOf(line), line));
+        return reportReply.encode({ ...report, suppliers: lines });
       }),
   );
 

@@ -10,6 +10,7 @@ import {
   showMoney,
   showPercent,
   showQuantity,
+  summaryOf,
   type Collection,
   type CollectionReport,
   type Day,
@@ -60,6 +61,7 @@ export function ReportView(): ReactNode {
         />
       )}
       onRefresh={syncNow}
+      firstRows={1}
       header={
         <>
           <RangeField value={range} onChange={setRange} today={today} />
@@ -102,6 +104,7 @@ interface SupplierLineProps {
 }
 
 function SupplierLine({ line, onPress }: SupplierLineProps): ReactNode {
+  const { fatPct, snfPct, rate } = summaryOf(line);
   return (
     <ListRow
       testID="report-line"
@@ -110,7 +113,7 @@ function SupplierLine({ line, onPress }: SupplierLineProps): ReactNode {
       value={showMoney(line.amount)}
       detail={[line.village, showCount(line.entries, 'entry', 'entries')].filter(Boolean).join(' · ')}
       subValue={showQuantity(line.litres)}
-      note={`Fat ${showPercent(line.fatPct)} · SNF ${showPercent(line.snfPct)} · ${showMoney(line.rate)} a litre`}
+      note={`Fat ${showPercent(fatPct)} · SNF ${showPercent(snfPct)} · ${showMoney(rate)} a litre`}
       onPress={onPress}
     />
   );
