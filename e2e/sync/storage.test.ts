@@ -259,3 +259,15 @@ describe('eviction', () => {
     expect(phone.store.keys('/queue/')).toHaveLength(1);
   });
 });
+
+test('a replayed queue guards the slots that it fills, and frees those that it leaves', async () => {
+  const { phone, entry } = await openScene(2);
+  const [first, moved] = [entry(0), entry(1)];
+  await phone.books.save('addCollection', first);
+  await phone.books.save('editCollection', { supplierId: moved.supplierId, ifRev: 1 }, { targetId: first.id });
+  await phone.books.save('addCollection', entry(0));
+  await phone.start();
+  expect(phone.rows('collections')).toHaveLength(2);
+  for (const second of [entry(0), entry(1)])
+    expect(await phone.books.save('addCollection', second)).toMatchObject({ error: { code: 'slot_taken' } });
+});

@@ -2,7 +2,8 @@ import { FIRST_DAY, LAST_DAY, shiftDay, TABLE_NAMES, type Day, type Table } from
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { CACHE, keysWhere, readKey, type KeyValueStore } from './keys';
-import { Draft, isHistory, Ledger, Part } from './ledger';
+import { Draft, isHistory, Ledger } from './ledger';
+import { Part } from './part';
 import { keepingFrom, listParts, NO_SNAPSHOT, oldestDay, type Snapshot } from './snapshot';
 
 export const CACHED_DAYS = 35;

@@ -1,48 +1,5 @@
-import {
-  isDated,
-  isUnsettled,
-  packRows,
-  TABLE_NAMES,
-  unpackRows,
-  type DatedTable,
-  type DayRange,
-  type Row,
-  type Table,
-} from '@dairy/domain';
-
-/** The rows that are stored together. Text and rows are each made from the other only when needed, so start-up reads no old day. */
-export class Part {
-  /** Its text turned out not to be rows. */
-  damaged = false;
-
-  constructor(
-    private readonly table: Table,
-    private stored?: string,
-    private decoded?: Map<string, Row>,
-    private readonly onDamage?: () => void,
-  ) {}
-
-  get rows(): Map<string, Row> {
-    if (this.decoded) return this.decoded;
-    this.decoded = new Map();
-    try {
-      for (const row of unpackRows(this.table, JSON.parse(this.text))) this.decoded.set(row.id, row);
-    } catch {
-      this.damaged = true;
-      this.onDamage?.();
-    }
-    return this.decoded;
-  }
-
-  get text(): string {
-    // Surrogates are escaped so that the text can be cut anywhere.
-    this.stored ??= JSON.stringify(packRows(this.table, [...this.rows.values()])).replace(
-      /[\ud800-\udfff]/g,
-      (half) => `\\u${half.charCodeAt(0).toString(16)}`,
-    );
-    return this.stored;
-  }
-}
+import { isDated, isUnsettled, TABLE_NAMES, type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
+import { Part } from './part';
 
 export type Parts = ReadonlyMap<string, Part>;
 
@@ -104,15 +61,13 @@ export class Ledger {
   find<T extends Table>(table: T, where: Partial<Row<T>>, limit = Infinity): Row<T>[] {
     const { date } = where as { date?: string };
     const fields = Object.keys(where) as (keyof Row<T>)[];
-    // The narrowest field is named last. Trying it alone first keeps the replay of a long queue quick.
-    const last = fields.at(-1);
-    const wanted = last && where[last];
+    const day = date && isDated(table) && [date, date + HELD].flatMap((name) => this.parts[table].get(name) ?? []);
+    // Replaying a long queue asks one day about each of its suppliers, which an index keeps quick.
+    const indexed = day && fields.find((field) => String(field).endsWith('Id'));
     const found: Row<T>[] = [];
-    for (const part of date && isDated(table)
-      ? this.partsBetween(table, { from: date, to: date })
-      : this.parts[table].values()) {
-      for (const row of part.rows.values() as Iterable<Row<T>>) {
-        if (last && row[last] !== wanted) continue;
+    for (const part of day || this.parts[table].values()) {
+      const rows = indexed ? part.rowsWith(String(indexed), where[indexed]) : part.rows.values();
+      for (const row of rows as Iterable<Row<T>>) {
         if (!row.deleted && fields.every((field) => row[field] === where[field]) && found.push(row) >= limit)
           return found;
       }
@@ -147,13 +102,13 @@ export class Draft extends Ledger {
         ? undefined
         : ([row.date, row.date + HELD].find(isIn) ?? (stayed ? undefined : this.locate(table, row.id)));
       if (old && (old !== name || row.deleted)) {
-        const rows = this.rowsToChange(table, old);
+        const { rows } = this.partToChange(table, old);
         rows.delete(row.id);
         if (rows.size === 0) this.setPart(table, old, undefined);
       }
       if (row.deleted) return;
     }
-    this.rowsToChange(table, name).set(row.id, row);
+    this.partToChange(table, name).put(row);
   }
 
   setPart(table: Table, name: string, part: Part | undefined): void {
@@ -163,12 +118,12 @@ export class Draft extends Ledger {
     else parts.delete(name);
   }
 
-  private rowsToChange(table: Table, name: string): Map<string, Row> {
+  private partToChange(table: Table, name: string): Part {
     const part = this.parts[table].get(name);
-    if (part && this.own.has(part)) return part.rows;
+    if (part && this.own.has(part)) return part;
     const copy = new Part(table, undefined, new Map(part?.rows));
     this.own.add(copy);
     this.setPart(table, name, copy);
-    return copy.rows;
+    return copy;
   }
 }

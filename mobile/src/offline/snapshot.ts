@@ -1,5 +1,6 @@
 import { LAST_DAY, shiftDay, TABLE_NAMES, unpackRows, type Day, type PullReply, type Table } from '@dairy/domain';
-import { Draft, isHistory, Ledger, type Part } from './ledger';
+import { Draft, isHistory, Ledger } from './ledger';
+import type { Part } from './part';
 
 /** The server's rows as they stood at one cursor. */
 export interface Snapshot {
