@@ -71,10 +71,16 @@ async function buildWeb(): Promise<void> {
 async function buildServer(): Promise<void> {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+  for (const name of existsSync('dist') ? readdirSync('dist') : [])
+    if (name.endsWith('.mjs')) await rm(join('dist', name));
   await build({
-    entryPoints: ['server/src/cli.ts'],
-    outfile: serverFile,
+    entryPoints: { dairy: 'server/src/main.ts' },
+    outdir: 'dist',
+    outExtension: { '.js': '.mjs' },
     bundle: true,
+    // What is imported late stays late. In one file, every library would load first.
+    splitting: true,
+    chunkNames: 'server-[hash]',
     platform: 'node',
     format: 'esm',
     target: 'node20',

@@ -65,10 +65,14 @@ export const meReply = z.object({
   business: business.nullable(),
 });
 
+/** `me` saves a phone one round trip before it can start. */
+export const signedInReply = tokensReply.extend({ me: meReply });
+
 /** A row of `GET /members`. */
 export const teamMember = member.extend({ login: z.string(), lastSyncAt: z.string().nullable() });
 
 export type Tokens = z.infer<typeof tokensReply>;
 export type Me = z.infer<typeof meReply>;
+export type SignedIn = z.infer<typeof signedInReply>;
 export type Business = z.infer<typeof business>;
 export type TeamMember = z.infer<typeof teamMember>;

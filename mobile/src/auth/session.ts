@@ -1,4 +1,4 @@
-import { meReply, tokensReply, type Instant, type Me, type Tokens } from '@dairy/domain';
+import { meReply, signedInReply, type Instant, type Me, type Tokens } from '@dairy/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Books } from '@/src/offline/books';
@@ -66,13 +66,7 @@ export class Session {
   async enter(path: '/auth/signin' | '/auth/signup' | '/auth/reset', body: object): Promise<void> {
     const { transport, secrets } = this.device;
     const { address } = this.state.getState();
-    const tokens = await new ServerClient(transport, address).call('POST', path, tokensReply, { body });
-    const held = {
-      read: async (): Promise<Tokens> => tokens,
-      write: async (): Promise<void> => undefined,
-      onExpired: (): void => undefined,
-    };
-    const me = await new ServerClient(transport, address, held).call('GET', '/me', meReply);
+    const { me, ...tokens } = await new ServerClient(transport, address).call('POST', path, signedInReply, { body });
     await this.inTurn(async () => {
       await tokenSlot(secrets, me.user.id).write(tokens);
       await this.become({ address, me });

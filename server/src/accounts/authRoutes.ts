@@ -1,8 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { accountInputs, brokenRule, Refusal, tokensReply, type Tokens } from '@dairy/domain';
+import {
+  accountInputs,
+  brokenRule,
+  Refusal,
+  signedInReply,
+  tokensReply,
+  type SignedIn,
+  type Tokens,
+} from '@dairy/domain';
 import { describe } from '../http/openapi';
 import type { App, Services } from '../services';
+import type { Tx } from '../storage/schema';
 import { signedOut, userGuard } from './guards';
+import { describeUser } from './membership';
 import { digestOf, hashPassword, isPassword } from './secrets';
 import { endSession, lockUser, renewSession, setPassword, startSession } from './sessions';
 
@@ -26,10 +36,14 @@ export function addAuthRoutes(app: App, services: Services): void {
     });
   }
 
+  async function signIn(tx: Tx, userId: string): Promise<SignedIn> {
+    return { ...(await startSession(tx, userId, now())), me: await describeUser(tx, userId) };
+  }
+
   app.post(
     '/auth/signup',
-    { schema: { ...describe('Create an account', tokensReply, 'public'), body: accountInputs.signUp } },
-    async ({ body: { login, name, password } }): Promise<Tokens> => {
+    { schema: { ...describe('Create an account', signedInReply, 'public'), body: accountInputs.signUp } },
+    async ({ body: { login, name, password } }): Promise<SignedIn> => {
       const passwordHash = await hashPassword(password, hashCost);
       return database.write(async (tx) => {
         const user = await tx
@@ -39,22 +53,22 @@ export function addAuthRoutes(app: App, services: Services): void {
           .returning('id')
           .executeTakeFirst();
         if (!user) throw new Refusal(409, 'login_taken', 'This phone or e-mail already has an account.', 'login');
-        return startSession(tx, user.id, now());
+        return signIn(tx, user.id);
       });
     },
   );
 
   app.post(
     '/auth/signin',
-    { schema: { ...describe('Sign in', tokensReply, 'public'), body: accountInputs.signIn } },
-    async ({ body: { login, password }, ip }): Promise<Tokens> => {
+    { schema: { ...describe('Sign in', signedInReply, 'public'), body: accountInputs.signIn } },
+    async ({ body: { login, password }, ip }): Promise<SignedIn> => {
       const wrong = new Refusal(401, 'wrong_credentials', 'Wrong phone, e-mail or password.', 'password');
       const user = await checkPassword(login, password, ip);
       if (!user) throw wrong;
       return database.write(async (tx) => {
         // The password may have been changed while it was being checked.
         if ((await lockUser(tx, user.id)).passwordHash !== user.passwordHash) throw wrong;
-        return startSession(tx, user.id, now());
+        return signIn(tx, user.id);
       });
     },
   );
@@ -99,9 +113,11 @@ export function addAuthRoutes(app: App, services: Services): void {
 
   app.post(
     '/auth/reset',
-    { schema: { ...describe('Set a password with a code', tokensReply, 'public'), body: accountInputs.resetPassword } },
-    async ({ body: { login, code, password }, ip }): Promise<Tokens> => {
-      const tokens = await throttle(`reset ${login}`, ip, async () => {
+    {
+      schema: { ...describe('Set a password with a code', signedInReply, 'public'), body: accountInputs.resetPassword },
+    },
+    async ({ body: { login, code, password }, ip }): Promise<SignedIn> => {
+      const signedIn = await throttle(`reset ${login}`, ip, async () => {
         const passwordHash = await hashPassword(password, hashCost);
         return database.write(async (tx) => {
           const used = await tx
@@ -113,11 +129,11 @@ export function addAuthRoutes(app: App, services: Services): void {
             .executeTakeFirst();
           if (!used) return undefined;
           await setPassword(tx, used.userId, passwordHash);
-          return startSession(tx, used.userId, now());
+          return signIn(tx, used.userId);
         });
       });
-      if (!tokens) throw wrongCode();
-      return tokens;
+      if (!signedIn) throw wrongCode();
+      return signedIn;
     },
   );
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { liveRows, type RecordQuery, type Scope } from '../storage/records';
 
 /** SQLite blocks the event loop, so a long range is added up in steps of about this many entries. */
-const ENTRIES_A_STEP = 1500;
+const ENTRIES_A_STEP = 6000;
 
 function entriesIn(scope: Scope, { from, to }: DayRange): RecordQuery {
   return liveRows(scope, 'collections').where('date', '>=', from).where('date', '<=', to);
