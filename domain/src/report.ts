@@ -45,14 +45,12 @@ export function tallyEntries(entries: readonly Collection[]): Tallies {
   return { bySupplier, byDay };
 }
 
-export function mergeTallies(parts: readonly Tallies[]): Tallies {
-  const merged: Tallies = { bySupplier: {}, byDay: {} };
-  for (const part of parts) {
-    for (const group of ['bySupplier', 'byDay'] as const) {
-      for (const [key, sums] of Object.entries(part[group])) addInto((merged[group][key] ??= emptyTally()), sums);
-    }
+/** Changes `sum`, and gives it back. */
+export function addTallies(sum: Tallies, part: Tallies): Tallies {
+  for (const group of ['bySupplier', 'byDay'] as const) {
+    for (const key in part[group]) addInto((sum[group][key] ??= emptyTally()), part[group][key]!);
   }
-  return merged;
+  return sum;
 }
 
 export function summaryOf({ entries, litres, amount, fatLitres, snfLitres }: Tally): Summary {

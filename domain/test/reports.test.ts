@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import {
+  addTallies,
   amountFor,
   buildReport,
-  mergeTallies,
   reportCsv,
   reportFileName,
   reportHtml,
@@ -57,7 +57,7 @@ test('the report, its parts, its page and its CSV all add up to the stored amoun
       expect(report.totals).toMatchObject({ entries: all.length, litres: Number(litres), amount, fatPct });
       expect([sumOf(report.suppliers, 'amount'), sumOf(report.days, 'amount')]).toEqual([amount, amount]);
       const parts = [all.slice(0, cut), all.slice(cut)].map(tallyEntries);
-      expect(buildReport(mergeTallies(parts), suppliers)).toEqual(report);
+      expect(buildReport(parts.reduce(addTallies), suppliers)).toEqual(report);
       expect(csvRows(reportCsv(report, heading)).at(-1)?.at(-1)).toBe(toFixed(amount, 2));
       expect(htmlRows(reportHtml(report, heading)).at(-1)?.split('|').at(-1)).toBe(showMoney(amount));
     }),

@@ -1,6 +1,6 @@
 import {
+  addTallies,
   buildReport,
-  mergeTallies,
   talliesReply,
   tallyEntries,
   type Collection,
@@ -29,7 +29,7 @@ export function useCollectionReport(range: DayRange): RangeReport {
   const suppliers = useRows('suppliers');
   const report = useMemo(() => {
     const held = tallyEntries(cachedEntries);
-    return buildReport(olderTallies ? mergeTallies([olderTallies, held]) : held, suppliers);
+    return buildReport(olderTallies ? addTallies(held, olderTallies) : held, suppliers);
   }, [cachedEntries, olderTallies, suppliers]);
   return { report, notes: useRangeNotes({ range, summed: true }, olderDays), cachedEntries };
 }

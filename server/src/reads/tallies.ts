@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { mergeTallies, shiftDay, type Day, type DayRange, type Tallies, type Tally } from '@dairy/domain';
+import { addTallies, shiftDay, type Day, type DayRange, type Tallies, type Tally } from '@dairy/domain';
 import { sql } from 'kysely';
 import { liveRows, type RecordQuery, type Scope } from '../storage/records';
 
 /** SQLite blocks the event loop, so a long range is added up in steps of about this many entries. */
-const ENTRIES_A_STEP = 6000;
+const ENTRIES_A_STEP = 3000;
 
 function entriesIn(scope: Scope, { from, to }: DayRange): RecordQuery {
   return liveRows(scope, 'collections').where('date', '>=', from).where('date', '<=', to);
@@ -24,12 +24,12 @@ async function sumBy(scope: Scope, range: DayRange, column: 'supplierId' | 'date
     ])
     .groupBy(group)
     .execute();
-  return Object.fromEntries(sums.map(({ key, ...tally }) => [key, tally]));
+  return Object.fromEntries(sums.map((tally) => [tally.key, tally]));
 }
 
 /** Run it in a scan, so that every step sees the same entries while writes go on in between. */
 export async function tallyRange(scope: Scope, { from, to }: DayRange): Promise<Tallies> {
-  let tallies: Tallies = { bySupplier: {}, byDay: {} };
+  const tallies: Tallies = { bySupplier: {}, byDay: {} };
   for (;;) {
     const edge = await entriesIn(scope, { from, to })
       .select('date')
@@ -39,7 +39,7 @@ export async function tallyRange(scope: Scope, { from, to }: DayRange): Promise<
       .executeTakeFirst();
     const step = { from, to: (edge?.date as Day | undefined) ?? to };
     const part = { bySupplier: await sumBy(scope, step, 'supplierId'), byDay: await sumBy(scope, step, 'date') };
-    tallies = mergeTallies([tallies, part]);
+    addTallies(tallies, part);
     if (step.to === to) return tallies;
     from = shiftDay(step.to, 1);
     await nextTurn();
