@@ -1,4 +1,4 @@
-import type { Reader, Table } from '@dairy/domain';
+import type { Reader, Row, Table } from '@dairy/domain';
 
 /**
  * A reader that fetches a row by its id once. Every entry of a push names the same few rate cards, and a chart is slow
@@ -9,11 +9,10 @@ export function remembering(reader: Reader): Reader & { forget(table: Table): vo
   return {
     find: reader.find,
     between: reader.between,
-    get(table, id) {
+    get<T extends Table>(table: T, id: string) {
       const rows = known.get(table) ?? known.set(table, new Map()).get(table)!;
-      return (rows.get(id) ?? rows.set(id, reader.get(table, id)).get(id)) as ReturnType<
-        typeof reader.get<typeof table>
-      >;
+      if (!rows.has(id)) rows.set(id, reader.get(table, id));
+      return rows.get(id) as Promise<Row<T> | undefined>;
     },
     forget: (table) => void known.delete(table),
   };
