@@ -12,6 +12,8 @@ export interface Reader {
   find<T extends Table>(table: T, where: Partial<Row<T>>, limit?: number): Promise<readonly Row<T>[]>;
   /** Live rows dated in the range. */
   between<T extends DatedTable>(table: T, range: DayRange): Promise<readonly Row<T>[]>;
+  /** The highest value of a number among live rows, or 0. */
+  highest<T extends Table>(table: T, field: keyof Row<T> & string): Promise<number>;
 }
 
 export interface Occasion {

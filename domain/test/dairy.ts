@@ -52,6 +52,7 @@ export class Dairy {
         .filter((row: any) => Object.entries(where).every(([field, value]) => row[field] === value))
         .slice(0, limit),
     between: async (table, { from, to }) => this.all(table).filter((row: any) => row.date >= from && row.date <= to),
+    highest: async (table, field) => Math.max(0, ...this.all(table).map((row: any) => row[field])),
   };
 
   /** The outcome, with its changes stored. Creates get an id. */

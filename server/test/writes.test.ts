@@ -169,3 +169,12 @@ describe('writes at the same moment', () => {
     expect(await owner.list('/alerts')).toHaveLength(1);
   });
 });
+
+it('numbers each new supplier one past the highest that is live in that business', async () => {
+  await (await server.guest.startBusiness()).create('/suppliers', { name: 'Other', milkType: 'cow', number: 500 });
+  const gone = await owner.create('/suppliers', { name: 'Gone', milkType: 'cow', number: 90 });
+  await owner.create('/suppliers', { name: 'Mohan', milkType: 'cow', number: 10 });
+  await owner.ok('DELETE', `/suppliers/${gone.id}`);
+  await owner.push([farmer(), farmer()]);
+  expect((await owner.list('/suppliers')).map(({ number }) => number).sort((a, b) => a - b)).toEqual([1, 10, 11, 12]);
+});

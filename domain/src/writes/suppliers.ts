@@ -27,7 +27,8 @@ export function nextSupplierNumber(suppliers: readonly Supplier[]): number {
 
 async function freeNumber({ read }: Context, wanted: number | undefined): Promise<number> {
   if (wanted && (await read.find('suppliers', { number: wanted }, 1)).length === 0) return wanted;
-  const number = nextSupplierNumber(await read.find('suppliers', {}));
+  const highest = await read.highest('suppliers', 'number');
+  const number = highest < LIMITS.supplierNumber ? highest + 1 : nextSupplierNumber(await read.find('suppliers', {}));
   if (number > LIMITS.supplierNumber) throw brokenRule('no_free_number', 'Every supplier number is taken.', 'number');
   return number;
 }

@@ -45,6 +45,7 @@ export class View {
       },
       find: async (table, where, limit) => ledger.find(table, where, limit),
       between: async (table, range) => ledger.between(table, range),
+      highest: async (table, field) => ledger.all(table).reduce((most, row) => Math.max(most, Number(row[field])), 0),
     };
     const outcome = await runRule(
       rule,

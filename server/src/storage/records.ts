@@ -93,6 +93,12 @@ export function readerOf(scope: Scope): Reader {
       select(table, 'between', [from, to], () =>
         liveRows(scope, table).where('date', '>=', from).where('date', '<=', to),
       ),
+    async highest(table, field) {
+      const [top] = await runCached(scope.tx, `${table} highest ${field}`, [scope.businessId], () =>
+        liveRows(scope, table).select(sql<number | null>`max(${sql.ref(field)})`.as('value')),
+      );
+      return top!.value ?? 0;
+    },
   };
 }
 

@@ -9,6 +9,7 @@ export function remembering(reader: Reader): Reader & { forget(table: Table): vo
   return {
     find: reader.find,
     between: reader.between,
+    highest: reader.highest,
     get<T extends Table>(table: T, id: string) {
       const rows = known.get(table) ?? known.set(table, new Map()).get(table)!;
       if (!rows.has(id)) rows.set(id, reader.get(table, id));
