@@ -2,7 +2,6 @@ import { shiftDay, showInstant, startOfDay, type DayRange } from '@dairy/domain'
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Column, Heading, ListRow, Tag, Txt } from '@/components';
-import { usePainted } from '@/src/hooks/usePainted';
 import { SYNCED_LATELY_MS } from '@/src/hooks/useRangeNotes';
 import { useRows, useSyncStatus } from '@/src/hooks/useRecords';
 import { useTeam } from '@/src/hooks/useTeam';
@@ -10,8 +9,7 @@ import { useTeam } from '@/src/hooks/useTeam';
 /** For the owner: an operator's entries are in no report until that phone has synced. */
 export function OperatorPhones({ range }: { range: DayRange }): ReactNode {
   const hasOperators = useRows('members').some(({ role, active }) => active && role === 'operator');
-  // Asking the server can wait until the figures are up.
-  return usePainted() && hasOperators && <LastSyncs range={range} />;
+  return hasOperators && <LastSyncs range={range} />;
 }
 
 function LastSyncs({ range }: { range: DayRange }): ReactNode {

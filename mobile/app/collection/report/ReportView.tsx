@@ -18,8 +18,10 @@ import {
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Blank, DayBars, Heading, ListRow, Notice, RangeField, RowList, SearchField } from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
+import { usePainted } from '@/src/hooks/usePainted';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { ExportButtons } from './ExportButtons';
@@ -30,6 +32,8 @@ import { SummaryTiles } from './SummaryTiles';
 
 /** Fewer suppliers than this are quicker to scroll through than to search. */
 const SEARCH_FROM = 10;
+/** About what the chart, the operators and the search take. */
+const DETAILS_HEIGHT = 320;
 
 function payCycleOf(today: Day): DayRange {
   return rangePresets(today).find(({ range: { from, to } }) => from !== to && from <= today && today <= to)!.range;
@@ -80,22 +84,29 @@ export function ReportView(): ReactNode {
               />
             </>
           )}
-          {hasMilk && days.length > 1 && (
-            <>
-              <Heading title="Litres per day" />
-              <DayBars label="Litres per day" days={days} format={showQuantity} />
-            </>
-          )}
-          {role === 'owner' && <OperatorPhones range={range} />}
-          {hasMilk && <Heading title="By supplier" trailing={showCount(suppliers.length, 'supplier')} />}
-          {(suppliers.length >= SEARCH_FROM || query !== '') && (
-            <SearchField label="Find a supplier" value={query} onChange={setQuery} />
-          )}
+          <AfterTotals room={hasMilk ? DETAILS_HEIGHT : 0}>
+            {hasMilk && days.length > 1 && (
+              <>
+                <Heading title="Litres per day" />
+                <DayBars label="Litres per day" days={days} format={showQuantity} />
+              </>
+            )}
+            {role === 'owner' && <OperatorPhones range={range} />}
+            {hasMilk && <Heading title="By supplier" trailing={showCount(suppliers.length, 'supplier')} />}
+            {(suppliers.length >= SEARCH_FROM || query !== '') && (
+              <SearchField label="Find a supplier" value={query} onChange={setQuery} />
+            )}
+          </AfterTotals>
         </>
       }
       empty={hasMilk ? <Blank icon="magnify" title="No supplier matches" /> : <NoEntries notes={notes} />}
     />
   );
+}
+
+/** What lies under the totals is mostly out of sight, so it follows them by a frame. */
+function AfterTotals({ room, children }: { room: number; children: ReactNode }): ReactNode {
+  return usePainted() ? children : <View style={{ height: room }} />;
 }
 
 interface SupplierLineProps {
