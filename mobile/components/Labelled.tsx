@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, space, type Colours } from '@/constants/tokens';
 import { Txt } from './Txt';
 
@@ -16,16 +16,9 @@ export interface LabelledProps {
 export function fieldBox(
   palette: Colours,
   { error, focused }: { error?: string | null; focused?: boolean },
-): ViewStyle {
+): StyleProp<ViewStyle> {
   const edge = error ? palette.danger : focused ? palette.action : palette.outline;
-  return {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderRadius: corner.md,
-    borderColor: edge,
-    boxShadow: focused ? `0 0 0 1px ${edge}` : undefined,
-  };
+  return [styles.box, { borderColor: edge }, focused && { boxShadow: `0 0 0 1px ${edge}` }];
 }
 
 /** Label above, help or error below. The control carries the label as its own name, so it is not read twice. */
@@ -42,7 +35,7 @@ export function Labelled({
   }, [error, label]);
 
   return (
-    <View style={{ gap: space.xs }}>
+    <View style={styles.field}>
       {!hideLabel && (
         <Txt size={14} muted accessible={false} importantForAccessibility="no">
           {label}
@@ -62,3 +55,8 @@ export function Labelled({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: corner.md },
+});

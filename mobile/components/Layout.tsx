@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/constants/tokens';
 
 interface LayoutProps {
@@ -19,7 +19,7 @@ export function Column({
   children,
 }: LayoutProps & { testID?: string }): ReactNode {
   return (
-    <View testID={testID} style={[{ gap }, grow && { flex: 1 }, style]}>
+    <View testID={testID} style={[{ gap }, grow && styles.grow, style]}>
       {children}
     </View>
   );
@@ -35,15 +35,7 @@ export function Inline({
   children,
 }: LayoutProps & { wrap?: boolean; spread?: boolean }): ReactNode {
   return (
-    <View
-      style={[
-        { flexDirection: 'row', alignItems: 'center', gap },
-        grow && { flex: 1 },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
-    >
+    <View style={[styles.line, { gap }, grow && styles.grow, wrap && styles.wrap, spread && styles.spread, style]}>
       {children}
     </View>
   );
@@ -57,10 +49,18 @@ export function Split({
 }: Pick<LayoutProps, 'gap' | 'children'> & { minWidth?: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap }}>
+    <View style={[styles.wrap, { gap }]}>
       {Children.map(children, (child) =>
-        child ? <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }}>{child}</View> : null,
+        child ? <View style={[styles.share, { flexBasis: minWidth * fontScale }]}>{child}</View> : null,
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  share: { flexGrow: 1, flexShrink: 1 },
+});

@@ -95,7 +95,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[inputText, multiline && styles.multiline, { color: palette.text }]}
+          style={[styles.input, multiline && styles.multiline, { color: palette.text }]}
           {...inputKinds[kind]}
           {...input}
         />
@@ -113,6 +113,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  input: inputText,
   pill: { borderRadius: corner.pill, paddingHorizontal: 6 },
   icon: { marginLeft: space.md, marginRight: -space.xs },
   multiline: { minHeight: 88, paddingVertical: space.md },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { touchTarget } from '@/constants/tokens';
 
 interface TouchProps extends Omit<PressableProps, 'style' | 'onPress' | 'children' | 'hitSlop'> {
@@ -7,8 +7,6 @@ interface TouchProps extends Omit<PressableProps, 'style' | 'onPress' | 'childre
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
-
-const target: ViewStyle = { minHeight: touchTarget, minWidth: touchTarget, justifyContent: 'center' };
 
 /** What every control is made of: room for a thumb, and dimmed while pressed. Without `onPress` it is a plain box. */
 export function Touch({ onPress, style, disabled, ...rest }: TouchProps): ReactNode {
@@ -23,8 +21,14 @@ export function Touch({ onPress, style, disabled, ...rest }: TouchProps): ReactN
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [target, style, pressed && { opacity: 0.55 }, disabled && { opacity: 0.4 }]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: touchTarget, minWidth: touchTarget, justifyContent: 'center' },
+  pressed: { opacity: 0.55 },
+  disabled: { opacity: 0.4 },
+});

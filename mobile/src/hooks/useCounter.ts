@@ -12,6 +12,7 @@ import {
 } from '@dairy/domain';
 import pickBy from 'lodash/pickBy';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { DeskState } from '@/src/counter/desk';
 import type { Counter } from '@/src/counter/draft';
@@ -45,7 +46,8 @@ export interface CounterForm extends DeskState {
   incomplete: string | null;
   /** A store of its own, so that it draws only its own line. */
   lastSave: StoreApi<LastSave | null>;
-  /** A new object for each move. Without a field, the keyboard closes. */
+  inputs: Map<EntryField, TextInput | null>;
+  /** Where the cursor goes once the form is drawn, as a new object for each move. Without a field, the keyboard closes. */
   focus: { field?: EntryField };
   choose(supplier: Pick<Supplier, 'id' | 'number'>): void;
   /** Enter, in this field. */
@@ -78,6 +80,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
   const day = useRange('collections', { from: typed.date, to: typed.date }, { isNeeded });
   const recent = useCachedRange('collections', habitRange(typed.date), isNeeded);
   const [lastSave] = useState(() => createStore<LastSave | null>(() => null));
+  const [inputs] = useState<CounterForm['inputs']>(() => new Map());
   const [focus, setFocus] = useState<CounterForm['focus']>({ field: onSaved ? undefined : 'supplier' });
   const busy = useRef(false);
   const hasSaved = useRef(false);
@@ -108,7 +111,8 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
     const problem = problems[field];
     if (problem) desk.setErrors({ ...desk.state.getState().errors, [field]: problem });
     // A fault does not hold the cursor back: digits typed ahead would land in the wrong field. Only a name waits.
-    if (field !== 'supplier' || typedNumber(text) !== undefined) setFocus({ field: FIELDS[FIELDS.indexOf(field) + 1] });
+    if (field !== 'supplier' || typedNumber(text) !== undefined)
+      inputs.get(FIELDS[FIELDS.indexOf(field) + 1]!)?.focus();
   }
 
   /** What to ask before saving, each with the field to go back to if the answer is no. */
@@ -133,8 +137,12 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
   }
 
   async function store(now: Typed, { supplier, target, body }: Review): Promise<void> {
-    // The form clears before the disk answers, so that the next farmer's digits never land in this entry.
-    if (!onSaved) clear();
+    if (!onSaved) {
+      // Moving the cursor first lets one render and one layout serve for both.
+      inputs.get('supplier')?.focus();
+      // The form clears before the disk answers, so that the next farmer's digits never land in this entry.
+      clear();
+    }
     hasSaved.current = true;
     const saved = await (target
       ? books.save('editCollection', { ...body, ifRev: target.rev }, { ...aimAt(books, target), replaces: fixId })
@@ -216,6 +224,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
     newTurn: needsTurn(typed, clock) ? clock : undefined,
     incomplete: day.incomplete,
     lastSave,
+    inputs,
     focus,
     choose,
     next,

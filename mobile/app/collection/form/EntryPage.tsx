@@ -28,10 +28,10 @@ export function EntryPage({ title, desk, form, inQueue, refusal }: EntryPageProp
   const { role } = useWork();
   const navigation = useNavigation();
   const today = useToday();
-  const { typed, errors, review, previous, focus } = form;
+  const { typed, errors, review, previous, inputs, focus } = form;
   const addSupplier = useNewSupplier(form);
   const next = useSteady(form.next);
-  const wiring = useMemo((): Wiring => ({ desk, next, inputs: new Map() }), [desk, next]);
+  const wiring = useMemo((): Wiring => ({ desk, next, inputs }), [desk, next, inputs]);
   const shiftInput = useMemo(() => <ShiftInput desk={desk} />, [desk]);
 
   useEffect(() => {

@@ -1,19 +1,15 @@
 import { SHIFT_NAMES, SHIFTS, type Day } from '@dairy/domain';
 import { memo, useCallback, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { Choice, DateField, TextField, type TextFieldProps } from '@/components';
 import type { Desk } from '@/src/counter/desk';
 import type { EntryField } from '@/src/counter/typed';
+import type { CounterForm } from '@/src/hooks/useCounter';
 
 // Each of these reads its own value from the desk, so that a key press or a save draws only the fields that it changes.
 
 /** What all the text fields of one form share. It stays the same object. */
-export interface Wiring {
-  desk: Desk;
-  inputs: Map<EntryField, TextInput | null>;
-  next(field: EntryField): void;
-}
+export type Wiring = Pick<CounterForm, 'inputs' | 'next'> & { desk: Desk };
 
 type EntryInputProps = { name: EntryField; wiring: Wiring } & Omit<TextFieldProps, 'value' | 'onChange'>;
 
