@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { PASSWORD, refusal } from './support/client';
@@ -30,6 +32,19 @@ it('says that a port is bad or busy, logs no secret, and stops cleanly', async (
   expect(await runDairy(database, 'serve', '--port', new URL(server.address).port)).toEqual(failure('already in use'));
   await owner.signIn(owner.login, 'sour milk');
   expect(await server.stop()).toEqual({ code: 0, output: `Dairy Management is at ${server.address}/app/\n` });
+});
+
+it('answers a request that is still arriving when it is told to stop', async () => {
+  const server = await serveDairy(await freshDatabase());
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const signUp = request(`${server.address}/auth/signup`, { method: 'POST', headers });
+  await once(signUp, 'continue');
+  const stopped = server.stop();
+  await expect.poll(() => fetch(`${server.address}/health`).catch(() => 'closed')).toBe('closed');
+  signUp.end(JSON.stringify({ login: '9123456789', name: 'Asha', password: PASSWORD }));
+  const [reply] = await once(signUp, 'response');
+  expect(reply.resume().statusCode).toBe(200);
+  expect((await stopped).code).toBe(0);
 });
 
 it('resets a password while serving, and ends that user’s sessions', async () => {

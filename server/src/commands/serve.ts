@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import { parentPort } from 'node:worker_threads';
 import { openServer, type DatabaseSource } from '../index';
 
 export interface ServeOptions {
@@ -17,6 +18,7 @@ function whyNotListening(error: NodeJS.ErrnoException, { port, host }: ServeOpti
   return `Cannot listen on ${host}, port ${port}: ${error.message}`;
 }
 
+/** It serves until the main thread passes on a signal to stop. */
 export async function serve(database: DatabaseSource, options: ServeOptions): Promise<void> {
   const { port, host, trustProxy } = options;
   // The build puts the web app beside the bundled command.
@@ -28,14 +30,12 @@ export async function serve(database: DatabaseSource, options: ServeOptions): Pr
     await app.close();
     throw new Error(whyNotListening(error as NodeJS.ErrnoException, options));
   }
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.on(signal, () => {
-      setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
-      // A connection that was busy at the signal would otherwise be kept alive.
-      setInterval(() => app.server.closeIdleConnections(), 50).unref();
-      void app.close();
-    });
-  }
+  parentPort?.once('message', () => {
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    // A connection that was busy at the signal would otherwise be kept alive.
+    setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    void app.close();
+  });
   const { port: chosen } = app.server.address() as AddressInfo;
   console.log(`Dairy Management is at http://${host.includes(':') ? `[${host}]` : host}:${chosen}/app/`);
 }

@@ -2,28 +2,18 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { build } from 'esbuild';
-import { dependencies } from '../../../package.json';
+import { bundleServer } from '../../../scripts/bundleServer';
 import { bodyOf, Client } from './client';
 import { atEnd, scratchFolder } from './databases';
 
 let bundled;
 
-/** The tests start the command many times, and a bundle starts much sooner than the sources. */
+/** The command as it ships, from the present sources. */
 async function bundle() {
   const folder = scratchFolder();
   symlinkSync(resolve(__dirname, '../../../node_modules'), join(folder, 'node_modules'));
-  const outfile = join(folder, 'dairy.mjs');
-  const entryPoints = [resolve(__dirname, '../../src/cli.ts')];
-  await build({
-    entryPoints,
-    outfile,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: Object.keys(dependencies),
-  });
-  return outfile;
+  await bundleServer(folder);
+  return join(folder, 'dairy.mjs');
 }
 
 async function launch({ dataDir, url }, args) {

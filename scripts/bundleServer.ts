@@ -1,0 +1,27 @@
+import { dependencies } from '../package.json';
+
+/** Writes `dairy.mjs` and its chunks, with the domain bundled in. */
+export async function bundleServer(outdir: string): Promise<void> {
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: { dairy: 'server/src/main.ts' },
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    // What is imported late stays late. In one file, both threads would load every library.
+    splitting: true,
+    chunkNames: 'server-[hash]',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    // Bundled CommonJS packages call require(), which an ES module lacks.
+    banner: {
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as createBundleRequire } from 'node:module';",
+        'const require = createBundleRequire(import.meta.url);',
+      ].join('\n'),
+    },
+  });
+}
