@@ -26,7 +26,8 @@ export interface Occasion {
   stage: 'first' | 'replay' | 'server';
 }
 
-export type Change = { [T in Table]: { table: T; row: Row<T>; isNew: boolean } }[Table];
+/** With `before`, storage can leave alone the fields that stay as they were. */
+export type Change = { [T in Table]: { table: T; row: Row<T>; isNew: boolean; before?: Row<T> } }[Table];
 
 /** Reads do not see this write's own changes, and a rule changes each row at most once. */
 export interface Context extends Occasion {
@@ -61,7 +62,9 @@ export function defineRule<Schema extends z.ZodType, Result>(rule: Rule<Schema, 
 export type Outcome<Result = unknown> = { ok: true; result: Result; changes: Change[] } | ({ ok: false } & Refused);
 
 export function withChanges<Value extends object>(row: Value, changes: Partial<Value>): Value {
-  return { ...row, ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)) };
+  const changed = { ...row };
+  for (const name in changes) if (changes[name] !== undefined) changed[name] = changes[name] as Value[typeof name];
+  return changed;
 }
 
 /** Runs a write, and gives the rows that it changes or its refusal. The caller stores them. */
@@ -73,8 +76,8 @@ export async function runRule(
   body: unknown,
 ): Promise<Outcome> {
   const changes: Change[] = [];
-  const record = <T extends Table>(table: T, row: Row<T>, isNew: boolean): Row<T> => {
-    changes.push({ table, row, isNew } as unknown as Change);
+  const record = <T extends Table>(table: T, row: Row<T>, before?: Row<T>): Row<T> => {
+    changes.push({ table, row, isNew: !before, before } as unknown as Change);
     return row;
   };
   // Spreads come last on this path. V8 takes thirty times as long over an object that starts with one and adds fields.
@@ -82,8 +85,8 @@ export async function runRule(
     read,
     today: dayOf(occasion.madeAt),
     targetId,
-    insert: (table, values) => record(table, { deleted: false, ...values } as Row<typeof table>, true),
-    update: (table, row, values) => record(table, withChanges(row, values), false),
+    insert: (table, values) => record(table, { deleted: false, ...values } as Row<typeof table>),
+    update: (table, row, values) => record(table, withChanges(row, values), row),
     async need(table, id, field) {
       const row = await read.get(table, id);
       if (!row || row.deleted) throw notFound(table, field);

@@ -104,23 +104,28 @@ export function readerOf(scope: Scope): Reader {
 
 const ROWS_A_STATEMENT = 100;
 
+const valueIn = (row: Row, name: string): unknown => row[name as keyof Row];
+
 async function putRows({ tx, businessId }: Scope, seq: number, changes: Change[]): Promise<void> {
   const { table, isNew } = changes[0]!;
   const columns = COLUMNS[table];
   const rows = changes.map(({ row }) => [
     businessId,
     seq,
-    ...columns.map(([name, column]) => toStored(column, row[name as keyof typeof row])),
+    ...columns.map(([name, column]) => toStored(column, valueIn(row, name))),
   ]);
-  await runCached(tx, `${table} put ${isNew} ${rows.length}`, rows.flat(), (): Compilable => {
+  // SQLite rewrites every index over a column that is set, even to the value that it had.
+  const isEdited = ([name]: [string, Column]): boolean =>
+    changes.some(({ row, before }) => !before || valueIn(before, name) !== valueIn(row, name));
+  const edited = isNew ? [] : ['seq', ...columns.filter(isEdited).map(([name]) => name)];
+  await runCached(tx, `${table} put ${rows.length} ${edited}`, ([] as Stored[]).concat(...rows), (): Compilable => {
     const names = ['businessId', 'seq', ...columns.map(([name]) => name)];
     const insert = anyRecords(tx)
       .insertInto(table as 'records')
       .values(rows.map((values) => Object.fromEntries(names.map((name, index) => [name, values[index]!]))));
     if (isNew) return insert;
-    const key = ['businessId', 'id'];
-    const updates = names.filter((name) => !key.includes(name)).map((name) => [name, sql.ref(`excluded.${name}`)]);
-    return insert.onConflict((clash) => clash.columns(key).doUpdateSet(Object.fromEntries(updates)));
+    const updates = edited.map((name) => [name, sql.ref(`excluded.${name}`)]);
+    return insert.onConflict((clash) => clash.columns(['businessId', 'id']).doUpdateSet(Object.fromEntries(updates)));
   });
 }
 
