@@ -1,5 +1,6 @@
 import { SHIFT_NAMES, SHIFTS, type Day } from '@dairy/domain';
 import { memo, useCallback, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { Choice, DateField, TextField, type TextFieldProps } from '@/components';
 import type { Desk } from '@/src/counter/desk';
