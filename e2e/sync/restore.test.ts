@@ -70,6 +70,41 @@ describe('after the server is restored from a backup', () => {
     expect([...phone.state.writes, ...owner.state.writes]).toEqual([]);
   });
 
+  test.each(['morning', 'evening'])(
+    'an entry that was deleted and made again for the %s counts once',
+    async (shift) => {
+      const { dairy, phone, owner, entry, backUp } = await openRestorable();
+      const [targetId] = await dairy.create('/collections', entry(0));
+      const restore = await backUp();
+      await phone.sync();
+      await saved(phone, 'deleteCollection', { ifRev: 1 }, { targetId });
+      const again = await saved(phone, 'addCollection', entry(0, { shift }));
+      for (const each of [phone, owner]) await each.sync();
+      await phone.start();
+
+      await restore();
+      for (const each of [phone, owner]) await each.sync();
+      for (const each of [phone, owner]) {
+        await sendAllAgain(each);
+        expect(amounts(await dairy.rows('collections'))).toEqual(amounts([again]));
+        expect(each.state.writes).toEqual([]);
+        await checkAgreement(dairy, each, 'The phone');
+      }
+    },
+  );
+
+  test('an entry that was made and deleted since the backup is not offered', async () => {
+    const { phone, entry, backUp } = await openRestorable();
+    const restore = await backUp();
+    const { id } = await saved(phone, 'addCollection', entry(0));
+    await saved(phone, 'deleteCollection', { ifRev: 1 }, { targetId: id });
+    await phone.sync();
+
+    await restore();
+    expect(await phone.sync()).toBe(true);
+    expect(phone.state.writes).toEqual([]);
+  });
+
   test('two phones hold different versions of a lost entry: the second to send sees a conflict', async () => {
     const { dairy, phone, owner, entry, backUp } = await openRestorable();
     const restore = await backUp();

@@ -1,4 +1,13 @@
-import { isDated, isUnsettled, TABLE_NAMES, type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
+import {
+  isDated,
+  isUnsettled,
+  TABLE_NAMES,
+  type Collection,
+  type DatedTable,
+  type DayRange,
+  type Row,
+  type Table,
+} from '@dairy/domain';
 import { Part } from './part';
 
 export type Parts = ReadonlyMap<string, Part>;
@@ -33,7 +42,14 @@ export class Ledger {
   /** Finds the tombstones of undated tables too. */
   get<T extends Table>(table: T, id: string): Row<T> | undefined {
     const name = this.locate(table, id);
-    return name === undefined ? undefined : (this.parts[table].get(name)?.rows.get(id) as unknown as Row<T>);
+    const row = name === undefined ? undefined : (this.parts[table].get(name)?.rows.get(id) as unknown as Row<T>);
+    return row?.deleted && isDated(table) ? undefined : row;
+  }
+
+  /** They stay in their days only to be deleted again, should a restore bring them back. */
+  deletedEntries(): Collection[] {
+    const rows = [...this.parts.collections.values()].flatMap((part) => [...part.rows.values()]);
+    return rows.filter(({ deleted }) => deleted) as Collection[];
   }
 
   /** Whether the place where this row belongs has one with its id. It reads no other day. */
@@ -106,7 +122,7 @@ export class Draft extends Ledger {
         rows.delete(row.id);
         if (rows.size === 0) this.setPart(table, old, undefined);
       }
-      if (row.deleted) return;
+      if (row.deleted && table !== 'collections') return;
     }
     this.partToChange(table, name).put(row);
   }

@@ -51,6 +51,13 @@ export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instan
   const cards = role === 'owner' ? cached.all('rateCards').filter(({ id }) => lacks('rateCards', id)) : [];
 
   const onServer = new Map(server.all('collections').map((entry) => [entry.id, entry]));
+  // An entry that was deleted and made again would otherwise count twice.
+  const deletions = cached.deletedEntries().flatMap((entry) => {
+    const theirs = onServer.get(entry.id);
+    return theirs && entry.rev >= theirs.rev
+      ? rescue('collections', entry, 'deleteCollection', { ifRev: theirs.rev }, { targetId: entry.id })
+      : [];
+  });
   // Oldest first, since those days are the first to be evicted if the rescued writes need the room.
   const entries = sortBy(cached.all('collections'), 'date').flatMap((entry) => {
     const theirs = onServer.get(entry.id);
@@ -78,6 +85,7 @@ export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instan
     ...cards
       .sort((a, b) => byPrecedence(b, a))
       .map((card) => rescue('rateCards', card, 'addRateCard', toApi('rateCards', card))),
+    ...deletions,
     ...entries,
   ];
 }
@@ -91,6 +99,7 @@ export function wasRescuedAlready(
   { rescued, mutation, targetId, payload }: PendingWrite,
   { status, current }: Refused,
 ): boolean {
+  if (rescued && mutation === 'deleteCollection') return status === 404;
   if (!rescued || status !== 409 || !current || current.id !== (targetId ?? payload.id)) return false;
   if (mutation === 'addSupplier' || mutation === 'addRateCard') return true;
   return READING.every((field) => current[field] === payload[field]);
