@@ -19,6 +19,8 @@ export const SHIFTS = ['morning', 'evening'] as const;
 export const UNITS = ['litre', 'kg', 'piece'] as const;
 export const ORDER_STATUSES = ['open', 'assigned', 'delivered', 'failed', 'cancelled'] as const;
 export const PAY_METHODS = ['cash', 'upi', 'credit'] as const;
+export const CHANGE_KINDS = ['edit', 'delete', 'reprice'] as const;
+export const MOVEMENT_KINDS = ['production', 'sale', 'adjustment'] as const;
 
 /** A deleted record stays as a tombstone, so that phones learn of its removal. */
 const base = { id: text, deleted: flag };
@@ -74,7 +76,7 @@ export const tables = {
   collectionChanges: {
     ...base,
     collectionId: text,
-    kind: oneOf(['edit', 'delete', 'reprice']),
+    kind: oneOf(CHANGE_KINDS),
     memberId: text,
     at: instant,
     before: objectOf(reading),
@@ -135,7 +137,7 @@ export const tables = {
     ...base,
     productId: text,
     change: quantity,
-    kind: oneOf(['production', 'sale', 'adjustment']),
+    kind: oneOf(MOVEMENT_KINDS),
     refId: orNull(text),
     reason: orNull(text),
     at: instant,

@@ -40,6 +40,15 @@ it('reports the stored amounts of a range, for archived suppliers too and not fo
   expect(await owner.get('/reports/tallies', range)).toEqual(tallyEntries(entries));
 });
 
+it('lists deletions without the other changes', async () => {
+  const { id } = await owner.create('/collections', entryFor((await addFarmer(owner)).id));
+  await owner.ok('PATCH', `/collections/${id}`, { litres: '11' });
+  await owner.ok('DELETE', `/collections/${id}`);
+  expect(await owner.list('/collection-changes', { kind: 'delete' })).toMatchObject([
+    { kind: 'delete', before: { litres: '11.00' } },
+  ]);
+});
+
 it('counts credit as sales and as outstanding, and not as income', async () => {
   const shop = await openShop(owner, '3');
   await owner.create('/collections', entryFor((await addFarmer(owner)).id, { litres: '100' }));

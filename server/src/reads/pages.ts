@@ -1,9 +1,11 @@
 import {
   brokenRule,
+  CHANGE_KINDS,
+  choiceField,
   dayField,
   idField,
+  MOVEMENT_KINDS,
   ORDER_STATUSES,
-  choiceField,
   tables,
   type Row,
   type Table,
@@ -25,6 +27,7 @@ const EQUALITY_FILTERS = {
   memberId: anId,
   orderId: anId,
   status: choiceField('Status', ORDER_STATUSES),
+  kind: choiceField('Kind', [...CHANGE_KINDS, ...MOVEMENT_KINDS]),
 };
 
 export type ListQuery = Partial<Record<'since' | 'from' | 'to' | keyof typeof EQUALITY_FILTERS, string>>;
