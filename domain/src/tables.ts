@@ -167,7 +167,6 @@ export function isDated(table: Table): table is DatedTable {
 export type Role = (typeof ROLES)[number];
 export type MilkType = (typeof MILK_TYPES)[number];
 export type Shift = (typeof SHIFTS)[number];
-export type Unit = (typeof UNITS)[number];
 
 export type Member = Row<'members'>;
 export type Supplier = Row<'suppliers'>;

@@ -15,6 +15,10 @@ interface ChoiceProps<Value> extends LabelledProps {
   disabled?: boolean;
 }
 
+export function optionsOf<Value extends string>(labels: Record<Value, string>): { value: Value; label: string }[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
 export function Choice<Value extends string | number>({
   options,
   value,

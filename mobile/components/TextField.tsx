@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { corner, inputText, maxFontScale, space } from '@/constants/tokens';
+import { corner, maxFontScale, space, touchTarget, typeface } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -113,7 +113,18 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: inputText,
+  // The box around it shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touchTarget,
+    paddingVertical: 0,
+    paddingHorizontal: space.md,
+    fontFamily: typeface.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   pill: { borderRadius: corner.pill, paddingHorizontal: 6 },
   icon: { marginLeft: space.md, marginRight: -space.xs },
   multiline: { minHeight: 88, paddingVertical: space.md },

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 const light = {
   page: '#FFFFFF',
@@ -54,16 +54,3 @@ export const floatingButtonSize = 56;
 
 /** Keeps content readable on a tablet or in a wide browser window. */
 export const centredColumn: ViewStyle = { width: '100%', maxWidth: 640, alignSelf: 'center' };
-
-/** The text inside every kind of input. The box around it shows the focus. */
-export const inputText: TextStyle = {
-  flex: 1,
-  minWidth: 0,
-  minHeight: touchTarget,
-  paddingVertical: 0,
-  paddingHorizontal: space.md,
-  fontFamily: typeface.regular,
-  fontSize: 16,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-};

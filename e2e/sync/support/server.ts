@@ -10,7 +10,7 @@ import { createByPush, PASSWORD } from '../../support/api';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
-export const DAWN = Date.parse('2027-01-06T06:00:00+05:30');
+const DAWN = Date.parse('2027-01-06T06:00:00+05:30');
 export const ADDRESS = 'http://127.0.0.1';
 
 export interface User {

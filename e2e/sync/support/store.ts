@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '@/src/offline/keys';
 
 export const ANDROID_TOTAL = 6 * 1024 * 1024;
-export const ANDROID_VALUE = 2 * 1024 * 1024;
+const ANDROID_VALUE = 2 * 1024 * 1024;
 
 /** SQLite holds a key twice, in the table and in its index, and spends some more on each row. */
 const bytesOf = (key: string, value: string) => 2 * Buffer.byteLength(key) + Buffer.byteLength(value) + 32;

@@ -1,7 +1,8 @@
 import { showDay } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Choice, IconButton, Page } from '@/components';
+import { SettingsButton } from '@/app/more/settings/SettingsButton';
+import { Choice, Page } from '@/components';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { HistoryView } from './HistoryView';
 import { ReportView } from './report/ReportView';
@@ -13,7 +14,7 @@ const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map((value) => ({ value,
 
 export function CollectionHome(): ReactNode {
   const navigation = useNavigation();
-  const { business, role } = useWork();
+  const { business } = useWork();
   const today = useToday();
   const [view, setView] = useState<ViewName>('Today');
   const Shown = VIEWS[view];
@@ -21,11 +22,7 @@ export function CollectionHome(): ReactNode {
     <Page
       title="Collection"
       subtitle={`${showDay(today)} · ${business.name}`}
-      actions={
-        role !== 'owner' && (
-          <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
-        )
-      }
+      actions={<SettingsButton />}
       above={<Choice variant="tabs" label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
       scroll={false}
       // On the report it would cover Share and the amounts.

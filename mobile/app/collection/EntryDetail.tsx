@@ -13,11 +13,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import {
-  Blank,
   Button,
   Column,
   confirm,
   Figure,
+  Gone,
   Heading,
   IconButton,
   Inline,
@@ -40,14 +40,8 @@ import { ChangeRow } from './ChangeRow';
 import { marksOf } from './EntryRow';
 
 export function EntryDetail({ route: { params } }: ScreenProps<'EntryDetail'>): ReactNode {
-  const navigation = useNavigation();
   const entry = useEntry(params.entryId, params.basis);
-  if (entry) return <EntryFacts entry={entry} />;
-  return (
-    <Page title="Entry">
-      <Blank title="This entry is no longer here" action={{ label: 'Go back', onPress: navigation.goBack }} />
-    </Page>
-  );
+  return entry ? <EntryFacts entry={entry} /> : <Gone title="Entry" />;
 }
 
 function EntryFacts({ entry }: { entry: Collection }): ReactNode {

@@ -12,7 +12,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Blank, Button, Column, Heading, Inline, Notice, RangeField, RowList, Txt } from '@/components';
+import { Blank, Button, Column, Heading, Incomplete, Inline, RangeField, RowList, Txt } from '@/components';
 import { space } from '@/constants/tokens';
 import { useRange } from '@/src/hooks/useRange';
 import { useRowsById } from '@/src/hooks/useRecords';
@@ -32,7 +32,8 @@ export function HistoryView(): ReactNode {
   const { role, syncNow } = useWork();
   const today = useToday();
   const [range, setRange] = useState<DayRange>({ from: shiftDay(today, -6), to: today });
-  const { rows, incomplete, loading, retry } = useRange('collections', range);
+  const entries = useRange('collections', range);
+  const { rows, incomplete } = entries;
   const suppliers = useRowsById('suppliers');
 
   const lines = useMemo(() => {
@@ -63,11 +64,7 @@ export function HistoryView(): ReactNode {
       header={
         <>
           <RangeField value={range} onChange={setRange} today={today} />
-          <Notice
-            danger={!loading}
-            text={incomplete}
-            action={loading ? undefined : { label: 'Try again', onPress: retry }}
-          />
+          <Incomplete of={entries} />
           <Inline wrap spread gap={0}>
             <Txt size={14} semibold testID="history-totals">
               {showTotals(rows)}

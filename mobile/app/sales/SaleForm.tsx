@@ -1,7 +1,7 @@
-import { PAY_METHODS, showMoney, type BodyOf } from '@dairy/domain';
+import { showMoney, type BodyOf } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Choice, FormPage, Gone, Notice, Toggle, Txt, Working } from '@/components';
+import { Choice, FormPage, Gone, Notice, optionsOf, Toggle, Txt, Working } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 import { PAY_METHOD_NAMES } from './OrderRow';
@@ -16,7 +16,7 @@ export function SaleForm({ route: { params } }: ScreenProps<'SaleForm'>): ReactN
   if (!order) return <Gone title="Record sale" />;
   const isOpenOrder = order.status === 'open';
   const onCredit = order.payMethod === 'credit';
-  const methods = PAY_METHODS.map((value) => ({ value, label: PAY_METHOD_NAMES[value] })).filter(
+  const methods = optionsOf(PAY_METHOD_NAMES).filter(
     // An open credit order can still be handed over on credit.
     ({ value }) => value !== 'credit' || !onCredit || isOpenOrder,
   );

@@ -1,4 +1,4 @@
-import { meReply, signedInReply, type Instant, type Me, type Tokens } from '@dairy/domain';
+import { meReply, signedInReply, takingTurns, type Instant, type Me, type Tokens } from '@dairy/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Books } from '@/src/offline/books';
@@ -7,7 +7,6 @@ import { Sender } from '@/src/offline/sender';
 import { ServerClient } from '@/src/services/client';
 import { Clock } from '@/src/services/clock';
 import { CallFailure, type Transport } from '@/src/services/transport';
-import { takingTurns } from '@/src/services/turns';
 import { readIdentity, tokenSlot, writeIdentity, type Identity, type SecretStore } from './identity';
 
 /** All that the app's logic needs of a phone. */

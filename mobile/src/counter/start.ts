@@ -1,6 +1,7 @@
 import { entryBody, fromApi, toApi, type ApiRow, type Collection } from '@dairy/domain';
 import type { Books, SaveOptions } from '@/src/offline/books';
 import type { PendingWrite } from '@/src/offline/queue';
+import { isNewerThanHeld } from '@/src/offline/view';
 import { blankEntry, readingsOf, type Typed } from './typed';
 
 /** Names an entry for a write. One that is older than the cache has to go along with it. */
@@ -18,10 +19,10 @@ function numberOf(books: Books, supplierId: string): Pick<Typed, 'supplier' | 's
 
 /** The newest version at hand: the phone's, or one that came from the server. */
 function newestOf(books: Books, id: string, fromServer: ApiRow | undefined): Collection | undefined {
-  const { ledger, overlays } = books.state.getState();
-  const held = ledger.get('collections', id);
-  const isNewer = fromServer && (held ? Number(fromServer.rev) > held.rev : !overlays.has(id));
-  return isNewer ? fromApi('collections', fromServer) : held;
+  const state = books.state.getState();
+  return fromServer && isNewerThanHeld(state, 'collections', fromServer)
+    ? fromApi('collections', fromServer)
+    : state.ledger.get('collections', id);
 }
 
 /** Undefined if the entry is gone. */

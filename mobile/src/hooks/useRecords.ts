@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { BooksState } from '@/src/offline/books';
+import { countQueue, type BooksState } from '@/src/offline/holdings';
 import { liveRows } from '@/src/offline/ledger';
 import type { PendingWrite } from '@/src/offline/queue';
 import type { SyncStatus } from '@/src/offline/status';
@@ -81,13 +81,8 @@ export function useIsWaiting(rowIds: string | string[] | undefined): boolean {
   );
 }
 
-export function useQueueCounts(): { waiting: number; needAttention: number } {
-  return useBooks(
-    useShallow(({ writes, unreadable, accepted }) => {
-      const refused = writes.filter(({ refusal }) => refusal).length;
-      return { waiting: writes.length - refused - accepted.size, needAttention: refused + unreadable.length };
-    }),
-  );
+export function useQueueCounts(): ReturnType<typeof countQueue> {
+  return useBooks(useShallow(countQueue));
 }
 
 /** The refused write that a form was opened to fix. */

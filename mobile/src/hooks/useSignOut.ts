@@ -1,5 +1,6 @@
 import { showCount } from '@dairy/domain';
 import { confirm, toast } from '@/src/dialogs';
+import { countQueue } from '@/src/offline/holdings';
 import { explainFailure } from './useForm';
 import { useSession } from './useSession';
 
@@ -8,7 +9,8 @@ export function useSignOut(): (address?: string) => Promise<void> {
   const session = useSession();
   return async (address) => {
     const queue = session.state.getState().work?.books.state.getState();
-    const unsent = queue ? queue.writes.length - queue.accepted.size + queue.unreadable.length : 0;
+    const counts = queue && countQueue(queue);
+    const unsent = counts ? counts.waiting + counts.needAttention : 0;
     const confirmed = await confirm({
       title: address ? 'Sign out and change server?' : 'Sign out?',
       message: unsent

@@ -1,7 +1,6 @@
-import { shiftDay, type StockAlert } from '@dairy/domain';
+import { shiftDay, takingTurns, type StockAlert } from '@dairy/domain';
 import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
-import { takingTurns } from '@/src/services/turns';
 import type { Books } from './books';
 import { parseStored, readKey } from './keys';
 

@@ -1,7 +1,6 @@
-import { dayOf, type Day, type Instant } from '@dairy/domain';
+import { dayOf, takingTurns, type Day, type Instant } from '@dairy/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { nextKey } from '@/src/services/ids';
-import { takingTurns } from '@/src/services/turns';
 import { Cache } from './cache';
 import type { KeyValueStore } from './keys';
 import type { Ledger } from './ledger';
@@ -16,6 +15,11 @@ export interface BooksState extends StoredQueue, Snapshot {
   overlays: ReadonlyMap<string, Overlay>;
   /** Writes that the server has accepted. They stay queued and replayed until a pull brings them into the cache. */
   accepted: ReadonlySet<string>;
+}
+
+export function countQueue({ writes, unreadable, accepted }: BooksState): { waiting: number; needAttention: number } {
+  const refused = writes.filter(({ refusal }) => refusal).length;
+  return { waiting: writes.length - refused - accepted.size, needAttention: refused + unreadable.length };
 }
 
 /** In characters. A queue of this size may be what has filled the phone. */

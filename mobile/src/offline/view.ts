@@ -2,11 +2,13 @@ import {
   fromApi,
   runRule,
   writeRoutes,
+  type ApiRow,
   type Change,
   type Occasion,
   type Outcome,
   type Reader,
   type Rule,
+  type Table,
 } from '@dairy/domain';
 import { Draft, type Ledger } from './ledger';
 import { sendable, type PendingWrite } from './queue';
@@ -16,6 +18,16 @@ type Runnable = Pick<PendingWrite, 'id' | 'mutation' | 'targetId' | 'payload' | 
 
 /** A row as queued writes leave it, with the last write that changed it and the one that made it. */
 export type Overlay = Change & { writeId: string; makerId?: string };
+
+/** Whether a record that came from the server is ahead of all that the phone knows of it. */
+export function isNewerThanHeld(
+  { ledger, overlays }: { ledger: Ledger; overlays: ReadonlyMap<string, Overlay> },
+  table: Table,
+  { id, rev }: ApiRow,
+): boolean {
+  const held = ledger.get(table, id);
+  return held ? 'rev' in held && held.rev < Number(rev) : !overlays.has(id);
+}
 
 /** What the screens show: the server's rows with the queued writes replayed on top. */
 export class View {
@@ -32,11 +44,8 @@ export class View {
   async apply(write: Runnable, occasion: Omit<Occasion, 'madeAt'>): Promise<{ outcome: Outcome; after: string[] }> {
     const { ledger, overlays } = this;
     const rule: Rule = writeRoutes[write.mutation].rule;
-    if (write.basis && rule.table) {
-      const held = ledger.get(rule.table, write.basis.id);
-      const isNewer = held ? 'rev' in held && held.rev < Number(write.basis.rev) : !overlays.has(write.basis.id);
-      if (isNewer) ledger.put(rule.table, fromApi(rule.table, write.basis));
-    }
+    if (write.basis && rule.table && isNewerThanHeld(this, rule.table, write.basis))
+      ledger.put(rule.table, fromApi(rule.table, write.basis));
     const after = new Set([overlays.get(write.targetId ?? '')?.writeId]);
     const reader: Reader = {
       async get(table, id) {

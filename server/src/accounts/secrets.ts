@@ -1,17 +1,12 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { takingTurns } from '@dairy/domain';
 import { hash, verify, type Options } from '@node-rs/argon2';
 
 /** By default, the library's argon2id with 19 MiB and two passes. */
 export type HashCost = Pick<Options, 'memoryCost' | 'timeCost'>;
 
-let lastHash: Promise<unknown> = Promise.resolve();
-
 /** One hash at a time, since each takes its own memory and one of the threads that compress replies. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const turn = lastHash.then(work);
-  lastHash = Promise.allSettled([turn]);
-  return turn;
-}
+const inTurn = takingTurns();
 
 // Two keyboards can spell one Devanagari letter with different code points.
 export function hashPassword(password: string, cost?: HashCost): Promise<string> {

@@ -18,7 +18,7 @@ export function addCard(owner, baseRate = '40') {
   return owner.create('/rate-cards', { milkType: 'cow', effectiveFrom: '2020-01-01', ...terms });
 }
 
-export async function pushAll(owner, writes) {
+async function pushAll(owner, writes) {
   for (let start = 0; start < writes.length; start += 1000) {
     expect((await owner.push(writes.slice(start, start + 1000))).filter(({ error }) => error)).toEqual([]);
   }

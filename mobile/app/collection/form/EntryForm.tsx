@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '@/app/params';
-import { Blank, Page, toast } from '@/components';
+import { Gone, toast } from '@/components';
 import { Desk } from '@/src/counter/desk';
 import { counterOf } from '@/src/counter/draft';
 import { startEdit, startFix } from '@/src/counter/start';
@@ -54,15 +53,10 @@ function Queue({ supplierId, shift }: Params): ReactNode {
 /** Edits an entry or fixes a refused one, then goes back. */
 function OneEntry({ entryId = '', basis, fixId }: Params): ReactNode {
   const { books } = useWork();
-  const navigation = useNavigation();
   const refused = useWriteToFix(fixId);
   const [start] = useState(() => (refused ? startFix(books, refused) : startEdit(books, entryId, basis)));
   if (start) return <OneEntryPage start={start} fixId={fixId} reason={refused?.refusal?.error.message} />;
-  return (
-    <Page title="Edit entry">
-      <Blank title="This entry is no longer here" action={{ label: 'Go back', onPress: navigation.goBack }} />
-    </Page>
-  );
+  return <Gone title="Edit entry" />;
 }
 
 function OneEntryPage({ start, fixId, reason }: { start: Typed; fixId?: string; reason?: string }): ReactNode {

@@ -1,8 +1,8 @@
-import { SHIFT_NAMES, SHIFTS, type Day } from '@dairy/domain';
+import { SHIFT_NAMES, type Day } from '@dairy/domain';
 import { memo, useCallback, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import { Choice, DateField, TextField, type TextFieldProps } from '@/components';
+import { Choice, DateField, optionsOf, TextField, type TextFieldProps } from '@/components';
 import type { Desk } from '@/src/counter/desk';
 import type { EntryField } from '@/src/counter/typed';
 import type { CounterForm } from '@/src/hooks/useCounter';
@@ -29,14 +29,12 @@ export const EntryInput = memo(function EntryInput({ name, wiring, ...field }: E
   );
 });
 
-const SHIFT_OPTIONS = SHIFTS.map((value) => ({ value, label: SHIFT_NAMES[value] }));
-
 export function ShiftInput({ desk }: { desk: Desk }): ReactNode {
   return (
     <Choice
       hideLabel
       label="Shift"
-      options={SHIFT_OPTIONS}
+      options={optionsOf(SHIFT_NAMES)}
       value={useStore(desk.state, ({ typed }) => typed.shift)}
       onChange={(shift) => desk.chooseTurn({ shift })}
     />

@@ -1,8 +1,8 @@
 import { dayOf, showCount, showDay, type Assignment, type Day } from '@dairy/domain';
-import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Column, Contact, IconButton, Inline, NoneYet, Page, RowList, Tag, Txt } from '@/components';
+import { SettingsButton } from '@/app/more/settings/SettingsButton';
+import { Column, Contact, Inline, NoneYet, Page, RowList, Tag, Txt } from '@/components';
 import { space } from '@/constants/tokens';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRow, useRows } from '@/src/hooks/useRecords';
@@ -45,7 +45,6 @@ function Stop({ stop, today, names }: { stop: Assignment; today: Day; names: Nam
 }
 
 export function MyRoute(): ReactNode {
-  const navigation = useNavigation();
   const { books, syncNow } = useWork();
   const names = useNames();
   const today = useToday();
@@ -69,7 +68,7 @@ export function MyRoute(): ReactNode {
     <Page
       title="My route"
       subtitle={`${showDay(today)} · ${showCount(left, 'stop')} left`}
-      actions={<IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />}
+      actions={<SettingsButton />}
       scroll={false}
     >
       <RowList

@@ -10,11 +10,9 @@ import {
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Blank, Button, Choice, Heading, ListRow, Page, RowList, Split, SyncBadge, Tag } from '@/components';
+import { Blank, Button, Choice, Heading, ListRow, optionsOf, Page, RowList, Split, SyncBadge, Tag } from '@/components';
 import { useHasSynced, useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
-
-export const milkTypeOptions = MILK_TYPES.map((value) => ({ value, label: MILK_TYPE_NAMES[value] }));
 
 /** Each milk type's cards: the one in effect, those to come, and the history. */
 export function MilkRates(): ReactNode {
@@ -57,7 +55,13 @@ export function MilkRates(): ReactNode {
       subtitle="What suppliers are paid"
       scroll={false}
       above={
-        <Choice variant="tabs" label="Milk type" options={milkTypeOptions} value={milkType} onChange={setChosen} />
+        <Choice
+          variant="tabs"
+          label="Milk type"
+          options={optionsOf(MILK_TYPE_NAMES)}
+          value={milkType}
+          onChange={setChosen}
+        />
       }
       footer={
         isOwner && (

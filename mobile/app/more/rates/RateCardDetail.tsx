@@ -11,7 +11,7 @@ import {
 } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Blank, Column, Figure, Notice, Page, SyncBadge } from '@/components';
+import { Column, Figure, Gone, Notice, Page, SyncBadge } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { RatePreview } from './RatePreview';
@@ -20,13 +20,7 @@ export function RateCardDetail({ route }: ScreenProps<'RateCardDetail'>): ReactN
   const cards = useRows('rateCards');
   const today = useToday();
   const card = cards.find(({ id }) => id === route.params.cardId);
-  if (!card) {
-    return (
-      <Page title="Milk rate">
-        <Blank title="This rate is no longer here" message="If the server refused it, it is under “Needs attention”." />
-      </Page>
-    );
-  }
+  if (!card) return <Gone title="Milk rate" />;
   return (
     <Page title={`${MILK_TYPE_NAMES[card.milkType]} milk rate`} subtitle={`From ${showDay(card.effectiveFrom)}`}>
       <Notice icon="calendar-outline" text={standingOf(card, cards, today)} />

@@ -1,5 +1,6 @@
 import {
   cardInEffect,
+  MILK_TYPE_NAMES,
   planRepricing,
   rateTermsInput,
   readChart,
@@ -12,7 +13,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Button, Choice, confirm, DateField, Notice, Page, toast } from '@/components';
+import { Choice, confirm, DateField, FormPage, optionsOf, toast } from '@/components';
 import { useForm, useLeaveGuard } from '@/src/hooks/useForm';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
@@ -21,7 +22,6 @@ import { nextId } from '@/src/services/ids';
 import { formulaBody, valuesOfBody, valuesOfCard, type CardValues, type TermValues } from './cardValues';
 import { ChartFields } from './ChartFields';
 import { FormulaFields } from './FormulaFields';
-import { milkTypeOptions } from './MilkRates';
 import { RatePreview } from './RatePreview';
 
 const kindOptions = [
@@ -77,22 +77,22 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
   }
 
   return (
-    <Page
+    <FormPage
       title="Set a milk rate"
-      footer={
-        <>
-          <Notice danger text={form.error} />
-          <Button label="Save" onPress={save} />
-        </>
-      }
+      form={{ error: form.error, refusal: refused?.refusal?.error.message }}
+      save={{ label: 'Save', onPress: save }}
     >
-      <Notice danger text={refused?.refusal?.error.message} />
-      <Choice label="Milk type" options={milkTypeOptions} {...form.field('milkType')} onChange={changeMilkType} />
+      <Choice
+        label="Milk type"
+        options={optionsOf(MILK_TYPE_NAMES)}
+        {...form.field('milkType')}
+        onChange={changeMilkType}
+      />
       <DateField label="Effective from" {...form.field('effectiveFrom')} />
       <Choice hideLabel label="Kind of rate" options={kindOptions} {...form.field('kind')} />
       {kind === 'chart' ? <ChartFields form={form} problem={reading.problem} /> : <FormulaFields form={form} />}
       {terms && <RatePreview terms={terms} milkType={milkType} />}
-    </Page>
+    </FormPage>
   );
 }
 

@@ -1,25 +1,21 @@
 import {
   MILK_TYPE_NAMES,
-  MILK_TYPES,
   nextSupplierNumber,
   showSupplier,
   typedNumber,
   type MilkType,
   type Supplier,
 } from '@dairy/domain';
-import { useNavigation } from '@react-navigation/native';
 import pickBy from 'lodash/pickBy';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Blank, Button, Choice, confirm, IconButton, Notice, Page, Split, TextField, toast } from '@/components';
+import { Choice, confirm, FormPage, Gone, optionsOf, Split, TextField, toast } from '@/components';
 import { useForm, useLeaveGuard } from '@/src/hooks/useForm';
 import { useRow, useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
 import { nextId } from '@/src/services/ids';
 
 type Values = Record<'name' | 'number' | 'phone' | 'village', string> & { milkType: MilkType };
-
-const MILK_OPTIONS = MILK_TYPES.map((value) => ({ value, label: MILK_TYPE_NAMES[value] }));
 
 function valuesOf({ name, number, phone, village, milkType }: Partial<Supplier>): Values {
   return {
@@ -32,7 +28,6 @@ function valuesOf({ name, number, phone, village, milkType }: Partial<Supplier>)
 }
 
 export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierForm'>): ReactNode {
-  const navigation = useNavigation();
   const write = useWrite();
   const suppliers = useRows('suppliers');
   const refused = useWriteToFix(params.fixId);
@@ -78,31 +73,16 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
     leave();
   }
 
-  if (targetId && !saved)
-    return (
-      <Page title="Edit supplier">
-        <Blank title="This supplier was deleted" action={{ label: 'Go back', onPress: navigation.goBack }} />
-      </Page>
-    );
+  if (targetId && !saved) return <Gone title="Edit supplier" />;
 
   return (
-    <Page
+    <FormPage
       title={saved ? 'Edit supplier' : 'New supplier'}
       subtitle={saved?.archived ? 'Archived' : undefined}
-      actions={
-        saved &&
-        !saved.archived && (
-          <IconButton danger icon="delete-outline" label="Delete supplier" onPress={() => remove(saved)} />
-        )
-      }
-      footer={
-        <>
-          <Notice danger text={form.error} />
-          <Button label="Save" onPress={save} />
-        </>
-      }
+      form={{ error: form.error, refusal: refused?.refusal?.error.message }}
+      save={{ label: 'Save', onPress: save }}
+      remove={saved && !saved.archived ? { label: 'Delete supplier', onPress: () => remove(saved) } : undefined}
     >
-      <Notice danger text={refused?.refusal?.error.message} />
       <TextField label="Name" autoCapitalize="words" autoFocus={!start.name} {...form.field('name')} />
       <Split minWidth={140}>
         <TextField label="Number" kind="integer" help="Called at the counter" {...form.field('number')} />
@@ -111,7 +91,7 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
       <TextField label="Village" autoCapitalize="words" placeholder="Optional" {...form.field('village')} />
       <Choice
         label="Milk type"
-        options={MILK_OPTIONS}
+        options={optionsOf(MILK_TYPE_NAMES)}
         help={
           saved
             ? 'Entries already made keep their milk type and rate.'
@@ -119,6 +99,6 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
         }
         {...form.field('milkType')}
       />
-    </Page>
+    </FormPage>
   );
 }

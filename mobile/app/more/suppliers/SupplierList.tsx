@@ -2,7 +2,8 @@ import { findSuppliers, showCount, showSupplier, type Supplier } from '@dairy/do
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Blank, Button, Heading, IconButton, Page, RowList, SearchField, SyncBadge, toast } from '@/components';
+import { SettingsButton } from '@/app/more/settings/SettingsButton';
+import { Blank, Button, Heading, Page, RowList, SearchField, SyncBadge, toast } from '@/components';
 import { useHasSynced, useIsWaiting, useRows } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { useWrite } from '@/src/hooks/useWrite';
@@ -12,7 +13,7 @@ const ARCHIVE_HEADING = 'Archived';
 
 export function SupplierList(): ReactNode {
   const navigation = useNavigation();
-  const { role, syncNow } = useWork();
+  const { syncNow } = useWork();
   const hasSynced = useHasSynced();
   const suppliers = useRows('suppliers');
   const [query, setQuery] = useState('');
@@ -25,11 +26,7 @@ export function SupplierList(): ReactNode {
     <Page
       title="Suppliers"
       subtitle={showCount(suppliers.filter(({ archived }) => !archived).length, 'supplier')}
-      actions={
-        role !== 'owner' && (
-          <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
-        )
-      }
+      actions={<SettingsButton />}
       above={
         suppliers.length > 0 && <SearchField value={query} onChange={setQuery} placeholder="Number, name or village" />
       }

@@ -7,6 +7,7 @@ import { Notice, PageBanner } from '@/components';
 import { useBooks, useSyncStatus } from '@/src/hooks/useRecords';
 import { useSession, useWork } from '@/src/hooks/useSession';
 import { CACHED_DAYS } from '@/src/offline/cache';
+import { countQueue } from '@/src/offline/holdings';
 import { WRONG_CLOCK_MS } from '@/src/services/clock';
 
 function showClockError(offsetMs: number): string | null {
@@ -45,9 +46,7 @@ function AttentionNotice({ count }: { count: number }): ReactNode {
 /** Gives every page the one most pressing notice. Each selector gives what is shown, so a save or a poll draws nothing. */
 export function Banners({ children }: { children: ReactNode }): ReactNode {
   const { status } = useWork().books;
-  const refused = useBooks(
-    ({ writes, unreadable }) => writes.filter(({ refusal }) => refusal).length + unreadable.length,
-  );
+  const refused = useBooks((state) => countQueue(state).needAttention);
   const notice = useSyncStatus(useShallow(({ notices }) => notices[0]));
   const clockError = useStore(useSession().clock.state, ({ offsetMs }) => showClockError(offsetMs));
   const [seenClockError, setSeenClockError] = useState<string>();

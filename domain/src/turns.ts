@@ -1,4 +1,4 @@
-export type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Gives a function that runs its jobs one at a time, in the order asked. A failed job does not stop the next. */
 export function takingTurns(): InTurn {

@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components';
+import { useWork } from '@/src/hooks/useSession';
+
+/** For staff, who have no More tab. */
+export function SettingsButton(): ReactNode {
+  const { navigate } = useNavigation();
+  const { role } = useWork();
+  return role !== 'owner' && <IconButton icon="cog-outline" label="Settings" onPress={() => navigate('Settings')} />;
+}
