@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import type { Day } from './dates';
 import { amountFor, scale, showMoney, showPercent, type Paise, type Percent } from './numbers';
 import { inEffect } from './schedule';
@@ -61,8 +62,13 @@ export interface Repricing {
 /** The entries priced by a card that is no longer in effect for their date. Typed rates are left alone. */
 export function planRepricing(entries: readonly Collection[], cards: readonly RateCard[]): Repricing {
   const plan: Repricing = { changes: [], unpriced: [], difference: 0 };
+  // Cards are kept for good, so the search through them grows with the years.
+  const cardFor = memoize(
+    ({ milkType, date }: Collection) => cardInEffect(cards, milkType, date),
+    ({ milkType, date }) => milkType + date,
+  );
   for (const entry of entries) {
-    const card = entry.rateCardId && cardInEffect(cards, entry.milkType, entry.date);
+    const card = entry.rateCardId && cardFor(entry);
     if (!card || card.id === entry.rateCardId) continue;
     const { rate } = quoteRate(card, entry.fatPct, entry.snfPct);
     if (rate === undefined) {
