@@ -117,11 +117,14 @@ describe('storage never fills', { timeout: 300_000 }, () => {
       await othersCollect(scene, sample);
       expect(await phone.sync()).toBe(true);
     }
-    // Evicted days are not fetched again and again.
+    // Evicted days are not fetched again, after a restart either.
     await phone.sync();
-    const before = phone.state;
-    await phone.sync();
-    expect(phone.state).toBe(before);
+    for (const restarts of [false, true]) {
+      if (restarts) await phone.start();
+      const before = phone.state;
+      await phone.sync();
+      expect(phone.state === before).toBe(true);
+    }
 
     const tenDaysAgo = shiftDay(dairy.today, -10);
     await recordOffline(scene, phone);

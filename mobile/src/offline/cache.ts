@@ -18,6 +18,7 @@ const manifestSchema = z.object({
   floor: z.string(),
   parts: z.array(z.tuple([z.enum(TABLE_NAMES), z.string(), z.string(), z.int()])),
   included: z.array(z.string()),
+  fitsFrom: z.string().default(FIRST_DAY),
 });
 
 type Manifest = z.infer<typeof manifestSchema>;
@@ -34,6 +35,8 @@ export class Cache {
   private listings = new Map<Part, Listing>();
   /** Raised when room is short, so that evicted days are not fetched again. */
   private roomFrom = FIRST_DAY;
+  /** Older days are past the budget. Unlike a full disk, that still holds after a restart, so it is stored. */
+  private fitsFrom = FIRST_DAY;
   private readonly prefix: string;
 
   constructor(
@@ -59,6 +62,8 @@ export class Cache {
     try {
       const manifest = manifestSchema.parse(JSON.parse((await readKey(this.store, `${this.prefix}manifest`)) ?? ''));
       this.included = manifest.included;
+      this.fitsFrom = manifest.fitsFrom;
+      if (this.fitsFrom > this.roomFrom) this.roomFrom = this.fitsFrom;
       this.snapshot = await this.readParts(manifest);
     } catch {
       this.snapshot = NO_SNAPSHOT;
@@ -94,7 +99,10 @@ export class Cache {
     for (;;) {
       const kept = keepingFrom(next, this.keepFrom(today));
       const size = listParts(kept.ledger).reduce((sum, { part }) => sum + part.text.length, 0);
-      if (size > BUDGET && this.giveUpDays(kept, 1, today)) continue;
+      if (size > BUDGET && this.giveUpDays(kept, 1, today)) {
+        this.fitsFrom = this.roomFrom;
+        continue;
+      }
       try {
         await this.write(kept, included);
         break;
@@ -137,7 +145,14 @@ export class Cache {
         await this.store.setItem(key, part.text.slice(index * PIECE, (index + 1) * PIECE));
     }
     const { cursor, floor } = snapshot;
-    const manifest: Manifest = { format: 1, cursor, floor, parts: [...listings.values()], included };
+    const manifest: Manifest = {
+      format: 1,
+      cursor,
+      floor,
+      parts: [...listings.values()],
+      included,
+      fitsFrom: this.fitsFrom,
+    };
     await this.store.setItem(`${this.prefix}manifest`, JSON.stringify(manifest));
     this.snapshot = snapshot;
     this.included = included;
