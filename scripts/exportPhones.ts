@@ -3,4 +3,6 @@ import { execFileSync } from 'node:child_process';
 import { expoCommand } from './expo';
 
 const platforms = ['--platform', 'android', '--platform', 'ios'];
-execFileSync(...expoCommand(['export', ...platforms, '--no-bytecode', '--output-dir', '../.build/export']));
+execFileSync(
+  ...expoCommand(['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', '../.build/export']),
+);
