@@ -4,7 +4,7 @@ export const OWNER: readonly Role[] = ['owner'];
 export const COUNTER_STAFF: readonly Role[] = ['owner', 'operator'];
 export const DELIVERERS: readonly Role[] = ['owner', 'delivery'];
 
-/** Ledgers that only the server keeps. */
+/** Logs that only the server keeps. */
 const SERVER_ONLY: readonly Table[] = ['collectionChanges', 'movements'];
 
 const READABLE: Record<Exclude<Role, 'owner'>, readonly Table[]> = {

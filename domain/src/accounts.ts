@@ -1,42 +1,45 @@
 import { z } from 'zod';
 import { choiceField, nameField } from './fields';
+import { msg } from './language/translate';
 import { readDigits } from './numbers';
 import { ROLES } from './tables';
 
 const INDIAN_MOBILE = /^(?:\+91|0091|91|0)?([6-9]\d{9})$/;
 
 /** One spelling for each login: a ten-digit mobile number, or an e-mail address in lower case. */
-export const loginField = nameField('Phone or e-mail').transform((typed, context) => {
+export const loginField = nameField(msg('Phone or e-mail')).transform((typed, context) => {
   const login = typed.includes('@')
     ? z.email().safeParse(typed.toLowerCase()).data
     : INDIAN_MOBILE.exec(readDigits(typed).replace(/[\s().-]/g, ''))?.[1];
   if (!login)
     context.issues.push({
       code: 'custom',
-      message: 'Give a 10-digit mobile number or an e-mail address.',
+      message: msg('Give a 10-digit mobile number or an e-mail address.'),
       input: typed,
     });
   return login as string;
 });
 
-const anyPassword = z.string({ error: 'Password is needed.' }).max(200, 'Password can have at most 200 characters.');
-const password = anyPassword.min(1, 'Password is needed.');
-const newPassword = anyPassword.min(8, 'Password needs at least 8 characters.');
-const code = nameField('Code').transform((typed) => readDigits(typed).replace(/[\s-]/g, '').toUpperCase());
+const anyPassword = z
+  .string({ error: msg('Password is needed.') })
+  .max(200, msg('Password can have at most 200 characters.'));
+const password = anyPassword.min(1, msg('Password is needed.'));
+const newPassword = anyPassword.min(8, msg('Password needs at least 8 characters.'));
+const code = nameField(msg('Code')).transform((typed) => readDigits(typed).replace(/[\s-]/g, '').toUpperCase());
 
 /** The body of each account call, for its form and its route alike. */
 export const accountInputs = {
-  signUp: z.object({ name: nameField('Name'), login: loginField, password: newPassword }),
+  signUp: z.object({ name: nameField(msg('Name')), login: loginField, password: newPassword }),
   signIn: z.object({ login: loginField, password }),
-  refresh: z.object({ refreshToken: nameField('Refresh token') }),
+  refresh: z.object({ refreshToken: nameField(msg('Refresh token')) }),
   changePassword: z.object({ password, newPassword }),
   resetPassword: z.object({ login: loginField, code, password: newPassword }),
   createBusiness: z.object({
-    name: nameField('Business name'),
-    city: nameField('City'),
-    milkUnit: choiceField('Milk unit', ['litre']).default('litre'),
+    name: nameField(msg('Business name')),
+    city: nameField(msg('City')),
+    milkUnit: choiceField(msg('Milk unit'), ['litre']).default('litre'),
   }),
-  invite: z.object({ name: nameField('Name'), login: loginField, role: choiceField('Role', ROLES) }),
+  invite: z.object({ name: nameField(msg('Name')), login: loginField, role: choiceField(msg('Role'), ROLES) }),
   acceptInvite: z.object({ code }),
 };
 

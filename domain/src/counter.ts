@@ -84,10 +84,10 @@ export function secondRecord(
   return suppliers.find(isTwin) ?? { name, phone, village, milkType: milkType === 'buffalo' ? 'cow' : 'buffalo' };
 }
 
-export type Turn = Pick<Collection, 'date' | 'shift'>;
+export type ShiftSlot = Pick<Collection, 'date' | 'shift'>;
 
 /** `Morning, 6 Jan 2027` */
-export function showTurn({ date, shift }: Turn): string {
+export function showShiftSlot({ date, shift }: ShiftSlot): string {
   return `${SHIFT_NAMES[shift]}, ${showDay(date)}`;
 }
 

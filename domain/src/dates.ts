@@ -1,4 +1,5 @@
 import moment from 'moment-timezone/moment-timezone';
+import { addFormat, msg, t } from './language/translate';
 
 /** `YYYY-MM-DD` in Asia/Kolkata. Days compare as text. */
 export type Day = string;
@@ -16,7 +17,10 @@ const DAY_MS = 86_400_000;
 // India has kept +05:30 since 1945, so this one line stands in for 726 kB of zone data.
 moment.tz.add(`${ZONE}|IST|-5u|0|`);
 const OFFSET_MS = moment.tz(0, ZONE).utcOffset() * 60_000;
-const MONTHS = moment.monthsShort();
+const MONTHS = [
+  [msg('Jan'), msg('Feb'), msg('Mar'), msg('Apr'), msg('May'), msg('Jun')],
+  [msg('Jul'), msg('Aug'), msg('Sep'), msg('Oct'), msg('Nov'), msg('Dec')],
+].flat();
 
 // The functions that run once per row stay clear of moment, which is slow on Hermes.
 export function dayOf(at: Instant): Day {
@@ -27,7 +31,7 @@ export function startOfDay(day: Day): Instant {
   return Date.parse(day) - OFFSET_MS;
 }
 
-export function shiftDay(day: Day, days: number): Day {
+export function addDays(day: Day, days: number): Day {
   return dayOf(startOfDay(day) + days * DAY_MS);
 }
 
@@ -41,8 +45,10 @@ export function shiftAt(at: Instant): 'morning' | 'evening' {
 
 /** `6 Jan 2027` */
 export function showDay(day: Day): string {
-  return `${Number(day.slice(8))} ${MONTHS[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
+  return `${Number(day.slice(8))} ${t(MONTHS[Number(day.slice(5, 7)) - 1]!)} ${day.slice(0, 4)}`;
 }
+
+addFormat('day', showDay);
 
 export function showRange({ from, to }: DayRange): string {
   return from === to ? showDay(from) : `${showDay(from)} – ${showDay(to)}`;
@@ -50,7 +56,8 @@ export function showRange({ from, to }: DayRange): string {
 
 /** `6 Jan 2027, 5:15 am` */
 export function showInstant(at: Instant): string {
-  return moment.tz(at, ZONE).format('D MMM YYYY, h:mm a');
+  const params = { day: dayOf(at), time: moment.tz(at, ZONE).format('h:mm') };
+  return shiftAt(at) === 'morning' ? t('{{day, day}}, {{time}} am', params) : t('{{day, day}}, {{time}} pm', params);
 }
 
 export function monthOf(day: Day, monthsBack = 0): DayRange {
@@ -62,9 +69,9 @@ export function monthOf(day: Day, monthsBack = 0): DayRange {
 const PAY_CYCLES = [
   { label: '1–10', first: 1, last: 10 },
   { label: '11–20', first: 11, last: 20 },
-  { label: '21–end', first: 21 },
+  { label: msg('21–end'), first: 21 },
   { label: '1–15', first: 1, last: 15 },
-  { label: '16–end', first: 16 },
+  { label: msg('16–end'), first: 16 },
 ];
 
 /** A pay cycle that has not begun this month is last month's: that is the one being paid. */
@@ -72,14 +79,14 @@ export function rangePresets(today: Day): { label: string; range: DayRange }[] {
   const cycles = PAY_CYCLES.map(({ label, first, last }) => {
     const month = monthOf(today, Number(today.slice(8)) < first ? 1 : 0);
     return {
-      label,
-      range: { from: shiftDay(month.from, first - 1), to: last ? shiftDay(month.from, last - 1) : month.to },
+      label: t(label),
+      range: { from: addDays(month.from, first - 1), to: last ? addDays(month.from, last - 1) : month.to },
     };
   });
   return [
-    { label: 'Today', range: { from: today, to: today } },
+    { label: t('Today'), range: { from: today, to: today } },
     ...cycles,
-    { label: 'This month', range: monthOf(today) },
-    { label: 'Last month', range: monthOf(today, 1) },
+    { label: t('This month'), range: monthOf(today) },
+    { label: t('Last month'), range: monthOf(today, 1) },
   ];
 }

@@ -1,5 +1,6 @@
 import type { Day } from './dates';
 import { quantityField } from './fields';
+import { msg } from './language/translate';
 import { amountFor, readTyped, showTyped, type Paise, type Quantity } from './numbers';
 import { inEffect } from './schedule';
 import type { Order, Price } from './tables';
@@ -23,7 +24,7 @@ export interface LineQuote {
   amount: Paise;
 }
 
-const lineQuantity = quantityField('Quantity');
+const lineQuantity = quantityField(msg('Quantity'));
 
 /** What saving would charge for each line. An order that stays on its date keeps the prices that it has. */
 export function quoteLines(

@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import { msg, t } from './language/translate';
 
 // Every figure is a whole number of its smallest unit. The optional tag stops one unit from passing as another.
 type Whole<Unit extends string> = number & { readonly unit?: Unit };
@@ -67,11 +68,11 @@ export function showMoney(paise: Paise): string {
   return `${paise < 0 ? '-' : ''}₹${showGrouped(Math.abs(paise))}`;
 }
 
-const UNIT_SIGNS = { litre: 'L', kg: 'kg', piece: 'pc' };
+const UNIT_SIGNS = { litre: msg('L'), kg: msg('kg'), piece: msg('pc') };
 
 /** `0 L`, `10.25 L`, `2.5 kg` */
 export function showQuantity(quantity: Quantity, unit: keyof typeof UNIT_SIGNS = 'litre'): string {
-  return `${dropZeros(showGrouped(quantity))} ${UNIT_SIGNS[unit]}`;
+  return `${dropZeros(showGrouped(quantity))} ${t(UNIT_SIGNS[unit])}`;
 }
 
 /** `40%`, `4.5%` */

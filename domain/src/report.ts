@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countDays, shiftDay, type Day, type DayRange } from './dates';
+import { countDays, addDays, type Day, type DayRange } from './dates';
 import { scale, type Paise, type Percent, type Quantity } from './numbers';
 import { SHIFTS, type Collection, type Supplier } from './tables';
 
@@ -74,7 +74,7 @@ export function summariseEntries(entries: readonly Collection[]): Summary {
 }
 
 /** Earliest first, and morning before evening. */
-export function byTurn(a: Collection, b: Collection): number {
+export function byShiftSlot(a: Collection, b: Collection): number {
   return a.date === b.date ? SHIFTS.indexOf(a.shift) - SHIFTS.indexOf(b.shift) : a.date < b.date ? -1 : 1;
 }
 
@@ -110,7 +110,7 @@ export function litresPerDay({ days }: CollectionReport, range: DayRange, today:
   const to = range.to < today ? range.to : today;
   const length = Math.min(countDays({ from: range.from, to }), MOST_CHART_DAYS);
   return Array.from({ length }, (_, index) => {
-    const day = shiftDay(to, index + 1 - length);
+    const day = addDays(to, index + 1 - length);
     return { day, value: litres.get(day) ?? 0 };
   });
 }

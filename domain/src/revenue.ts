@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { shiftDay, type Day } from './dates';
+import { addDays, type Day } from './dates';
 import { isSold, sumOf } from './figures';
 import { scale, type Paise, type Quantity } from './numbers';
 import type { Order } from './tables';
@@ -61,7 +61,7 @@ export interface OrderPatterns {
 /** What one customer asks for. Cancelled orders do not count. */
 export function orderPatterns(orders: readonly Order[], today: Day): OrderPatterns {
   const placed = orders.filter(({ status }) => status !== 'cancelled');
-  const from = shiftDay(today, 1 - PATTERN_DAYS);
+  const from = addDays(today, 1 - PATTERN_DAYS);
   const products = productTotals(placed.filter(({ date }) => date >= from && date <= today)).sort(
     (a, b) => b.orders - a.orders || largestFirst(a, b),
   );

@@ -33,7 +33,13 @@ export const pushInput = z.object({
 });
 
 export const errorReply = z.object({
-  error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }),
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    field: z.string().optional(),
+    text: z.string().optional(),
+    params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  }),
   current: (z.looseObject({ id: z.string() }) as z.ZodType<ApiRow>).optional(),
 });
 

@@ -1,20 +1,20 @@
 import groupBy from 'lodash/groupBy';
-import { shiftDay, type Day, type DayRange } from './dates';
+import { addDays, type Day, type DayRange } from './dates';
 import { showMoney, showQuantity, type Paise, type Quantity } from './numbers';
-import { byTurn } from './report';
+import { byShiftSlot } from './report';
 import type { Collection, Shift, Supplier } from './tables';
 
 const HABIT_DAYS = 7;
 
 /** The entries that say what is usual on a day: that day's, and those of the week before. */
 export function habitRange(day: Day): DayRange {
-  return { from: shiftDay(day, -HABIT_DAYS), to: day };
+  return { from: addDays(day, -HABIT_DAYS), to: day };
 }
 
 export function latestEntry(entries: readonly Collection[], supplierId: string): Collection | undefined {
   let latest: Collection | undefined;
   for (const entry of entries)
-    if (entry.supplierId === supplierId && (!latest || byTurn(entry, latest) > 0)) latest = entry;
+    if (entry.supplierId === supplierId && (!latest || byShiftSlot(entry, latest) > 0)) latest = entry;
   return latest;
 }
 

@@ -1,6 +1,7 @@
 import { v5 as uuidFromName } from 'uuid';
 import type { z } from 'zod';
 import { dayOf, type Day, type DayRange, type Instant } from './dates';
+import { msg } from './language/translate';
 import { conflict, notFound, parseInput, Refusal, wrongRole, type Refused } from './refusal';
 import type { DatedTable, Role, Row, Table } from './tables';
 
@@ -99,7 +100,7 @@ export async function runRule(
     const input = parseInput(rule.input, body ?? {});
     if (rule.creates && rule.table && occasion.stage === 'server') {
       const existing = await read.get(rule.table, (input as { id: string }).id);
-      if (existing) throw conflict('already_exists', 'The server already has this record.', rule.table, existing);
+      if (existing) throw conflict('already_exists', msg('The server already has this record.'), rule.table, existing);
     }
     return { ok: true, result: await rule.run(context, input), changes };
   } catch (error) {
@@ -118,7 +119,7 @@ export async function targetAt<T extends EditableTable>(
 ): Promise<Row<T>> {
   const row = await context.need(table, context.targetId);
   if (ifRev !== undefined && ifRev !== row.rev)
-    throw conflict('changed', 'Somebody else changed this first.', table, row);
+    throw conflict('changed', msg('Somebody else changed this first.'), table, row);
   return row;
 }
 

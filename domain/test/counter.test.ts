@@ -4,7 +4,7 @@ import {
   findSuppliers,
   latestEntry,
   secondRecord,
-  shiftDay,
+  addDays,
   shiftSummary,
   showSupplier,
   slipText,
@@ -17,7 +17,7 @@ import { storedEntry, storedSupplier, TODAY } from './dairy';
 
 /** One entry a day, going back from yesterday. */
 const past = (litres: number[], shift: Shift = 'morning') =>
-  litres.map((each, index) => storedEntry({ litres: each, shift, date: shiftDay(TODAY, -1 - index) }));
+  litres.map((each, index) => storedEntry({ litres: each, shift, date: addDays(TODAY, -1 - index) }));
 
 describe('unusual values', () => {
   const ask = (typed, recent = past([550, 500, 600]), cardRate?: number) =>
@@ -83,7 +83,7 @@ test('those who usually come are listed until they do', () => {
   // Days ago on which each came in the morning. Nobody came three days ago.
   const visits = { 1: [1, 2, 4, 5], 2: [0, 1, 2, 4, 5], 3: [1], 4: [1, 2], 5: [2, 4, 5], 6: [1, 2, 4], 7: [8, 9, 10] };
   const recent = Object.entries(visits).flatMap(([number, days]) =>
-    days.map((ago) => storedEntry({ supplierId: `s${number}`, date: shiftDay(TODAY, -ago) })),
+    days.map((ago) => storedEntry({ supplierId: `s${number}`, date: addDays(TODAY, -ago) })),
   );
   const suppliers = [7, 6, 5, 4, 3, 2, 1].map((number) => storedSupplier(number, 'Ram', { archived: number === 6 }));
   expect(usualButAbsent(suppliers, recent, TODAY, 'morning').map(({ number }) => number)).toEqual([1, 4, 5]);

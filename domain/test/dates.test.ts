@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import fullData from 'moment-timezone/data/packed/latest.json';
 import moment from 'moment-timezone/moment-timezone';
 import { expect, test } from 'vitest';
-import { countDays, dayField, dayOf, rangePresets, shiftAt, shiftDay, showDay, showInstant, startOfDay } from '../src';
+import { countDays, dayField, dayOf, rangePresets, shiftAt, addDays, showDay, showInstant, startOfDay } from '../src';
 import { at } from './dairy';
 
 test('a day is a day in India', () => {
@@ -35,7 +35,7 @@ test('the one-line zone agrees with the full zone data', () => {
 });
 
 test('counts across months and leap days', () => {
-  expect(shiftDay('2028-03-01', -1)).toBe('2028-02-29');
+  expect(addDays('2028-03-01', -1)).toBe('2028-02-29');
   expect(countDays({ from: '2026-12-31', to: '2027-01-01' })).toBe(2);
 });
 

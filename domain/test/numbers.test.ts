@@ -4,6 +4,7 @@ import {
   accountInputs,
   amountFor,
   decimalField,
+  firstProblem,
   loginField,
   nameField,
   readTyped,
@@ -77,11 +78,11 @@ describe('a typed number', () => {
   ])('%j is read', (typed, whole) => expect(read(typed).data).toBe(whole));
 
   test.each(['NaN', '1e3', '0x10', 'Infinity', '.', '1.2.3', '0,500', '1 2'])('%j is not a number', (typed) => {
-    expect(read(typed).error?.issues[0].message).toBe('Litres must be a number, such as 4.5.');
+    expect(firstProblem(read(typed).error!)).toBe('Litres must be a number, such as 4.5.');
   });
 
   test('is never rounded', () => {
-    expect(read('1.255').error?.issues[0].message).toBe('Litres can have at most 2 decimals.');
+    expect(firstProblem(read('1.255').error!)).toBe('Litres can have at most 2 decimals.');
   });
 
   test('is the same in every spelling', () => {

@@ -8,7 +8,7 @@ import {
   reportCsv,
   reportFileName,
   reportHtml,
-  shiftDay,
+  addDays,
   showMoney,
   statementFileName,
   statementHtml,
@@ -42,7 +42,7 @@ test('the report, its parts, its page and its CSV all add up to the stored amoun
   const anyEntry = fc
     .record({
       supplierId: fc.constantFrom('s1', 's2', 's10', 'not pulled yet'),
-      date: fc.nat(9).map((ago) => shiftDay(TODAY, -ago)),
+      date: fc.nat(9).map((ago) => addDays(TODAY, -ago)),
       litres: fc.integer({ min: 10, max: 200_000 }),
       fatPct: fc.integer({ min: 20, max: 100 }),
       rate: fc.integer({ min: 1, max: 99_999 }),

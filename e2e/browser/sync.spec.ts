@@ -107,7 +107,7 @@ test('a half-typed entry survives another tab renewing the identity, and that ta
   await counter.type(1, 5);
   await phone.page.waitForFunction(() => Object.values(localStorage).some((text) => text.includes('"litres":"5"')));
 
-  // Any change to the stored identity makes the first tab open its books afresh.
+  // Any change to the stored identity makes the first tab open its store afresh.
   const synced = phone.page.waitForResponse(/\/sync\/pull/);
   await second.page.evaluate(() => (localStorage['dairy/identity'] += ' '));
   await synced;

@@ -1,9 +1,9 @@
-import { dayOf, shiftDay } from '@dairy/domain';
+import { dayOf, addDays } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'milk-at-dawn';
 export const today = () => dayOf(Date.now());
-export const daysAgo = (days: number) => shiftDay(today(), -days);
+export const daysAgo = (days: number) => addDays(today(), -days);
 export const freshLogin = () => `${randomUUID().slice(0, 13)}@example.com`;
 
 /** Creates many records through `/sync/push`, and gives their ids. */

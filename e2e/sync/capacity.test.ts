@@ -1,7 +1,7 @@
-import { shiftDay, SHIFTS, type Change, type Row, type Table } from '@dairy/domain';
+import { addDays, SHIFTS, type Change, type Row, type Table } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { withLedger } from '../../server/src/storage/history';
+import { withBusinessTx } from '../../server/src/storage/history';
 import { Phone } from './support/phone';
 import { openScene, openShop, saved } from './support/scene';
 import { DAY, type Dairy } from './support/server';
@@ -14,7 +14,7 @@ const WAITING = 2000;
 /** A year's rows would take minutes through the rules, so others' rows go straight into the server's tables. */
 function store({ database, businessId }: Dairy, table: Table, rows: Row[]) {
   const changes = rows.map((row) => ({ table, row, isNew: true }) as Change);
-  return database.write((tx) => withLedger({ tx, businessId }, (ledger) => ledger.store(changes)));
+  return database.write((tx) => withBusinessTx({ tx, businessId }, (records) => records.store(changes)));
 }
 
 /** Values differ from row to row, since equal ones would pack smaller than real ones. */
@@ -59,7 +59,7 @@ describe('storage never fills', { timeout: 300_000 }, () => {
       expect(await phone.sync()).toBe(true);
       if (day % 95 !== 0) continue;
 
-      expect(phone.state.floor).toBe(shiftDay(dairy.today, -34));
+      expect(phone.state.floor).toBe(addDays(dairy.today, -34));
       usage.push({ bytes: phone.store.used, keys: phone.store.items.size });
       await recordOffline(scene, phone);
       expect(phone.rows('collections')).toHaveLength(35 * 2 * SUPPLIERS + WAITING);
@@ -126,12 +126,12 @@ describe('storage never fills', { timeout: 300_000 }, () => {
       expect(phone.state === before).toBe(true);
     }
 
-    const tenDaysAgo = shiftDay(dairy.today, -10);
+    const tenDaysAgo = addDays(dairy.today, -10);
     await recordOffline(scene, phone);
     expect(phone.state.floor <= tenDaysAgo).toBe(true);
     expect(await phone.sync()).toBe(true);
     expect(phone.state.writes).toEqual([]);
-    expect(phone.state.ledger.find('orders', { paid: false })).toHaveLength(60 * 5);
+    expect(phone.state.records.find('orders', { paid: false })).toHaveLength(60 * 5);
     expect(phone.store.overflows).toBe(0);
   });
 });

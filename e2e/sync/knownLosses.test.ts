@@ -28,7 +28,7 @@ describe('ways in which field apps have lost or doubled data', () => {
   test('2. Save is tapped twice quickly: one entry', async () => {
     const { dairy, phone, entry } = await openScene();
     const body = entry(0);
-    const taps = await Promise.all([body, body, entry(0)].map((it) => phone.books.save('addCollection', it)));
+    const taps = await Promise.all([body, body, entry(0)].map((it) => phone.local.save('addCollection', it)));
     expect(taps.map(({ ok }) => ok)).toEqual([true, false, false]);
     await phone.sync();
     expect(await dairy.rows('collections')).toHaveLength(1);
@@ -43,10 +43,10 @@ describe('ways in which field apps have lost or doubled data', () => {
     const adjustment = { id: randomUUID(), productId, change: '5', reason: 'Counted' };
     const batch = { id: randomUUID(), productId, date: dairy.today, milkLitresUsed: '9', qtyProduced: '1' };
     await saved(phone, 'adjustStock', adjustment);
-    expect(await phone.books.save('adjustStock', adjustment)).toMatchObject({ error: { code: 'already_saved' } });
+    expect(await phone.local.save('adjustStock', adjustment)).toMatchObject({ error: { code: 'already_saved' } });
     await saved(phone, 'addBatch', batch);
     await phone.sync();
-    expect(await phone.books.save('addBatch', batch)).toMatchObject({ error: { code: 'already_saved' } });
+    expect(await phone.local.save('addBatch', batch)).toMatchObject({ error: { code: 'already_saved' } });
     expect(stock).toEqual([1000, 1500, 1600]);
   });
 
@@ -74,7 +74,7 @@ describe('ways in which field apps have lost or doubled data', () => {
     await saved(phone, 'addCollection', entry(0));
     phone.network.weather = losingReplies;
     await phone.sync();
-    await phone.books.discard(phone.state.writes[0]!.id);
+    await phone.local.discard(phone.state.writes[0]!.id);
     expect(phone.state.writes).toHaveLength(1);
     expect(phone.rows('collections')).toEqual(await dairy.rows('collections'));
   });

@@ -2,7 +2,7 @@ import { dayOf } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { queueAsText } from '@/src/offline/describe';
-import { readLeftBehind } from '@/src/offline/queue';
+import { readLeftBehind } from '@/src/offline/store/queue';
 import { WRONG_CLOCK_MS } from '@/src/services/clock';
 import { clear, holdingReplies, offline, on, refusing } from './support/network';
 import { Phone } from './support/phone';
@@ -157,7 +157,7 @@ describe('a wrong clock', () => {
     await phone.sync();
     phone.skew = 400 * DAY;
     phone.store.capacity = phone.store.used;
-    await phone.books.save('addSupplier', { id: randomUUID(), name: 'Ramesh', milkType: 'cow' });
+    await phone.local.save('addSupplier', { id: randomUUID(), name: 'Ramesh', milkType: 'cow' });
     expect(phone.store.keys('/cache/collections')).toEqual([]);
     phone.store.capacity = Infinity;
     await phone.sync();

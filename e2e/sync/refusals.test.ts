@@ -1,4 +1,4 @@
-import { shiftDay } from '@dairy/domain';
+import { addDays } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { losingReplies } from './support/network';
@@ -33,7 +33,7 @@ describe('a refused write', () => {
     await phone.start();
     await phone.sync();
     expect(phone.network.pushes).toHaveLength(1);
-    expect(litresIn(phone.state.ledger)).toBe(700);
+    expect(litresIn(phone.state.records)).toBe(700);
     expect(phone.needingAttention).toMatchObject([
       {
         payload: { litres: '10' },
@@ -45,9 +45,9 @@ describe('a refused write', () => {
 
   test('a form that was opened on it cannot overwrite the other person’s edit', async () => {
     const { phone, targetId } = await editConflict();
-    const late = await phone.books.save('editCollection', { litres: '12', ifRev: 2 }, { targetId });
+    const late = await phone.local.save('editCollection', { litres: '12', ifRev: 2 }, { targetId });
     expect(late).toMatchObject({ ok: false, error: { code: 'in_conflict' } });
-    expect(litresIn(phone.state.ledger)).toBe(2000);
+    expect(litresIn(phone.state.records)).toBe(2000);
   });
 
   test('"Use mine" is an ordinary edit that takes its place', async () => {
@@ -69,7 +69,7 @@ describe('a refused write', () => {
     const { phone, entry } = await slotConflict();
     await phone.sync();
     const before = phone.state.writes;
-    const fix = await phone.books.save('addCollection', entry(0), { replaces: before[0]!.id });
+    const fix = await phone.local.save('addCollection', entry(0), { replaces: before[0]!.id });
     expect(fix).toMatchObject({ error: { code: 'slot_taken' } });
     expect(phone.state.writes).toEqual(before);
   });
@@ -87,7 +87,7 @@ describe('a refused write', () => {
   test('is gone for good once discarded, even if a delayed copy lands in a freed slot', async () => {
     const { dairy, phone, theirs } = await slotConflict();
     await phone.sync();
-    await phone.books.discard(phone.needingAttention[0]!.id);
+    await phone.local.discard(phone.needingAttention[0]!.id);
     await dairy.ask('DELETE', `/collections/${theirs}`);
     const late = await dairy.answer(phone.network.requests.find(({ url }) => url.endsWith('/sync/push'))!);
     expect(late.body.results).toMatchObject([{ status: 409 }]);
@@ -107,7 +107,7 @@ describe('a refused write', () => {
       { refusal: { status: 422, error: { message: 'Not enough stock' } } },
     ]);
     await dairy.create('/stock/adjust', { productId, change: '4', reason: 'Found' });
-    await phone.books.sendAgain([phone.needingAttention[0]!.id]);
+    await phone.local.sendAgain([phone.needingAttention[0]!.id]);
     await phone.sync();
     expect(phone.rows('products')).toMatchObject([{ onHand: 100 }]);
     expect(phone.state.writes).toEqual([]);
@@ -137,7 +137,7 @@ describe('writes that build on a refused one', () => {
     await saved(phone, 'editCollection', { litres: '12', ifRev: 1 }, { targetId: mine.id });
     await phone.sync();
     await saved(phone, 'addCollection', entry(1, { id: mine.id }), { replaces: phone.needingAttention[0]!.id });
-    expect(litresIn(phone.state.ledger)).toBe(1900);
+    expect(litresIn(phone.state.records)).toBe(1900);
     await phone.sync();
     expect(await dairy.rows('collections')).toContainEqual(expect.objectContaining({ id: mine.id, litres: 1200 }));
     expect(phone.state.writes).toEqual([]);
@@ -145,7 +145,7 @@ describe('writes that build on a refused one', () => {
 
   test('they need attention once it is discarded', async () => {
     const { dairy, phone } = await editConflict();
-    await phone.books.discard(phone.needingAttention[0]!.id);
+    await phone.local.discard(phone.needingAttention[0]!.id);
     await phone.sync();
     expect(refusalCodes(phone)).toEqual(['lost_basis']);
     expect(phone.needingAttention).toMatchObject([{ payload: { fatPct: '5' } }]);
@@ -162,7 +162,7 @@ describe('what the server does differently', () => {
     await dairy.create('/suppliers', { name: 'Suresh', milkType: 'cow', number });
     await phone.sync();
     await phone.start();
-    expect(phone.state.ledger.get('suppliers', id)).toMatchObject({ number: 7 });
+    expect(phone.state.records.get('suppliers', id)).toMatchObject({ number: 7 });
     expect(phone.status.notices).toMatchObject([{ text: expect.stringMatching(/^Number 6 .* now .*7.*Ramesh/) }]);
     expect(await dairy.rows('collections')).toMatchObject([{ supplierId: id }]);
   });
@@ -172,14 +172,14 @@ describe('what the server does differently', () => {
     const { id } = await saved(phone, 'addSupplier', { id: randomUUID(), name: 'Ramesh', milkType: 'cow' });
     await saved(phone, 'editSupplier', { number: 50, ifRev: 1 }, { targetId: id });
     await phone.sync();
-    expect(phone.state.ledger.get('suppliers', id)).toMatchObject({ number: 50 });
+    expect(phone.state.records.get('suppliers', id)).toMatchObject({ number: 50 });
     expect(phone.status.notices).toEqual([]);
   });
 
   test('the amount that the farmer was told survives a newer card', async () => {
     const { dairy, phone, entry } = await openScene();
     const { amount } = await saved(phone, 'addCollection', entry(0));
-    await dairy.create('/rate-cards', { ...CARD, effectiveFrom: shiftDay(dairy.today, -1), baseRate: '50' });
+    await dairy.create('/rate-cards', { ...CARD, effectiveFrom: addDays(dairy.today, -1), baseRate: '50' });
     dairy.time += HOUR / 2;
     phone.network.weather = losingReplies;
     await phone.sync();

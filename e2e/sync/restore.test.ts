@@ -1,4 +1,4 @@
-import { shiftDay } from '@dairy/domain';
+import { addDays } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
@@ -183,7 +183,7 @@ describe('after the server is restored from a backup', () => {
   test('a gap of 4,200 entries comes back in parts that fit the phone', async () => {
     const { dairy, phone, entry, backUp } = await openRestorable(300);
     const restore = await backUp();
-    const slot = (index: number) => ({ date: shiftDay(dairy.today, -Math.floor(index / 300)) });
+    const slot = (index: number) => ({ date: addDays(dairy.today, -Math.floor(index / 300)) });
     await dairy.create('/collections', ...Array.from({ length: 4200 }, (_, index) => entry(index % 300, slot(index))));
     await phone.sync();
     const told = amounts(phone.rows('collections'));
@@ -198,7 +198,7 @@ describe('after the server is restored from a backup', () => {
     }
     expect(parts).toEqual([1500, 1500, 1200]);
     expect(amounts(await dairy.rows('collections'))).toEqual(told);
-    expect(litresIn(phone.state.ledger)).toBe(4200 * 1000);
+    expect(litresIn(phone.state.records)).toBe(4200 * 1000);
     expect(phone.store.overflows).toBe(0);
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { scheduleSync } from '@/src/offline/schedule';
+import { scheduleSync } from '@/src/offline/sync/schedule';
 import {
   clear,
   holdingReplies,
@@ -155,7 +155,7 @@ describe('a write leaves the queue only on the server’s own answer', () => {
   });
 });
 
-describe('when the sender runs', () => {
+describe('when the syncer runs', () => {
   async function scheduled() {
     const { phone, entry } = await openScene();
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'], now: 0 });
@@ -176,7 +176,7 @@ describe('when the sender runs', () => {
       world.wake = callback;
       return () => {};
     };
-    const schedule = scheduleSync(phone.books, { sync }, { onWake, isForeground: () => world.foreground });
+    const schedule = scheduleSync(phone.local, { sync }, { onWake, isForeground: () => world.foreground });
     const wait = (seconds: number) => vi.advanceTimersByTimeAsync(seconds * 1000);
     return { world, wait, schedule, record: (index: number) => saved(phone, 'addCollection', entry(index)) };
   }

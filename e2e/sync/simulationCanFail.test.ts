@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { Cache } from '@/src/offline/cache';
-import { Intake } from '@/src/offline/intake';
+import { Cache } from '@/src/offline/store/cache';
+import { ApplyRemote } from '@/src/offline/sync/applyRemote';
 import * as idempotency from '../../server/src/writes/idempotency';
 import { simulate } from './simulation/simulate';
 import { openDairy } from './support/scene';
@@ -26,10 +26,10 @@ test('it fails when the cache forgets which writes it includes', async () => {
 });
 
 test('it fails when a write leaves the queue before the cache includes it', async () => {
-  const { takeAnswers } = Intake.prototype;
-  vi.spyOn(Intake.prototype, 'takeAnswers').mockImplementation(async function (this: any, accepted, refused) {
+  const { takeAnswers } = ApplyRemote.prototype;
+  vi.spyOn(ApplyRemote.prototype, 'takeAnswers').mockImplementation(async function (this: any, accepted, refused) {
     await takeAnswers.call(this, [], refused);
-    for (const id of accepted) await this.held.inTurn(() => this.held.remove(id));
+    for (const id of accepted) await this.held.exclusively(() => this.held.remove(id));
   });
   await expect(runSeeds()).rejects.toThrow('A total dipped or doubled');
 });

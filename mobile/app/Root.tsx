@@ -14,7 +14,7 @@ import { Workspace } from './Workspace';
 /** The screens for a state of the session. While `key` stays the same they stay mounted, with what was typed. */
 function stageOf({ phase, address, me, work }: SessionState): { key: string; screens: ReactNode } {
   if (phase === 'ready' && work && me?.business)
-    return { key: work.books.scope + work.books.actor.role, screens: <Workspace {...work} business={me.business} /> };
+    return { key: work.local.scope + work.local.actor.role, screens: <Workspace {...work} business={me.business} /> };
   const first = phase === 'unreadable' ? 'StorageFailed' : me ? 'CreateBusiness' : address ? 'SignIn' : 'ServerAddress';
   return { key: first + me?.user.id, screens: <AuthStack first={first} /> };
 }

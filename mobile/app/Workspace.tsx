@@ -11,10 +11,10 @@ import { Tabs } from './Tabs';
 type WorkspaceProps = NonNullable<SessionState['work']> & { business: Business };
 
 /** A member's app. It is mounted afresh for each user and business, so nothing carries over between them. */
-export function Workspace({ books, sender, business }: WorkspaceProps): ReactNode {
-  const { role } = books.actor;
-  const syncNow = useSyncing(books, sender);
-  const work = useMemo(() => ({ books, business, role, syncNow }), [books, business, role, syncNow]);
+export function Workspace({ local, syncer, business }: WorkspaceProps): ReactNode {
+  const { role } = local.actor;
+  const syncNow = useSyncing(local, syncer);
+  const work = useMemo(() => ({ local, business, role, syncNow }), [local, business, role, syncNow]);
   const [queries] = useState(
     () => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 60_000 } } }),
   );

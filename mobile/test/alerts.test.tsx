@@ -1,4 +1,4 @@
-import { dayOf, FIRST_DAY, packRows, shiftDay } from '@dairy/domain';
+import { dayOf, FIRST_DAY, packRows, addDays } from '@dairy/domain';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { LowStockNotifier } from '@/src/hooks/useAlerts';
 import { WorkContext } from '@/src/hooks/useSession';
-import { Books } from '@/src/offline/books';
+import { LocalStore } from '@/src/offline/localStore';
 import { localAlertChannel } from '@/src/platform/alerts';
 import { deviceStorage } from '@/src/platform/storage';
 
@@ -40,27 +40,27 @@ const settled = () => act(() => new Promise((resolve) => setTimeout(resolve)));
 const notified = () => Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content);
 
 async function startApp() {
-  const books = new Books(deviceStorage, 'dairy/asha/gokul/', { memberId: 'asha', role: 'owner' }, () => now);
-  await books.load();
+  const local = new LocalStore(deviceStorage, 'dairy/asha/gokul/', { memberId: 'asha', role: 'owner' }, () => now);
+  await local.load();
   const { unmount } = render(
-    <WorkContext value={{ books }}>
+    <WorkContext value={{ local }}>
       <LowStockNotifier />
     </WorkContext>,
   );
   await settled();
   return {
-    books,
-    channel: localAlertChannel(() => books.state.getState().ledger),
+    local,
+    channel: localAlertChannel(() => local.state.getState().records),
     stop: unmount,
     async pull(alerts) {
-      const { snapshot } = books.intake;
+      const { snapshot } = local.remote;
       const tables = { products: packRows('products', [milk]), alerts: packRows('alerts', alerts) };
       const page = { cursor: uuid(), floor: FIRST_DAY, more: false, restored: false, role: 'owner', now, tables };
-      await books.intake.takePage(snapshot, { ...page, replace: snapshot.cursor === null });
+      await local.remote.takePage(snapshot, { ...page, replace: snapshot.cursor === null });
       await settled();
     },
     async spill() {
-      await books.save('adjustStock', { id: uuid(), productId: milk.id, change: '-4', reason: 'Spilled' });
+      await local.save('adjustStock', { id: uuid(), productId: milk.id, change: '-4', reason: 'Spilled' });
       await settled();
     },
   };
@@ -78,7 +78,7 @@ test('an alert notifies once: not again for the server’s copy, or after a rest
   await app.spill();
   expect(notified()).toEqual([{ title: 'Milk is low', body: 'Fell to 2 L. Low at 5 L.' }]);
 
-  await app.books.intake.takeAnswers([app.books.state.getState().writes[0].id], []);
+  await app.local.remote.takeAnswers([app.local.state.getState().writes[0].id], []);
   await app.pull(app.channel.list());
   app.stop();
   const again = await startApp();
@@ -92,7 +92,7 @@ test('an alert notifies once: not again for the server’s copy, or after a rest
 test('a new phone lists old alerts without notifying, and asks for nothing', async () => {
   const app = await startApp();
   await app.pull([alertOn(today)]);
-  await app.pull([alertOn(shiftDay(today, -1))]);
+  await app.pull([alertOn(addDays(today, -1))]);
   expect(app.channel.list()).toHaveLength(2);
   expect(notified()).toEqual([]);
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();

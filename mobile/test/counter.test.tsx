@@ -9,8 +9,8 @@ import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { EntryForm } from '@/app/collection/form/EntryForm';
 import { SessionContext, WorkContext } from '@/src/hooks/useSession';
-import { Books } from '@/src/offline/books';
-import { storeWrite } from '@/src/offline/queue';
+import { LocalStore } from '@/src/offline/localStore';
+import { storeWrite } from '@/src/offline/store/queue';
 import { deviceStorage } from '@/src/platform/storage';
 import { Clock } from '@/src/services/clock';
 
@@ -29,21 +29,21 @@ async function newPhone() {
   const clock = new Clock(store, () => time.now);
   const scope = `dairy/${uuid()}/`;
   const start = async () => {
-    const books = new Books(store, scope, { memberId: 'asha', role: 'owner' }, clock.now);
-    await books.load();
-    books.state.setState({ floor: FIRST_DAY });
-    return books;
+    const local = new LocalStore(store, scope, { memberId: 'asha', role: 'owner' }, clock.now);
+    await local.load();
+    local.state.setState({ floor: FIRST_DAY });
+    return local;
   };
-  const books = await start();
-  await books.save('addRateCard', { id: uuid(), ...CARD });
+  const local = await start();
+  await local.save('addRateCard', { id: uuid(), ...CARD });
   const ram = uuid();
-  await books.save('addSupplier', { id: ram, name: 'Ram', milkType: 'cow' });
-  await books.save('addSupplier', { id: uuid(), name: 'Sita', milkType: 'cow' });
+  await local.save('addSupplier', { id: ram, name: 'Ram', milkType: 'cow' });
+  await local.save('addSupplier', { id: uuid(), name: 'Sita', milkType: 'cow' });
 
-  async function open({ on = books, role = 'owner', params = {} } = {}) {
+  async function open({ on = local, role = 'owner', params = {} } = {}) {
     render(
       <SessionContext value={{ clock, state: createStore(() => ({})) }}>
-        <WorkContext value={{ books: on, role }}>
+        <WorkContext value={{ local: on, role }}>
           <QueryClientProvider client={new QueryClient()}>
             <NavigationContainer initialState={{ index: 1, routes: [{ name: 'Home' }, { name: 'EntryForm', params }] }}>
               <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -57,14 +57,14 @@ async function newPhone() {
     );
     await wait(0);
   }
-  return { books, store, time, start, open, ram };
+  return { local, store, time, start, open, ram };
 }
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const FIELDS = ['Supplier', 'Litres', 'Fat %', 'SNF %'];
 const values = () => FIELDS.map((name) => screen.getByLabelText(name).props.value);
-const entries = (books) => books.state.getState().ledger.all('collections');
+const entries = (local) => local.state.getState().records.all('collections');
 
 async function type(...texts) {
   for (const [index, text] of texts.entries()) {
@@ -74,7 +74,7 @@ async function type(...texts) {
 }
 
 test('an entry that fails on a slow disk is set aside, and the next farmer’s digits stay', async () => {
-  const { books, store, open } = await newPhone();
+  const { local, store, open } = await newPhone();
   await open();
   store.setItem.mockImplementationOnce(() => new Promise((_, reject) => setTimeout(reject, 200)));
   impactAsync.mockClear();
@@ -89,22 +89,22 @@ test('an entry that fails on a slow disk is set aside, and the next farmer’s d
   expect(values()).toEqual(['1', '5', '4.5', '8.5']);
   await press('Save');
   expect(impactAsync).toHaveBeenCalledTimes(1);
-  expect(entries(books)).toMatchObject([{ litres: 500, amount: 21_000 }]);
+  expect(entries(local)).toMatchObject([{ litres: 500, amount: 21_000 }]);
   await press('Bring back');
   expect(values()).toEqual(['2', '6', '', '']);
 });
 
 test('after midnight an operator’s half-typed entry can only move to the new day', async () => {
-  const { books, time, open } = await newPhone();
+  const { local, time, open } = await newPhone();
   await open({ role: 'operator' });
   await type('1', '5', '4.5');
   time.now += 19 * HOUR;
   await type('1', '5', '4.5', '8.5');
-  expect(entries(books)).toEqual([]);
+  expect(entries(local)).toEqual([]);
   expect(screen.queryByText(/^Keep in/)).toBeNull();
   await press('Move to Morning, 7 Jan 2027');
   await press('Save');
-  expect(entries(books)).toMatchObject([{ date: '2027-01-07', shift: 'morning', litres: 500 }]);
+  expect(entries(local)).toMatchObject([{ date: '2027-01-07', shift: 'morning', litres: 500 }]);
 });
 
 test('a half-typed edit survives a kill, still as an edit', async () => {
@@ -124,71 +124,71 @@ test('a half-typed edit survives a kill, still as an edit', async () => {
 });
 
 test('an edit keeps its card and milk type, and one that changes nothing is not saved', async () => {
-  const { books, open, ram } = await newPhone();
+  const { local, open, ram } = await newPhone();
   await open();
   await type('1', '5', '4.5', '8.5');
   await act(async () => {
-    await books.save('addRateCard', { id: uuid(), ...CARD, baseRate: '50' });
-    await books.save('editSupplier', { milkType: 'buffalo' }, { targetId: ram });
+    await local.save('addRateCard', { id: uuid(), ...CARD, baseRate: '50' });
+    await local.save('editSupplier', { milkType: 'buffalo' }, { targetId: ram });
   });
   await type('1');
   await press('Edit existing entry');
   await press('Save');
-  expect(entries(books)).toMatchObject([{ rev: 1 }]);
+  expect(entries(local)).toMatchObject([{ rev: 1 }]);
 
   await type('1', '6');
   await press('Edit existing entry');
   expect(screen.getByText('6 L × ₹42.00')).toBeTruthy();
   await press('Save');
-  expect(entries(books)).toMatchObject([{ milkType: 'cow', amount: 25_200, rev: 2 }]);
+  expect(entries(local)).toMatchObject([{ milkType: 'cow', amount: 25_200, rev: 2 }]);
 });
 
 test('an entry that somebody changed meanwhile is shown before it is replaced', async () => {
-  const { books, open } = await newPhone();
+  const { local, open } = await newPhone();
   await open();
   await type('1', '5', '4.5', '8.5');
   await type('1', '6');
   await press('Edit existing entry');
-  await act(() => books.save('editCollection', { litres: '7' }, { targetId: entries(books)[0].id }));
+  await act(() => local.save('editCollection', { litres: '7' }, { targetId: entries(local)[0].id }));
   await press('Save');
   expect(screen.getByText('Somebody else changed this first.')).toBeTruthy();
   expect(screen.getByText(/This replaces 7 L/)).toBeTruthy();
   await press('Save');
-  expect(entries(books)).toMatchObject([{ litres: 600, rev: 3 }]);
+  expect(entries(local)).toMatchObject([{ litres: 600, rev: 3 }]);
 });
 
 /** Queues an evening entry of 5 L, as the server refused it. */
-async function refusedEntry(books, supplierId) {
+async function refusedEntry(local, supplierId) {
   const reading = { supplierId, date: DAY, shift: 'evening', litres: '5', fatPct: '4.5', snfPct: '8.5' };
-  await books.save('addCollection', { id: uuid(), ...reading });
-  const write = books.state.getState().writes.at(-1);
+  await local.save('addCollection', { id: uuid(), ...reading });
+  const write = local.state.getState().writes.at(-1);
   const refusal = { status: 422, error: { code: 'future_date', message: 'Too soon.' } };
-  await storeWrite(books.store, books.scope, { ...write, refusal });
-  await books.load();
+  await storeWrite(local.store, local.scope, { ...write, refusal });
+  await local.load();
   return write;
 }
 
-const refusals = (books) => books.state.getState().writes.filter(({ refusal }) => refusal);
+const refusals = (local) => local.state.getState().writes.filter(({ refusal }) => refusal);
 
 test('a refused entry is fixed at the rate that the farmer was told', async () => {
-  const { books, open, ram } = await newPhone();
-  const write = await refusedEntry(books, ram);
-  await books.save('addRateCard', { id: uuid(), ...CARD, baseRate: '50' });
+  const { local, open, ram } = await newPhone();
+  const write = await refusedEntry(local, ram);
+  await local.save('addRateCard', { id: uuid(), ...CARD, baseRate: '50' });
   await open({ params: { fixId: write.id } });
   expect(screen.getByText('Too soon.')).toBeTruthy();
   await press('Save');
-  expect(entries(books)).toMatchObject([{ id: write.payload.id, shift: 'evening', rate: 4200 }]);
-  expect(refusals(books)).toEqual([]);
+  expect(entries(local)).toMatchObject([{ id: write.payload.id, shift: 'evening', rate: 4200 }]);
+  expect(refusals(local)).toEqual([]);
 });
 
 test('a refused entry whose slot is taken is fixed as an edit of the other', async () => {
-  const { books, open, ram } = await newPhone();
-  const write = await refusedEntry(books, ram);
+  const { local, open, ram } = await newPhone();
+  const write = await refusedEntry(local, ram);
   const id = uuid();
-  await books.save('addCollection', { ...write.payload, id, litres: '10' });
+  await local.save('addCollection', { ...write.payload, id, litres: '10' });
   await open({ params: { fixId: write.id } });
   expect(screen.getByText('was ₹420.00')).toBeTruthy();
   await press('Save');
-  expect(entries(books)).toMatchObject([{ id, litres: 500, rev: 2 }]);
-  expect(refusals(books)).toEqual([]);
+  expect(entries(local)).toMatchObject([{ id, litres: 500, rev: 2 }]);
+  expect(refusals(local)).toEqual([]);
 });

@@ -7,7 +7,7 @@ import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { useDashboardPoll, useDayFigures } from '@/src/hooks/useDashboard';
 import { SessionContext, WorkContext } from '@/src/hooks/useSession';
-import { Books } from '@/src/offline/books';
+import { LocalStore } from '@/src/offline/localStore';
 import { deviceStorage } from '@/src/platform/storage';
 
 jest.useFakeTimers();
@@ -16,7 +16,7 @@ const Stack = createNativeStackNavigator();
 const Form = () => null;
 
 function openDashboard() {
-  const books = new Books(deviceStorage, `dairy/${uuid()}/`, { memberId: 'asha', role: 'owner' }, Date.now);
+  const local = new LocalStore(deviceStorage, `dairy/${uuid()}/`, { memberId: 'asha', role: 'owner' }, Date.now);
   const [call, syncNow, rendered] = [jest.fn(async () => ''), jest.fn(), jest.fn()];
   const navigation = createNavigationContainerRef();
   function Figures() {
@@ -26,7 +26,7 @@ function openDashboard() {
   }
   render(
     <SessionContext value={{ state: createStore(() => ({ client: { call } })) }}>
-      <WorkContext value={{ books, syncNow }}>
+      <WorkContext value={{ local, syncNow }}>
         <QueryClientProvider client={new QueryClient()}>
           <NavigationContainer ref={navigation}>
             <Stack.Navigator>
@@ -38,9 +38,9 @@ function openDashboard() {
       </WorkContext>
     </SessionContext>,
   );
-  act(() => books.state.setState({ cursor: 'c1' }));
+  act(() => local.state.setState({ cursor: 'c1' }));
   const addProduct = () =>
-    act(() => books.save('addProduct', { id: uuid(), name: 'Milk', unit: 'litre', lowStockThreshold: '0' }));
+    act(() => local.save('addProduct', { id: uuid(), name: 'Milk', unit: 'litre', lowStockThreshold: '0' }));
   return { call, syncNow, rendered, navigation, addProduct };
 }
 

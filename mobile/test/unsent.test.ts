@@ -1,10 +1,10 @@
-import { dayOf, shiftDay, toApi } from '@dairy/domain';
-import { Draft, Ledger } from '@/src/offline/ledger';
-import { unsentInRange } from '@/src/offline/unsent';
-import { replay } from '@/src/offline/view';
+import { dayOf, addDays, toApi } from '@dairy/domain';
+import { Draft, RecordSet } from '@/src/offline/store/recordSet';
+import { unsentInRange } from '@/src/offline/replay/unsent';
+import { replay } from '@/src/offline/replay/replay';
 
 const NOW = Date.parse('2027-01-11T06:00:00+05:30');
-const day = (ago) => shiftDay(dayOf(NOW), -ago);
+const day = (ago) => addDays(dayOf(NOW), -ago);
 const id = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const [RAM, SITA, CACHED, OLD, NEW] = [1, 2, 3, 4, 5].map(id);
 const REFUSAL = { status: 409, error: { code: 'slot_taken', message: 'Taken.' } };
@@ -14,7 +14,7 @@ const entry = (entryId, date): any => ({
   ...{ litres: 1000, fatPct: 45, snfPct: 85, rate: 4000, amount: 40000, rateOverride: 4000, rateCardId: null },
   ...{ enteredBy: id(9), changedBy: null, createdAt: NOW, syncedLate: false },
 });
-const stored = new Draft(Ledger.empty);
+const stored = new Draft(RecordSet.empty);
 for (const supplierId of [RAM, SITA]) stored.put('suppliers', { id: supplierId, milkType: 'cow' } as any, true);
 stored.put('collections', entry(CACHED, day(2)), true);
 

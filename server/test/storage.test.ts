@@ -6,7 +6,7 @@ import { listPaths, TABLE_NAMES, tables } from '@dairy/domain';
 import { sql } from 'kysely';
 import { afterAll, expect, it } from 'vitest';
 import { openDatabase } from '../src';
-import { withLedger } from '../src/storage/history';
+import { withBusinessTx } from '../src/storage/history';
 import { firstFormat } from '../src/storage/migrations/firstFormat';
 import { keepAnswer } from '../src/writes/idempotency';
 import stored from './fixtures/format-1.json';
@@ -85,9 +85,9 @@ it('refuses a second entry in a slot even without the rule', async () => {
     await store([{ table: 'collections', row, isNew: true }]);
   };
   const database = await open(server.database);
-  await expect(database.write((tx) => withLedger({ tx, businessId: owner.business.id }, copyEntry))).rejects.toThrow(
-    /unique/i,
-  );
+  await expect(
+    database.write((tx) => withBusinessTx({ tx, businessId: owner.business.id }, copyEntry)),
+  ).rejects.toThrow(/unique/i);
 });
 
 it('lets a write commit during a scan, which goes on seeing its own moment', async () => {

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { LIMITS } from '../fields';
+import { firstProblem, LIMITS } from '../fields';
 import { showTyped, toFixed, type Percent } from '../numbers';
 import { cardPercent, cardRate, CHART_TOO_BIG } from '../writes/rateCards';
 import { ChartFault, splitChart, type ChartCell, type ChartLine } from './cells';
@@ -24,7 +24,7 @@ const quoted = ({ text }: ChartCell): string => `“${text.length > 24 ? `${text
 function readFigure(cell: ChartCell, field: z.ZodType<number, string>): number {
   if (!cell.number) throw new ChartFault(`${quoted(cell)} is not a number.`, cell);
   const { data, error } = field.safeParse(cell.number);
-  if (error) throw new ChartFault(`${quoted(cell)} does not fit. ${error.issues[0]!.message}`, cell);
+  if (error) throw new ChartFault(`${quoted(cell)} does not fit. ${firstProblem(error)}`, cell);
   return data;
 }
 

@@ -1,7 +1,7 @@
 import { MILK_TYPE_NAMES, SHIFT_NAMES, showSupplier, type SupplierLabel } from '../counter';
 import { showDay } from '../dates';
 import { showGrouped, showMoney, showPercent, showQuantity, toFixed } from '../numbers';
-import { byTurn, summariseEntries, summaryOf, type CollectionReport, type Summary } from '../report';
+import { byShiftSlot, summariseEntries, summaryOf, type CollectionReport, type Summary } from '../report';
 import type { Collection } from '../tables';
 import { reportTitle, statementTitle, type DocumentHeading } from './heading';
 import { pageHtml, type PrintedPage } from './page';
@@ -69,7 +69,7 @@ export function statementHtml(
       ...figureColumns('Litres', 'Fat %', 'SNF %', 'Rate', 'Amount'),
     ],
     rows: [...entries]
-      .sort(byTurn)
+      .sort(byShiftSlot)
       .map((entry) => [
         showDay(entry.date),
         SHIFT_NAMES[entry.shift],

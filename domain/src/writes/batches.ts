@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { dayField, idField, ifRev, optionalText, ownId, quantityField } from '../fields';
+import { msg } from '../language/translate';
 import type { Quantity } from '../numbers';
 import type { Batch } from '../tables';
 import { defineRule, derivedId, revise, targetAt, type Context } from '../write';
@@ -9,9 +10,9 @@ import { moveStock } from './stock';
 
 const details = z.object({
   date: dayField,
-  milkLitresUsed: quantityField('Milk used'),
-  qtyProduced: quantityField('Quantity produced'),
-  note: optionalText('Note'),
+  milkLitresUsed: quantityField(msg('Milk used')),
+  qtyProduced: quantityField(msg('Quantity produced')),
+  note: optionalText(msg('Note')),
 });
 
 async function stockBatch(context: Context, batch: Batch, change: Quantity): Promise<Batch> {
@@ -30,7 +31,7 @@ export const addBatch = defineRule({
   roles: OWNER,
   table: 'batches',
   creates: true,
-  input: details.extend({ id: ownId, productId: idField('Choose a product.') }),
+  input: details.extend({ id: ownId, productId: idField(msg('Choose a product.')) }),
   async run(context, { note = null, ...input }): Promise<Batch> {
     refuseFuture(context, input.date);
     return stockBatch(context, context.insert('batches', { ...input, note, rev: 1 }), input.qtyProduced);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { COUNTER_STAFF, OWNER } from '../access';
-import { countDays, dayOf, shiftDay, showDay, type Day } from '../dates';
+import { countDays, dayOf, addDays, showDay, type Day } from '../dates';
 import { choiceField, dayField, decimalField, idField, ifRev, LIMITS, ownId } from '../fields';
+import { msg } from '../language/translate';
 import { amountFor, toFixed } from '../numbers';
 import { HIGHEST_RATE, keptCardId, planRepricing, quoteRate } from '../rates';
 import { brokenRule, conflict, Refusal } from '../refusal';
@@ -11,15 +12,15 @@ import { defineRule, derivedId, revise, targetAt, withChanges, type Context } fr
 import { supplierForEntry } from './suppliers';
 
 export const entryInput = z.object({
-  supplierId: idField('Choose a supplier.'),
+  supplierId: idField(msg('Choose a supplier.')),
   date: dayField,
-  shift: choiceField('Shift', SHIFTS),
-  litres: decimalField('Litres', 2, 10, 200_000),
-  fatPct: decimalField('Fat %', 1, 20, 100),
-  snfPct: decimalField('SNF %', 1, 70, 100),
-  milkType: choiceField('Milk type', MILK_TYPES).optional(),
-  rateOverride: decimalField('Rate', 2, 1, HIGHEST_RATE).nullish(),
-  rateCardId: idField('Name a rate card.').nullish(),
+  shift: choiceField(msg('Shift'), SHIFTS),
+  litres: decimalField(msg('Litres'), 2, 10, 200_000),
+  fatPct: decimalField(msg('Fat %'), 1, 20, 100),
+  snfPct: decimalField(msg('SNF %'), 1, 70, 100),
+  milkType: choiceField(msg('Milk type'), MILK_TYPES).optional(),
+  rateOverride: decimalField(msg('Rate'), 2, 1, HIGHEST_RATE).nullish(),
+  rateCardId: idField(msg('Name a rate card.')).nullish(),
 });
 
 type Reading = Pick<Collection, 'date' | 'milkType' | 'litres' | 'fatPct' | 'snfPct' | 'rateOverride'>;
@@ -40,13 +41,13 @@ async function price(context: Context, reading: Reading, cardId: string | null |
 }
 
 export function refuseFuture({ now }: Context, date: Day): void {
-  if (date > dayOf(now)) throw brokenRule('future_date', 'The date cannot be in the future.', 'date');
+  if (date > dayOf(now)) throw brokenRule('future_date', msg('The date cannot be in the future.'), 'date');
 }
 
 function checkDate(context: Context, date: Day): void {
   refuseFuture(context, date);
   if (context.role !== 'owner' && date !== context.today) {
-    throw new Refusal(403, 'not_today', 'Only the owner can record or change another day’s entries.', 'date');
+    throw new Refusal(403, 'not_today', msg('Only the owner can record or change another day’s entries.'), 'date');
   }
 }
 
@@ -55,8 +56,8 @@ async function entryToChange(context: Context, rev: number | undefined): Promise
   checkDate(context, entry.date);
   // Nothing proves when a change was made, so an operator's has until the end of the next day to arrive.
   // Only the server can judge that: a phone may be replaying a change that did arrive in time.
-  if (context.role !== 'owner' && context.stage === 'server' && dayOf(context.now) > shiftDay(entry.date, 1)) {
-    throw new Refusal(403, 'too_late', 'This change reached the server too late. Ask the owner to make it.');
+  if (context.role !== 'owner' && context.stage === 'server' && dayOf(context.now) > addDays(entry.date, 1)) {
+    throw new Refusal(403, 'too_late', msg('This change reached the server too late. Ask the owner to make it.'));
   }
   return entry;
 }
@@ -163,8 +164,8 @@ export const repriceCollections = defineRule({
   input: z.object({
     from: dayField,
     to: dayField,
-    entries: z.int({ error: 'Give the number of entries to re-price.' }),
-    difference: decimalField('Difference', 2, -1e13, 1e13),
+    entries: z.int({ error: msg('Give the number of entries to re-price.') }),
+    difference: decimalField(msg('Difference'), 2, -1e13, 1e13),
   }),
   async run(context, { entries, difference, ...range }): Promise<{ entries: number; difference: string }> {
     const days = countDays(range);
@@ -175,7 +176,11 @@ export const repriceCollections = defineRule({
       await context.read.find('rateCards', {}),
     );
     if (context.stage === 'server' && (plan.changes.length !== entries || plan.difference !== difference)) {
-      throw new Refusal(409, 'changed', 'The entries or rates changed after you looked. Review the difference again.');
+      throw new Refusal(
+        409,
+        'changed',
+        msg('The entries or rates changed after you looked. Review the difference again.'),
+      );
     }
     for (const { entry, ...pricing } of plan.changes) change(context, entry, 'reprice', pricing);
     return { entries, difference: toFixed(difference, 2) };

@@ -1,16 +1,20 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { idField, ifRev, LIMITS, nameField, optionalText, ownId, quantityField, textField } from '../fields';
+import { msg } from '../language/translate';
 import type { Customer } from '../tables';
 import { defineRule, revise, targetAt, type Context } from '../write';
 
-export const lineInput = z.object({ productId: idField('Choose a product.'), qty: quantityField('Quantity') });
+export const lineInput = z.object({
+  productId: idField(msg('Choose a product.')),
+  qty: quantityField(msg('Quantity')),
+});
 export const TOO_MANY_LINES = `An order can have at most ${LIMITS.orderLines} lines.`;
 
 const details = z.object({
-  name: nameField('Name'),
-  address: textField('Address'),
-  phone: optionalText('Phone', LIMITS.name),
+  name: nameField(msg('Name')),
+  address: textField(msg('Address')),
+  phone: optionalText(msg('Phone'), LIMITS.name),
   standingOrder: z.array(lineInput).max(LIMITS.orderLines, TOO_MANY_LINES).optional(),
 });
 

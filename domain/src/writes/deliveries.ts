@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DELIVERERS, OWNER } from '../access';
 import { choiceField, idField, optionalText, ownId } from '../fields';
+import { msg } from '../language/translate';
 import { brokenRule, notFound } from '../refusal';
 import type { Assignment, Member, Order } from '../tables';
 import { defineRule, derivedId, type Context } from '../write';
@@ -35,7 +36,7 @@ export const assignOrder = defineRule({
   roles: OWNER,
   table: 'assignments',
   creates: true,
-  input: z.object({ id: ownId, memberId: idField('Choose who delivers it.') }),
+  input: z.object({ id: ownId, memberId: idField(msg('Choose who delivers it.')) }),
   async run(context, { id, memberId }): Promise<Assignment> {
     const order = await context.need('orders', context.targetId);
     const member = await context.need('members', memberId, 'memberId');
@@ -59,13 +60,16 @@ export const assignOrder = defineRule({
 export const closeStop = defineRule({
   roles: DELIVERERS,
   table: 'assignments',
-  input: z.object({ outcome: choiceField('Outcome', ['delivered', 'failed']), reason: optionalText('Reason') }),
+  input: z.object({
+    outcome: choiceField(msg('Outcome'), ['delivered', 'failed']),
+    reason: optionalText(msg('Reason')),
+  }),
   async run(context, { outcome, reason = null }): Promise<Assignment> {
     const stop = await context.need('assignments', context.targetId);
     if (context.role !== 'owner' && stop.memberId !== context.memberId) throw notFound('assignments');
     if (stop.withdrawn) throw brokenRule('wrong_status', `This stop was taken off the route: ${stop.reason}.`);
     if (stop.outcome !== 'pending') throw brokenRule('wrong_status', `This stop is already marked ${stop.outcome}.`);
-    if (outcome === 'failed' && !reason) throw brokenRule('bad_value', 'Say why it failed.', 'reason');
+    if (outcome === 'failed' && !reason) throw brokenRule('bad_value', msg('Say why it failed.'), 'reason');
     const order = await context.need('orders', stop.orderId);
     if (outcome === 'delivered') await takeFromStock(context, order);
     context.update('orders', order, { status: outcome });
@@ -81,7 +85,7 @@ export const removeMember = defineRule({
     const member = await context.need('members', context.targetId);
     if (!member.active) throw notFound('members');
     if (member.role === 'owner' && (await context.read.find('members', { role: 'owner', active: true })).length === 1) {
-      throw brokenRule('last_owner', 'The last owner cannot be removed.');
+      throw brokenRule('last_owner', msg('The last owner cannot be removed.'));
     }
     for (const stop of await context.read.find('assignments', { memberId: member.id, outcome: 'pending' })) {
       const order = await context.need('orders', stop.orderId);

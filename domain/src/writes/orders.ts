@@ -3,6 +3,7 @@ import { OWNER } from '../access';
 import { showDay, type Day } from '../dates';
 import { dayField, idField, ifRev, LIMITS, ownId } from '../fields';
 import { isOnSale } from '../figures';
+import { msg } from '../language/translate';
 import { amountFor, toFixed, type Paise } from '../numbers';
 import { brokenRule, Refusal } from '../refusal';
 import { inEffect } from '../schedule';
@@ -11,11 +12,13 @@ import { defineRule, derivedId, revise, targetAt, type Context } from '../write'
 import { lineInput, TOO_MANY_LINES } from './customers';
 
 const linesInput = z
-  .array(lineInput.extend({ priceId: idField('Name a price.').nullish() }), { error: 'Add at least one product.' })
-  .min(1, 'Add at least one product.')
+  .array(lineInput.extend({ priceId: idField(msg('Name a price.')).nullish() }), {
+    error: msg('Add at least one product.'),
+  })
+  .min(1, msg('Add at least one product.'))
   .max(LIMITS.orderLines, TOO_MANY_LINES);
 
-const details = z.object({ customerId: idField('Choose a customer.'), date: dayField, lines: linesInput });
+const details = z.object({ customerId: idField(msg('Choose a customer.')), date: dayField, lines: linesInput });
 
 type AskedLines = z.output<typeof linesInput>;
 type Priced = Pick<Order, 'lines' | 'total'>;
@@ -35,7 +38,7 @@ async function priceLines(context: Context, asked: AskedLines, date: Day, before
     const price = namedId
       ? await context.need('prices', namedId, `lines.${index}.priceId`)
       : inEffect(await context.read.find('prices', { productId }), date);
-    if (!price) throw brokenRule('no_price', 'Set a price first', field);
+    if (!price) throw brokenRule('no_price', msg('Set a price first'), field);
     if (price.productId !== productId || price.effectiveFrom > date) {
       throw brokenRule(
         'wrong_price',
@@ -46,7 +49,7 @@ async function priceLines(context: Context, asked: AskedLines, date: Day, before
     lines.push({ productId, qty, priceId: price.id, unitPrice: price.price, amount: amountFor(qty, price.price) });
   }
   const total = lines.reduce((sum, { amount }) => sum + amount, 0);
-  if (total > HIGHEST_TOTAL) throw brokenRule('too_large', 'An order can come to at most ₹10 crore.', 'lines');
+  if (total > HIGHEST_TOTAL) throw brokenRule('too_large', msg('An order can come to at most ₹10 crore.'), 'lines');
   return { lines, total };
 }
 
@@ -91,7 +94,7 @@ export const editOrder = defineRule({
   input: details.partial().extend({ ifRev }),
   async run(context, { ifRev: rev, ...changes }): Promise<Order> {
     const order = await targetAt(context, 'orders', rev);
-    if (isLocked(order)) throw brokenRule('locked', 'A paid, delivered or cancelled order cannot be changed.');
+    if (isLocked(order)) throw brokenRule('locked', msg('A paid, delivered or cancelled order cannot be changed.'));
     if (changes.customerId) await context.need('customers', changes.customerId, 'customerId');
     const { date = order.date, lines = order.lines.map(({ productId, qty }) => ({ productId, qty })) } = changes;
     if (date !== order.date && order.status === 'assigned' && order.assignmentId) {
@@ -132,7 +135,7 @@ export const addStandingOrders = defineRule({
       const id = derivedId(customerId, date);
       try {
         if (seen.has(id) || (await context.read.get('orders', id)))
-          throw brokenRule('already_made', 'Already created for this day');
+          throw brokenRule('already_made', msg('Already created for this day'));
         seen.add(id);
         made.orders.push({
           id,

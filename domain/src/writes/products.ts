@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { choiceField, dayField, decimalField, idField, ifRev, nameField, ownId, quantityField } from '../fields';
+import { msg } from '../language/translate';
 import { nextRank } from '../schedule';
 import { UNITS, type Price, type Product } from '../tables';
 import { defineRule, revise, targetAt } from '../write';
 
 const details = z.object({
-  name: nameField('Name'),
-  unit: choiceField('Unit', UNITS),
-  lowStockThreshold: quantityField('Low-stock threshold', 0),
+  name: nameField(msg('Name')),
+  unit: choiceField(msg('Unit'), UNITS),
+  lowStockThreshold: quantityField(msg('Low-stock threshold'), 0),
 });
 
 export const addProduct = defineRule({
@@ -57,8 +58,8 @@ export const addPrice = defineRule({
   creates: true,
   input: z.object({
     id: ownId,
-    productId: idField('Choose a product.'),
-    price: decimalField('Price', 2, 1, 10_000_000),
+    productId: idField(msg('Choose a product.')),
+    price: decimalField(msg('Price'), 2, 1, 10_000_000),
     effectiveFrom: dayField,
   }),
   async run(context, input): Promise<Price> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { choiceField, dayField, decimalField, LIMITS, ownId } from '../fields';
+import { msg } from '../language/translate';
 import { HIGHEST_RATE, type RateTerms } from '../rates';
 import { brokenRule } from '../refusal';
 import { nextRank } from '../schedule';
@@ -28,20 +29,20 @@ const chartInput = z
     fat: chartSteps('Fat', LIMITS.chartRows),
     snf: chartSteps('SNF', LIMITS.chartColumns),
     rates: z
-      .array(z.array(cardRate('Rate').nullable()).max(LIMITS.chartColumns, CHART_TOO_BIG))
+      .array(z.array(cardRate(msg('Rate')).nullable()).max(LIMITS.chartColumns, CHART_TOO_BIG))
       .max(LIMITS.chartRows, CHART_TOO_BIG),
   })
   .refine(({ fat, snf, rates }) => rates.length === fat.length && rates.every((row) => row.length === snf.length), {
     path: ['rates'],
-    error: 'The chart needs one row of rates for each fat, and one cell for each SNF.',
+    error: msg('The chart needs one row of rates for each fat, and one cell for each SNF.'),
   });
 
 export const rateTermsInput = z.object({
-  baseRate: cardRate('Base rate').nullable().default(null),
-  baseFat: cardPercent('Base fat').nullable().default(null),
-  perFatPoint: cardRate('Rate per fat point').nullable().default(null),
-  baseSnf: cardPercent('Base SNF').nullable().default(null),
-  perSnfPoint: cardRate('Rate per SNF point').nullable().default(null),
+  baseRate: cardRate(msg('Base rate')).nullable().default(null),
+  baseFat: cardPercent(msg('Base fat')).nullable().default(null),
+  perFatPoint: cardRate(msg('Rate per fat point')).nullable().default(null),
+  baseSnf: cardPercent(msg('Base SNF')).nullable().default(null),
+  perSnfPoint: cardRate(msg('Rate per SNF point')).nullable().default(null),
   chart: chartInput.nullable().default(null),
 });
 
@@ -57,7 +58,7 @@ function checkTerms(terms: RateTerms): void {
   const fields = Object.keys(FORMULA_LABELS) as (keyof typeof FORMULA_LABELS)[];
   if (terms.chart) {
     if (fields.some((field) => terms[field] !== null))
-      throw brokenRule('bad_value', 'Give a formula or a chart, not both.', 'chart');
+      throw brokenRule('bad_value', msg('Give a formula or a chart, not both.'), 'chart');
     return;
   }
   const hasSnf = terms.baseSnf !== null || terms.perSnfPoint !== null;
@@ -69,7 +70,11 @@ export const addRateCard = defineRule({
   roles: OWNER,
   table: 'rateCards',
   creates: true,
-  input: rateTermsInput.extend({ id: ownId, milkType: choiceField('Milk type', MILK_TYPES), effectiveFrom: dayField }),
+  input: rateTermsInput.extend({
+    id: ownId,
+    milkType: choiceField(msg('Milk type'), MILK_TYPES),
+    effectiveFrom: dayField,
+  }),
   async run(context, input): Promise<RateCard> {
     checkTerms(input);
     const rank = nextRank(

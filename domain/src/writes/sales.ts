@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { choiceField, dayField, decimalField, ifRev, optionalText, ownId } from '../fields';
+import { msg } from '../language/translate';
 import type { Paise } from '../numbers';
 import { brokenRule } from '../refusal';
 import { PAY_METHODS, type IncomeEntry, type Order } from '../tables';
@@ -16,11 +17,11 @@ function book(context: Context, order: Order, amount: Paise, note: 'Refund' | nu
 export const recordSale = defineRule({
   roles: OWNER,
   table: 'orders',
-  input: z.object({ payMethod: choiceField('Payment', PAY_METHODS), handedOver: z.boolean().optional(), ifRev }),
+  input: z.object({ payMethod: choiceField(msg('Payment'), PAY_METHODS), handedOver: z.boolean().optional(), ifRev }),
   async run(context, { payMethod, handedOver, ifRev: rev }): Promise<Order> {
     const order = await targetAt(context, 'orders', rev);
-    if (order.status === 'cancelled') throw brokenRule('wrong_status', 'This order is cancelled.');
-    if (order.paid) throw brokenRule('already_paid', 'This order is already paid.');
+    if (order.status === 'cancelled') throw brokenRule('wrong_status', msg('This order is cancelled.'));
+    if (order.paid) throw brokenRule('already_paid', msg('This order is already paid.'));
     if (handedOver) {
       if (order.status !== 'open')
         throw brokenRule('wrong_status', `This order is already ${order.status}.`, 'handedOver');
@@ -47,13 +48,13 @@ export const cancelOrder = defineRule({
 
 const incomeDetails = z.object({
   date: dayField,
-  amount: decimalField('Amount', 2, 1, 10_000_000_000),
-  note: optionalText('Note'),
+  amount: decimalField(msg('Amount'), 2, 1, 10_000_000_000),
+  note: optionalText(msg('Note')),
 });
 
 async function otherIncome(context: Context, rev: number | undefined): Promise<IncomeEntry> {
   const entry = await targetAt(context, 'income', rev);
-  if (entry.source === 'sale') throw brokenRule('locked', 'Income from a sale changes only through its order.');
+  if (entry.source === 'sale') throw brokenRule('locked', msg('Income from a sale changes only through its order.'));
   return entry;
 }
 

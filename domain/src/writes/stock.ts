@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { idField, MOST, ownId, quantityField, textField } from '../fields';
+import { msg } from '../language/translate';
 import type { Quantity } from '../numbers';
 import { brokenRule } from '../refusal';
 import type { Product, Row } from '../tables';
@@ -16,7 +17,7 @@ export function moveStock(
   source: Pick<Movement, 'id' | 'kind' | 'refId' | 'reason'>,
 ): Movement {
   const onHand = product.onHand + change;
-  if (onHand < 0) throw brokenRule('not_enough_stock', 'Not enough stock');
+  if (onHand < 0) throw brokenRule('not_enough_stock', msg('Not enough stock'));
   const isLow = onHand <= product.lowStockThreshold;
   const fires = change < 0 && isLow && product.alertArmed;
   if (fires) {
@@ -39,9 +40,9 @@ export const adjustStock = defineRule({
   creates: true,
   input: z.object({
     id: ownId,
-    productId: idField('Choose a product.'),
-    change: quantityField('Change', -MOST).refine((change) => change !== 0, 'Change cannot be zero.'),
-    reason: textField('Reason'),
+    productId: idField(msg('Choose a product.')),
+    change: quantityField(msg('Change'), -MOST).refine((change) => change !== 0, msg('Change cannot be zero.')),
+    reason: textField(msg('Reason')),
   }),
   async run(context, { id, productId, change, reason }): Promise<Movement> {
     return moveStock(context, await context.need('products', productId, 'productId'), change, {

@@ -1,18 +1,19 @@
 import { z } from 'zod';
 import { COUNTER_STAFF } from '../access';
 import { choiceField, ifRev, LIMITS, nameField, optionalText, ownId } from '../fields';
+import { msg } from '../language/translate';
 import { brokenRule, notFound } from '../refusal';
 import { MILK_TYPES, type Supplier } from '../tables';
 import { defineRule, revise, targetAt, type Context } from '../write';
 
-const NUMBER_RANGE = 'Number must be a whole number from 1 to 99,999.';
+const NUMBER_RANGE = msg('Number must be a whole number from 1 to 99,999.');
 
 const details = z.object({
-  name: nameField('Name'),
-  milkType: choiceField('Milk type', MILK_TYPES),
+  name: nameField(msg('Name')),
+  milkType: choiceField(msg('Milk type'), MILK_TYPES),
   number: z.int({ error: NUMBER_RANGE }).min(1, NUMBER_RANGE).max(LIMITS.supplierNumber, NUMBER_RANGE).optional(),
-  phone: optionalText('Phone', LIMITS.name),
-  village: optionalText('Village', LIMITS.name),
+  phone: optionalText(msg('Phone'), LIMITS.name),
+  village: optionalText(msg('Village'), LIMITS.name),
 });
 
 /** One past the highest, or the lowest gap once 99,999 is taken. */
@@ -29,7 +30,8 @@ async function freeNumber({ read }: Context, wanted: number | undefined): Promis
   if (wanted && (await read.find('suppliers', { number: wanted }, 1)).length === 0) return wanted;
   const highest = await read.highest('suppliers', 'number');
   const number = highest < LIMITS.supplierNumber ? highest + 1 : nextSupplierNumber(await read.find('suppliers', {}));
-  if (number > LIMITS.supplierNumber) throw brokenRule('no_free_number', 'Every supplier number is taken.', 'number');
+  if (number > LIMITS.supplierNumber)
+    throw brokenRule('no_free_number', msg('Every supplier number is taken.'), 'number');
   return number;
 }
 

@@ -8,7 +8,7 @@ const inOrder = (rows: Row[]) => sortBy(rows, 'id').map((row) => ({ ...row, user
 
 /** A phone that has synced shows just what the database holds, for its role and from its oldest whole day on. */
 export async function checkAgreement(dairy: Dairy, phone: Phone, name: string) {
-  const { role, memberId } = phone.books.actor;
+  const { role, memberId } = phone.local.actor;
   const { floor, writes } = phone.state;
   const isStuck = (id: string): boolean => writes.some((it) => it.id === id && (it.refusal || it.after.some(isStuck)));
   assert(

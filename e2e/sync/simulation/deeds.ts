@@ -1,6 +1,6 @@
-import { awaitsDelivery, entryBody, shiftDay, SHIFTS, toFixed, type Day, type Role } from '@dairy/domain';
+import { awaitsDelivery, entryBody, addDays, SHIFTS, toFixed, type Day, type Role } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
-import type { Ledger } from '@/src/offline/ledger';
+import type { RecordSet } from '@/src/offline/store/recordSet';
 import type { Asked } from './claims';
 import type { Dice } from './dice';
 import { slotName, type Effect } from './oracle';
@@ -9,7 +9,7 @@ export type Deed = Asked & { effect?: Effect };
 
 export interface Scene {
   dice: Dice;
-  ledger: Ledger;
+  records: RecordSet;
   today: Day;
   role: Role;
   /** Only this phone touches the first, so its stock is known at every moment. All phones fight over the second. */
@@ -38,8 +38,8 @@ function stockEffect({ products: [own] }: Scene, productId: string, change: numb
   return productId === own ? { figure: own, to: (before) => before + change } : undefined;
 }
 
-function pickOrder({ dice, ledger }: Scene, products: string[]) {
-  const open = ledger.all('orders').filter((order) => awaitsDelivery(order));
+function pickOrder({ dice, records }: Scene, products: string[]) {
+  const open = records.all('orders').filter((order) => awaitsDelivery(order));
   return pickRow(
     dice,
     open.filter(({ lines }) => products.includes(lines[0]!.productId)),
@@ -48,7 +48,7 @@ function pickOrder({ dice, ledger }: Scene, products: string[]) {
 
 export function editEntry(
   scene: Scene,
-  entry = pickRow(scene.dice, scene.ledger.all('collections')),
+  entry = pickRow(scene.dice, scene.records.all('collections')),
 ): Deed | undefined {
   if (!entry) return;
   const { payload, effect } = reading(scene, entry);
@@ -62,24 +62,24 @@ export function editEntry(
 
 const MAKERS = {
   addCollection(scene) {
-    const { dice, ledger, today, role } = scene;
-    const supplier = pickRow(dice, ledger.all('suppliers'));
+    const { dice, records, today, role } = scene;
+    const supplier = pickRow(dice, records.all('suppliers'));
     if (!supplier) return;
-    const date = shiftDay(today, role === 'owner' && dice.chance(0.4) ? -dice.between(1, 6) : 0);
+    const date = addDays(today, role === 'owner' && dice.chance(0.4) ? -dice.between(1, 6) : 0);
     const slot = { supplierId: supplier.id, date, shift: dice.pick(SHIFTS) };
     const { payload, effect } = reading(scene, slot);
     return { mutation: 'addCollection', payload: { id: dice.id(), ...slot, ...payload }, effect };
   },
   editCollection: (scene) => editEntry(scene),
-  deleteCollection({ dice, ledger }) {
-    const entry = pickRow(dice, ledger.all('collections'));
+  deleteCollection({ dice, records }) {
+    const entry = pickRow(dice, records.all('collections'));
     if (!entry) return;
     const effect = { figure: slotName(entry), to: () => 0 };
     return { mutation: 'deleteCollection', targetId: entry.id, payload: { ifRev: entry.rev }, effect };
   },
   addSupplier: ({ dice }) => ({ mutation: 'addSupplier', payload: { id: dice.id(), name: 'लक्ष्मी', milkType: 'cow' } }),
-  editSupplier({ dice, ledger }) {
-    const supplier = pickRow(dice, ledger.all('suppliers'));
+  editSupplier({ dice, records }) {
+    const supplier = pickRow(dice, records.all('suppliers'));
     const village = `Ward ${dice.between(1, 99)}`;
     return supplier && { mutation: 'editSupplier', targetId: supplier.id, payload: { village, ifRev: supplier.rev } };
   },
@@ -103,15 +103,15 @@ const MAKERS = {
   addBatch(scene) {
     const { dice, today } = scene;
     const [productId, qty] = [dice.pick(scene.products)!, dice.between(100, 900)];
-    const date = shiftDay(today, -dice.between(0, 2));
+    const date = addDays(today, -dice.between(0, 2));
     const payload = { id: dice.id(), date, productId, milkLitresUsed: '10', qtyProduced: toFixed(qty, 2) };
     return { mutation: 'addBatch', payload, effect: stockEffect(scene, productId, qty) };
   },
   editBatch(scene) {
-    const { dice, ledger, products } = scene;
+    const { dice, records, products } = scene;
     const batch = pickRow(
       dice,
-      ledger.all('batches').filter(({ productId }) => products.includes(productId)),
+      records.all('batches').filter(({ productId }) => products.includes(productId)),
     );
     if (!batch) return;
     const qty = dice.between(100, 900);
@@ -119,8 +119,8 @@ const MAKERS = {
     const effect = stockEffect(scene, batch.productId, qty - batch.qtyProduced);
     return { mutation: 'editBatch', targetId: batch.id, payload, effect };
   },
-  addOrder({ dice, ledger, today, products }) {
-    const customerId = ledger.all('customers')[0]?.id;
+  addOrder({ dice, records, today, products }) {
+    const customerId = records.all('customers')[0]?.id;
     const lines = [{ productId: dice.pick(products), qty: toFixed(dice.between(50, 700), 2) }];
     return { mutation: 'addOrder', payload: { id: dice.id(), customerId, date: today, lines } };
   },
@@ -135,8 +135,8 @@ const MAKERS = {
       }
     );
   },
-  closeStop({ dice, ledger }) {
-    const stop = pickRow(dice, ledger.find('assignments', { outcome: 'pending' }));
+  closeStop({ dice, records }) {
+    const stop = pickRow(dice, records.find('assignments', { outcome: 'pending' }));
     const payload = dice.chance(0.7) ? { outcome: 'delivered' } : { outcome: 'failed', reason: 'Nobody home' };
     return stop && { mutation: 'closeStop', targetId: stop.id, payload };
   },

@@ -1,6 +1,6 @@
 import type { PushedWrite } from '@dairy/domain';
 import assert from 'node:assert/strict';
-import type { BooksState } from '@/src/offline/books';
+import type { LocalState } from '@/src/offline/localStore';
 import type { Dairy, User } from '../support/server';
 import { askedBy, claimOf, tracesOn, type Asked } from './claims';
 
@@ -96,16 +96,17 @@ export class Oracle {
   }
 
   /** A seat sees its own figures as it last saved them, and others' figures only move forward through true values. */
-  checkState(seat: Seat, { writes, ledger, cursor, floor }: BooksState) {
+  checkState(seat: Seat, { writes, records, cursor, floor }: LocalState) {
     for (const claim of writes.map(claimOf))
       assert(this.accounts.get(claim)?.seats.has(seat), `${seat.name} sees another's write: ${claim}`);
-    for (const { name, onHand } of ledger.all('products')) assert(onHand >= 0, `${seat.name} shows ${name} below zero`);
+    for (const { name, onHand } of records.all('products'))
+      assert(onHand >= 0, `${seat.name} shows ${name} below zero`);
     // Until its first page, a phone says that it is loading.
     if (cursor === null) return seat.seen.clear();
     if (seat.user.role === 'delivery') return;
 
-    const shown = new Map(ledger.all('products').map(({ id, onHand }) => [id, onHand]));
-    for (const entry of ledger.all('collections'))
+    const shown = new Map(records.all('products').map(({ id, onHand }) => [id, onHand]));
+    for (const entry of records.all('collections'))
       shown.set(slotName(entry), (shown.get(slotName(entry)) ?? 0) + entry.litres);
     for (const [name, { seat: writer, values, coming, known }] of this.figures) {
       const isSlot = name.includes(' ');

@@ -1,12 +1,12 @@
 import { fromApi } from '@dairy/domain';
-import type { PendingWrite } from '@/src/offline/queue';
+import type { PendingWrite } from '@/src/offline/store/queue';
 import type { Phone } from '../support/phone';
 import type { User } from '../support/server';
 import { editEntry, nextDeed, type Deed, type Scene } from './deeds';
 import type { Events } from './events';
 import type { Oracle, Seat } from './oracle';
 
-type Props = Omit<Scene, 'ledger' | 'today' | 'role'>;
+type Props = Omit<Scene, 'records' | 'today' | 'role'>;
 
 /** Whoever is holding one phone. They do one thing at a time, while its syncing goes on beside them. */
 export class Player {
@@ -75,14 +75,14 @@ export class Player {
   }
 
   private get scene(): Scene {
-    const { state, books } = this.phone;
-    return { ...this.props, ledger: state.ledger, today: books.today, role: books.actor.role };
+    const { state, local } = this.phone;
+    return { ...this.props, records: state.records, today: local.today, role: local.actor.role };
   }
 
   private async save(deed: Deed, options = {}) {
     const { mutation, payload, targetId, effect } = deed;
     const ended = this.oracle.begin(this.seat, deed, effect);
-    const saved = await this.phone.books.save(mutation, payload as never, { targetId, ...options });
+    const saved = await this.phone.local.save(mutation, payload as never, { targetId, ...options });
     const result: any = saved.ok ? saved.result : {};
     const isPriced = /^(add|edit)Collection$|^add(Order|Income)$/.test(mutation);
     ended(saved.ok, isPriced ? (result.amount ?? result.total) : undefined);
@@ -91,18 +91,18 @@ export class Player {
   }
 
   private async attendTo(write: PendingWrite) {
-    const { books } = this.phone;
+    const { local } = this.phone;
     const { current } = write.refusal!;
     const isEntryConflict = current && !current.deleted && 'litres' in current;
     const choice = this.props.dice.weighted({ useMine: isEntryConflict ? 3 : 0, sendAgain: 1, discard: 1 });
     this.events.count(choice);
-    if (choice === 'sendAgain') return books.sendAgain([write.id]);
+    if (choice === 'sendAgain') return local.sendAgain([write.id]);
     const ended = this.oracle.dismiss(write);
     if (choice === 'useMine') {
       const deed = editEntry(this.scene, fromApi('collections', current))!;
       return ended(await this.save(deed, { replaces: write.id, basis: current }));
     }
-    await books.discard(write.id).then(
+    await local.discard(write.id).then(
       () => ended(true),
       () => ended(false),
     );

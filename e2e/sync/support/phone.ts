@@ -1,13 +1,13 @@
 import type { Table } from '@dairy/domain';
 import { Session } from '@/src/auth/session';
-import type { BooksState } from '@/src/offline/books';
+import type { LocalState } from '@/src/offline/localStore';
 import type { Transport } from '@/src/services/transport';
 import { PASSWORD } from '../../support/api';
 import { Network } from './network';
 import { ADDRESS, type Dairy, type User } from './server';
 import { FakeStore } from './store';
 
-/** The app's real session, queue, cache and sender, on a fake device. It syncs only when told to. */
+/** The app's real session, queue, cache and syncer, on a fake device. It syncs only when told to. */
 export class Phone {
   readonly store = new FakeStore();
   readonly secrets = new Map<string, string>();
@@ -19,7 +19,7 @@ export class Phone {
   session!: Session;
   run = { alive: false };
   /** Hears every state that a screen could see, across restarts and changes of user. */
-  onState: (state: BooksState) => void = () => {};
+  onState: (state: LocalState) => void = () => {};
 
   constructor(private readonly dairy: Pick<Dairy, 'answer' | 'time'>) {
     this.network = new Network(dairy);
@@ -56,8 +56,8 @@ export class Phone {
     });
     this.session.state.subscribe(({ work }, before) => {
       if (!work || work === before.work) return;
-      const tell = () => run.alive && this.work === work && this.onState(work.books.state.getState());
-      work.books.state.subscribe(tell);
+      const tell = () => run.alive && this.work === work && this.onState(work.local.state.getState());
+      work.local.state.subscribe(tell);
       tell();
     });
     return this.session.start();
@@ -68,23 +68,23 @@ export class Phone {
   }
 
   sync() {
-    return this.work!.sender.sync();
+    return this.work!.syncer.sync();
   }
 
   get work() {
     return this.session.state.getState().work;
   }
 
-  get books() {
-    return this.work!.books;
+  get local() {
+    return this.work!.local;
   }
 
   get state() {
-    return this.books.state.getState();
+    return this.local.state.getState();
   }
 
   get status() {
-    return this.books.status.state.getState();
+    return this.local.status.state.getState();
   }
 
   get needingAttention() {
@@ -92,6 +92,6 @@ export class Phone {
   }
 
   rows<T extends Table>(table: T) {
-    return this.state.ledger.all(table);
+    return this.state.records.all(table);
   }
 }

@@ -4,8 +4,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import type { SaveOptions } from '@/src/offline/books';
-import type { Ledger } from '@/src/offline/ledger';
+import type { SaveOptions } from '@/src/offline/localStore';
+import type { RecordSet } from '@/src/offline/store/recordSet';
 import type { DatabaseSource } from '../../../server/src';
 import { Phone } from './phone';
 import { Dairy } from './server';
@@ -56,22 +56,22 @@ export async function openScene(supplierCount = 5, source?: DatabaseSource) {
 
 /** A save that must be confirmed. */
 export async function saved<M extends Mutation>(phone: Phone, mutation: M, body: BodyOf<M>, options?: SaveOptions) {
-  const outcome = await phone.books.save(mutation, body, options);
+  const outcome = await phone.local.save(mutation, body, options);
   if (!outcome.ok) expect.unreachable(`${mutation} was refused: ${outcome.error.message}`);
   return outcome.result;
 }
 
 export async function sendAllAgain(phone: Phone) {
-  await phone.books.sendAgain(phone.needingAttention.map(({ id }) => id));
+  await phone.local.sendAgain(phone.needingAttention.map(({ id }) => id));
   expect(await phone.sync()).toBe(true);
 }
 
-export const litresIn = (ledger: Ledger) => ledger.all('collections').reduce((sum, { litres }) => sum + litres, 0);
+export const litresIn = (records: RecordSet) => records.all('collections').reduce((sum, { litres }) => sum + litres, 0);
 
 /** Every different value that a figure takes on the phone from now on, in order. */
-export function watch(phone: Phone, figure: (ledger: Ledger) => number = litresIn) {
-  const values = [figure(phone.state.ledger)];
-  phone.onState = ({ ledger }) => void (figure(ledger) !== values.at(-1) && values.push(figure(ledger)));
+export function watch(phone: Phone, figure: (records: RecordSet) => number = litresIn) {
+  const values = [figure(phone.state.records)];
+  phone.onState = ({ records }) => void (figure(records) !== values.at(-1) && values.push(figure(records)));
   return values;
 }
 
@@ -84,5 +84,5 @@ export async function openShop(dairy: Dairy) {
   await dairy.create('/stock/adjust', { productId, change: '10', reason: 'Opening stock' });
   const [customerId] = await dairy.create('/customers', { name: 'Hotel Sagar', address: 'Station Road' });
   const order = (date = dairy.today) => ({ customerId, date, lines: [{ productId, qty: '2' }] });
-  return { productId: productId!, order, stockIn: (ledger: Ledger) => ledger.get('products', productId!)!.onHand };
+  return { productId: productId!, order, stockIn: (records: RecordSet) => records.get('products', productId!)!.onHand };
 }

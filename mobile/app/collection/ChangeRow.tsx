@@ -1,4 +1,4 @@
-import { showInstant, showMoney, showReading, showSupplier, showTurn } from '@dairy/domain';
+import { showInstant, showMoney, showReading, showSupplier, showShiftSlot } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components';
 import type { EntryChange } from '@/src/hooks/useEntry';
@@ -16,7 +16,7 @@ export function ChangeRow({ change: { kind, memberId, at, before } }: { change: 
   // Deleted entries are listed together, and are looked for by their farmer.
   const [title, ...detail] =
     kind === 'delete'
-      ? [whose, showTurn(before), ...values, `${who}, ${showInstant(at)}`]
-      : [who, showInstant(at), ...values, whose, showTurn(before)];
+      ? [whose, showShiftSlot(before), ...values, `${who}, ${showInstant(at)}`]
+      : [who, showInstant(at), ...values, whose, showShiftSlot(before)];
   return <ListRow testID="change" title={title} detail={detail.join('\n')} />;
 }

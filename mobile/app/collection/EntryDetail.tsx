@@ -5,7 +5,7 @@ import {
   showPercent,
   showQuantity,
   showSupplier,
-  showTurn,
+  showShiftSlot,
   slipText,
   type Collection,
 } from '@dairy/domain';
@@ -46,7 +46,7 @@ export function EntryDetail({ route: { params } }: ScreenProps<'EntryDetail'>): 
 
 function EntryFacts({ entry }: { entry: Collection }): ReactNode {
   const navigation = useNavigation();
-  const { books, business, role } = useWork();
+  const { local, business, role } = useWork();
   const write = useWrite();
   const today = useToday();
   const supplier = useRow('suppliers', entry.supplierId) ?? { number: 0, name: 'Unknown supplier', village: null };
@@ -55,13 +55,13 @@ function EntryFacts({ entry }: { entry: Collection }): ReactNode {
   const mayChange = isOwner || entry.date === today;
 
   function edit(): void {
-    navigation.navigate('EntryForm', { entryId: entry.id, basis: aimAt(books, entry).basis });
+    navigation.navigate('EntryForm', { entryId: entry.id, basis: aimAt(local, entry).basis });
   }
 
   async function remove(): Promise<void> {
     const message = `${showSupplier(supplier)}: ${showQuantity(entry.litres)}, ${showMoney(entry.amount)}. It leaves the totals and the report.`;
     if (!(await confirm({ title: 'Delete this entry?', message, confirmLabel: 'Delete', danger: true }))) return;
-    if (!(await write('deleteCollection', { ifRev: entry.rev }, aimAt(books, entry)))) return;
+    if (!(await write('deleteCollection', { ifRev: entry.rev }, aimAt(local, entry)))) return;
     toast('Entry deleted');
     navigation.goBack();
   }
@@ -71,7 +71,7 @@ function EntryFacts({ entry }: { entry: Collection }): ReactNode {
   return (
     <Page
       title="Entry"
-      subtitle={showTurn(entry)}
+      subtitle={showShiftSlot(entry)}
       actions={mayChange && <IconButton danger icon="delete-outline" label="Delete entry" onPress={remove} />}
       footer={
         <Split minWidth={140}>

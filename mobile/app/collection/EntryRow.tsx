@@ -21,12 +21,12 @@ export const EntryRow = memo(function EntryRow({
   supplier?: Supplier;
 }): ReactNode {
   const navigation = useNavigation();
-  const { books, role } = useWork();
+  const { local, role } = useWork();
   const waiting = useIsWaiting(entry.id);
   const marks = role === 'owner' ? marksOf(entry) : [];
 
   function open(): void {
-    navigation.navigate('EntryDetail', { entryId: entry.id, basis: aimAt(books, entry).basis });
+    navigation.navigate('EntryDetail', { entryId: entry.id, basis: aimAt(local, entry).basis });
   }
 
   return (

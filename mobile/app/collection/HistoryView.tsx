@@ -1,10 +1,10 @@
 import {
-  byTurn,
-  shiftDay,
+  byShiftSlot,
+  addDays,
   showCount,
   showMoney,
   showQuantity,
-  showTurn,
+  showShiftSlot,
   sumOf,
   type Collection,
   type DayRange,
@@ -31,7 +31,7 @@ export function HistoryView(): ReactNode {
   const navigation = useNavigation();
   const { role, syncNow } = useWork();
   const today = useToday();
-  const [range, setRange] = useState<DayRange>({ from: shiftDay(today, -6), to: today });
+  const [range, setRange] = useState<DayRange>({ from: addDays(today, -6), to: today });
   const entries = useRange('collections', range);
   const { rows, incomplete } = entries;
   const suppliers = useRowsById('suppliers');
@@ -39,7 +39,7 @@ export function HistoryView(): ReactNode {
   const lines = useMemo(() => {
     const numberOf = ({ supplierId }: Collection): number => suppliers.get(supplierId)?.number ?? 0;
     return Object.values(groupBy(rows, ({ date, shift }) => date + shift))
-      .sort((a, b) => byTurn(b[0]!, a[0]!))
+      .sort((a, b) => byShiftSlot(b[0]!, a[0]!))
       .flatMap((shift): Line[] => [shift, ...shift.sort((a, b) => numberOf(a) - numberOf(b))]);
   }, [rows, suppliers]);
 
@@ -51,7 +51,7 @@ export function HistoryView(): ReactNode {
       renderRow={(line) =>
         Array.isArray(line) ? (
           <Column gap={0} style={{ paddingTop: space.sm }}>
-            <Heading title={showTurn(line[0]!)} />
+            <Heading title={showShiftSlot(line[0]!)} />
             <Txt size={14} muted>
               {showTotals(line)}
             </Txt>

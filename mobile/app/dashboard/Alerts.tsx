@@ -33,7 +33,7 @@ export function Alerts(): ReactNode {
           <Notice
             icon="bell-off-outline"
             text="Notifications are off, so alerts show only here."
-            action={{ label: 'Turn on', onPress: turnOn }}
+            action={{ label: 'ShiftSlot on', onPress: turnOn }}
           />
         )
       }

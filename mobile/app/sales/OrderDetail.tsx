@@ -19,7 +19,7 @@ import {
   Txt,
 } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
-import { useBooks, useRow } from '@/src/hooks/useRecords';
+import { useLocal, useRow } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
 import { OrderTags } from './OrderRow';
 
@@ -54,7 +54,7 @@ export function OrderDetail({
   const navigation = useNavigation();
   const write = useWrite();
   const names = useNames();
-  const isOlder = useBooks(({ floor }) => String(basis?.date) < floor);
+  const isOlder = useLocal(({ floor }) => String(basis?.date) < floor);
   const order = useRow('orders', orderId) ?? (basis && isOlder ? fromApi('orders', basis) : undefined);
   const customer = useRow('customers', order?.customerId);
   if (!order) return <Gone title="Order" />;

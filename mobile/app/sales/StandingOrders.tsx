@@ -1,4 +1,4 @@
-import { showCount, type StandingOrdersMade } from '@dairy/domain';
+import { reasonOf, showCount, type StandingOrdersMade } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
@@ -54,7 +54,7 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
         )}
         header={
           <>
-            <Notice danger text={fix?.refusal?.error.message} />
+            <Notice danger text={reasonOf(fix?.refusal?.error)} />
             <DateField
               label="Date"
               {...form.field('date')}

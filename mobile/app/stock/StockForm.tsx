@@ -1,4 +1,4 @@
-import { quantityField, readTyped, showQuantity, toFixed } from '@dairy/domain';
+import { firstProblem, quantityField, readTyped, showQuantity, toFixed } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Choice, FormPage, ProductField, TextField, Working } from '@/components';
@@ -25,7 +25,7 @@ export function StockForm({ route: { params = {} } }: ScreenProps<'StockForm'>):
   const change = sign * (typed.data ?? 0);
 
   async function save(): Promise<void> {
-    if (!typed.success) return form.setErrors({ change: typed.error.issues[0]!.message });
+    if (!typed.success) return form.setErrors({ change: firstProblem(typed.error) });
     await form.finish(
       'adjustStock',
       { id: form.newId, productId, change: toFixed(change, 2), reason },

@@ -1,9 +1,9 @@
-import { meReply, signedInReply, takingTurns, type Instant, type Me, type Tokens } from '@dairy/domain';
+import { meReply, signedInReply, createMutex, type Instant, type Me, type Tokens } from '@dairy/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Books } from '@/src/offline/books';
-import { clearCaches, scopeOf, type KeyValueStore } from '@/src/offline/keys';
-import { Sender } from '@/src/offline/sender';
+import { LocalStore } from '@/src/offline/localStore';
+import { clearCaches, scopeOf, type KeyValueStore } from '@/src/offline/store/keys';
+import { Syncer } from '@/src/offline/sync/syncer';
 import { ServerClient } from '@/src/services/client';
 import { Clock } from '@/src/services/clock';
 import { CallFailure, type Transport } from '@/src/services/transport';
@@ -26,14 +26,14 @@ export interface SessionState extends Identity {
   /** Signed in as `me`, or as nobody. */
   client: ServerClient;
   /** Present for a member of a business. */
-  work: { books: Books; sender: Sender } | null;
+  work: { local: LocalStore; syncer: Syncer } | null;
 }
 
-/** Who is using the phone. It opens their books, and closes them before anybody else's. */
+/** Who is using the phone. It opens their store, and closes it before anybody else's. */
 export class Session {
   readonly state: StoreApi<SessionState>;
   readonly clock: Clock;
-  private readonly inTurn = takingTurns();
+  private readonly exclusively = createMutex();
 
   constructor(readonly device: Device) {
     const address = device.defaultAddress;
@@ -51,7 +51,7 @@ export class Session {
 
   /** Starts from the stored identity, with no call to the server. */
   start(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.exclusively(async () => {
       try {
         const [identity] = await Promise.all([readIdentity(this.device.store), this.clock.load()]);
         await this.open(identity ?? { address: this.device.defaultAddress, me: null });
@@ -66,7 +66,7 @@ export class Session {
     const { transport, secrets } = this.device;
     const { address } = this.state.getState();
     const { me, ...tokens } = await new ServerClient(transport, address).call('POST', path, signedInReply, { body });
-    await this.inTurn(async () => {
+    await this.exclusively(async () => {
       await tokenSlot(secrets, me.user.id).write(tokens);
       await this.become({ address, me });
     });
@@ -97,7 +97,7 @@ export class Session {
 
   /** Unsent writes stay on the phone for this user's next sign-in. The cache goes. */
   signOut(address = this.state.getState().address): Promise<void> {
-    return this.inTurn(async () => {
+    return this.exclusively(async () => {
       const { me, address: oldAddress } = this.state.getState();
       await this.become({ address, me: null });
       if (!me) return;
@@ -117,7 +117,7 @@ export class Session {
 
   /** Takes on a new `me`, unless the user has changed since `askedBy` made the call. */
   private adopt(askedBy: ServerClient, me: Me): Promise<void> {
-    return this.inTurn(async () => {
+    return this.exclusively(async () => {
       const state = this.state.getState();
       if (state.client === askedBy && JSON.stringify(state.me) !== JSON.stringify(me))
         await this.become({ address: state.address, me });
@@ -127,7 +127,7 @@ export class Session {
   private async become(identity: Identity): Promise<void> {
     const { store } = this.device;
     const { me } = identity;
-    await this.closeBooks();
+    await this.closeLocal();
     try {
       // Clearing comes first, since it makes room on a full phone.
       await clearCaches(store, me?.business ? scopeOf(me.user.id, me.business.id) : undefined);
@@ -141,7 +141,7 @@ export class Session {
 
   /** The cache stays, so that the same user can sign in again and carry on. */
   private expire(client: ServerClient): void {
-    void this.inTurn(async () => {
+    void this.exclusively(async () => {
       const { address, client: current } = this.state.getState();
       // A late answer to an earlier sign-in must not end this one.
       if (client !== current) return;
@@ -151,7 +151,7 @@ export class Session {
   }
 
   private async open(identity: Identity, expired = false): Promise<void> {
-    await this.closeBooks();
+    await this.closeLocal();
     const { user, member, business } = identity.me ?? {};
     const { transport, secrets } = this.device;
     const slot = user && tokenSlot(secrets, user.id);
@@ -159,28 +159,28 @@ export class Session {
       read: slot.read,
       // A refresh that ends after a sign-out must not store that session again.
       write: (tokens: Tokens) =>
-        this.inTurn(async () => (this.state.getState().client === client ? slot.write(tokens) : undefined)),
+        this.exclusively(async () => (this.state.getState().client === client ? slot.write(tokens) : undefined)),
       businessId: business?.id,
       onExpired: () => this.expire(client),
     };
     const client: ServerClient = new ServerClient(transport, identity.address, credentials);
     let work: SessionState['work'] = null;
     if (user && member && business) {
-      const books = new Books(
+      const local = new LocalStore(
         this.device.store,
         scopeOf(user.id, business.id),
         { memberId: member.id, role: member.role },
         this.clock.now,
       );
-      await books.load();
-      work = { books, sender: new Sender(books, client, this.clock, () => void this.refresh()) };
+      await local.load();
+      work = { local, syncer: new Syncer(local, client, this.clock, () => void this.refresh()) };
     }
     this.state.setState({ ...identity, phase: 'ready', expired, client, work });
   }
 
-  private async closeBooks(): Promise<void> {
+  private async closeLocal(): Promise<void> {
     const { work } = this.state.getState();
-    work?.sender.stop();
-    await work?.books.close();
+    work?.syncer.stop();
+    await work?.local.close();
   }
 }

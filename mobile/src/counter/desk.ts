@@ -1,4 +1,4 @@
-import type { Instant, Turn } from '@dairy/domain';
+import type { Instant, ShiftSlot } from '@dairy/domain';
 import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { blankEntry, hasReadings, isBlank, isOvertaken, turnAt, type Typed } from './typed';
@@ -26,7 +26,7 @@ export class Desk {
     return this.state.getState().typed;
   }
 
-  get clock(): Turn {
+  get clock(): ShiftSlot {
     return turnAt(this.now());
   }
 
@@ -43,7 +43,7 @@ export class Desk {
   }
 
   /** The choice holds for the farmers who follow. A past date holds even when noon or midnight passes. */
-  chooseTurn(changes: Partial<Turn>): void {
+  chooseShiftSlot(changes: Partial<ShiftSlot>): void {
     this.followClock();
     const { clock, typed } = this;
     const { date, shift } = { ...typed, ...changes };

@@ -1,8 +1,8 @@
 import { dayField, rowSchemas, SHIFTS } from '@dairy/domain';
 import debounce from 'lodash/debounce';
 import { z } from 'zod';
-import type { Books } from '@/src/offline/books';
-import { parseStored, readKey } from '@/src/offline/keys';
+import type { LocalStore } from '@/src/offline/localStore';
+import { parseStored, readKey } from '@/src/offline/store/keys';
 import { Desk } from './desk';
 import { hasReadings, type Typed } from './typed';
 
@@ -31,16 +31,16 @@ export interface Counter {
 }
 
 /** The app may have been killed after the entry was stored and before its draft was removed. */
-function wasSaved(books: Books, { id, editing }: Typed): boolean {
-  const { ledger, writes } = books.state.getState();
-  if (!editing) return writes.some(({ payload }) => payload.id === id) || !!ledger.get('collections', id);
-  const entry = ledger.get('collections', editing.id);
-  return !!entry && entry.rev > editing.rev && entry.changedBy === books.actor.memberId;
+function wasSaved(local: LocalStore, { id, editing }: Typed): boolean {
+  const { records, writes } = local.state.getState();
+  if (!editing) return writes.some(({ payload }) => payload.id === id) || !!records.get('collections', id);
+  const entry = records.get('collections', editing.id);
+  return !!entry && entry.rev > editing.rev && entry.changedBy === local.actor.memberId;
 }
 
-function openCounter(books: Books): Counter {
-  const desk = new Desk(books.now);
-  const key = `${books.scope}draft`;
+function openCounter(local: LocalStore): Counter {
+  const desk = new Desk(local.now);
+  const key = `${local.scope}draft`;
   const nothing = '[]';
   let stored = nothing;
 
@@ -50,25 +50,25 @@ function openCounter(books: Books): Counter {
     if (text === stored) return;
     stored = text;
     // A draft is a courtesy. A disk that fails is reported by the save itself.
-    (text === nothing ? books.store.multiRemove([key]) : books.store.setItem(key, text)).catch(() => (stored = ''));
+    (text === nothing ? local.store.multiRemove([key]) : local.store.setItem(key, text)).catch(() => (stored = ''));
   }, PAUSE_MS);
 
-  void readKey(books.store, key)
+  void readKey(local.store, key)
     .catch(() => null)
     .then((text) => {
       stored = text ?? nothing;
       for (const typed of parseStored(storedDraft, text) ?? [])
-        if (!wasSaved(books, typed)) desk.giveBack({ ...typed, note: 'This was being typed when the app closed.' });
+        if (!wasSaved(local, typed)) desk.giveBack({ ...typed, note: 'This was being typed when the app closed.' });
       desk.state.subscribe(() => store());
       store();
     });
   return { desk, flush: () => store.flush() };
 }
 
-const counters = new WeakMap<Books, Counter>();
+const counters = new WeakMap<LocalStore, Counter>();
 
-/** The one desk of these books, whichever tab opens it. What is half typed on it survives an app kill. */
-export function counterOf(books: Books): Counter {
-  if (!counters.has(books)) counters.set(books, openCounter(books));
-  return counters.get(books)!;
+/** The one desk of this store, whichever tab opens it. What is half typed on it survives an app kill. */
+export function counterOf(local: LocalStore): Counter {
+  if (!counters.has(local)) counters.set(local, openCounter(local));
+  return counters.get(local)!;
 }

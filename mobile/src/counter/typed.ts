@@ -6,7 +6,7 @@ import {
   showTyped,
   type Collection,
   type Instant,
-  type Turn,
+  type ShiftSlot,
 } from '@dairy/domain';
 import { nextId } from '@/src/services/ids';
 
@@ -15,7 +15,7 @@ export type Readings = Record<(typeof READING_FIELDS)[number], string>;
 export type EntryField = 'supplier' | keyof Readings;
 
 /** One entry as it stands in the form. */
-export interface Typed extends Turn, Readings {
+export interface Typed extends ShiftSlot, Readings {
   /** What a new entry will be saved under. */
   id: string;
   /** A number or part of a name. */
@@ -23,9 +23,9 @@ export interface Typed extends Turn, Readings {
   /** Set once the supplier is settled, so that a sync cannot change who `supplier` means. */
   supplierId: string | null;
   /** What the clock said when the date and shift were set. Null where they have nothing to do with the clock. */
-  setIn: Turn | null;
+  setIn: ShiftSlot | null;
   /** What the clock said when the user chose to keep this entry in a shift that had ended. */
-  keptIn: Turn | null;
+  keptIn: ShiftSlot | null;
   /** The entry being changed, as the user saw it. */
   editing: Collection | null;
   /** How a refused entry was priced when the farmer was told. */
@@ -34,15 +34,15 @@ export interface Typed extends Turn, Readings {
   note?: string;
 }
 
-export function turnAt(now: Instant): Turn {
+export function turnAt(now: Instant): ShiftSlot {
   return { date: dayOf(now), shift: shiftAt(now) };
 }
 
-function isSameTurn(a: Turn, b: Turn): boolean {
+function isSameShiftSlot(a: ShiftSlot, b: ShiftSlot): boolean {
   return a.date === b.date && a.shift === b.shift;
 }
 
-export function blankEntry({ date, shift }: Turn, setIn: Turn | null): Typed {
+export function blankEntry({ date, shift }: ShiftSlot, setIn: ShiftSlot | null): Typed {
   const fields = { supplier: '', litres: '', fatPct: '', snfPct: '', rateOverride: '' };
   return { ...fields, id: nextId(), supplierId: null, date, shift, setIn, keptIn: null, editing: null };
 }
@@ -56,14 +56,17 @@ export function isBlank(typed: Typed): boolean {
 }
 
 /** Noon or midnight has passed since the shift was set. */
-export function isOvertaken({ setIn }: Typed, now: Turn): boolean {
-  return setIn !== null && !isSameTurn(setIn, now);
+export function isOvertaken({ setIn }: Typed, now: ShiftSlot): boolean {
+  return setIn !== null && !isSameShiftSlot(setIn, now);
 }
 
 /** A half-typed entry never changes shift by itself, nor stays in one that has ended: the user says which. */
-export function needsTurn(typed: Typed, now: Turn): boolean {
+export function needsShiftSlot(typed: Typed, now: ShiftSlot): boolean {
   const isSettled =
-    isBlank(typed) || typed.editing || isSameTurn(typed, now) || (typed.keptIn && isSameTurn(typed.keptIn, now));
+    isBlank(typed) ||
+    typed.editing ||
+    isSameShiftSlot(typed, now) ||
+    (typed.keptIn && isSameShiftSlot(typed.keptIn, now));
   return isOvertaken(typed, now) && !isSettled;
 }
 

@@ -4,14 +4,14 @@ import { localAlertChannel, type AlertChannel } from '@/src/platform/alerts';
 import { useWork } from './useSession';
 
 export function useAlertChannel(): AlertChannel {
-  const { books } = useWork();
-  return useMemo(() => localAlertChannel(() => books.state.getState().ledger), [books]);
+  const { local } = useWork();
+  return useMemo(() => localAlertChannel(() => local.state.getState().records), [local]);
 }
 
 /** Mounted for owners, it turns each new low-stock alert into one notification. */
 export function LowStockNotifier(): null {
-  const { books } = useWork();
+  const { local } = useWork();
   const channel = useAlertChannel();
-  useEffect(() => announceAlerts(books, channel), [books, channel]);
+  useEffect(() => announceAlerts(local, channel), [local, channel]);
   return null;
 }

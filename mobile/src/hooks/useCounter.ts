@@ -8,7 +8,7 @@ import {
   unusualValues,
   type Collection,
   type Supplier,
-  type Turn,
+  type ShiftSlot,
 } from '@dairy/domain';
 import pickBy from 'lodash/pickBy';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
@@ -18,7 +18,7 @@ import type { DeskState } from '@/src/counter/desk';
 import type { Counter } from '@/src/counter/draft';
 import { reviewEntry, type Review } from '@/src/counter/review';
 import { aimAt } from '@/src/counter/start';
-import { isBlank, needsTurn, READING_FIELDS, readingsOf, type EntryField, type Typed } from '@/src/counter/typed';
+import { isBlank, needsShiftSlot, READING_FIELDS, readingsOf, type EntryField, type Typed } from '@/src/counter/typed';
 import { confirm, toast, type Question } from '@/src/dialogs';
 import { tick } from '@/src/platform/haptics';
 import { nextId } from '@/src/services/ids';
@@ -41,7 +41,7 @@ export interface CounterForm extends DeskState {
   /** The chosen supplier's entry before this one, within a week. */
   previous: Collection | undefined;
   /** The clock's shift, while the user has still to say which one this entry is for. */
-  newTurn: Turn | undefined;
+  newShiftSlot: ShiftSlot | undefined;
   /** Set while the phone lacks the entries of the form's date. */
   incomplete: string | null;
   /** A store of its own, so that it draws only its own line. */
@@ -68,7 +68,7 @@ interface Purpose {
 const FIELDS: EntryField[] = ['supplier', ...READING_FIELDS];
 
 export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose): CounterForm {
-  const { books } = useWork();
+  const { local } = useWork();
   const write = useWrite();
   const state = useStore(desk.state);
   const { typed } = state;
@@ -145,8 +145,8 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
     }
     hasSaved.current = true;
     const saved = await (target
-      ? books.save('editCollection', { ...body, ifRev: target.rev }, { ...aimAt(books, target), replaces: fixId })
-      : books.save('addCollection', { ...body, id: now.id }, { replaces: fixId }));
+      ? local.save('editCollection', { ...body, ifRev: target.rev }, { ...aimAt(local, target), replaces: fixId })
+      : local.save('addCollection', { ...body, id: now.id }, { replaces: fixId }));
     if (saved.ok) {
       tick();
       lastSave.setState({ entry: saved.result, supplier: supplier!, before: target, typed: now });
@@ -155,7 +155,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
       const errors = { [FIELDS.find((name) => name === field) ?? '']: message };
       // After a conflict the form shows the other person's values as the old ones, and a second Save replaces those.
       const editing =
-        (code === 'changed' && books.state.getState().ledger.get('collections', target!.id)) || now.editing;
+        (code === 'changed' && local.state.getState().records.get('collections', target!.id)) || now.editing;
       if (onSaved) desk.state.setState({ typed: { ...desk.typed, editing }, errors });
       else if (desk.giveBack({ ...now, editing }, errors)) setFocus({});
       if (onSaved) busy.current = false;
@@ -175,7 +175,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
       desk.setErrors(checked.problems);
       return setFocus({ field: FIELDS.find((field) => field in checked.problems) });
     }
-    if (needsTurn(now, desk.clock)) return hold('Not saved yet: say which shift this is for.');
+    if (needsShiftSlot(now, desk.clock)) return hold('Not saved yet: say which shift this is for.');
     // Saving an entry as it stands must not mark it as edited.
     if (checked.unchanged && !fixId) return onSaved ? onSaved() : clear();
     for (const [question, field] of questionsFor(now, checked)) {
@@ -207,8 +207,8 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
     if (!last) return;
     const { entry, before } = last;
     const undone = await (before
-      ? write('editCollection', { ...entryBody(before), ifRev: entry.rev }, aimAt(books, entry))
-      : write('deleteCollection', { ifRev: entry.rev }, aimAt(books, entry)));
+      ? write('editCollection', { ...entryBody(before), ifRev: entry.rev }, aimAt(local, entry))
+      : write('deleteCollection', { ifRev: entry.rev }, aimAt(local, entry)));
     if (!undone) return;
     lastSave.setState(null);
     if (before) toast('The old values are back');
@@ -221,7 +221,7 @@ export function useCounter({ desk, flush }: Counter, { fixId, onSaved }: Purpose
     review,
     suppliers,
     previous: supplierId ? latestEntry(earlier, supplierId) : undefined,
-    newTurn: needsTurn(typed, clock) ? clock : undefined,
+    newShiftSlot: needsShiftSlot(typed, clock) ? clock : undefined,
     incomplete: day.incomplete,
     lastSave,
     inputs,

@@ -5,15 +5,15 @@ import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { CallFailure } from '@/src/services/transport';
 import { fetchList } from './useRange';
-import { useBooks, useRow } from './useRecords';
+import { useLocal, useRow } from './useRecords';
 import { useSessionState } from './useSession';
 
 /** One entry, from the phone or else the server. `basis` stands in until the server answers. */
 export function useEntry(id: string, basis: ApiRow | undefined): Collection | undefined {
   const client = useSessionState((state) => state.client);
   const held = useRow('collections', id);
-  const phoneKnows = useBooks(({ overlays }) => overlays.has(id)) || !!held;
-  const cursor = useBooks((state) => state.cursor);
+  const phoneKnows = useLocal(({ overlays }) => overlays.has(id)) || !!held;
+  const cursor = useLocal((state) => state.cursor);
   const { data, error } = useQuery({
     queryKey: ['entry', id, cursor],
     queryFn: () => client.call('GET', `${listPaths.collections}/${id}`, z.looseObject({ id: z.string() })),
@@ -38,8 +38,8 @@ export interface Changes {
 /** The owner's record of edits, deletes and re-pricing. Only the server keeps it, so the phone adds what it has not sent. */
 export function useEntryChanges(only: { collectionId: string } | { kind: 'delete' }): Changes {
   const client = useSessionState((state) => state.client);
-  const cursor = useBooks((state) => state.cursor);
-  const overlays = useBooks((state) => state.overlays);
+  const cursor = useLocal((state) => state.cursor);
+  const overlays = useLocal((state) => state.overlays);
   const { data, isError, refetch } = useQuery({
     queryKey: ['changes', only, cursor],
     queryFn: () => fetchList(client, 'collectionChanges', only),

@@ -1,4 +1,5 @@
 import {
+  reasonOf,
   problemsByField,
   writeRoutes,
   type BodyOf,
@@ -11,7 +12,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useContext, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { confirm } from '@/src/dialogs';
-import type { SaveOptions } from '@/src/offline/books';
+import type { SaveOptions } from '@/src/offline/localStore';
 import { CallFailure } from '@/src/services/transport';
 import { WorkContext } from './useSession';
 
@@ -76,7 +77,7 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
     submitting.current = true;
     try {
       const outcome = await run(parsed.data);
-      if ('error' in outcome) return void setErrors({ [outcome.error.field ?? '']: outcome.error.message });
+      if ('error' in outcome) return void setErrors({ [outcome.error.field ?? '']: reasonOf(outcome.error) });
       setState((state) => ({ ...state, errors: {}, dirty: false }));
       return { reply: outcome.result };
     } finally {
@@ -99,7 +100,7 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
     }),
     async save(mutation, body, options) {
       const rule: Rule = writeRoutes[mutation].rule;
-      return (await submit(rule.input, body, () => work!.books.save(mutation, body, options)))?.reply;
+      return (await submit(rule.input, body, () => work!.local.save(mutation, body, options)))?.reply;
     },
     send: (schema, input, call) =>
       submit(schema, input, (checked) =>

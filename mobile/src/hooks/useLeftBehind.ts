@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { keysWhere, userScope } from '@/src/offline/keys';
-import { discardLeftBehind, readLeftBehind, type StoredQueue } from '@/src/offline/queue';
+import { keysWhere, userScope } from '@/src/offline/store/keys';
+import { discardLeftBehind, readLeftBehind, type StoredQueue } from '@/src/offline/store/queue';
 import { useSession, useSessionState } from './useSession';
 
 export interface LeftBehind {
@@ -21,7 +21,7 @@ const useDiscards = create(() => 0);
 export function useLeftBehind(): LeftBehind & { discard(): Promise<void> } {
   const { store } = useSession().device;
   const userId = useSessionState(({ me }) => me?.user.id);
-  const scope = useSessionState(({ work }) => work?.books.scope);
+  const scope = useSessionState(({ work }) => work?.local.scope);
   const [found, setFound] = useState(NOTHING);
   const discards = useDiscards();
   useEffect(() => {

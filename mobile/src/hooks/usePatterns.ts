@@ -1,4 +1,4 @@
-import { FIRST_DAY, LAST_DAY, orderPatterns, PATTERN_DAYS, shiftDay, type OrderPatterns } from '@dairy/domain';
+import { FIRST_DAY, LAST_DAY, orderPatterns, PATTERN_DAYS, addDays, type OrderPatterns } from '@dairy/domain';
 import { useMemo } from 'react';
 import { useRange, type RangeRows } from './useRange';
 import { useCachedRange } from './useRecords';
@@ -7,7 +7,7 @@ import { useToday } from './useSession';
 /** All of a customer's history is read only when their last order is not a recent one. */
 export function usePatterns(customerId: string): OrderPatterns & RangeRows<'orders'> {
   const today = useToday();
-  const lately = { from: shiftDay(today, 1 - PATTERN_DAYS), to: LAST_DAY };
+  const lately = { from: addDays(today, 1 - PATTERN_DAYS), to: LAST_DAY };
   const orderedLately = useCachedRange('orders', lately).some(
     (order) => order.customerId === customerId && order.status !== 'cancelled',
   );

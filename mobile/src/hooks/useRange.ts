@@ -1,9 +1,9 @@
-import { fromApi, listPaths, shiftDay, showRange, type DatedTable, type DayRange, type Row } from '@dairy/domain';
+import { fromApi, listPaths, addDays, showRange, type DatedTable, type DayRange, type Row } from '@dairy/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 import type { ServerClient } from '@/src/services/client';
-import { useBooks, useCachedRange } from './useRecords';
+import { useLocal, useCachedRange } from './useRecords';
 import { useSessionState, useWork } from './useSession';
 
 export interface OlderDays<Data> {
@@ -25,9 +25,9 @@ export function useOlderDays<Data>(
   fetch: (client: ServerClient, older: DayRange) => Promise<Data>,
 ): OlderDays<Data> {
   const client = useSessionState((state) => state.client);
-  const floor = useBooks((state) => (range.from < state.floor ? state.floor : null));
-  const cursor = useBooks((state) => floor && state.cursor);
-  const older = floor ? { from: range.from, to: range.to < floor ? range.to : shiftDay(floor, -1) } : null;
+  const floor = useLocal((state) => (range.from < state.floor ? state.floor : null));
+  const cursor = useLocal((state) => floor && state.cursor);
+  const older = floor ? { from: range.from, to: range.to < floor ? range.to : addDays(floor, -1) } : null;
   const request = `${name} ${older?.from} ${older?.to}`;
   const { data, isFetching, isPlaceholderData, isError, refetch } = useQuery({
     // A new cursor means that the server has changed, so it is asked again.
@@ -37,7 +37,7 @@ export function useOlderDays<Data>(
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[0] === request ? last : undefined),
   });
   // A sync that goes through shows that the server is back, so a failed request is made again.
-  const { status } = useWork().books;
+  const { status } = useWork().local;
   useEffect(() => {
     if (!isError) return;
     return status.state.subscribe((now, before) => now.lastSyncAt !== before.lastSyncAt && void refetch());
@@ -94,7 +94,7 @@ export function useRange<T extends DatedTable>(
   const { data, ...rest } = useOlderDays(`${table} ${supplierId} ${customerId}`, range, (client, older) =>
     fetchList(client, table, { ...older, ...only }),
   );
-  const overlays = useBooks((state) => (data ? state.overlays : null));
+  const overlays = useLocal((state) => (data ? state.overlays : null));
   const rows = useMemo(() => {
     const matches = (row: object): boolean =>
       (!supplierId || ('supplierId' in row && row.supplierId === supplierId)) &&

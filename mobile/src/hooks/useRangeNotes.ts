@@ -1,9 +1,9 @@
 import { showCount, showInstant } from '@dairy/domain';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { unsentInRange, type UnsentCount, type UnsentScope } from '@/src/offline/unsent';
+import { unsentInRange, type UnsentCount, type UnsentScope } from '@/src/offline/replay/unsent';
 import type { OlderDays } from './useRange';
-import { useBooks, useHasSynced, useSyncStatus } from './useRecords';
+import { useLocal, useHasSynced, useSyncStatus } from './useRecords';
 import { useClock, useWork } from './useSession';
 
 export interface RangeNote {
@@ -27,18 +27,18 @@ export function useRangeNotes(
   { range: { from, to }, supplierId, summed }: UnsentScope,
   { incomplete, loading, retry }: Pick<OlderDays<unknown>, 'incomplete' | 'loading' | 'retry'>,
 ): RangeNote[] {
-  const { books, syncNow } = useWork();
+  const { local, syncNow } = useWork();
   const hasSynced = useHasSynced();
-  const queue = useBooks(
+  const queue = useLocal(
     useShallow(({ writes, accepted, overlays, floor }) => ({ writes, accepted, overlays, floor })),
   );
-  const unreadable = useBooks((state) => state.unreadable.length);
+  const unreadable = useLocal((state) => state.unreadable.length);
   const failing = useSyncStatus(({ problem }) => problem !== null);
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
   const isOld = useClock((now) => Number(lastSyncAt !== null && now - lastSyncAt > SYNCED_LATELY_MS));
   const { included, beyondCache, leftOut } = useMemo(
-    () => unsentInRange(queue, books.cache.snapshot.ledger, { range: { from, to }, supplierId, summed }),
-    [queue, books, from, to, supplierId, summed],
+    () => unsentInRange(queue, local.cache.snapshot.records, { range: { from, to }, supplierId, summed }),
+    [queue, local, from, to, supplierId, summed],
   );
 
   const notes: RangeNote[] = [];

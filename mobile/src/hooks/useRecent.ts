@@ -1,7 +1,7 @@
-import { FIRST_DAY, LAST_DAY, shiftDay, type DatedTable, type Day } from '@dairy/domain';
+import { FIRST_DAY, LAST_DAY, addDays, type DatedTable, type Day } from '@dairy/domain';
 import { useState } from 'react';
 import { useRange, type RangeRows } from './useRange';
-import { useBooks } from './useRecords';
+import { useLocal } from './useRecords';
 import { useToday } from './useSession';
 
 export type RecentRows<T extends DatedTable> = RangeRows<T> & {
@@ -13,12 +13,12 @@ export type RecentRows<T extends DatedTable> = RangeRows<T> & {
 /** The rows of the last 30 days and of days to come, for a list that reaches further back on request. */
 export function useRecent<T extends DatedTable>(table: T): RecentRows<T> {
   const [days, setDays] = useState(30);
-  const start = shiftDay(useToday(), 1 - days);
+  const start = addDays(useToday(), 1 - days);
   const from = start > FIRST_DAY ? start : FIRST_DAY;
-  const isAll = useBooks(
-    ({ floor, ledger }) =>
+  const isAll = useLocal(
+    ({ floor, records }) =>
       from === FIRST_DAY ||
-      (floor === FIRST_DAY && ledger.partsBetween(table, { from: FIRST_DAY, to: shiftDay(from, -1) }).length === 0),
+      (floor === FIRST_DAY && records.partsBetween(table, { from: FIRST_DAY, to: addDays(from, -1) }).length === 0),
   );
   return { ...useRange(table, { from, to: LAST_DAY }), from, showEarlier: isAll ? undefined : () => setDays(days * 2) };
 }

@@ -3,17 +3,17 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { countQueue, type BooksState } from '@/src/offline/holdings';
-import { liveRows } from '@/src/offline/ledger';
-import type { PendingWrite } from '@/src/offline/queue';
-import type { SyncStatus } from '@/src/offline/status';
+import { countQueue, type LocalState } from '@/src/offline/store/queueAndCache';
+import { liveRows } from '@/src/offline/store/recordSet';
+import type { PendingWrite } from '@/src/offline/store/queue';
+import type { SyncStatus } from '@/src/offline/store/status';
 import { useWork } from './useSession';
 
 // Each hook reads the cache with the queue replayed on top, and renders again only when its own rows change.
 
 /** While `isNeeded` says no, a change causes no render. Any other render still reads the newest value. */
-export function useBooks<Value>(select: (state: BooksState) => Value, isNeeded?: () => boolean): Value {
-  const { state } = useWork().books;
+export function useLocal<Value>(select: (state: LocalState) => Value, isNeeded?: () => boolean): Value {
+  const { state } = useWork().local;
   const screen = useContext(NavigationContext);
   // A screen that is out of sight catches up when it returns, so that it never slows the one in use.
   const whileInSight = useMemo<typeof state>(
@@ -32,12 +32,12 @@ export function useBooks<Value>(select: (state: BooksState) => Value, isNeeded?:
 }
 
 export function useSyncStatus<Value>(select: (status: SyncStatus) => Value): Value {
-  return useStore(useWork().books.status.state, select);
+  return useStore(useWork().local.status.state, select);
 }
 
 /** Every live row that the phone holds, archived ones too, in no order. */
 export function useRows<T extends Table>(table: T): Row<T>[] {
-  const parts = useBooks(({ ledger }) => ledger.parts[table]);
+  const parts = useLocal(({ records }) => records.parts[table]);
   return useMemo(() => liveRows<T>(parts.values()), [parts]);
 }
 
@@ -47,14 +47,14 @@ export function useRowsById<T extends Table>(table: T): ReadonlyMap<string, Row<
 }
 
 export function useRow<T extends Table>(table: T, id: string | null | undefined): Row<T> | undefined {
-  const row = useBooks(({ ledger }) => (id ? ledger.get(table, id) : undefined));
+  const row = useLocal(({ records }) => (id ? records.get(table, id) : undefined));
   return row?.deleted ? undefined : row;
 }
 
 /** The rows of a range that the phone holds. For a range that may be older than the cache, see `useRange`. */
 export function useCachedRange<T extends DatedTable>(table: T, range: DayRange, isNeeded?: () => boolean): Row<T>[] {
-  const parts = useBooks(
-    useShallow(({ ledger }) => ledger.partsBetween(table, range)),
+  const parts = useLocal(
+    useShallow(({ records }) => records.partsBetween(table, range)),
     isNeeded,
   );
   return useMemo(() => liveRows<T>(parts), [parts]);
@@ -62,18 +62,18 @@ export function useCachedRange<T extends DatedTable>(table: T, range: DayRange, 
 
 /** Open, assigned, failed and unpaid orders, or pending stops, of any age. */
 export function useUnsettled<T extends 'orders' | 'assignments'>(table: T): Row<T>[] {
-  const parts = useBooks(useShallow(({ ledger }) => ledger.unsettledParts(table)));
+  const parts = useLocal(useShallow(({ records }) => records.unsettledParts(table)));
   return useMemo(() => liveRows<T>(parts), [parts]);
 }
 
 /** False until a new phone's first page has come. Until then an empty list does not mean an empty business. */
 export function useHasSynced(): boolean {
-  return useBooks(({ cursor }) => cursor !== null);
+  return useLocal(({ cursor }) => cursor !== null);
 }
 
 /** True while the row, or any of the rows, has a change that the server has not accepted yet. */
 export function useIsWaiting(rowIds: string | string[] | undefined): boolean {
-  return useBooks(({ overlays, accepted }) =>
+  return useLocal(({ overlays, accepted }) =>
     [rowIds].flat().some((rowId) => {
       const overlay = rowId && overlays.get(rowId);
       return !!overlay && !accepted.has(overlay.writeId);
@@ -82,10 +82,10 @@ export function useIsWaiting(rowIds: string | string[] | undefined): boolean {
 }
 
 export function useQueueCounts(): ReturnType<typeof countQueue> {
-  return useBooks(useShallow(countQueue));
+  return useLocal(useShallow(countQueue));
 }
 
 /** The refused write that a form was opened to fix. */
 export function useWriteToFix(fixId: string | undefined): PendingWrite | undefined {
-  return useBooks(({ writes }) => (fixId ? writes.find(({ id, refusal }) => id === fixId && refusal) : undefined));
+  return useLocal(({ writes }) => (fixId ? writes.find(({ id, refusal }) => id === fixId && refusal) : undefined));
 }

@@ -2,13 +2,13 @@ import { dayOf, type Business, type Day, type Role } from '@dairy/domain';
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Session, SessionState } from '@/src/auth/session';
-import type { Books } from '@/src/offline/books';
+import type { LocalStore } from '@/src/offline/localStore';
 
 export const SessionContext = createContext<Session | null>(null);
 
 /** What the screens of a signed-in member work with. It stays the same for as long as they are mounted. */
 export interface Work {
-  books: Books;
+  local: LocalStore;
   business: Business;
   role: Role;
   /** Sends and fetches at once. True if it went through. */

@@ -1,6 +1,6 @@
 import { showCount } from '@dairy/domain';
 import { confirm, toast } from '@/src/dialogs';
-import { countQueue } from '@/src/offline/holdings';
+import { countQueue } from '@/src/offline/store/queueAndCache';
 import { explainFailure } from './useForm';
 import { useSession } from './useSession';
 
@@ -8,7 +8,7 @@ import { useSession } from './useSession';
 export function useSignOut(): (address?: string) => Promise<void> {
   const session = useSession();
   return async (address) => {
-    const queue = session.state.getState().work?.books.state.getState();
+    const queue = session.state.getState().work?.local.state.getState();
     const counts = queue && countQueue(queue);
     const unsent = counts ? counts.waiting + counts.needAttention : 0;
     const confirmed = await confirm({

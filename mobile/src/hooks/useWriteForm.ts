@@ -1,4 +1,4 @@
-import { fromApi, type ApiRow, type BodyOf, type Mutation, type Row, type Table } from '@dairy/domain';
+import { reasonOf, fromApi, type ApiRow, type BodyOf, type Mutation, type Row, type Table } from '@dairy/domain';
 import mapValues from 'lodash/mapValues';
 import { useRef, useState } from 'react';
 import { confirm, toast, type Question } from '@/src/dialogs';
@@ -6,12 +6,16 @@ import { nextId } from '@/src/services/ids';
 import { useForm, useLeaveGuard, type Form } from './useForm';
 import { useRow, useWriteToFix } from './useRecords';
 
-export interface FormTarget {
+/** A form opened from "Needs attention" starts from that refused write, and replaces it when saved. */
+export interface Fixing {
+  fixId?: string;
+}
+
+export interface FormTarget extends Fixing {
   /** The record to change. Without one, the form makes a new record. */
   targetId?: string;
   /** The record itself, where it is older than the cache. */
   basis?: ApiRow;
-  fixId?: string;
 }
 
 export interface WriteForm<Values, Target> extends Form<Values> {
@@ -73,7 +77,7 @@ export function useWriteForm<T extends Table, Values extends object>(
     newId,
     targetId,
     target,
-    refusal: fix?.refusal?.error.message,
+    refusal: reasonOf(fix?.refusal?.error),
     finish,
     async remove(mutation, body, question) {
       if (await confirm({ ...question, confirmLabel: 'Delete', danger: true })) await finish(mutation, body, 'Deleted');

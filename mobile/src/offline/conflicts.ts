@@ -10,10 +10,10 @@ import {
   type Rule,
   type Table,
 } from '@dairy/domain';
-import type { Books, BooksState } from './books';
+import type { LocalStore, LocalState } from './localStore';
 import { describeRow } from './describe';
-import type { Ledger } from './ledger';
-import type { PendingWrite } from './queue';
+import type { RecordSet } from './store/recordSet';
+import type { PendingWrite } from './store/queue';
 
 /** A refused write beside the server's version of the record. */
 export interface Conflict {
@@ -44,25 +44,25 @@ function laterChanges(write: PendingWrite, writes: readonly PendingWrite[]): Pen
   return next ? [next, ...laterChanges(next, writes)] : [];
 }
 
-function authorOf(row: Row, ledger: Ledger): string | undefined {
-  return 'enteredBy' in row ? ledger.get('members', row.changedBy ?? row.enteredBy)?.name : undefined;
+function authorOf(row: Row, records: RecordSet): string | undefined {
+  return 'enteredBy' in row ? records.get('members', row.changedBy ?? row.enteredBy)?.name : undefined;
 }
 
 /** An edit holds only what it changed. To stand in for another entry it needs the rest of its own. */
-function wholeEntry({ targetId, basis }: PendingWrite, ledger: Ledger): PendingWrite['payload'] {
-  const own = (targetId && ledger.get('collections', targetId)) || (basis && fromApi('collections', basis));
+function wholeEntry({ targetId, basis }: PendingWrite, records: RecordSet): PendingWrite['payload'] {
+  const own = (targetId && records.get('collections', targetId)) || (basis && fromApi('collections', basis));
   return own ? entryBody(own) : { rateOverride: null };
 }
 
 export function findConflict(
   write: PendingWrite,
-  { writes, ledger }: Pick<BooksState, 'writes' | 'ledger'>,
+  { writes, records }: Pick<LocalState, 'writes' | 'records'>,
 ): Conflict | undefined {
   const { table, creates }: Rule = writeRoutes[write.mutation].rule;
   const current = write.refusal?.current;
   if (!table || !current || current.deleted || typeof current.rev !== 'number') return undefined;
   // The record may have changed again since the refusal.
-  const held = ledger.get(table, current.id);
+  const held = records.get(table, current.id);
   const row = held && !held.deleted && 'rev' in held && held.rev > current.rev ? held : fromApi(table, current);
   const theirs = toApi(table, row);
 
@@ -70,7 +70,7 @@ export function findConflict(
   const last = later.at(-1) ?? write;
   const deletes = isDelete(last);
   const isOtherRecord = theirs.id !== recordOf(write);
-  const base = table === 'collections' && (creates || isOtherRecord) ? wholeEntry(write, ledger) : {};
+  const base = table === 'collections' && (creates || isOtherRecord) ? wholeEntry(write, records) : {};
   const { id: _, ...values } = Object.assign(base, ...[write, ...later].map(({ payload }) => payload));
   const mutation = last.mutation.replace(/^add/, 'edit') as Mutation;
   const hasMine = mutation in writeRoutes && !(deletes && isOtherRecord);
@@ -80,8 +80,8 @@ export function findConflict(
     table,
     theirs,
     myValues: last.summary,
-    theirValues: describeRow(table, row, ledger),
-    author: authorOf(row, ledger),
+    theirValues: describeRow(table, row, records),
+    author: authorOf(row, records),
     deletes,
     mine: hasMine ? { mutation, body: { ...(deletes ? {} : values), ifRev: theirs.rev } } : undefined,
     caution: hasMine && isOtherRecord && !creates ? '“Use mine” also deletes the entry that you moved.' : undefined,
@@ -89,37 +89,37 @@ export function findConflict(
 }
 
 /** Discards the write, and the later changes that were shown as part of it. */
-export async function keepTheirs(books: Books, { write, later }: Conflict): Promise<void> {
-  for (const { id } of [write, ...later]) await books.discard(id);
+export async function keepTheirs(local: LocalStore, { write, later }: Conflict): Promise<void> {
+  for (const { id } of [write, ...later]) await local.discard(id);
 }
 
 /** True if the phone is up to date, and the entry that held the slot has since been deleted or moved. */
-function slotIsFree(books: Books, { write, theirs }: Conflict): boolean {
-  const { syncing, problem } = books.status.state.getState();
-  const { ledger, floor } = books.state.getState();
+function slotIsFree(local: LocalStore, { write, theirs }: Conflict): boolean {
+  const { syncing, problem } = local.status.state.getState();
+  const { records, floor } = local.state.getState();
   if (write.refusal?.error.code !== 'slot_taken' || syncing || problem) return false;
   const { supplierId, date, shift } = fromApi('collections', write.refusal.current);
-  return date >= floor && ledger.find('collections', { supplierId, date, shift })[0]?.id !== theirs.id;
+  return date >= floor && records.find('collections', { supplierId, date, shift })[0]?.id !== theirs.id;
 }
 
 /** Puts the user's version in place of the server's by an ordinary write. It gives the reason if that is refused. */
-export async function preferMine(books: Books, conflict: Conflict): Promise<Refused['error'] | undefined> {
+export async function preferMine(local: LocalStore, conflict: Conflict): Promise<Refused['error'] | undefined> {
   const { write, later, theirs, mine } = conflict;
-  if (slotIsFree(books, conflict)) return void (await books.sendAgain([write.id]));
+  if (slotIsFree(local, conflict)) return void (await local.sendAgain([write.id]));
   // Replacing the write would set its later changes free, to be made a second time.
   const replaces = later.length === 0 ? write.id : undefined;
-  const saved = await books.save(mine!.mutation, mine!.body, {
+  const saved = await local.save(mine!.mutation, mine!.body, {
     targetId: theirs.id,
     basis: theirs,
     replaces,
     settling: true,
   });
   if (!saved.ok) return saved.error;
-  if (!replaces) await keepTheirs(books, conflict);
+  if (!replaces) await keepTheirs(local, conflict);
   if (!write.targetId || write.targetId === theirs.id) return undefined;
   // The entry was moved into a taken slot. Left in its old one, its milk would count twice.
   const { targetId, basis, payload } = write;
-  const removed = await books.save('deleteCollection', { ifRev: payload.ifRev as number }, { targetId, basis });
+  const removed = await local.save('deleteCollection', { ifRev: payload.ifRev as number }, { targetId, basis });
   return removed.ok
     ? undefined
     : { ...removed.error, message: `The entry that you moved is still in its old place. ${removed.error.message}` };

@@ -15,8 +15,8 @@ import {
   type StandingOrdersMade,
   type Table,
 } from '@dairy/domain';
-import type { Ledger } from './ledger';
-import type { StoredQueue } from './queue';
+import type { RecordSet } from './store/recordSet';
+import type { StoredQueue } from './store/queue';
 
 export const WRITE_TITLES: Record<Mutation, string> = {
   addSupplier: 'New supplier',
@@ -52,12 +52,12 @@ export const WRITE_TITLES: Record<Mutation, string> = {
 
 type Words = (string | null | undefined | false)[];
 
-function productAmount(ledger: Ledger, productId: string, qty: number): string {
-  const product = ledger.get('products', productId);
+function productAmount(records: RecordSet, productId: string, qty: number): string {
+  const product = records.get('products', productId);
   return `${product?.name ?? 'Product'} ${showQuantity(qty, product?.unit)}`;
 }
 
-const describers: { [T in Table]?: (row: Row<T>, ledger: Ledger) => Words } = {
+const describers: { [T in Table]?: (row: Row<T>, records: RecordSet) => Words } = {
   suppliers: (supplier) => [
     showSupplier(supplier),
     `${supplier.milkType} milk`,
@@ -71,8 +71,8 @@ const describers: { [T in Table]?: (row: Row<T>, ledger: Ledger) => Words } = {
       : `${showMoney(card.baseRate ?? 0)} at fat ${showPercent(card.baseFat ?? 0)}, ${showMoney(card.perFatPoint ?? 0)} a fat point`,
     card.baseSnf !== null && `${showMoney(card.perSnfPoint ?? 0)} an SNF point from ${showPercent(card.baseSnf)}`,
   ],
-  collections(entry, ledger) {
-    const supplier = ledger.get('suppliers', entry.supplierId);
+  collections(entry, records) {
+    const supplier = records.get('suppliers', entry.supplierId);
     return [
       supplier && showSupplier(supplier),
       `${showDay(entry.date)} ${entry.shift}`,
@@ -80,47 +80,47 @@ const describers: { [T in Table]?: (row: Row<T>, ledger: Ledger) => Words } = {
       `${showMoney(entry.amount)} at ${showMoney(entry.rate)}`,
     ];
   },
-  customers: (customer, ledger) => [
+  customers: (customer, records) => [
     customer.name,
     customer.phone,
     customer.address,
-    ...customer.standingOrder.map(({ productId, qty }) => productAmount(ledger, productId, qty)),
+    ...customer.standingOrder.map(({ productId, qty }) => productAmount(records, productId, qty)),
   ],
   products: (product) => [
     product.name,
     `low at ${showQuantity(product.lowStockThreshold, product.unit)}`,
     !product.active && 'inactive',
   ],
-  prices: (price, ledger) => [
-    ledger.get('products', price.productId)?.name,
+  prices: (price, records) => [
+    records.get('products', price.productId)?.name,
     `${showMoney(price.price)} from ${showDay(price.effectiveFrom)}`,
   ],
-  movements: (movement, ledger) => [productAmount(ledger, movement.productId, movement.change), movement.reason],
-  batches: (batch, ledger) => [
+  movements: (movement, records) => [productAmount(records, movement.productId, movement.change), movement.reason],
+  batches: (batch, records) => [
     showDay(batch.date),
-    `${productAmount(ledger, batch.productId, batch.qtyProduced)} from ${showQuantity(batch.milkLitresUsed)}`,
+    `${productAmount(records, batch.productId, batch.qtyProduced)} from ${showQuantity(batch.milkLitresUsed)}`,
     batch.note,
   ],
-  orders: (order, ledger) => [
-    ledger.get('customers', order.customerId)?.name,
+  orders: (order, records) => [
+    records.get('customers', order.customerId)?.name,
     showDay(order.date),
-    ...order.lines.map(({ productId, qty }) => productAmount(ledger, productId, qty)),
+    ...order.lines.map(({ productId, qty }) => productAmount(records, productId, qty)),
     showMoney(order.total),
     order.payMethod,
   ],
-  assignments(stop, ledger) {
-    const order = ledger.get('orders', stop.orderId);
+  assignments(stop, records) {
+    const order = records.get('orders', stop.orderId);
     return [
-      order && describeRow('orders', order, ledger),
-      stop.outcome === 'pending' ? ledger.get('members', stop.memberId)?.name : stop.outcome,
+      order && describeRow('orders', order, records),
+      stop.outcome === 'pending' ? records.get('members', stop.memberId)?.name : stop.outcome,
       stop.reason,
     ];
   },
   income: (entry) => [showDay(entry.date), showMoney(entry.amount), entry.note],
 };
 
-export function describeRow<T extends Table>(table: T, row: Row<T>, ledger: Ledger): string {
-  return (describers[table]?.(row, ledger) ?? []).filter(Boolean).join(' · ');
+export function describeRow<T extends Table>(table: T, row: Row<T>, records: RecordSet): string {
+  return (describers[table]?.(row, records) ?? []).filter(Boolean).join(' · ');
 }
 
 /** A write's values in words, from its rule's result. */
@@ -128,10 +128,10 @@ export function describeWrite(
   mutation: Mutation,
   payload: Record<string, unknown>,
   result: unknown,
-  ledger: Ledger,
+  records: RecordSet,
 ): string {
   const { table }: Rule = writeRoutes[mutation].rule;
-  if (table) return describeRow(table, result as Row, ledger);
+  if (table) return describeRow(table, result as Row, records);
   if (mutation === 'addStandingOrders')
     return `${showDay(String(payload.date))} · ${showCount((result as StandingOrdersMade).orders.length, 'order')}`;
   return `${showRange(payload as unknown as DayRange)} · ${showCount(Number(payload.entries), 'entry', 'entries')} · difference ₹${payload.difference}`;

@@ -1,5 +1,5 @@
 import { FIRST_DAY, LAST_DAY, showQuantity, type Product, type StockAlert } from '@dairy/domain';
-import type { Ledger } from '@/src/offline/ledger';
+import type { RecordSet } from '@/src/offline/store/recordSet';
 import { askToNotify, mayNotify, showNotification } from './notifications';
 
 /** How owners hear of low stock. No call fails: where the phone cannot notify, the alert is still in the list. */
@@ -22,15 +22,15 @@ export function alertWords(
 }
 
 /** The channel with no push vendor: each owner's phone notifies itself of the alerts in its own records. */
-export function localAlertChannel(ledger: () => Ledger): AlertChannel {
+export function localAlertChannel(records: () => RecordSet): AlertChannel {
   const isPermitted = (): Promise<boolean> => mayNotify().catch(() => false);
   return {
     isPermitted,
     requestPermission: () => askToNotify().catch(() => false),
     async notifyOwners(alert) {
-      const { title, body } = alertWords(alert, ledger().get('products', alert.productId));
+      const { title, body } = alertWords(alert, records().get('products', alert.productId));
       if (await isPermitted()) await showNotification(alert.id, title, body).catch(() => undefined);
     },
-    list: () => [...ledger().between('alerts', { from: FIRST_DAY, to: LAST_DAY })].sort((a, b) => b.at - a.at),
+    list: () => [...records().between('alerts', { from: FIRST_DAY, to: LAST_DAY })].sort((a, b) => b.at - a.at),
   };
 }

@@ -1,5 +1,5 @@
-/** A phone runs one copy of the app, so it is always the sender. */
-export function whenSoleSender(callback: () => void): void {
+/** A phone runs one copy of the app, so it is always the syncer. */
+export function whenSoleSyncer(callback: () => void): void {
   callback();
 }
 

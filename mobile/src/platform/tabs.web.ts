@@ -1,7 +1,7 @@
 let lockHeld: Promise<void> | undefined;
 
 /** Browser tabs share one queue, so only the tab that holds the lock sends. It passes on when that tab closes. */
-export function whenSoleSender(callback: () => void): void {
+export function whenSoleSyncer(callback: () => void): void {
   // Browsers offer locks only over HTTPS and on localhost.
   if (!navigator.locks) return callback();
   lockHeld ??= new Promise((granted) => {

@@ -2,7 +2,7 @@ import { BUSINESS_HEADER, Refusal, wrongRole, type Member, type Role } from '@da
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Services } from '../services';
-import { withLedger, type Ledger, type Point } from '../storage/history';
+import { withBusinessTx, type BusinessTx, type Point } from '../storage/history';
 import { runCached } from '../storage/statements';
 import { digestOf } from './secrets';
 
@@ -70,12 +70,12 @@ export function memberGuard(services: Services, roles?: readonly Role[]): Guard 
 export function writeAs<Result>(
   { database }: Services,
   { businessId, memberId }: Caller,
-  work: (ledger: Ledger, member: Member) => Promise<Result>,
+  work: (business: BusinessTx, member: Member) => Promise<Result>,
 ): Promise<{ result: Result; point: Point }> {
-  const asMember = async (ledger: Ledger): Promise<Result> => {
-    const member = await ledger.read.get('members', memberId);
+  const asMember = async (business: BusinessTx): Promise<Result> => {
+    const member = await business.read.get('members', memberId);
     if (!member?.active) throw notAMember();
-    return work(ledger, member);
+    return work(business, member);
   };
-  return database.write((tx) => withLedger({ tx, businessId }, asMember), businessId);
+  return database.write((tx) => withBusinessTx({ tx, businessId }, asMember), businessId);
 }

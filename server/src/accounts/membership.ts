@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, type Me, type Member, type Role } from '@dairy/domain';
 import { sql } from 'kysely';
-import type { Ledger } from '../storage/history';
+import type { BusinessTx } from '../storage/history';
 import type { Scope } from '../storage/records';
 import type { Schema, Tx } from '../storage/schema';
 import { lockUser } from './sessions';
@@ -36,16 +36,16 @@ export async function describeUser(tx: Tx, userId: string): Promise<Me> {
 }
 
 /** Somebody who comes back gets their old member id, so that their entries and their phone's queue are still theirs. */
-export async function join(ledger: Ledger, userId: string, role: Role, name?: string): Promise<Me> {
-  const user = await lockUser(ledger.tx, userId);
-  if (await activeMember(ledger.tx, userId)) {
+export async function join(business: BusinessTx, userId: string, role: Role, name?: string): Promise<Me> {
+  const user = await lockUser(business.tx, userId);
+  if (await activeMember(business.tx, userId)) {
     throw new Refusal(409, 'already_a_member', 'You are already in a business, and can be in only one at a time.');
   }
-  const [former] = await ledger.read.find('members', { userId }, 1);
+  const [former] = await business.read.find('members', { userId }, 1);
   const id = former?.id ?? randomUUID();
   const row: Member = { id, userId, name: name ?? user.name, role, active: true, deleted: false };
-  await ledger.store([{ table: 'members', row, isNew: !former }]);
-  return describeUser(ledger.tx, userId);
+  await business.store([{ table: 'members', row, isNew: !former }]);
+  return describeUser(business.tx, userId);
 }
 
 /** A code is good only while the one who issued it, and the one whose password it resets, are both in the team. */

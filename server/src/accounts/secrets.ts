@@ -1,20 +1,20 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
-import { takingTurns } from '@dairy/domain';
+import { createMutex } from '@dairy/domain';
 import { hash, verify, type Options } from '@node-rs/argon2';
 
 /** By default, the library's argon2id with 19 MiB and two passes. */
 export type HashCost = Pick<Options, 'memoryCost' | 'timeCost'>;
 
 /** One hash at a time, since each takes its own memory and one of the threads that compress replies. */
-const inTurn = takingTurns();
+const exclusively = createMutex();
 
 // Two keyboards can spell one Devanagari letter with different code points.
 export function hashPassword(password: string, cost?: HashCost): Promise<string> {
-  return inTurn(() => hash(password.normalize('NFKC'), cost));
+  return exclusively(() => hash(password.normalize('NFKC'), cost));
 }
 
 export function isPassword(passwordHash: string, password: string): Promise<boolean> {
-  return inTurn(() => verify(passwordHash, password.normalize('NFKC')));
+  return exclusively(() => verify(passwordHash, password.normalize('NFKC')));
 }
 
 export function digestOf(text: string): string {

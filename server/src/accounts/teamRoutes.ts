@@ -15,7 +15,7 @@ import {
 import { describe, recordReply } from '../http/openapi';
 import { idParams, present } from '../http/records';
 import type { App, Services } from '../services';
-import { withLedger } from '../storage/history';
+import { withBusinessTx } from '../storage/history';
 import { wrongCode } from './authRoutes';
 import { memberGuard, userGuard, writeAs } from './guards';
 import { describeUser, join, loginsOf, voidCodes } from './membership';
@@ -58,7 +58,7 @@ export function addTeamRoutes(app: App, services: Services): void {
           .insertInto('businesses')
           .values({ ...body, id: businessId, createdAt: now(), seq: 0 })
           .execute();
-        return (await withLedger({ tx, businessId }, (ledger) => join(ledger, session.userId, 'owner'))).result;
+        return (await withBusinessTx({ tx, businessId }, (business) => join(business, session.userId, 'owner'))).result;
       }),
   );
 
@@ -66,15 +66,15 @@ export function addTeamRoutes(app: App, services: Services): void {
     '/invites',
     { onRequest: ownerOnly, schema: { ...describe('Invite somebody', codeReply), body: accountInputs.invite } },
     async ({ body, caller }) => {
-      const { result } = await writeAs(services, caller, async (ledger, owner) => {
-        const logins = await loginsOf(ledger);
-        const team = await ledger.read.find('members', { active: true });
+      const { result } = await writeAs(services, caller, async (business, owner) => {
+        const logins = await loginsOf(business);
+        const team = await business.read.find('members', { active: true });
         if (team.some(({ userId }) => logins.get(userId) === body.login)) {
           throw new Refusal(409, 'already_a_member', 'This phone or e-mail is already in your team.', 'login');
         }
         const { stored, shown } = issueCode(owner, INVITE_MS);
         const invite = { ...body, ...stored, businessId: caller.businessId };
-        await ledger.tx
+        await business.tx
           .insertInto('invites')
           .values(invite)
           .onConflict((clash) => clash.columns(['login', 'businessId']).doUpdateSet(invite))
@@ -101,14 +101,14 @@ export function addTeamRoutes(app: App, services: Services): void {
       if (!found) throw wrongCode();
       const { businessId } = found;
       const { result } = await database.write((tx) =>
-        withLedger({ tx, businessId }, async (ledger) => {
+        withBusinessTx({ tx, businessId }, async (business) => {
           const used = await tx
             .deleteFrom('invites')
             .where((invite) => invite.and({ login, codeHash, businessId }))
             .returning(['name', 'role'])
             .executeTakeFirst();
           if (!used) throw wrongCode();
-          return join(ledger, userId, used.role, used.name);
+          return join(business, userId, used.role, used.name);
         }),
       );
       return result;
@@ -142,14 +142,14 @@ export function addTeamRoutes(app: App, services: Services): void {
     '/members/:id',
     { onRequest: ownerOnly, schema: { ...describe('Remove a member', recordReply('members')), params: idParams } },
     async ({ params, caller }) => {
-      const { result } = await writeAs(services, caller, async (ledger, { id: memberId, role }) => {
+      const { result } = await writeAs(services, caller, async (business, { id: memberId, role }) => {
         const at = now();
         const occasion = { memberId, role, madeAt: at, now: at, stage: 'server' } as const;
-        const outcome = await runRule(removeMember, ledger.read, occasion, params.id, {});
+        const outcome = await runRule(removeMember, business.read, occasion, params.id, {});
         if (!outcome.ok) throw new Refusal(outcome.status, outcome.error.code, outcome.error.message);
         const removed = outcome.result as Member;
-        await ledger.store(outcome.changes);
-        await voidCodes(ledger, removed);
+        await business.store(outcome.changes);
+        await voidCodes(business, removed);
         return present(caller, 'members', removed);
       });
       return result;

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import {
   dayOf,
-  shiftDay,
+  addDays,
   startOfDay,
   toFixed,
   pushedWrite,
@@ -28,7 +28,7 @@ const GOODS = [
 /** Two weeks of a small dairy, up to `now`, as the writes that its owner would have made. */
 export function sampleWrites(now: Instant, driverId: string): PushedWrite[] {
   const today = dayOf(now);
-  const firstDay = shiftDay(today, 1 - SAMPLE_DAYS);
+  const firstDay = addDays(today, 1 - SAMPLE_DAYS);
   const writes: PushedWrite[] = [];
   const timeOn = (date: Day, hour: number): Instant => startOfDay(date) + hour * 3_600_000;
   let madeAt = timeOn(firstDay, 5);
@@ -70,7 +70,7 @@ export function sampleWrites(now: Instant, driverId: string): PushedWrite[] {
     }
   }
 
-  for (let date = firstDay; date <= today; date = shiftDay(date, 1)) {
+  for (let date = firstDay; date <= today; date = addDays(date, 1)) {
     madeAt = timeOn(date, 6);
     collect(date, 'morning');
     for (const batch of goods) create('addBatch', { ...batch, date });

@@ -9,7 +9,7 @@ import {
   packRows,
   pullQuery,
   pullReply,
-  shiftDay,
+  addDays,
   TABLE_NAMES,
   type Day,
   type DayRange,
@@ -98,7 +98,7 @@ async function businessContents(
   const parts: Rows[] = [];
   if (changes) {
     floor = heldFloor > keep ? await nextFloor(scope, dated, heldFloor, keep) : heldFloor;
-    if (floor < heldFloor) parts.push(await wholeDays(scope, tables, { from: floor, to: shiftDay(heldFloor, -1) }));
+    if (floor < heldFloor) parts.push(await wholeDays(scope, tables, { from: floor, to: addDays(heldFloor, -1) }));
     parts.push(changes);
   } else {
     parts.push(await undatedAndUnsettled(scope, tables), await wholeDays(scope, tables, { from: today, to: LAST_DAY }));

@@ -1,4 +1,4 @@
-import { dayOf, shiftDay, startOfDay, type Instant, type Row, type Table } from '@dairy/domain';
+import { dayOf, addDays, startOfDay, type Instant, type Row, type Table } from '@dairy/domain';
 import { everyRow, fromStored, withColumns, type RecordQuery, type Scope } from '../storage/records';
 
 /** `seq` is the last change to the row, or to the stop or order through which the member sees it. */
@@ -49,7 +49,7 @@ export async function ownStops(scope: Scope, memberId: string, now: Instant): Pr
   const pending = stopsOf(scope, memberId).where('outcome', '=', 'pending');
   const closed = stopsOf(scope, memberId)
     .where('outcome', 'in', ['delivered', 'failed'])
-    .where('closedAt', '>=', startOfDay(shiftDay(dayOf(now), -1)))
+    .where('closedAt', '>=', startOfDay(addDays(dayOf(now), -1)))
     .where('withdrawn', '=', 0);
   return rowsBehind(scope, [
     ...(await fetchReached('assignments', pending)),

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { addTallies, shiftDay, type Day, type DayRange, type Tallies, type Tally } from '@dairy/domain';
+import { addTallies, addDays, type Day, type DayRange, type Tallies, type Tally } from '@dairy/domain';
 import { sql } from 'kysely';
 import { liveRows, type RecordQuery, type Scope } from '../storage/records';
 
@@ -41,7 +41,7 @@ export async function tallyRange(scope: Scope, { from, to }: DayRange): Promise<
     const part = { bySupplier: await sumBy(scope, step, 'supplierId'), byDay: await sumBy(scope, step, 'date') };
     addTallies(tallies, part);
     if (step.to === to) return tallies;
-    from = shiftDay(step.to, 1);
+    from = addDays(step.to, 1);
     await nextTurn();
   }
 }

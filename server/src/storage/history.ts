@@ -54,7 +54,7 @@ export async function refuseLostMark(scope: Scope, mark: string | undefined): Pr
 }
 
 /** A business that nobody else can write to until the transaction ends. */
-export interface Ledger extends Scope {
+export interface BusinessTx extends Scope {
   read: Reader;
   store(changes: readonly Change[]): Promise<void>;
 }
@@ -71,9 +71,9 @@ async function moveCounter({ tx, businessId }: Scope, by: number): Promise<numbe
 }
 
 /** Raising the counter first locks the business, so its changes commit in the order of their numbers. */
-export async function withLedger<Result>(
+export async function withBusinessTx<Result>(
   scope: Scope,
-  work: (ledger: Ledger) => Promise<Result>,
+  work: (business: BusinessTx) => Promise<Result>,
 ): Promise<{ result: Result; point: Point }> {
   const { tx, businessId } = scope;
   const seq = await moveCounter(scope, 1);

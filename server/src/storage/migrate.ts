@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { firstFormat } from './migrations/firstFormat';
+import { secondFormat } from './migrations/secondFormat';
+import type { Step } from './migrations/steps';
 import type { Database, Tx } from './schema';
 
-/** Each is a list of statements that both databases run. Add to the end; a released one never changes. */
-const MIGRATIONS: readonly (readonly string[])[] = [firstFormat];
+/** Add to the end; a released one never changes. */
+const MIGRATIONS: readonly (readonly Step[])[] = [firstFormat, secondFormat];
 
 const MIGRATION_LOCK = 0x64616972;
 
@@ -24,7 +26,8 @@ export async function migrate(db: Tx, kind: Database['kind']): Promise<void> {
     const current = Math.max(0, ...applied.map(({ version }) => version));
     refuseNewerFormat(current);
     for (let version = current + 1; version <= MIGRATIONS.length; version++) {
-      for (const statement of MIGRATIONS[version - 1]!) await sql.raw(statement).execute(tx);
+      for (const step of MIGRATIONS[version - 1]!)
+        await (typeof step === 'string' ? sql.raw(step).execute(tx) : step(tx, kind));
       await tx.insertInto('schemaVersion').values({ version }).execute();
     }
   });

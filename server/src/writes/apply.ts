@@ -1,7 +1,7 @@
 import { brokenRule, Refusal, runRule, type Member, type Occasion, type Refused, type Row } from '@dairy/domain';
 import { noSuchRoute } from '../http/errors';
 import { present } from '../http/records';
-import type { Ledger } from '../storage/history';
+import type { BusinessTx } from '../storage/history';
 import { findAnswer, hasSucceeded, keepAnswer } from './idempotency';
 import { keyField, readKey, readMadeAt, resolveWrite, type AskedWrite, type ResolvedWrite } from './request';
 
@@ -16,12 +16,16 @@ function refusedAnswer({ status, error, current }: Refused, businessId: string):
   return { status, body: JSON.stringify({ error, current: shown }) };
 }
 
-async function carryOut(ledger: Ledger, occasion: Occasion, { rule, targetId, body }: ResolvedWrite): Promise<Answer> {
-  const { businessId } = ledger;
+async function carryOut(
+  business: BusinessTx,
+  occasion: Occasion,
+  { rule, targetId, body }: ResolvedWrite,
+): Promise<Answer> {
+  const { businessId } = business;
   if (!rule) return refusedAnswer(noSuchRoute().refused, businessId);
-  const outcome = await runRule(rule, ledger.read, occasion, targetId, body);
+  const outcome = await runRule(rule, business.read, occasion, targetId, body);
   if (!outcome.ok) return refusedAnswer(outcome, businessId);
-  await ledger.store(outcome.changes);
+  await business.store(outcome.changes);
   const viewer = { businessId, role: occasion.role };
   const reply = rule.table ? present(viewer, rule.table, outcome.result as Row) : outcome.result;
   return { status: rule.creates ? 201 : 200, body: JSON.stringify(reply) };
@@ -31,21 +35,26 @@ async function carryOut(ledger: Ledger, occasion: Occasion, { rule, targetId, bo
  * The one path of every write, from its own route or from a push. What the rules answer is kept with its effect, a
  * refusal too, so that a delayed copy cannot succeed later. A refusal that this throws is not kept.
  */
-export async function applyWrite(ledger: Ledger, member: Member, write: AskedWrite, now: number): Promise<Answer> {
+export async function applyWrite(
+  business: BusinessTx,
+  member: Member,
+  write: AskedWrite,
+  now: number,
+): Promise<Answer> {
   const key = readKey(write.key);
   const resolved = resolveWrite(write, member.id);
   const { fingerprint } = resolved;
-  const earlier = await findAnswer(ledger, key);
+  const earlier = await findAnswer(business, key);
   if (earlier?.fingerprint === fingerprint) return earlier;
   if (earlier) throw brokenRule('key_reused', 'This idempotency key was already used for another request.', 'key');
 
   const madeAt = readMadeAt(write.madeAt, now);
   for (const needed of new Set(write.after)) {
-    if (keyField.safeParse(needed).success && (await hasSucceeded(ledger, needed.toLowerCase()))) continue;
+    if (keyField.safeParse(needed).success && (await hasSucceeded(business, needed.toLowerCase()))) continue;
     throw new Refusal(424, 'waiting', 'This builds on a write that has not succeeded.');
   }
   const occasion = { memberId: member.id, role: member.role, madeAt, now, stage: 'server' } as const;
-  const answer = await carryOut(ledger, occasion, resolved);
-  await keepAnswer(ledger, key, { fingerprint, ...answer });
+  const answer = await carryOut(business, occasion, resolved);
+  await keepAnswer(business, key, { fingerprint, ...answer });
   return answer;
 }

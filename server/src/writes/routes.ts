@@ -41,8 +41,8 @@ export function addWriteRoutes(app: App, services: Services): void {
       validatorCompiler: () => () => true,
       async handler({ caller, method, url, body, headers }, reply) {
         const [key, madeAt] = [headers['idempotency-key'], headers['made-at']] as (string | undefined)[];
-        const { result } = await writeAs(services, caller, (ledger, member) =>
-          applyWrite(ledger, member, { key, method, path: url, body, madeAt }, now()),
+        const { result } = await writeAs(services, caller, (business, member) =>
+          applyWrite(business, member, { key, method, path: url, body, madeAt }, now()),
         );
         return reply.code(result.status).type('application/json').send(result.body);
       },
@@ -61,11 +61,11 @@ export function addWriteRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, body, log }): Promise<PushReply> => {
-      const pushed = writeAs(services, caller, async (ledger, member) => {
-        await refuseLostMark(ledger, body.mark);
+      const pushed = writeAs(services, caller, async (business, member) => {
+        await refuseLostMark(business, body.mark);
         const results: PushReply['results'] = [];
         for (const write of body.writes) {
-          const outcome = await isolated(ledger.tx, () => applyWrite(ledger, member, write, now()));
+          const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now()));
           if (outcome.status === 'fulfilled') {
             const { status } = outcome.value;
             results.push(status < 300 ? { status } : { status, ...JSON.parse(outcome.value.body) });

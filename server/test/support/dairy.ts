@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { shiftDay } from '@dairy/domain';
+import { addDays } from '@dairy/domain';
 import { expect } from 'vitest';
 import { TODAY } from './server';
 
-export const daysAgo = (days) => shiftDay(TODAY, -days);
+export const daysAgo = (days) => addDays(TODAY, -days);
 
 export function entryFor(supplierId, values = {}) {
   const reading = { litres: '10', fatPct: '4.5', snfPct: '8.5', rateOverride: '42' };

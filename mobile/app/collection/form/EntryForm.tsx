@@ -1,3 +1,4 @@
+import { reasonOf } from '@dairy/domain';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,8 +22,8 @@ export function EntryForm({ route: { params = {} } }: ScreenProps<'EntryForm'>):
 
 /** Stays open from one farmer to the next. */
 function Queue({ supplierId, shift }: Params): ReactNode {
-  const { books } = useWork();
-  const counter = counterOf(books);
+  const { local } = useWork();
+  const counter = counterOf(local);
   const { desk, flush } = counter;
   const form = useCounter(counter, {});
   const [choose] = useState(() => form.choose);
@@ -32,11 +33,11 @@ function Queue({ supplierId, shift }: Params): ReactNode {
   );
 
   useLayoutEffect(() => {
-    const supplier = supplierId && books.state.getState().ledger.get('suppliers', supplierId);
+    const supplier = supplierId && local.state.getState().records.get('suppliers', supplierId);
     if (supplier) desk.setAside();
     desk.begin();
     if (supplier) {
-      if (shift) desk.chooseTurn({ shift });
+      if (shift) desk.chooseShiftSlot({ shift });
       choose(supplier);
     }
     const appState = AppState.addEventListener('change', flush);
@@ -44,7 +45,7 @@ function Queue({ supplierId, shift }: Params): ReactNode {
       appState.remove();
       flush();
     };
-  }, [books, desk, flush, choose, supplierId, shift]);
+  }, [local, desk, flush, choose, supplierId, shift]);
 
   const title = form.typed.editing ? 'Edit entry' : form.typed.setIn ? 'Add milk' : 'Past date';
   return <EntryPage title={title} desk={desk} form={form} inQueue />;
@@ -52,16 +53,16 @@ function Queue({ supplierId, shift }: Params): ReactNode {
 
 /** Edits an entry or fixes a refused one, then goes back. */
 function OneEntry({ entryId = '', basis, fixId }: Params): ReactNode {
-  const { books } = useWork();
+  const { local } = useWork();
   const refused = useWriteToFix(fixId);
-  const [start] = useState(() => (refused ? startFix(books, refused) : startEdit(books, entryId, basis)));
-  if (start) return <OneEntryPage start={start} fixId={fixId} reason={refused?.refusal?.error.message} />;
+  const [start] = useState(() => (refused ? startFix(local, refused) : startEdit(local, entryId, basis)));
+  if (start) return <OneEntryPage start={start} fixId={fixId} reason={reasonOf(refused?.refusal?.error)} />;
   return <Gone title="Edit entry" />;
 }
 
 function OneEntryPage({ start, fixId, reason }: { start: Typed; fixId?: string; reason?: string }): ReactNode {
-  const { books } = useWork();
-  const [desk] = useState(() => new Desk(books.now, start));
+  const { local } = useWork();
+  const [desk] = useState(() => new Desk(local.now, start));
   const leave = useLeaveGuard(useStore(desk.state, ({ typed }) => typed !== start));
   function onSaved(): void {
     toast('Entry saved');

@@ -1,4 +1,4 @@
-import { showDay, showMoney, showReading, showTurn } from '@dairy/domain';
+import { showDay, showMoney, showReading, showShiftSlot } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -10,7 +10,7 @@ import { useNewSupplier } from '@/src/hooks/useNewSupplier';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { useSteady } from '@/src/hooks/useSteady';
 import { DayInput, EntryInput, ShiftInput, type Wiring } from './Inputs';
-import { EditNote, Guard, TurnQuestion, Unsaved } from './Prompts';
+import { EditNote, Guard, ShiftQuestion, Unsaved } from './Prompts';
 import { SaveBar } from './SaveBar';
 import { SupplierField } from './SupplierField';
 
@@ -44,7 +44,7 @@ export function EntryPage({ title, desk, form, inQueue, refusal }: EntryPageProp
       <Column gap={space.sm} style={{ marginTop: -6 }}>
         <Notice danger text={refusal} />
         <Unsaved desk={desk} form={form} />
-        <TurnQuestion desk={desk} form={form} />
+        <ShiftQuestion desk={desk} form={form} />
         <SupplierField wiring={wiring} form={form} onAdd={addSupplier} />
         <Guard form={form} onAdd={addSupplier} />
         <Split minWidth={90}>
@@ -55,7 +55,7 @@ export function EntryPage({ title, desk, form, inQueue, refusal }: EntryPageProp
         <EditNote form={form} onCancel={inQueue ? form.clear : undefined} />
         {previous && (
           <Txt size={14} muted testID="previous-entry">
-            {`Last: ${showReading(previous)}\n${showTurn(previous)} · ${showMoney(previous.amount)}`}
+            {`Last: ${showReading(previous)}\n${showShiftSlot(previous)} · ${showMoney(previous.amount)}`}
           </Txt>
         )}
         {!errors.rateOverride && (

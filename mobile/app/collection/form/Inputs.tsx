@@ -36,7 +36,7 @@ export function ShiftInput({ desk }: { desk: Desk }): ReactNode {
       label="Shift"
       options={optionsOf(SHIFT_NAMES)}
       value={useStore(desk.state, ({ typed }) => typed.shift)}
-      onChange={(shift) => desk.chooseTurn({ shift })}
+      onChange={(shift) => desk.chooseShiftSlot({ shift })}
     />
   );
 }
@@ -55,7 +55,7 @@ export const DayInput = memo(function DayInput({ desk, today, error }: DayInputP
       value={value}
       max={today}
       error={value > today ? 'The date cannot be in the future.' : error}
-      onChange={(date) => desk.chooseTurn({ date })}
+      onChange={(date) => desk.chooseShiftSlot({ date })}
     />
   );
 });

@@ -1,4 +1,4 @@
-import { MILK_TYPE_NAMES, secondRecord, showMoney, showReading, showSupplier, showTurn } from '@dairy/domain';
+import { MILK_TYPE_NAMES, secondRecord, showMoney, showReading, showSupplier, showShiftSlot } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Column, Notice, Txt } from '@/components';
@@ -69,10 +69,10 @@ export function Guard({ form, onAdd }: { form: CounterForm; onAdd: AddSupplier }
 }
 
 /** Noon or midnight passed while the entry was half typed. */
-export function TurnQuestion({ desk, form: { typed, newTurn } }: { desk: Desk; form: CounterForm }): ReactNode {
+export function ShiftQuestion({ desk, form: { typed, newShiftSlot } }: { desk: Desk; form: CounterForm }): ReactNode {
   const { role } = useWork();
-  if (!newTurn) return null;
-  const sameDay = typed.date === newTurn.date;
+  if (!newShiftSlot) return null;
+  const sameDay = typed.date === newShiftSlot.date;
   const mayKeep = sameDay || role === 'owner';
   return (
     <Prompt
@@ -81,11 +81,17 @@ export function TurnQuestion({ desk, form: { typed, newTurn } }: { desk: Desk; f
       message={
         mayKeep
           ? 'Which shift is this entry for?'
-          : `This was begun for ${showTurn(typed)}. Only the owner can record for that day now.`
+          : `This was begun for ${showShiftSlot(typed)}. Only the owner can record for that day now.`
       }
     >
-      {mayKeep && <Button label={`Keep in ${showTurn(typed)}`} onPress={() => desk.set({ keptIn: newTurn })} />}
-      <Button variant="outline" label={`Move to ${showTurn(newTurn)}`} onPress={() => desk.chooseTurn(newTurn)} />
+      {mayKeep && (
+        <Button label={`Keep in ${showShiftSlot(typed)}`} onPress={() => desk.set({ keptIn: newShiftSlot })} />
+      )}
+      <Button
+        variant="outline"
+        label={`Move to ${showShiftSlot(newShiftSlot)}`}
+        onPress={() => desk.chooseShiftSlot(newShiftSlot)}
+      />
     </Prompt>
   );
 }

@@ -7,7 +7,7 @@ import { Button, Inline, Notice, SyncBadge, Tag, Txt } from '@/components';
 import { corner, space } from '@/constants/tokens';
 import type { Review } from '@/src/counter/review';
 import type { CounterForm } from '@/src/hooks/useCounter';
-import { useBooks, useIsWaiting } from '@/src/hooks/useRecords';
+import { useLocal, useIsWaiting } from '@/src/hooks/useRecords';
 import { useSteady } from '@/src/hooks/useSteady';
 import { usePalette } from '@/src/theme';
 
@@ -61,7 +61,7 @@ const LastLine = memo(function LastLine({
   const navigation = useNavigation();
   const last = useStore(lastSave);
   const waiting = useIsWaiting(last?.entry.id);
-  const refused = useBooks(({ writes }) =>
+  const refused = useLocal(({ writes }) =>
     writes.some(({ refusal, targetId, payload }) => refusal && (targetId ?? payload.id) === last?.entry.id),
   );
   // The same element each time, so that only the words are drawn again for the next farmer.

@@ -1,4 +1,4 @@
-import { shiftDay, showInstant, startOfDay, type DayRange } from '@dairy/domain';
+import { addDays, showInstant, startOfDay, type DayRange } from '@dairy/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Column, Heading, ListRow, Tag, Txt } from '@/components';
@@ -20,7 +20,7 @@ function LastSyncs({ range }: { range: DayRange }): ReactNode {
     if (isFocused) void refetch({ cancelRefetch: false });
   }, [isFocused, ownSyncAt, refetch]);
   // A phone that has synced since the range ended has nothing more for it.
-  const upToDate = Math.min(startOfDay(shiftDay(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
+  const upToDate = Math.min(startOfDay(addDays(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
   return (
     <Column gap={0}>
       <Heading title="Operators’ phones" />

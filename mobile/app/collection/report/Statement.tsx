@@ -1,5 +1,5 @@
 import {
-  byTurn,
+  byShiftSlot,
   SHIFT_NAMES,
   SHIFTS,
   showDay,
@@ -7,7 +7,7 @@ import {
   showQuantity,
   showRange,
   showSupplier,
-  showTurn,
+  showShiftSlot,
   statementFileName,
   statementHtml,
   summariseEntries,
@@ -40,7 +40,7 @@ export function Statement({ route }: ScreenProps<'Statement'>): ReactNode {
   const supplier = useRow('suppliers', supplierId);
   const { rows: entries, ...olderDays } = useRange('collections', range, { supplierId });
   const notes = useRangeNotes({ range, supplierId }, olderDays);
-  const days = useMemo(() => Object.values(groupBy([...entries].sort(byTurn), 'date')), [entries]);
+  const days = useMemo(() => Object.values(groupBy([...entries].sort(byShiftSlot), 'date')), [entries]);
   const heading = { business, range, notes: notes.map(({ text }) => text) };
   const hasMilk = entries.length > 0;
 
@@ -126,15 +126,15 @@ function DayLine({ entries }: { entries: Collection[] }): ReactNode {
 
 function EntryCell({ entry }: { entry: Collection }): ReactNode {
   const navigation = useNavigation();
-  const { books } = useWork();
+  const { local } = useWork();
   const amount = showMoney(entry.amount);
   const working = `${showQuantity(entry.litres)} × ${showMoney(entry.rate)}`;
   const reading = `Fat ${toFixed(entry.fatPct, 1)} · SNF ${toFixed(entry.snfPct, 1)}`;
   return (
     <View style={styles.cell}>
       <Touch
-        aria-label={[showTurn(entry), amount, working, reading].join('. ')}
-        onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id, basis: aimAt(books, entry).basis })}
+        aria-label={[showShiftSlot(entry), amount, working, reading].join('. ')}
+        onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id, basis: aimAt(local, entry).basis })}
         style={styles.figures}
       >
         <Txt semibold align="right">

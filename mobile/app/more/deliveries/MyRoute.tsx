@@ -45,13 +45,13 @@ function Stop({ stop, today, names }: { stop: Assignment; today: Day; names: Nam
 }
 
 export function MyRoute(): ReactNode {
-  const { books, syncNow } = useWork();
+  const { local, syncNow } = useWork();
   const names = useNames();
   const today = useToday();
   const assignments = useRows('assignments');
   // A stop closed here keeps its place and its size, so that a second tap cannot land on the next customer's button.
   // Those closed well before the screen opened go last, which leaves the next stop on top.
-  const [longAgo] = useState(() => books.now() - 60_000);
+  const [longAgo] = useState(() => local.now() - 60_000);
   const stops = useMemo(
     () =>
       sortBy(

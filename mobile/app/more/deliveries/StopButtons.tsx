@@ -1,10 +1,11 @@
+import { reasonOf } from '@dairy/domain';
 import type { Assignment, Order } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, Notice, Split, Txt } from '@/components';
 import { useForm } from '@/src/hooks/useForm';
 import { useNames } from '@/src/hooks/useNames';
-import { useBooks, useRowsById } from '@/src/hooks/useRecords';
+import { useLocal, useRowsById } from '@/src/hooks/useRecords';
 import { tick } from '@/src/platform/haptics';
 
 interface StopButtonsProps {
@@ -20,8 +21,8 @@ export function StopButtons({ stop, order, quiet }: StopButtonsProps): ReactNode
   const names = useNames();
   const products = useRowsById('products');
   const form = useForm({});
-  const refused = useBooks(({ writes }) => writes.find(({ targetId, refusal }) => refusal && targetId === stop.id));
-  const problem = form.error ?? refused?.refusal?.error.message;
+  const refused = useLocal(({ writes }) => writes.find(({ targetId, refusal }) => refusal && targetId === stop.id));
+  const problem = form.error ?? reasonOf(refused?.refusal?.error);
   const inStock = [...new Set(order.lines.map(({ productId }) => productId))].map((productId) => ({
     productId,
     qty: products.get(productId)?.onHand ?? 0,

@@ -1,4 +1,5 @@
 import {
+  reasonOf,
   cardInEffect,
   MILK_TYPE_NAMES,
   planRepricing,
@@ -17,7 +18,7 @@ import { Choice, confirm, DateField, FormPage, optionsOf, toast } from '@/compon
 import { useForm, useLeaveGuard } from '@/src/hooks/useForm';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
-import type { Books } from '@/src/offline/books';
+import type { LocalStore } from '@/src/offline/localStore';
 import { nextId } from '@/src/services/ids';
 import { formulaBody, valuesOfBody, valuesOfCard, type CardValues, type TermValues } from './cardValues';
 import { ChartFields } from './ChartFields';
@@ -33,7 +34,7 @@ const kindOptions = [
 export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode {
   const { fixId, milkType: firstType = 'cow' } = route.params ?? {};
   const navigation = useNavigation();
-  const { books } = useWork();
+  const { local } = useWork();
   const today = useToday();
   const cards = useRows('rateCards');
   const refused = useWriteToFix(fixId);
@@ -64,7 +65,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
     if (!card) return;
     toast(`Rate for ${milkType} milk saved`);
     const wantsReview =
-      mayReplaceRates(books, card) &&
+      mayReplaceRates(local, card) &&
       (await confirm({
         title: 'Re-price earlier entries?',
         message: `Milk already recorded since ${showDay(effectiveFrom)} keeps its old rate unless you re-price it. You will see the difference first.`,
@@ -79,7 +80,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
   return (
     <FormPage
       title="Set a milk rate"
-      form={{ error: form.error, refusal: refused?.refusal?.error.message }}
+      form={{ error: form.error, refusal: reasonOf(refused?.refusal?.error) }}
       save={{ label: 'Save', onPress: save }}
     >
       <Choice
@@ -97,10 +98,10 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
 }
 
 /** True if entries that the card covers were priced by another, or may have been on days that the phone does not hold. */
-function mayReplaceRates(books: Books, { id, milkType, effectiveFrom }: RateCard): boolean {
-  const { ledger, floor } = books.state.getState();
-  const cards = ledger.find('rateCards', { milkType });
+function mayReplaceRates(local: LocalStore, { id, milkType, effectiveFrom }: RateCard): boolean {
+  const { records, floor } = local.state.getState();
+  const cards = records.find('rateCards', { milkType });
   if (effectiveFrom < floor && cards.some((other) => other.id !== id && other.effectiveFrom < floor)) return true;
-  const entries = ledger.between('collections', { from: effectiveFrom, to: books.today });
+  const entries = records.between('collections', { from: effectiveFrom, to: local.today });
   return planRepricing(entries, cards).changes.some(({ rateCardId }) => rateCardId === id);
 }

@@ -1,4 +1,5 @@
 import {
+  firstProblem,
   entryInput,
   quoteRate,
   readTyped,
@@ -61,7 +62,8 @@ function TrialReading({ terms, usesSnf }: { terms: RateTerms; usesSnf: boolean }
   const fat = entryInput.shape.fatPct.safeParse(readTyped(fatText));
   const snf = entryInput.shape.snfPct.safeParse(readTyped(snfText));
   const quote = fat.success && (snf.success || !usesSnf) ? quoteRate(terms, fat.data, snf.data ?? 0) : undefined;
-  const problem = (fatText && fat.error?.issues[0]?.message) || (usesSnf && snfText && snf.error?.issues[0]?.message);
+  const problem =
+    (fatText && fat.error && firstProblem(fat.error)) || (usesSnf && snfText && snf.error && firstProblem(snf.error));
   return (
     <>
       <Heading title="Try a reading" />

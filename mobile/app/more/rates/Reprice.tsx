@@ -1,16 +1,17 @@
 import {
-  byTurn,
+  reasonOf,
+  byShiftSlot,
   countDays,
   LIMITS,
   monthOf,
   planRepricing,
-  shiftDay,
+  addDays,
   showCount,
   showMoney,
   showPercent,
   showQuantity,
   showRange,
-  showTurn,
+  showShiftSlot,
   toFixed,
   type Collection,
   type DayRange,
@@ -63,7 +64,7 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
     return { from, to };
   });
   const isTooLong = countDays(chosen) > LIMITS.repriceDays;
-  const range = isTooLong ? { from: shiftDay(chosen.to, 1 - LIMITS.repriceDays), to: chosen.to } : chosen;
+  const range = isTooLong ? { from: addDays(chosen.to, 1 - LIMITS.repriceDays), to: chosen.to } : chosen;
 
   const { rows, ...olderDays } = useRange('collections', range);
   const notes = useRangeNotes({ range }, olderDays);
@@ -72,7 +73,7 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
   const { changes, unpriced, difference } = useMemo(() => {
     const numberOf = ({ supplierId }: Collection): number => suppliers.get(supplierId)?.number ?? 0;
     return planRepricing(
-      [...rows].sort((a, b) => byTurn(a, b) || numberOf(a) - numberOf(b)),
+      [...rows].sort((a, b) => byShiftSlot(a, b) || numberOf(a) - numberOf(b)),
       cards,
     );
   }, [rows, cards, suppliers]);
@@ -128,7 +129,7 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
         header={
           <>
             <RangeField value={chosen} onChange={setChosen} today={today} />
-            <Notice danger text={refused?.refusal?.error.message} />
+            <Notice danger text={reasonOf(refused?.refusal?.error)} />
             {isTooLong && (
               <Notice text={`One step covers ${LIMITS.repriceDays} days at most, so this is ${showRange(range)}.`} />
             )}
@@ -163,7 +164,7 @@ function RepricedLine({ entry, rate, amount, supplier }: Repriced & { supplier?:
       avatar={{ text: supplier?.number ?? '?' }}
       title={supplier?.name ?? 'Unknown supplier'}
       value={amount === undefined ? undefined : showDifference(amount - entry.amount)}
-      detail={[supplier?.village, showTurn(entry)].filter(Boolean).join(' · ')}
+      detail={[supplier?.village, showShiftSlot(entry)].filter(Boolean).join(' · ')}
       note={working}
     />
   );

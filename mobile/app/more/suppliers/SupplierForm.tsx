@@ -1,4 +1,5 @@
 import {
+  reasonOf,
   MILK_TYPE_NAMES,
   nextSupplierNumber,
   showSupplier,
@@ -79,7 +80,7 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
     <FormPage
       title={saved ? 'Edit supplier' : 'New supplier'}
       subtitle={saved?.archived ? 'Archived' : undefined}
-      form={{ error: form.error, refusal: refused?.refusal?.error.message }}
+      form={{ error: form.error, refusal: reasonOf(refused?.refusal?.error) }}
       save={{ label: 'Save', onPress: save }}
       remove={saved && !saved.archived ? { label: 'Delete supplier', onPress: () => remove(saved) } : undefined}
     >

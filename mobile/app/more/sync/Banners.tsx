@@ -4,10 +4,10 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Notice, PageBanner } from '@/components';
-import { useBooks, useSyncStatus } from '@/src/hooks/useRecords';
+import { useLocal, useSyncStatus } from '@/src/hooks/useRecords';
 import { useSession, useWork } from '@/src/hooks/useSession';
-import { CACHED_DAYS } from '@/src/offline/cache';
-import { countQueue } from '@/src/offline/holdings';
+import { CACHED_DAYS } from '@/src/offline/store/cache';
+import { countQueue } from '@/src/offline/store/queueAndCache';
 import { WRONG_CLOCK_MS } from '@/src/services/clock';
 
 function showClockError(offsetMs: number): string | null {
@@ -25,9 +25,9 @@ function showClockError(offsetMs: number): string | null {
 
 /** The days held so far while older ones are being fetched, and otherwise 0. */
 function useDaysDownloaded(): number {
-  const { books } = useWork();
-  const held = useBooks(({ cursor, floor }) =>
-    cursor && floor > books.cache.keepFrom(books.today) ? Math.max(1, countDays({ from: floor, to: books.today })) : 0,
+  const { local } = useWork();
+  const held = useLocal(({ cursor, floor }) =>
+    cursor && floor > local.cache.keepFrom(local.today) ? Math.max(1, countDays({ from: floor, to: local.today })) : 0,
   );
   return useSyncStatus(({ syncing, problem }) => (syncing && !problem ? held : 0));
 }
@@ -45,8 +45,8 @@ function AttentionNotice({ count }: { count: number }): ReactNode {
 
 /** Gives every page the one most pressing notice. Each selector gives what is shown, so a save or a poll draws nothing. */
 export function Banners({ children }: { children: ReactNode }): ReactNode {
-  const { status } = useWork().books;
-  const refused = useBooks((state) => countQueue(state).needAttention);
+  const { status } = useWork().local;
+  const refused = useLocal((state) => countQueue(state).needAttention);
   const notice = useSyncStatus(useShallow(({ notices }) => notices[0]));
   const clockError = useStore(useSession().clock.state, ({ offsetMs }) => showClockError(offsetMs));
   const [seenClockError, setSeenClockError] = useState<string>();

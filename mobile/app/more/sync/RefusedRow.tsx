@@ -3,10 +3,10 @@ import debounce from 'lodash/debounce';
 import type { ReactNode } from 'react';
 import { Button, confirm, Split, toast } from '@/components';
 import { explainFailure } from '@/src/hooks/useForm';
-import { useBooks } from '@/src/hooks/useRecords';
+import { useLocal } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { findConflict, isLostInRestore, keepTheirs, maySendAgain, preferMine } from '@/src/offline/conflicts';
-import type { PendingWrite, UnreadableWrite } from '@/src/offline/queue';
+import type { PendingWrite, UnreadableWrite } from '@/src/offline/store/queue';
 import { ConflictSides, sharedParts } from './ConflictSides';
 import { fixScreens } from './fixScreens';
 import { UnreadableCard, WriteCard } from './WriteCard';
@@ -26,14 +26,14 @@ const unlessDoubleTap = debounce((action: () => Promise<void>) => action(), 300,
 
 export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
   const navigation = useNavigation();
-  const { books } = useWork();
-  const state = useBooks((all) => all);
+  const { local } = useWork();
+  const state = useLocal((all) => all);
   const conflict = findConflict(write, state);
   const form = fixScreens[write.mutation];
 
   if (conflict) {
     const takeMine = async (): Promise<void> =>
-      toast((await preferMine(books, conflict))?.message ?? 'Yours will replace theirs.');
+      toast((await preferMine(local, conflict))?.message ?? 'Yours will replace theirs.');
     return (
       <WriteCard write={write} values={sharedParts(conflict).join(' · ')} note={conflict.caution}>
         <ConflictSides conflict={conflict} />
@@ -48,7 +48,7 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
           <Button
             variant="outline"
             label="Keep theirs"
-            onPress={() => discardOnceSure(conflict.myValues, () => keepTheirs(books, conflict))}
+            onPress={() => discardOnceSure(conflict.myValues, () => keepTheirs(local, conflict))}
           />
         </Split>
       </WriteCard>
@@ -68,13 +68,13 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
           <Button
             variant="outline"
             label="Send again"
-            onPress={() => books.sendAgain([write.id]).catch(toastFailure)}
+            onPress={() => local.sendAgain([write.id]).catch(toastFailure)}
           />
         )}
         <Button
           variant="outline"
           label="Discard"
-          onPress={() => discardOnceSure(write.summary, () => books.discard(write.id))}
+          onPress={() => discardOnceSure(write.summary, () => local.discard(write.id))}
         />
       </Split>
     </WriteCard>
@@ -82,13 +82,13 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
 }
 
 export function UnreadableRow({ write }: { write: UnreadableWrite }): ReactNode {
-  const { books } = useWork();
+  const { local } = useWork();
   return (
     <UnreadableCard write={write}>
       <Button
         variant="outline"
         label="Discard"
-        onPress={() => discardOnceSure('This change could not be read.', () => books.discard(write.id))}
+        onPress={() => discardOnceSure('This change could not be read.', () => local.discard(write.id))}
       />
     </UnreadableCard>
   );

@@ -2,12 +2,12 @@ import { showCount } from '@dairy/domain';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Blank, Button, Heading, IconButton, Notice, Page, PageBanner, RowList } from '@/components';
-import { useBooks } from '@/src/hooks/useRecords';
+import { useLocal } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
-import type { BooksState } from '@/src/offline/books';
+import type { LocalState } from '@/src/offline/localStore';
 import { isLostInRestore } from '@/src/offline/conflicts';
 import { queueAsText } from '@/src/offline/describe';
-import { sendable, type PendingWrite, type UnreadableWrite } from '@/src/offline/queue';
+import { sendable, type PendingWrite, type UnreadableWrite } from '@/src/offline/store/queue';
 import { offerText } from '@/src/sharing';
 import { RefusedRow, toastFailure, UnreadableRow } from './RefusedRow';
 import { SyncState, useQueueLine } from './SyncState';
@@ -23,7 +23,7 @@ function section(title: string, lines: Line[]): Line[] {
 }
 
 /** What needs attention, oldest first. Then what waits, newest first, since that is the one to undo. */
-function linesOf({ writes, unreadable, accepted }: Pick<BooksState, 'writes' | 'unreadable' | 'accepted'>): Line[] {
+function linesOf({ writes, unreadable, accepted }: Pick<LocalState, 'writes' | 'unreadable' | 'accepted'>): Line[] {
   const going = new Set(sendable(writes));
   const waiting = writes.filter(({ id, refusal }) => !refusal && !accepted.has(id)).reverse();
   return [
@@ -46,8 +46,8 @@ function drawLine(line: Line): ReactElement {
 }
 
 export function Sync(): ReactNode {
-  const { books, syncNow } = useWork();
-  const queue = useBooks(useShallow(({ writes, unreadable, accepted }) => ({ writes, unreadable, accepted })));
+  const { local, syncNow } = useWork();
+  const queue = useLocal(useShallow(({ writes, unreadable, accepted }) => ({ writes, unreadable, accepted })));
   const lines = useMemo(() => linesOf(queue), [queue]);
   const lostIds = queue.writes.filter(isLostInRestore).map(({ id }) => id);
   const share = (): Promise<void> =>
@@ -76,7 +76,7 @@ export function Sync(): ReactNode {
                     danger
                     text={`The server was restored from a backup, and lacks ${showCount(lostIds.length, 'record')} that this phone has.`}
                   />
-                  <Button label="Send all again" onPress={() => books.sendAgain(lostIds).catch(toastFailure)} />
+                  <Button label="Send all again" onPress={() => local.sendAgain(lostIds).catch(toastFailure)} />
                 </>
               )}
             </>

@@ -1,18 +1,18 @@
 import { showCount } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { confirm, IconButton } from '@/components';
-import { useBooks, useSyncStatus } from '@/src/hooks/useRecords';
+import { useLocal, useSyncStatus } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
 import { describeRow } from '@/src/offline/describe';
-import type { PendingWrite } from '@/src/offline/queue';
+import type { PendingWrite } from '@/src/offline/store/queue';
 import { useWork } from '@/src/hooks/useSession';
 import { WriteCard } from './WriteCard';
 
 export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean }): ReactNode {
-  const { books } = useWork();
+  const { local } = useWork();
   const save = useWrite();
   const attempts = useSyncStatus(({ failures }) => failures - write.failuresBefore);
-  const shown = useBooks(({ overlays }) =>
+  const shown = useLocal(({ overlays }) =>
     write.mutation === 'addCollection' ? overlays.get(String(write.payload.id)) : undefined,
   );
   const entry = shown?.table === 'collections' ? shown.row : undefined;
@@ -20,7 +20,7 @@ export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean
   /** The server may have the entry already, so it is deleted by a later write and never just dropped. */
   async function undo(): Promise<void> {
     if (!entry) return;
-    const message = `${describeRow('collections', entry, books.state.getState().ledger)}\n\nIt leaves the totals now, and is deleted on the server at the next sync.`;
+    const message = `${describeRow('collections', entry, local.state.getState().records)}\n\nIt leaves the totals now, and is deleted on the server at the next sync.`;
     if (await confirm({ title: 'Undo this entry?', message, confirmLabel: 'Undo', danger: true }))
       await save('deleteCollection', { ifRev: entry.rev }, { targetId: entry.id });
   }

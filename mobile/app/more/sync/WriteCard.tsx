@@ -1,9 +1,9 @@
-import { showInstant, writeRoutes, type Table } from '@dairy/domain';
+import { reasonOf, showInstant, writeRoutes, type Table } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Avatar, Column, Inline, Txt, type IconName } from '@/components';
 import { space } from '@/constants/tokens';
 import { WRITE_TITLES } from '@/src/offline/describe';
-import type { PendingWrite, UnreadableWrite } from '@/src/offline/queue';
+import type { PendingWrite, UnreadableWrite } from '@/src/offline/store/queue';
 import { usePalette } from '@/src/theme';
 
 const TABLE_ICONS: Partial<Record<Table, IconName>> = {
@@ -74,7 +74,7 @@ export function WriteCard({ write, note, ...rest }: Partial<CardProps> & { write
       title={WRITE_TITLES[write.mutation]}
       values={table === 'collections' ? entryLines(write.summary) : write.summary}
       note={[`Saved ${showInstant(write.createdAt)}`, note].filter(Boolean).join('\n')}
-      reason={write.refusal?.error.message}
+      reason={reasonOf(write.refusal?.error)}
       {...rest}
     />
   );

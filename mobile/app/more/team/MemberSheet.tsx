@@ -15,11 +15,11 @@ interface MemberSheetProps {
 }
 
 export function MemberSheet({ member, lastSync, onClose, onRemoved }: MemberSheetProps): ReactNode {
-  const { books, syncNow } = useWork();
+  const { local, syncNow } = useWork();
   const client = useSessionState((state) => state.client);
   const [issued, setIssued] = useState<IssuedCode>();
   const [problem, setProblem] = useState<string>();
-  const isSelf = member.id === books.actor.memberId;
+  const isSelf = member.id === local.actor.memberId;
   const showFailure = (failure: unknown): void => setProblem(explainFailure(failure).message);
 
   function issueCode(): Promise<void> {

@@ -14,7 +14,7 @@ function lastSyncOf({ lastSyncAt }: TeamMember): string {
 
 export function Team(): ReactNode {
   const navigation = useNavigation();
-  const { memberId } = useWork().books.actor;
+  const { memberId } = useWork().local.actor;
   const { data: members, error, refetch } = useTeam();
   const [chosen, setChosen] = useState<TeamMember>();
   const problem = error && explainFailure(error).message;

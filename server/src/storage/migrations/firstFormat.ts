@@ -1,11 +1,4 @@
-/** A table of business records. `seq` is the business's change counter at the row's last change. */
-function records(name: string, columns: string): string[] {
-  return [
-    `create table "${name}" ("businessId" text not null, id text not null, seq bigint not null,
-      deleted smallint not null, ${columns}, primary key ("businessId", id))`,
-    `create index "${name}Changed" on "${name}" ("businessId", seq, id)`,
-  ];
-}
+import { records } from './steps';
 
 export const firstFormat = [
   `create table users (id text primary key, login text not null unique, name text not null,

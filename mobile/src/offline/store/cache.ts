@@ -1,9 +1,9 @@
-import { FIRST_DAY, LAST_DAY, shiftDay, TABLE_NAMES, type Day, type Table } from '@dairy/domain';
+import { FIRST_DAY, LAST_DAY, addDays, TABLE_NAMES, type Day, type Table } from '@dairy/domain';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { CACHE, keysWhere, readKey, type KeyValueStore } from './keys';
-import { Draft, isHistory, Ledger } from './ledger';
-import { Part } from './part';
+import { Draft, isHistory, RecordSet } from './recordSet';
+import { Partition } from './partition';
 import { keepingFrom, listParts, NO_SNAPSHOT, oldestDay, type Snapshot } from './snapshot';
 
 export const CACHED_DAYS = 35;
@@ -32,7 +32,7 @@ export class Cache {
   snapshot = NO_SNAPSHOT;
   /** Queued writes that the snapshot already includes. They must never be replayed again. */
   included: string[] = [];
-  private listings = new Map<Part, Listing>();
+  private listings = new Map<Partition, Listing>();
   /** Raised when room is short, so that evicted days are not fetched again. */
   private roomFrom = FIRST_DAY;
   /** Older days are past the budget. Unlike a full disk, that still holds after a restart, so it is stored. */
@@ -49,7 +49,7 @@ export class Cache {
 
   /** The oldest day worth holding. It is never after today, even if the clock was far ahead when room ran short. */
   keepFrom(today: Day): Day {
-    return [shiftDay(today, 1 - CACHED_DAYS), this.roomFrom, today].sort()[1]!;
+    return [addDays(today, 1 - CACHED_DAYS), this.roomFrom, today].sort()[1]!;
   }
 
   /** Lets evicted days come back. */
@@ -72,20 +72,20 @@ export class Cache {
 
   private async readParts({ parts, cursor, floor }: Manifest): Promise<Snapshot> {
     const pieces = new Map(await this.store.multiGet(parts.flatMap((listing) => this.keysOf(listing))));
-    const ledger = new Draft(Ledger.empty);
+    const records = new Draft(RecordSet.empty);
     let isWhole = true;
     this.listings = new Map();
     for (const listing of parts) {
       const [table, name, , length] = listing;
       const text = this.keysOf(listing).reduce((sofar, key) => sofar + (pieces.get(key) ?? ''), '');
       if (text.length === length) {
-        const part = new Part(table, text, undefined, () => this.distrust());
-        ledger.setPart(table, name, part);
+        const part = new Partition(table, text, undefined, () => this.distrust());
+        records.setPart(table, name, part);
         this.listings.set(part, listing);
       } else if (!isHistory(name)) isWhole = false;
-      else if (name >= floor) floor = shiftDay(name, 1);
+      else if (name >= floor) floor = addDays(name, 1);
     }
-    return isWhole ? keepingFrom({ ledger, cursor, floor }, floor) : { ledger, cursor: null, floor: LAST_DAY };
+    return isWhole ? keepingFrom({ records, cursor, floor }, floor) : { records, cursor: null, floor: LAST_DAY };
   }
 
   /** What is left stays in use, but no day counts as whole until a pull has replaced it. */
@@ -98,7 +98,7 @@ export class Cache {
   async commit(next: Snapshot, included: string[], today: Day): Promise<void> {
     for (;;) {
       const kept = keepingFrom(next, this.keepFrom(today));
-      const size = listParts(kept.ledger).reduce((sum, { part }) => sum + part.text.length, 0);
+      const size = listParts(kept.records).reduce((sum, { part }) => sum + part.text.length, 0);
       if (size > BUDGET && this.giveUpDays(kept, 1, today)) {
         this.fitsFrom = this.roomFrom;
         continue;
@@ -111,7 +111,7 @@ export class Cache {
       }
     }
     // A screen may have come upon damage while this was being stored.
-    if (listParts(this.snapshot.ledger).some(({ part }) => part.damaged)) this.distrust();
+    if (listParts(this.snapshot.records).some(({ part }) => part.damaged)) this.distrust();
     await this.sweep();
   }
 
@@ -126,17 +126,17 @@ export class Cache {
   private giveUpDays(snapshot: Snapshot, days: number, today: Day): boolean {
     const oldest = oldestDay(snapshot);
     if (!oldest || oldest >= today) return false;
-    this.roomFrom = [this.roomFrom, [shiftDay(oldest, days), today].sort()[0]!].sort()[1]!;
+    this.roomFrom = [this.roomFrom, [addDays(oldest, days), today].sort()[0]!].sort()[1]!;
     return true;
   }
 
   private async write(snapshot: Snapshot, included: string[]): Promise<void> {
     // Not counted up: after a failed read of the manifest, a count would start again and overwrite parts in use.
     const generation = uuid().slice(0, 8);
-    const listings = new Map<Part, Listing>();
-    for (const { table, name, part } of listParts(snapshot.ledger)) {
+    const listings = new Map<Partition, Listing>();
+    for (const { table, name, part } of listParts(snapshot.records)) {
       // A part that a fresh start has brought again is not stored twice, which could push other days out.
-      const old = this.snapshot.ledger.parts[table].get(name);
+      const old = this.snapshot.records.parts[table].get(name);
       const stored = old?.text === part.text ? this.listings.get(old) : undefined;
       const listing: Listing = stored ?? [table, name, generation, part.text.length];
       listings.set(part, listing);
@@ -161,7 +161,7 @@ export class Cache {
 
   /** Removes the parts that the snapshot does not use: replaced, evicted, or left by a commit that was cut short. */
   private async sweep(): Promise<void> {
-    const inUse = new Set(listParts(this.snapshot.ledger).map(({ part }) => part));
+    const inUse = new Set(listParts(this.snapshot.records).map(({ part }) => part));
     for (const part of this.listings.keys()) if (!inUse.has(part)) this.listings.delete(part);
     const kept = new Set([
       `${this.prefix}manifest`,

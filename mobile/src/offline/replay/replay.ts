@@ -10,8 +10,8 @@ import {
   type Rule,
   type Table,
 } from '@dairy/domain';
-import { Draft, type Ledger } from './ledger';
-import { sendable, type PendingWrite } from './queue';
+import { Draft, type RecordSet } from '../store/recordSet';
+import { sendable, type PendingWrite } from '../store/queue';
 
 export type Actor = Pick<Occasion, 'memberId' | 'role'>;
 type Runnable = Pick<PendingWrite, 'id' | 'mutation' | 'targetId' | 'payload' | 'createdAt' | 'basis'>;
@@ -21,40 +21,40 @@ export type Overlay = Change & { writeId: string; makerId?: string };
 
 /** Whether a record that came from the server is ahead of all that the phone knows of it. */
 export function isNewerThanHeld(
-  { ledger, overlays }: { ledger: Ledger; overlays: ReadonlyMap<string, Overlay> },
+  { records, overlays }: { records: RecordSet; overlays: ReadonlyMap<string, Overlay> },
   table: Table,
   { id, rev }: ApiRow,
 ): boolean {
-  const held = ledger.get(table, id);
+  const held = records.get(table, id);
   return held ? 'rev' in held && held.rev < Number(rev) : !overlays.has(id);
 }
 
 /** What the screens show: the server's rows with the queued writes replayed on top. */
-export class View {
-  readonly ledger: Draft;
+export class Replay {
+  readonly records: Draft;
   /** By row id. Deleted rows are here too. */
   readonly overlays: Map<string, Overlay>;
 
-  constructor(base: Ledger, overlays?: ReadonlyMap<string, Overlay>) {
-    this.ledger = new Draft(base);
+  constructor(base: RecordSet, overlays?: ReadonlyMap<string, Overlay>) {
+    this.records = new Draft(base);
     this.overlays = new Map(overlays);
   }
 
   /** Runs a write's rule and applies its changes. `after` names the queued writes that it turned out to build on. */
   async apply(write: Runnable, occasion: Omit<Occasion, 'madeAt'>): Promise<{ outcome: Outcome; after: string[] }> {
-    const { ledger, overlays } = this;
+    const { records, overlays } = this;
     const rule: Rule = writeRoutes[write.mutation].rule;
     if (write.basis && rule.table && isNewerThanHeld(this, rule.table, write.basis))
-      ledger.put(rule.table, fromApi(rule.table, write.basis));
+      records.put(rule.table, fromApi(rule.table, write.basis));
     const after = new Set([overlays.get(write.targetId ?? '')?.writeId]);
     const reader: Reader = {
       async get(table, id) {
         after.add(overlays.get(id)?.makerId);
-        return ledger.get(table, id);
+        return records.get(table, id);
       },
-      find: async (table, where, limit) => ledger.find(table, where, limit),
-      between: async (table, range) => ledger.between(table, range),
-      highest: async (table, field) => ledger.all(table).reduce((most, row) => Math.max(most, Number(row[field])), 0),
+      find: async (table, where, limit) => records.find(table, where, limit),
+      between: async (table, range) => records.between(table, range),
+      highest: async (table, field) => records.all(table).reduce((most, row) => Math.max(most, Number(row[field])), 0),
     };
     const outcome = await runRule(
       rule,
@@ -64,7 +64,7 @@ export class View {
       write.payload,
     );
     for (const change of outcome.ok ? outcome.changes : []) {
-      ledger.put(change.table, change.row, change.isNew);
+      records.put(change.table, change.row, change.isNew);
       overlays.set(change.row.id, {
         ...change,
         writeId: write.id,
@@ -76,8 +76,8 @@ export class View {
 }
 
 /** A write that no longer fits the cache is left out of the view but still sent: only the server can refuse it now. */
-export async function replay(base: Ledger, writes: readonly PendingWrite[], actor: Actor): Promise<View> {
-  const view = new View(base);
+export async function replay(base: RecordSet, writes: readonly PendingWrite[], actor: Actor): Promise<Replay> {
+  const view = new Replay(base);
   const leftOut = new Set<string>();
   for (const write of sendable(writes)) {
     const fits =

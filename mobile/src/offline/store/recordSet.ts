@@ -8,9 +8,9 @@ import {
   type Row,
   type Table,
 } from '@dairy/domain';
-import { Part } from './part';
+import { Partition } from './partition';
 
-export type Parts = ReadonlyMap<string, Part>;
+export type Partitions = ReadonlyMap<string, Partition>;
 
 const WHOLE = 'all';
 const HELD = '+';
@@ -25,19 +25,19 @@ export function isHistory(name: string): boolean {
   return name !== WHOLE && !name.endsWith(HELD);
 }
 
-export function liveRows<T extends Table>(parts: Iterable<Part | undefined>): Row<T>[] {
+export function liveRows<T extends Table>(parts: Iterable<Partition | undefined>): Row<T>[] {
   const rows: unknown[] = [];
   for (const part of parts) for (const row of part?.rows.values() ?? []) if (!row.deleted) rows.push(row);
   return rows as Row<T>[];
 }
 
 /** One business's records as a phone holds them. Once shown it never changes: a `Draft` is the next one, and shares what is untouched. */
-export class Ledger {
-  static readonly empty = new Ledger(
-    Object.fromEntries(TABLE_NAMES.map((table): [Table, Parts] => [table, new Map()])) as Ledger['parts'],
+export class RecordSet {
+  static readonly empty = new RecordSet(
+    Object.fromEntries(TABLE_NAMES.map((table): [Table, Partitions] => [table, new Map()])) as RecordSet['parts'],
   );
 
-  constructor(readonly parts: Record<Table, Parts>) {}
+  constructor(readonly parts: Record<Table, Partitions>) {}
 
   /** Finds the tombstones of undated tables too. */
   get<T extends Table>(table: T, id: string): Row<T> | undefined {
@@ -66,11 +66,11 @@ export class Ledger {
   }
 
   /** While these stay the same objects, the rows of the range are the same. */
-  partsBetween(table: DatedTable, { from, to }: DayRange): Part[] {
+  partsBetween(table: DatedTable, { from, to }: DayRange): Partition[] {
     return [...this.parts[table]].filter(([name]) => name >= from && name <= to + HELD).map(([, part]) => part);
   }
 
-  unsettledParts(table: DatedTable): Part[] {
+  unsettledParts(table: DatedTable): Partition[] {
     return [...this.parts[table]].filter(([name]) => !isHistory(name)).map(([, part]) => part);
   }
 
@@ -101,10 +101,10 @@ export class Ledger {
   }
 }
 
-export class Draft extends Ledger {
-  private readonly own = new Set<Parts | Part>();
+export class Draft extends RecordSet {
+  private readonly own = new Set<Partitions | Partition>();
 
-  constructor(base: Ledger) {
+  constructor(base: RecordSet) {
     super({ ...base.parts });
   }
 
@@ -127,17 +127,17 @@ export class Draft extends Ledger {
     this.partToChange(table, name).put(row);
   }
 
-  setPart(table: Table, name: string, part: Part | undefined): void {
+  setPart(table: Table, name: string, part: Partition | undefined): void {
     if (!this.own.has(this.parts[table])) this.own.add((this.parts[table] = new Map(this.parts[table])));
-    const parts = this.parts[table] as Map<string, Part>;
+    const parts = this.parts[table] as Map<string, Partition>;
     if (part) parts.set(name, part);
     else parts.delete(name);
   }
 
-  private partToChange(table: Table, name: string): Part {
+  private partToChange(table: Table, name: string): Partition {
     const part = this.parts[table].get(name);
     if (part && this.own.has(part)) return part;
-    const copy = new Part(table, undefined, new Map(part?.rows));
+    const copy = new Partition(table, undefined, new Map(part?.rows));
     this.own.add(copy);
     this.setPart(table, name, copy);
     return copy;

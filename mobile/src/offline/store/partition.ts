@@ -8,7 +8,7 @@ function addTo(index: Index, field: string, row: Row): void {
 }
 
 /** The rows that are stored together. Text and rows are each made from the other only when needed, so start-up reads no old day. */
-export class Part {
+export class Partition {
   /** Its text turned out not to be rows. */
   damaged = false;
   private readonly indexes = new Map<string, Index>();

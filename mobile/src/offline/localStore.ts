@@ -12,16 +12,16 @@ import {
 } from '@dairy/domain';
 import { v4 as uuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Cache } from './cache';
+import type { Cache } from './store/cache';
 import { describeWrite } from './describe';
-import { Holdings, type BooksState } from './holdings';
-import { Intake } from './intake';
-import type { KeyValueStore } from './keys';
-import type { PendingWrite } from './queue';
-import type { Status } from './status';
-import { View, type Actor } from './view';
+import { QueueAndCache, type LocalState } from './store/queueAndCache';
+import { ApplyRemote } from './sync/applyRemote';
+import type { KeyValueStore } from './store/keys';
+import type { PendingWrite } from './store/queue';
+import type { Status } from './store/status';
+import { Replay, type Actor } from './replay/replay';
 
-export type { BooksState };
+export type { LocalState };
 
 export interface SaveOptions {
   /** The record to change, for a write with `:id` in its path. */
@@ -63,13 +63,13 @@ const LOST_BASIS: Refused = {
 };
 
 /** One user's records for one business on this phone, and what that user can do to them. */
-export class Books {
-  readonly state: StoreApi<BooksState>;
+export class LocalStore {
+  readonly state: StoreApi<LocalState>;
   readonly status: Status;
   readonly cache: Cache;
-  /** The sender's way in. */
-  readonly intake: Intake;
-  private readonly held: Holdings;
+  /** The syncer's way in. */
+  readonly remote: ApplyRemote;
+  private readonly held: QueueAndCache;
 
   constructor(
     readonly store: KeyValueStore,
@@ -77,11 +77,11 @@ export class Books {
     readonly actor: Actor,
     readonly now: () => Instant,
   ) {
-    this.held = new Holdings(store, scope, actor, now);
+    this.held = new QueueAndCache(store, scope, actor, now);
     this.state = this.held.state;
     this.status = this.held.status;
     this.cache = this.held.cache;
-    this.intake = new Intake(this.held);
+    this.remote = new ApplyRemote(this.held);
   }
 
   get today(): Day {
@@ -90,7 +90,7 @@ export class Books {
 
   /** Reads everything from storage. It throws if the queue cannot be read. */
   load(): Promise<void> {
-    return this.held.inTurn(() => this.held.load());
+    return this.held.exclusively(() => this.held.load());
   }
 
   /** Neither queue nor cache is changed after this resolves. */
@@ -100,7 +100,7 @@ export class Books {
 
   /** Runs the write's rule over the view. If it passes, the write is stored and then shown. */
   save<M extends Mutation>(mutation: M, body: BodyOf<M>, options: SaveOptions = {}): Promise<Saved<M>> {
-    return this.held.inTurn(() => this.saveNow(mutation, body, options)).catch(() => NOT_STORED);
+    return this.held.exclusively(() => this.saveNow(mutation, body, options)).catch(() => NOT_STORED);
   }
 
   private async saveNow<M extends Mutation>(
@@ -109,7 +109,7 @@ export class Books {
     { replaces, targetId, basis, settling }: SaveOptions,
   ): Promise<Saved<M>> {
     const { held } = this;
-    const { ledger, overlays, writes } = this.state.getState();
+    const { records, overlays, writes } = this.state.getState();
     const rule: Rule = writeRoutes[mutation].rule;
     const asked: PendingWrite['payload'] = body;
     const old = replaces ? writes.find(({ id, refusal }) => id === replaces && refusal) : undefined;
@@ -124,30 +124,30 @@ export class Books {
     const createdAt =
       mutation === 'addCollection' && old && old.payload.date === asked.date ? Math.min(old.createdAt, now) : now;
     // A change to a batch moves today's stock, so it must still replay once the batch's day has been evicted.
-    const batch = rule.table === 'batches' && targetId ? ledger.get('batches', targetId) : undefined;
+    const batch = rule.table === 'batches' && targetId ? records.get('batches', targetId) : undefined;
     basis ??= batch && toApi('batches', batch);
     const draft = { id: old?.id ?? uuid(), mutation, targetId, basis, payload: asked, createdAt };
-    const view = new View(ledger, overlays);
+    const view = new Replay(records, overlays);
     const { outcome, after } = await view.apply(draft, { ...this.actor, now, stage: 'first' });
     if (!outcome.ok) return outcome;
     // A form keeps one id, so a second tap on Save comes with the id of the first.
-    if (outcome.changes.some(({ table, row, isNew }) => isNew && row.id === asked.id && ledger.holds(table, row)))
+    if (outcome.changes.some(({ table, row, isNew }) => isNew && row.id === asked.id && records.holds(table, row)))
       return SAVED_ALREADY;
 
     const payload = { ...asked, ...(rule.pin?.(outcome.result, body) as object) };
-    const summary = describeWrite(mutation, payload, outcome.result, view.ledger);
+    const summary = describeWrite(mutation, payload, outcome.result, view.records);
     const write = held.stamp([{ format: 1, ...draft, payload, after, summary }])[0]!;
     if (JSON.stringify(write).length > LARGEST_WRITE) return TOO_LARGE;
     await held.put(write);
     // A fix frees the writes that waited for it, so everything is replayed.
     if (old) await held.show({ writes: held.writesWith([write]) });
-    else this.state.setState({ ledger: view.ledger, overlays: view.overlays, writes: [...writes, write] });
+    else this.state.setState({ records: view.records, overlays: view.overlays, writes: [...writes, write] });
     return { ok: true, result: outcome.result as ResultOf<M> };
   }
 
   /** Queues refused writes again as they are, rescued ones first since the rest may build on them. */
   sendAgain(ids: readonly string[]): Promise<void> {
-    return this.held.inTurn(() => {
+    return this.held.exclusively(() => {
       const chosen = new Set(ids);
       const refused = this.state.getState().writes.filter(({ id, refusal }) => refusal && chosen.has(id));
       refused.sort((a, b) => Number(b.rescued ?? false) - Number(a.rescued ?? false));
@@ -160,7 +160,7 @@ export class Books {
    * dropped, since the server may have it already: it is undone by a later write.
    */
   discard(id: string): Promise<void> {
-    return this.held.inTurn(async () => {
+    return this.held.exclusively(async () => {
       const { writes } = this.state.getState();
       const isRefused = writes.some((write) => write.id === id && write.refusal);
       const waiting = writes.filter(({ refusal }) => !refusal);

@@ -12,10 +12,10 @@ import {
 import type { ServerClient } from '@/src/services/client';
 import type { Clock } from '@/src/services/clock';
 import { CallFailure, TIMEOUT_MS } from '@/src/services/transport';
-import type { Books } from './books';
-import { sendable, type PendingWrite } from './queue';
-import { wasRescuedAlready } from './rescue';
-import { NO_SNAPSHOT, withPage, type Snapshot } from './snapshot';
+import type { LocalStore } from '../localStore';
+import { sendable, type PendingWrite } from '../store/queue';
+import { wasRescuedAlready } from './restoreRecovery';
+import { NO_SNAPSHOT, withPage, type Snapshot } from '../store/snapshot';
 
 const FULL_BATCH = 500;
 const LONGEST_TIMEOUT_MS = 120_000;
@@ -28,7 +28,7 @@ const codeOf = (error: unknown): string | undefined =>
  * Pushes the queue, then pulls. It never pulls while a sent write is unanswered, so every page is known to include
  * exactly the accepted writes. That is what keeps totals from dipping or doubling.
  */
-export class Sender {
+export class Syncer {
   private batchSize = FULL_BATCH;
   private timeoutMs = TIMEOUT_MS;
   /** The server's history as of the last push, until a pull has caught up with it. */
@@ -38,7 +38,7 @@ export class Sender {
   private stopped = false;
 
   constructor(
-    private readonly books: Books,
+    private readonly local: LocalStore,
     private readonly client: ServerClient,
     private readonly clock: Clock,
     private readonly onMembershipChanged: () => void,
@@ -56,7 +56,7 @@ export class Sender {
   }
 
   private async run(): Promise<boolean> {
-    const { status } = this.books;
+    const { status } = this.local;
     status.state.setState({ syncing: true });
     const failure = await this.exchange().then(
       () => undefined,
@@ -81,7 +81,7 @@ export class Sender {
       } catch (error) {
         if (!this.mark || codeOf(error) !== 'history_changed') throw error;
         this.mark = undefined;
-        this.books.intake.forgetAccepted();
+        this.local.remote.forgetAccepted();
         this.askedAgain = true;
       }
     }
@@ -102,7 +102,7 @@ export class Sender {
     /** Writes that the server left for later. They do not hold up the rest. */
     const putOff = new Set<string>();
     while (!this.stopped) {
-      const { writes, accepted } = this.books.state.getState();
+      const { writes, accepted } = this.local.state.getState();
       const unanswered = writes.filter(({ id }) => !accepted.has(id));
       const due = sendable(unanswered);
       const batch = due.filter(({ key }) => !putOff.has(key)).slice(0, this.batchSize);
@@ -117,7 +117,7 @@ export class Sender {
         if (error.status !== 413) throw error;
         if (batch.length > 1) continue;
         if (!error.refused) throw error;
-        await this.books.intake.takeAnswers([], [{ ...batch[0]!, refusal: error.refused }]);
+        await this.local.remote.takeAnswers([], [{ ...batch[0]!, refusal: error.refused }]);
       }
     }
   }
@@ -151,20 +151,20 @@ export class Sender {
       // What it waited for may count as accepted now, and then it can go at once.
       else if (status !== 424 || !write.after.some((id) => accepted.includes(id))) left.push(write);
     });
-    await this.books.intake.takeAnswers(accepted, refused);
+    await this.local.remote.takeAnswers(accepted, refused);
     return left;
   }
 
   /** Pulls one page. True if there is more to pull. */
   private async pull(): Promise<boolean> {
-    const { intake, actor, state } = this.books;
-    const { snapshot, keepFrom } = intake;
+    const { remote, actor, state } = this.local;
+    const { snapshot, keepFrom } = remote;
     const page = await this.fetchPage(snapshot, keepFrom);
     if (page.role !== actor.role) this.onMembershipChanged();
     // The page may have set a wrong clock back, and then other days are wanted.
-    let more = intake.keepFrom < keepFrom;
-    if (!page.restored) more = !(await intake.takePage(snapshot, page)) || page.more || more;
-    else if (intake.roomForRescues > 0) await intake.takeRestored(await this.fetchAll(page, snapshot.floor));
+    let more = remote.keepFrom < keepFrom;
+    if (!page.restored) more = !(await remote.takePage(snapshot, page)) || page.more || more;
+    else if (remote.roomForRescues > 0) await remote.takeRestored(await this.fetchAll(page, snapshot.floor));
     if (state.getState().accepted.size === 0) this.mark = undefined;
     return more;
   }

@@ -15,9 +15,9 @@ import {
 } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
 import { v4 as uuid } from 'uuid';
-import { describeRow } from './describe';
-import type { Ledger } from './ledger';
-import type { NewWrite, PendingWrite } from './queue';
+import { describeRow } from '../describe';
+import type { RecordSet } from '../store/recordSet';
+import type { NewWrite, PendingWrite } from '../store/queue';
 
 /** A cached record, and the refused write that would put it back on the server. */
 export interface Rescue {
@@ -34,7 +34,7 @@ const refusal: Refused = {
 const READING = ['supplierId', 'date', 'shift', 'litres', 'fatPct', 'snfPct', 'rate'] as const;
 
 /** What the cache holds and a restored server lacks, as refused writes in the order in which they can be sent again. */
-export function findLost(cached: Ledger, server: Ledger, role: Role, now: Instant): Rescue[] {
+export function findLost(cached: RecordSet, server: RecordSet, role: Role, now: Instant): Rescue[] {
   const rescue = <T extends Table>(
     table: T,
     row: Row<T>,

@@ -1,7 +1,7 @@
 import type { Collection, Day, DayRange } from '@dairy/domain';
-import type { BooksState } from './books';
-import type { Ledger } from './ledger';
-import { sendable, type PendingWrite } from './queue';
+import type { LocalState } from '../localStore';
+import type { RecordSet } from '../store/recordSet';
+import { sendable, type PendingWrite } from '../store/queue';
 
 /** New entries, and edits, deletes and re-pricings. */
 export interface UnsentCount {
@@ -26,11 +26,15 @@ export interface UnsentScope {
   summed?: boolean;
 }
 
-type Queue = Pick<BooksState, 'writes' | 'accepted' | 'overlays' | 'floor'>;
+type Queue = Pick<LocalState, 'writes' | 'accepted' | 'overlays' | 'floor'>;
 type Place = Partial<Pick<Collection, 'date' | 'supplierId'>>;
 
 /** Where an entry was and where the write puts it. A new entry that is on show is only where it now stands. */
-function placesOf({ mutation, targetId, payload, basis }: PendingWrite, stored: Ledger, shown?: Collection): Place[] {
+function placesOf(
+  { mutation, targetId, payload, basis }: PendingWrite,
+  stored: RecordSet,
+  shown?: Collection,
+): Place[] {
   if (mutation === 'addCollection') return shown?.deleted ? [] : [shown ?? payload];
   const before: Place = (basis as Place | undefined) ?? stored.get('collections', targetId!) ?? shown ?? {};
   return [before, { ...before, ...payload }];
@@ -39,7 +43,7 @@ function placesOf({ mutation, targetId, payload, basis }: PendingWrite, stored: 
 /** `stored` is the cache without the queue on top. */
 export function unsentInRange(
   { writes, accepted, overlays, floor }: Queue,
-  stored: Ledger,
+  stored: RecordSet,
   { range, supplierId, summed }: UnsentScope,
 ): UnsentInRange {
   const none = (): UnsentCount => ({ entries: 0, changes: 0 });

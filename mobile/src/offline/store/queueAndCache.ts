@@ -1,23 +1,23 @@
-import { dayOf, takingTurns, type Day, type Instant } from '@dairy/domain';
+import { dayOf, createMutex, type Day, type Instant } from '@dairy/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { nextKey } from '@/src/services/ids';
 import { Cache } from './cache';
 import type { KeyValueStore } from './keys';
-import type { Ledger } from './ledger';
+import type { RecordSet } from './recordSet';
 import { readQueue, removeWrites, storeWrite, type NewWrite, type PendingWrite, type StoredQueue } from './queue';
 import { NO_SNAPSHOT, type Snapshot } from './snapshot';
 import { Status } from './status';
-import { replay, type Actor, type Overlay } from './view';
+import { replay, type Actor, type Overlay } from '../replay/replay';
 
-export interface BooksState extends StoredQueue, Snapshot {
+export interface LocalState extends StoredQueue, Snapshot {
   /** The cache with the queue replayed on top. */
-  ledger: Ledger;
+  records: RecordSet;
   overlays: ReadonlyMap<string, Overlay>;
   /** Writes that the server has accepted. They stay queued and replayed until a pull brings them into the cache. */
   accepted: ReadonlySet<string>;
 }
 
-export function countQueue({ writes, unreadable, accepted }: BooksState): { waiting: number; needAttention: number } {
+export function countQueue({ writes, unreadable, accepted }: LocalState): { waiting: number; needAttention: number } {
   const refused = writes.filter(({ refusal }) => refusal).length;
   return { waiting: writes.length - refused - accepted.size, needAttention: refused + unreadable.length };
 }
@@ -25,9 +25,9 @@ export function countQueue({ writes, unreadable, accepted }: BooksState): { wait
 /** In characters. A queue of this size may be what has filled the phone. */
 const LARGE_QUEUE = 1_000_000;
 
-/** Keeps the stored queue, the stored cache and the state that screens see in step. Change them only `inTurn`. */
-export class Holdings {
-  readonly state: StoreApi<BooksState> = createStore<BooksState>(() => ({
+/** Keeps the stored queue, the stored cache and the state that screens see in step. Change them only `exclusively`. */
+export class QueueAndCache {
+  readonly state: StoreApi<LocalState> = createStore<LocalState>(() => ({
     ...NO_SNAPSHOT,
     writes: [],
     unreadable: [],
@@ -36,7 +36,7 @@ export class Holdings {
   }));
   readonly status: Status;
   readonly cache: Cache;
-  private readonly turns = takingTurns();
+  private readonly turns = createMutex();
   private closed = false;
 
   constructor(
@@ -54,8 +54,8 @@ export class Holdings {
   }
 
   /** One change to storage at a time. */
-  inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    return this.turns(() => (this.closed ? Promise.reject(new Error('These books are closed.')) : job()));
+  exclusively<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.turns(() => (this.closed ? Promise.reject(new Error('This store is closed.')) : job()));
   }
 
   close(): Promise<void> {
@@ -141,14 +141,14 @@ export class Holdings {
   }
 
   /** Publishes cache and queue in one step, so that no screen sees one without the other. */
-  async show(changes: Partial<BooksState> = {}): Promise<void> {
+  async show(changes: Partial<LocalState> = {}): Promise<void> {
     const { snapshot } = this.cache;
     const writes = changes.writes ?? this.state.getState().writes;
-    const { ledger, overlays } = await replay(snapshot.ledger, writes, this.actor);
-    this.state.setState({ ...changes, ...snapshot, ledger, overlays });
+    const { records, overlays } = await replay(snapshot.records, writes, this.actor);
+    this.state.setState({ ...changes, ...snapshot, records, overlays });
   }
 
   private showSoon(): void {
-    this.inTurn(() => this.show()).catch(() => undefined);
+    this.exclusively(() => this.show()).catch(() => undefined);
   }
 }

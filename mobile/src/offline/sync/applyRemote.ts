@@ -1,16 +1,16 @@
 import { showSupplier, type Day, type PullReply } from '@dairy/domain';
-import type { Holdings } from './holdings';
-import { Draft } from './ledger';
-import type { PendingWrite } from './queue';
-import { findLost, rescueName } from './rescue';
-import { withPage, type Snapshot } from './snapshot';
+import type { QueueAndCache } from '../store/queueAndCache';
+import { Draft } from '../store/recordSet';
+import type { PendingWrite } from '../store/queue';
+import { findLost, rescueName } from './restoreRecovery';
+import { withPage, type Snapshot } from '../store/snapshot';
 
 /** Rescued writes take five times their room in the cache, so a long gap is offered back in parts. */
 const MOST_RESCUED = 1500;
 
 /** Takes what the server says into the queue and the cache. */
-export class Intake {
-  constructor(private readonly held: Holdings) {}
+export class ApplyRemote {
+  constructor(private readonly held: QueueAndCache) {}
 
   /** What the cache holds. */
   get snapshot(): Snapshot {
@@ -29,7 +29,7 @@ export class Intake {
 
   takeAnswers(acceptedIds: readonly string[], refused: readonly PendingWrite[]): Promise<void> {
     const { held } = this;
-    return held.inTurn(async () => {
+    return held.exclusively(async () => {
       const accepted = new Set([...held.state.getState().accepted, ...acceptedIds]);
       if (refused.length === 0) return held.state.setState({ accepted });
       try {
@@ -51,7 +51,7 @@ export class Intake {
    * has changed meanwhile.
    */
   takePage(since: Snapshot, page: PullReply): Promise<boolean> {
-    return this.held.inTurn(async () => {
+    return this.held.exclusively(async () => {
       const next = withPage(this.snapshot, page);
       // Read only now, since applying the page can find damage.
       const { cursor, floor } = this.snapshot;
@@ -65,11 +65,11 @@ export class Intake {
   /** Moves what a restored server lacks to "Needs attention". The cache is replaced only once that is stored. */
   takeRestored(server: Snapshot): Promise<void> {
     const { held } = this;
-    return held.inTurn(async () => {
-      const { ledger: cached, cursor } = this.snapshot;
+    return held.exclusively(async () => {
+      const { records: cached, cursor } = this.snapshot;
       const { writes } = held.state.getState();
       const queued = new Set(writes.filter(({ rescued }) => rescued).map(rescueName));
-      const lost = findLost(cached, server.ledger, held.actor.role, held.now()).filter(
+      const lost = findLost(cached, server.records, held.actor.role, held.now()).filter(
         ({ write }) => !queued.has(rescueName(write)),
       );
       const offered = lost.splice(0, this.roomForRescues);
@@ -77,16 +77,16 @@ export class Intake {
       if (lost.length === 0) return this.commit(server);
 
       // The rest stay in the cache under the old cursor, so the next pull finds them lost again.
-      const ledger = new Draft(server.ledger);
-      for (const { table, row } of lost) ledger.put(table, row);
-      return this.commit({ ...server, ledger, cursor });
+      const records = new Draft(server.records);
+      for (const { table, row } of lost) records.put(table, row);
+      return this.commit({ ...server, records, cursor });
     });
   }
 
   private async commit(next: Snapshot): Promise<void> {
     const { writes, accepted } = this.held.state.getState();
     for (const { id, mutation, payload } of writes) {
-      const supplier = mutation === 'addSupplier' && accepted.has(id) && next.ledger.get('suppliers', `${payload.id}`);
+      const supplier = mutation === 'addSupplier' && accepted.has(id) && next.records.get('suppliers', `${payload.id}`);
       if (!supplier || supplier.deleted || supplier.number === payload.number) continue;
       if (writes.some((edit) => edit.targetId === supplier.id && edit.payload.number === supplier.number)) continue;
       await this.held.status.notify(

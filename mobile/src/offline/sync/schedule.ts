@@ -1,5 +1,5 @@
-import type { Books } from './books';
-import type { Sender } from './sender';
+import type { LocalStore } from '../localStore';
+import type { Syncer } from './syncer';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
@@ -17,10 +17,10 @@ export interface SyncSchedule {
   stop(): void;
 }
 
-/** Decides when the sender runs: after each save, on waking, by the poll, and with backoff after a failure. */
+/** Decides when the syncer runs: after each save, on waking, by the poll, and with backoff after a failure. */
 export function scheduleSync(
-  books: Books,
-  sender: Pick<Sender, 'sync'>,
+  local: LocalStore,
+  syncer: Pick<Syncer, 'sync'>,
   { onWake, isForeground }: Wakers,
 ): SyncSchedule {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -37,7 +37,7 @@ export function scheduleSync(
   async function run(): Promise<boolean> {
     clearTimeout(timer);
     const turn = ++latest;
-    const wentThrough = await sender.sync();
+    const wentThrough = await syncer.sync();
     // Calls that shared one sync back off once.
     if (turn !== latest) return wentThrough;
     retryMs = wentThrough ? 0 : Math.min(retryMs * 2 || FIRST_RETRY_MS, LONGEST_RETRY_MS);
@@ -50,7 +50,7 @@ export function scheduleSync(
     return run();
   };
   const stopWaking = onWake(syncNow);
-  const stopWatching = books.state.subscribe((state, before) => {
+  const stopWatching = local.state.subscribe((state, before) => {
     const isNewWrite = (state.writes.at(-1)?.order ?? 0) > (before.writes.at(-1)?.order ?? 0);
     // During backoff a save waits its turn: with no signal, trying again for each farmer only slows the form.
     if (retryMs > 0 || !(isNewWrite || (before.cursor && !state.cursor))) return;

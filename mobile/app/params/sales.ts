@@ -1,0 +1,30 @@
+import type { ApiRow } from '@dairy/domain';
+import type { Fixing, FormTarget } from '@/src/hooks/useWriteForm';
+
+export type SalesParams = {
+  DashboardHome: undefined;
+  Alerts: undefined;
+  SalesHome: undefined;
+  OrderForm: (FormTarget & { customerId?: string }) | undefined;
+  /** `basis` is the order itself, where it is older than the cache. */
+  OrderDetail: { orderId: string; basis?: ApiRow };
+  SaleForm: FormTarget;
+  StandingOrders: Fixing | undefined;
+  StockHome: { lowOnly?: boolean } | undefined;
+  ProductDetail: { productId: string };
+  ProductForm: (FormTarget & { name?: string }) | undefined;
+  StockForm: (Fixing & { productId?: string }) | undefined;
+  CustomerList: undefined;
+  CustomerDetail: { customerId: string };
+  CustomerForm: (FormTarget & { name?: string }) | undefined;
+  Deliveries: undefined;
+  MyRoute: undefined;
+  FailedStopForm: FormTarget;
+  Production: undefined;
+  BatchForm: FormTarget | undefined;
+  Finance: undefined;
+  Owed: { customerId: string };
+  IncomeForm: FormTarget | undefined;
+  Prices: undefined;
+  PriceForm: (Fixing & { productId?: string; from?: string }) | undefined;
+};

@@ -1,0 +1,46 @@
+import { LAST_DAY, addDays, TABLE_NAMES, unpackRows, type Day, type PullReply, type Table } from '@dairy/domain';
+import { Draft, isHistory, RecordSet } from './recordSet';
+import type { Partition } from './partition';
+
+/** The server's rows as they stood at one cursor. */
+export interface Snapshot {
+  records: RecordSet;
+  /** Null until the first pull, and after damage. */
+  cursor: string | null;
+  /** Every record dated from here on is held. Of older days, only unsettled records are. */
+  floor: Day;
+}
+
+export const NO_SNAPSHOT: Snapshot = { records: RecordSet.empty, cursor: null, floor: LAST_DAY };
+
+export function listParts(records: RecordSet): { table: Table; name: string; part: Partition }[] {
+  return TABLE_NAMES.flatMap((table) => [...records.parts[table]].map(([name, part]) => ({ table, name, part })));
+}
+
+export function withPage(snapshot: Snapshot, page: PullReply): Snapshot {
+  const records = new Draft(page.replace ? RecordSet.empty : snapshot.records);
+  for (const table of TABLE_NAMES) {
+    const packed = page.tables[table];
+    for (const row of packed ? unpackRows(table, packed) : []) records.put(table, row, page.replace);
+  }
+  return { records, cursor: page.cursor, floor: page.floor };
+}
+
+/** Drops settled history from before `keep`, and any that lies under the floor, since such a day is not whole. */
+export function keepingFrom(snapshot: Snapshot, keep: Day): Snapshot {
+  const records = new Draft(snapshot.records);
+  let { floor } = snapshot;
+  for (const { table, name } of listParts(snapshot.records)) {
+    if (!isHistory(name) || (name >= keep && name >= snapshot.floor)) continue;
+    records.setPart(table, name, undefined);
+    if (name >= floor) floor = addDays(name, 1);
+  }
+  return { ...snapshot, records, floor };
+}
+
+export function oldestDay({ records }: Snapshot): Day | undefined {
+  return listParts(records)
+    .map(({ name }) => name)
+    .filter(isHistory)
+    .sort()[0];
+}
