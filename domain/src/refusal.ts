@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { phraseOf } from './fields';
+import { upToFirstFault } from './firstFault';
 import { ENGLISH, inLanguage, msg, phrase, t, type Phrase } from './language/translate';
 import type { Row, Table } from './tables';
 import { toApi, type ApiRow } from './wire';
@@ -68,7 +69,7 @@ export function notFound(table: Table, field?: string): Refusal {
 
 /** Parses `input`, or refuses it and names the first field at fault. */
 export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-  const { success, data, error } = schema.safeParse(input);
+  const { success, data, error } = schema.safeParse(upToFirstFault(schema, input));
   if (success) return data;
   const issue = error.issues[0]!;
   throw brokenRule('bad_value', phraseOf(issue), issue.path.join('.'));

@@ -111,7 +111,10 @@ export const editOrder = defineRule({
 const standingInput = z.object({
   date: dayField,
   /** Without this, every customer's standing order as the server has it. */
-  orders: z.array(details.omit({ date: true })).optional(),
+  orders: z
+    .array(details.omit({ date: true }))
+    .max(10_000, msg('One day can have at most 10,000 standing orders.'))
+    .optional(),
 });
 
 export interface StandingOrdersMade {
