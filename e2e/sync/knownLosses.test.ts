@@ -90,7 +90,7 @@ describe('ways in which field apps have lost or doubled data', () => {
     expect((await dairy.rows('collections')).map(({ id }) => id)).toEqual([other.id]);
     expect(phone.state.writes).toMatchObject([
       { mutation: 'addSupplier', refusal: { status: 409 } },
-      { mutation: 'addCollection', summary: expect.stringContaining('Ramesh') },
+      { mutation: 'addCollection', outline: { names: { [supplier.id]: { name: 'Ramesh' } } } },
     ]);
     expect(refusalCodes(phone)).toEqual(['already_exists']);
   });

@@ -1,7 +1,7 @@
 import { dayOf } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
-import { queueAsText } from '@/src/offline/describe';
+import { queueAsText } from '@/app/more/sync/words';
 import { readLeftBehind } from '@/src/offline/store/queue';
 import { WRONG_CLOCK_MS } from '@/src/services/clock';
 import { clear, holdingReplies, offline, on, refusing } from './support/network';

@@ -37,7 +37,7 @@ describe('a refused write', () => {
     expect(phone.needingAttention).toMatchObject([
       {
         payload: { litres: '10' },
-        summary: expect.stringContaining('₹420.00'),
+        outline: { result: { amount: 42000 } },
         refusal: { status: 409, current: { litres: '7.00', enteredBy: dairy.owner.memberId } },
       },
     ]);

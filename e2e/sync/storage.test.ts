@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { queueAsText } from '@/src/offline/describe';
+import { queueAsText } from '@/app/more/sync/words';
 import { checkAgreement } from './simulation/agreement';
 import { clear, offline } from './support/network';
 import { Phone } from './support/phone';

@@ -11,7 +11,6 @@ import {
   type Table,
 } from '@dairy/domain';
 import type { LocalStore, LocalState } from './localStore';
-import { describeRow } from './describe';
 import type { RecordSet } from './store/recordSet';
 import type { PendingWrite } from './store/queue';
 
@@ -22,8 +21,8 @@ export interface Conflict {
   later: PendingWrite[];
   table: Table;
   theirs: ApiRow;
-  myValues: string;
-  theirValues: string;
+  last: PendingWrite;
+  row: Row;
   /** Who made or last changed theirs, where the record says. */
   author?: string;
   /** The user's last word was to delete their record. */
@@ -79,8 +78,8 @@ export function findConflict(
     later,
     table,
     theirs,
-    myValues: last.summary,
-    theirValues: describeRow(table, row, records),
+    last,
+    row,
     author: authorOf(row, records),
     deletes,
     mine: hasMine ? { mutation, body: { ...(deletes ? {} : values), ifRev: theirs.rev } } : undefined,

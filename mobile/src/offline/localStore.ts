@@ -13,7 +13,7 @@ import {
 import { v4 as uuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Cache } from './store/cache';
-import { describeWrite } from './describe';
+import { outlineOf } from './store/outline';
 import { QueueAndCache, type LocalState } from './store/queueAndCache';
 import { ApplyRemote } from './sync/applyRemote';
 import type { KeyValueStore } from './store/keys';
@@ -135,8 +135,8 @@ export class LocalStore {
       return SAVED_ALREADY;
 
     const payload = { ...asked, ...(rule.pin?.(outcome.result, body) as object) };
-    const summary = describeWrite(mutation, payload, outcome.result, view.records);
-    const write = held.stamp([{ format: 1, ...draft, payload, after, summary }])[0]!;
+    const outline = outlineOf(mutation, payload, outcome.result, view.records);
+    const write = held.stamp([{ format: 1, ...draft, payload, after, outline }])[0]!;
     if (JSON.stringify(write).length > LARGEST_WRITE) return TOO_LARGE;
     await held.put(write);
     // A fix frees the writes that waited for it, so everything is replayed.

@@ -4,21 +4,20 @@ import { Split, Txt } from '@/components';
 import { corner, space } from '@/constants/tokens';
 import type { Conflict } from '@/src/offline/conflicts';
 import { usePalette } from '@/src/theme';
+import type { Described } from './words';
 
-/** What both versions begin with, such as the supplier and the shift. The last two parts are always compared. */
-export function sharedParts({ myValues, theirValues }: Conflict): string[] {
-  const mine = myValues.split(' · ').slice(0, -2);
-  const theirs = theirValues.split(' · ').slice(0, -2);
-  const firstDifference = mine.findIndex((part, index) => part !== theirs[index]);
-  return firstDifference < 0 ? mine : mine.slice(0, firstDifference);
+/** What both versions begin with, such as the supplier and the shift. The last two groups are always compared. */
+export function sharedParts(mine: Described, theirs: Described): Described {
+  const start = mine.slice(0, -2);
+  const firstDifference = start.findIndex((group, index) => String(group) !== String(theirs[index]));
+  return firstDifference < 0 ? start : start.slice(0, firstDifference);
 }
 
 /** Both versions next to each other, with the differences in bold. */
-export function ConflictSides({ conflict }: { conflict: Conflict }): ReactNode {
-  const skip = sharedParts(conflict).length;
-  const linesOf = (values: string): string[] => values.split(' · ').slice(skip).join(', ').split(', ');
-  const theirs = linesOf(conflict.theirValues);
-  const mine = conflict.deletes ? ['Deleted'] : linesOf(conflict.myValues);
+export function ConflictSides({ conflict, sides }: { conflict: Conflict; sides: [Described, Described] }): ReactNode {
+  const skip = sharedParts(...sides).length;
+  const theirs = sides[1].slice(skip).flat();
+  const mine = conflict.deletes ? ['Deleted'] : sides[0].slice(skip).flat();
   return (
     <Split>
       <Side testID="mine" heading="Yours" lines={mine} others={theirs} />

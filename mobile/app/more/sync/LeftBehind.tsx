@@ -5,8 +5,8 @@ import { Button, IconButton, Notice, Page, RowList } from '@/components';
 import { confirm, toast } from '@/src/dialogs';
 import { explainFailure } from '@/src/hooks/useForm';
 import { useLeftBehind, type LeftBehind as Found } from '@/src/hooks/useLeftBehind';
-import { queueAsText } from '@/src/offline/describe';
 import { offerText } from '@/src/sharing';
+import { queueAsText } from './words';
 import { UnreadableCard, WriteCard } from './WriteCard';
 
 export function LeftBehindNotice({ left: { queue, failed } }: { left: Found }): ReactNode {

@@ -8,7 +8,7 @@ import { useWork } from '@/src/hooks/useSession';
 import { findConflict, isLostInRestore, keepTheirs, maySendAgain, preferMine } from '@/src/offline/conflicts';
 import type { PendingWrite, UnreadableWrite } from '@/src/offline/store/queue';
 import { ConflictSides, sharedParts } from './ConflictSides';
-import { fixScreens } from './fixScreens';
+import { asText, describeRow, describeWrite, WRITE_WORDS } from './words';
 import { UnreadableCard, WriteCard } from './WriteCard';
 
 export function toastFailure(failure: unknown): void {
@@ -29,14 +29,16 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
   const { local } = useWork();
   const state = useLocal((all) => all);
   const conflict = findConflict(write, state);
-  const form = fixScreens[write.mutation];
+  const form = WRITE_WORDS[write.mutation].fix;
 
   if (conflict) {
+    const mine = describeWrite(conflict.last);
+    const theirs = describeRow(conflict.table, conflict.row, state.records);
     const takeMine = async (): Promise<void> =>
       toast((await preferMine(local, conflict))?.message ?? 'Yours will replace theirs.');
     return (
-      <WriteCard write={write} values={sharedParts(conflict).join(' · ')} note={conflict.caution}>
-        <ConflictSides conflict={conflict} />
+      <WriteCard write={write} values={asText(sharedParts(mine, theirs))} note={conflict.caution}>
+        <ConflictSides conflict={conflict} sides={[mine, theirs]} />
         <Split minWidth={140}>
           {conflict.mine && (
             <Button
@@ -48,7 +50,7 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
           <Button
             variant="outline"
             label="Keep theirs"
-            onPress={() => discardOnceSure(conflict.myValues, () => keepTheirs(local, conflict))}
+            onPress={() => discardOnceSure(asText(mine), () => keepTheirs(local, conflict))}
           />
         </Split>
       </WriteCard>
@@ -74,7 +76,7 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
         <Button
           variant="outline"
           label="Discard"
-          onPress={() => discardOnceSure(write.summary, () => local.discard(write.id))}
+          onPress={() => discardOnceSure(asText(describeWrite(write)), () => local.discard(write.id))}
         />
       </Split>
     </WriteCard>

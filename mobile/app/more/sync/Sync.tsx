@@ -6,11 +6,11 @@ import { useLocal } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import type { LocalState } from '@/src/offline/localStore';
 import { isLostInRestore } from '@/src/offline/conflicts';
-import { queueAsText } from '@/src/offline/describe';
 import { sendable, type PendingWrite, type UnreadableWrite } from '@/src/offline/store/queue';
 import { offerText } from '@/src/sharing';
 import { RefusedRow, toastFailure, UnreadableRow } from './RefusedRow';
 import { SyncState, useQueueLine } from './SyncState';
+import { queueAsText } from './words';
 import { WaitingRow } from './WaitingRow';
 
 type Line =

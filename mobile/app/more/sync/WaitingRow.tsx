@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { confirm, IconButton } from '@/components';
 import { useLocal, useSyncStatus } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
-import { describeRow } from '@/src/offline/describe';
 import type { PendingWrite } from '@/src/offline/store/queue';
 import { useWork } from '@/src/hooks/useSession';
+import { asText, describeRow } from './words';
 import { WriteCard } from './WriteCard';
 
 export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean }): ReactNode {
@@ -20,7 +20,7 @@ export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean
   /** The server may have the entry already, so it is deleted by a later write and never just dropped. */
   async function undo(): Promise<void> {
     if (!entry) return;
-    const message = `${describeRow('collections', entry, local.state.getState().records)}\n\nIt leaves the totals now, and is deleted on the server at the next sync.`;
+    const message = `${asText(describeRow('collections', entry, local.state.getState().records))}\n\nIt leaves the totals now, and is deleted on the server at the next sync.`;
     if (await confirm({ title: 'Undo this entry?', message, confirmLabel: 'Undo', danger: true }))
       await save('deleteCollection', { ifRev: entry.rev }, { targetId: entry.id });
   }

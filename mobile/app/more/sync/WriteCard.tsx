@@ -1,24 +1,10 @@
-import { reasonOf, showInstant, writeRoutes, type Table } from '@dairy/domain';
+import { reasonOf, showInstant, t, writeRoutes } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Avatar, Column, Inline, Txt, type IconName } from '@/components';
 import { space } from '@/constants/tokens';
-import { WRITE_TITLES } from '@/src/offline/describe';
 import type { PendingWrite, UnreadableWrite } from '@/src/offline/store/queue';
 import { usePalette } from '@/src/theme';
-
-const TABLE_ICONS: Partial<Record<Table, IconName>> = {
-  collections: 'water-outline',
-  suppliers: 'cow',
-  rateCards: 'tag-outline',
-  prices: 'tag-outline',
-  customers: 'account-outline',
-  products: 'package-variant',
-  movements: 'package-variant',
-  batches: 'factory',
-  orders: 'cart-outline',
-  assignments: 'truck-outline',
-  income: 'wallet-outline',
-};
+import { asText, describeWrite, iconOf, WRITE_WORDS } from './words';
 
 interface CardProps {
   icon: IconName;
@@ -59,20 +45,14 @@ function Card({ icon, title, values, note, reason, trailing, children }: CardPro
   );
 }
 
-/** The supplier, then the shift, the reading and the amount, each on a line. */
-function entryLines(summary: string): string {
-  const parts = summary.split(' · ');
-  return [parts.slice(0, -3).join(' · '), ...parts.slice(-3)].filter(Boolean).join('\n');
-}
-
 /** A queued write with its values. */
 export function WriteCard({ write, note, ...rest }: Partial<CardProps> & { write: PendingWrite }): ReactNode {
   const { table } = writeRoutes[write.mutation].rule;
   return (
     <Card
-      icon={(table && TABLE_ICONS[table]) ?? 'text-box-multiple-outline'}
-      title={WRITE_TITLES[write.mutation]}
-      values={table === 'collections' ? entryLines(write.summary) : write.summary}
+      icon={iconOf(table)}
+      title={t(WRITE_WORDS[write.mutation].title)}
+      values={asText(describeWrite(write), table === 'collections' ? '\n' : undefined)}
       note={[`Saved ${showInstant(write.createdAt)}`, note].filter(Boolean).join('\n')}
       reason={reasonOf(write.refusal?.error)}
       {...rest}

@@ -1,6 +1,7 @@
 import { errorReply, writeRoutes, type ApiRow, type Mutation } from '@dairy/domain';
 import { z } from 'zod';
 import { keysWhere, parseStored, QUEUE, userScope, type KeyValueStore } from './keys';
+import { outline } from './outline';
 
 const pendingWrite = z.object({
   format: z.literal(1),
@@ -16,8 +17,9 @@ const pendingWrite = z.object({
   createdAt: z.number(),
   /** The ids of the queued writes that this one builds on. */
   after: z.array(z.string()),
-  /** Its values in words, readable without the cache. */
-  summary: z.string(),
+  outline: outline.optional(),
+  /** In place of the outline, the first release stored English words. */
+  summary: z.string().optional(),
   /** The version of the target that the user saw, where the cache may not hold it. */
   basis: (z.looseObject({ id: z.string() }) as z.ZodType<ApiRow>).optional(),
   /** The phone's count of failed syncs when this was saved. Attempts are the failures since. */

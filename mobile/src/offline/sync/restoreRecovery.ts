@@ -15,7 +15,7 @@ import {
 } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
 import { v4 as uuid } from 'uuid';
-import { describeRow } from '../describe';
+import { outlineOf } from '../store/outline';
 import type { RecordSet } from '../store/recordSet';
 import type { NewWrite, PendingWrite } from '../store/queue';
 
@@ -42,8 +42,8 @@ export function findLost(cached: RecordSet, server: RecordSet, role: Role, now: 
     payload: NewWrite['payload'],
     more: Partial<NewWrite> = {},
   ): Rescue => {
-    const summary = describeRow(table, row, cached);
-    const write = { id: uuid(), mutation, payload, summary, createdAt: now, after: [], refusal, rescued: true };
+    const outline = outlineOf(mutation, payload, row, cached);
+    const write = { id: uuid(), mutation, payload, outline, createdAt: now, after: [], refusal, rescued: true };
     return { table, row: row as unknown as Row, write: { format: 1, ...write, ...more } };
   };
   const lacks = (table: Table, id: string): boolean => !server.get(table, id);

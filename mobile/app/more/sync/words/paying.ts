@@ -1,0 +1,5 @@
+import type { AreaRows, AreaWrites } from './kinds';
+
+export const payingWrites = {} satisfies AreaWrites;
+
+export const payingRows: AreaRows = {};

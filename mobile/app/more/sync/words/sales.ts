@@ -1,0 +1,104 @@
+import { msg, showDay, showMoney, showQuantity, t, type Order } from '@dairy/domain';
+import type { Names } from '@/src/hooks/queuedWrites';
+import { productAmount, type AreaRows, type AreaWrites, type Facts } from './kinds';
+
+export const salesWrites = {
+  addCustomer: { title: msg('New customer'), fix: 'CustomerForm' },
+  editCustomer: { title: msg('Customer changed'), fix: 'CustomerForm' },
+  deleteCustomer: { title: msg('Customer deleted') },
+  addProduct: { title: msg('New product'), fix: 'ProductForm' },
+  editProduct: { title: msg('Product changed'), fix: 'ProductForm' },
+  deleteProduct: { title: msg('Product deleted') },
+  addPrice: { title: msg('New price'), fix: 'PriceForm' },
+  adjustStock: { title: msg('Stock adjusted'), fix: 'StockForm' },
+  addBatch: { title: msg('New batch'), fix: 'BatchForm' },
+  editBatch: { title: msg('Batch edited'), fix: 'BatchForm' },
+  deleteBatch: { title: msg('Batch deleted') },
+  addOrder: { title: msg('New order'), fix: 'OrderForm' },
+  editOrder: { title: msg('Order edited'), fix: 'OrderForm' },
+  addStandingOrders: {
+    title: msg('Standing orders'),
+    fix: 'StandingOrders',
+    facts: ({ date, orders }: { date: string; orders: number }) => [
+      showDay(date),
+      t('{{count}} orders', { count: orders, one: '{{count}} order' }),
+    ],
+  },
+  assignOrder: { title: msg('Delivery assigned') },
+  recordSale: { title: msg('Sale recorded'), fix: 'SaleForm' },
+  cancelOrder: { title: msg('Order cancelled') },
+  closeStop: { title: msg('Stop closed') },
+  addIncome: { title: msg('Other income'), fix: 'IncomeForm' },
+  editIncome: { title: msg('Income edited'), fix: 'IncomeForm' },
+  deleteIncome: { title: msg('Income deleted') },
+} satisfies AreaWrites;
+
+const PAYMENTS = { cash: msg('Cash'), upi: msg('UPI'), credit: msg('Credit') };
+const OUTCOMES = { delivered: msg('Delivered'), failed: msg('Failed') };
+
+export function orderFacts(order: Pick<Order, 'customerId' | 'date' | 'lines' | 'total'>, names: Names): Facts {
+  return [
+    names.get('customers', order.customerId)?.name,
+    showDay(order.date),
+    order.lines.map((line) => productAmount(names, line)),
+    showMoney(order.total),
+  ];
+}
+
+export const salesRows: AreaRows = {
+  customers: {
+    icon: 'account-outline',
+    facts: ({ name, phone, address, standingOrder }, names) => [
+      name,
+      phone,
+      address,
+      standingOrder.map((line) => productAmount(names, line)),
+    ],
+  },
+  products: {
+    icon: 'package-variant',
+    facts: ({ name, lowStockThreshold, unit, active }) => [
+      name,
+      t('low at {{quantity}}', { quantity: showQuantity(lowStockThreshold, unit) }),
+      !active && t('Inactive'),
+    ],
+  },
+  prices: {
+    icon: 'tag-outline',
+    facts: ({ productId, price, effectiveFrom }, names) => [
+      names.get('products', productId)?.name,
+      t('{{price}} from {{date, day}}', { price: showMoney(price), date: effectiveFrom }),
+    ],
+  },
+  movements: {
+    icon: 'package-variant',
+    facts: ({ productId, change, reason }, names) => [productAmount(names, { productId, qty: change }), reason],
+  },
+  batches: {
+    icon: 'factory',
+    facts: ({ date, productId, qtyProduced, milkLitresUsed, note }, names) => [
+      showDay(date),
+      t('{{made}} from {{litres}}', {
+        made: productAmount(names, { productId, qty: qtyProduced }),
+        litres: showQuantity(milkLitresUsed),
+      }),
+      note,
+    ],
+  },
+  orders: {
+    icon: 'cart-outline',
+    facts: (order, names) => [...orderFacts(order, names), order.payMethod && t(PAYMENTS[order.payMethod])],
+  },
+  assignments: {
+    icon: 'truck-outline',
+    facts({ orderId, outcome, memberId, reason }, names) {
+      const order = names.get('orders', orderId);
+      return [
+        ...(order ? orderFacts(order, names) : []),
+        outcome === 'pending' ? names.get('members', memberId)?.name : t(OUTCOMES[outcome]),
+        reason,
+      ];
+    },
+  },
+  income: { icon: 'wallet-outline', facts: ({ date, amount, note }) => [showDay(date), showMoney(amount), note] },
+};

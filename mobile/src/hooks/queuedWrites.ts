@@ -1,0 +1,3 @@
+// What screens may know of a queued write. There is no React here, so the words for writes run on Node too.
+export { readOutline, type Names } from '@/src/offline/store/outline';
+export type { PendingWrite, StoredQueue, UnreadableWrite } from '@/src/offline/store/queue';
