@@ -12,7 +12,7 @@ const showSpan = (steps: readonly Percent[]): string =>
   [...new Set([steps[0]!, steps.at(-1)!])].map((step) => toFixed(step, 1)).join('–');
 
 /** `Fat 3.0–7.0, SNF 8.0–9.5` */
-export function showChartSpan({ fat, snf }: RateChart): string {
+export function showChartSpan({ fat, snf = [0] }: RateChart): string {
   return `Fat ${showSpan(fat)}, SNF ${showSpan(snf)}`;
 }
 

@@ -1,14 +1,22 @@
 import memoize from 'lodash/memoize';
 import type { Day } from './dates';
-import { amountFor, scale, showMoney, showPercent, type Paise, type Percent } from './numbers';
+import { msg, phrase, type Phrase } from './language/translate';
+import { amountFor, scale, showMoney, showPercent, showTyped, type Paise, type Percent } from './numbers';
 import { inEffect } from './schedule';
-import type { Collection, MilkType, RateCard } from './tables';
+import type { Collection, MilkType, RateCard, RateChart } from './tables';
 
 export const HIGHEST_RATE: Paise = 99_999;
 
 export type RateTerms = Pick<RateCard, 'baseRate' | 'baseFat' | 'perFatPoint' | 'baseSnf' | 'perSnfPoint' | 'chart'>;
 /** A rate, or the reason that there is none. */
-export type Quote = { rate: Paise; problem?: undefined } | { rate?: undefined; problem: string };
+export type Quote = { rate: Paise; problem?: undefined } | { rate?: undefined; problem: Phrase };
+
+/** What was measured. `clr` is a corrected lactometer reading, in tenths. */
+export interface MilkTest {
+  fatPct: Percent;
+  snfPct?: Percent | null;
+  clr?: Percent | null;
+}
 
 /** The row or column at or just below a reading, or -1 outside the chart. */
 function stepAt(steps: readonly Percent[], reading: Percent): number {
@@ -17,30 +25,56 @@ function stepAt(steps: readonly Percent[], reading: Percent): number {
   return steps[steps.length - 1] === reading ? steps.length - 1 : -1;
 }
 
-export function quoteRate(card: RateTerms | undefined, fat: Percent, snf: Percent): Quote {
-  if (!card) return { problem: 'No milk rate is set for this milk type and date. Type a rate.' };
-  if (card.chart) {
-    const rate = card.chart.rates[stepAt(card.chart.fat, fat)]?.[stepAt(card.chart.snf, snf)];
-    return rate
-      ? { rate }
-      : { problem: `The chart has no rate at fat ${showPercent(fat)} and SNF ${showPercent(snf)}. Type a rate.` };
-  }
-  // Whole tenths of a paisa, since readings are tenths of a point.
-  const tenths =
-    (card.baseRate ?? 0) * 10 +
-    (fat - (card.baseFat ?? 0)) * (card.perFatPoint ?? 0) +
-    (snf - (card.baseSnf ?? 0)) * (card.perSnfPoint ?? 0);
-  const rate = scale(tenths, 1, 10);
-  return rate > 0 && rate <= HIGHEST_RATE
-    ? { rate }
-    : { problem: `The formula gives ${showMoney(rate)} for this reading. Type a rate.` };
+/** The reading that a card needs beside fat. */
+export function secondReading({ chart, perSnfPoint }: RateTerms): 'snf' | 'clr' | 'none' {
+  if (chart) return chart.clr ? 'clr' : chart.snf ? 'snf' : 'none';
+  return perSnfPoint ? 'snf' : 'none';
 }
 
-export function cardInEffect(cards: readonly RateCard[], milkType: MilkType, day: Day): RateCard | undefined {
-  return inEffect(
-    cards.filter((card) => card.milkType === milkType),
-    day,
-  );
+function chartQuote(chart: RateChart, fatPct: Percent, second: Percent): Quote {
+  const columns = chart.snf ?? chart.clr;
+  const rate = chart.rates[stepAt(chart.fat, fatPct)]?.[columns ? stepAt(columns, second) : 0];
+  if (rate) return { rate };
+  const at = { fat: showPercent(fatPct), snf: showPercent(second), clr: showTyped(second, 1) };
+  if (chart.snf) return { problem: phrase('The chart has no rate at fat {{fat}} and SNF {{snf}}. Type a rate.', at) };
+  if (chart.clr) return { problem: phrase('The chart has no rate at fat {{fat}} and CLR {{clr}}. Type a rate.', at) };
+  return { problem: phrase('The chart has no rate at fat {{fat}}. Type a rate.', at) };
+}
+
+/** It may be below zero, or past the highest rate. */
+export function formulaRate(terms: RateTerms, fatPct: Percent, snfPct: Percent): Paise {
+  // Whole tenths of a paisa, since readings are tenths of a point.
+  const tenths =
+    (terms.baseRate ?? 0) * 10 +
+    (fatPct - (terms.baseFat ?? 0)) * (terms.perFatPoint ?? 0) +
+    (snfPct - (terms.baseSnf ?? 0)) * (terms.perSnfPoint ?? 0);
+  return scale(tenths, 1, 10);
+}
+
+const NOT_MEASURED = {
+  snf: msg('This rate needs an SNF reading. Type a rate.'),
+  clr: msg('This rate needs a lactometer reading. Type a rate.'),
+};
+
+export function quoteRate(card: RateTerms | undefined, { fatPct, snfPct, clr }: MilkTest): Quote {
+  if (!card) return { problem: { text: msg('No milk rate is set for this milk type and date. Type a rate.') } };
+  const needed = secondReading(card);
+  const second = needed === 'clr' ? clr : snfPct;
+  if (needed !== 'none' && !second) return { problem: { text: NOT_MEASURED[needed] } };
+  if (card.chart) return chartQuote(card.chart, fatPct, second ?? 0);
+  const rate = formulaRate(card, fatPct, second ?? 0);
+  return rate > 0 && rate <= HIGHEST_RATE
+    ? { rate }
+    : { problem: phrase('The formula gives {{rate}} for this reading. Type a rate.', { rate: showMoney(rate) }) };
+}
+
+export function cardInEffect(
+  cards: readonly RateCard[],
+  milkType: MilkType,
+  { date, shift }: Pick<Collection, 'date' | 'shift'>,
+): RateCard | undefined {
+  const own = cards.filter((card) => card.milkType === milkType);
+  return inEffect(own, date, shift);
 }
 
 /** An edited entry keeps its card, unless it moves to another date or milk type. */
@@ -64,13 +98,13 @@ export function planRepricing(entries: readonly Collection[], cards: readonly Ra
   const plan: Repricing = { changes: [], unpriced: [], difference: 0 };
   // Cards are kept for good, so the search through them grows with the years.
   const cardFor = memoize(
-    ({ milkType, date }: Collection) => cardInEffect(cards, milkType, date),
-    ({ milkType, date }) => milkType + date,
+    (entry: Collection) => cardInEffect(cards, entry.milkType, entry),
+    ({ milkType, date, shift }) => milkType + date + shift,
   );
   for (const entry of entries) {
     const card = entry.rateCardId && cardFor(entry);
     if (!card || card.id === entry.rateCardId) continue;
-    const { rate } = quoteRate(card, entry.fatPct, entry.snfPct);
+    const { rate } = quoteRate(card, entry);
     if (rate === undefined) {
       plan.unpriced.push(entry);
       continue;

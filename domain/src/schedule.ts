@@ -1,19 +1,30 @@
 import type { Day } from './dates';
+import type { Shift } from './tables';
 
 interface Scheduled {
   effectiveFrom: Day;
+  /** Without one, it starts with the day. */
+  effectiveShift?: Shift;
   rank: number;
 }
 
-/** Latest start first; of two that start on one day, the later saved. */
-export function byPrecedence(a: Scheduled, b: Scheduled): number {
-  return a.effectiveFrom === b.effectiveFrom ? b.rank - a.rank : a.effectiveFrom < b.effectiveFrom ? 1 : -1;
+/** Text that sorts as the shifts follow one another. */
+const moment = (day: Day, shift?: Shift): string => (shift === 'evening' ? `${day}+` : day);
+const startOf = ({ effectiveFrom, effectiveShift }: Scheduled): string => moment(effectiveFrom, effectiveShift);
+
+export function hasStarted(item: Scheduled, day: Day, shift?: Shift): boolean {
+  return startOf(item) <= moment(day, shift);
 }
 
-/** The rate card or price that holds on a day. */
-export function inEffect<Item extends Scheduled>(items: readonly Item[], day: Day): Item | undefined {
+/** Latest start first; of two that start together, the later saved. */
+export function byPrecedence(a: Scheduled, b: Scheduled): number {
+  return startOf(a) === startOf(b) ? b.rank - a.rank : startOf(a) < startOf(b) ? 1 : -1;
+}
+
+/** The rate card or price that holds on a day, or in one of its shifts. */
+export function inEffect<Item extends Scheduled>(items: readonly Item[], day: Day, shift?: Shift): Item | undefined {
   let best: Item | undefined;
-  for (const item of items) if (item.effectiveFrom <= day && (!best || byPrecedence(item, best) < 0)) best = item;
+  for (const item of items) if (hasStarted(item, day, shift) && (!best || byPrecedence(item, best) < 0)) best = item;
   return best;
 }
 

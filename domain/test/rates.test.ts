@@ -40,7 +40,7 @@ describe('a formula', () => {
         const steps = BigInt((fat - card.baseFat) * card.perFatPoint + (snf - card.baseSnf) * card.perSnfPoint);
         const rate = (BigInt(card.baseRate) * 10n + steps + 5n) / 10n;
         const expected = rate > 0n && rate < 100_000n ? Number(rate) : undefined;
-        expect(quoteRate({ ...card, chart: null }, fat, snf).rate).toBe(expected);
+        expect(quoteRate({ ...card, chart: null }, { fatPct: fat, snfPct: snf }).rate).toBe(expected);
       }),
     );
   });
@@ -80,6 +80,15 @@ describe('a chart', () => {
     expect(await tryAdd({ fatPct, snfPct })).toMatchObject(NO_RATE);
   });
 
+  test('may be of fat alone, or of fat by lactometer reading', async () => {
+    const byFat = await dairy.card({ chart: { fat: ['5', '5.5', '6'], rates: [['46'], ['50'], ['54']] } });
+    const byClr = await dairy.card({ chart: { ...chart, snf: undefined, clr: ['26', '28'] } });
+    expect(quoteRate(byFat, { fatPct: 53, snfPct: null }).rate).toBe(4600);
+    expect(quoteRate(byClr, { fatPct: 62, snfPct: 85, clr: 280 }).rate).toBe(3762);
+    expect(quoteRate(byClr, { fatPct: 62, snfPct: 85, clr: null }).problem.text).toMatch('needs a lactometer');
+    expect(quoteRate(await dairy.card({ chart }), { fatPct: 62, snfPct: null }).problem.text).toMatch('needs an SNF');
+  });
+
   test('may reach past an entry’s ranges, and a zero cell is no rate', async () => {
     await dairy.card({ chart: { fat: ['1', '4', '14'], snf: ['6', '12'], rates: [['0', '0'], ...chart.rates] } });
     expect(await tryAdd({ fatPct: '3.9' })).toMatchObject(NO_RATE);
@@ -93,6 +102,13 @@ test.each([
   [{ baseRate: '40', chart }, 'chart'],
   [{ chart: { ...chart, fat: ['6.5', '6.0'] } }, 'chart.fat'],
   [{ chart: { ...chart, snf: ['8.0'] } }, 'chart.rates'],
+  [{ chart: { ...chart, snf: ['26', '27'] } }, 'chart.snf'],
+  [{ chart: { ...chart, snf: undefined, clr: chart.snf } }, 'chart.clr'],
+  [{ chart: { ...chart, clr: ['26', '27'] } }, 'chart.clr'],
+  [{ chart: { ...chart, snf: undefined } }, 'chart.rates'],
+  [{ chart: { fat: ['4'], rates: [[null]] } }, 'chart.rates'],
+  [{ baseRate: '0', baseFat: '3.5', perFatPoint: '0' }, 'baseRate'],
+  [{ baseRate: '40', baseFat: '35', perFatPoint: '2' }, 'baseRate'],
   [{ chart: { ...chart, snf: ['x', '8.0'] } }, 'chart.snf.0'],
 ])('a faulty card names its field (%#)', async (terms, field) => {
   const refusal = await dairy.attempt('addRateCard', { milkType: 'cow', effectiveFrom: TODAY, ...terms });
@@ -107,6 +123,13 @@ describe('which card prices an entry', () => {
     await dairy.card({ baseRate: '60', effectiveFrom: '2027-01-12' });
     await dairy.card({ baseRate: '70', effectiveFrom: TODAY, milkType: 'buffalo' });
     expect([(await add()).rate, (await add({ date: '2027-01-10' })).rate]).toEqual([5300, 4200]);
+  });
+
+  test('a card that starts in the evening leaves that morning alone, whichever was saved later', async () => {
+    await dairy.card({ baseRate: '50', effectiveFrom: TODAY, effectiveShift: 'evening' });
+    await dairy.card({ effectiveFrom: TODAY });
+    expect([(await add()).rate, (await add({ shift: 'evening' })).rate]).toEqual([4200, 5200]);
+    expect(planRepricing(dairy.all('collections'), dairy.all('rateCards')).changes).toEqual([]);
   });
 
   test('the card that the phone used, even if a newer one has arrived', async () => {

@@ -1,8 +1,11 @@
+import { search, t } from '@dairy/domain';
+import partition from 'lodash/partition';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useHasSynced } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { Blank } from './Blank';
 import { Choice } from './Choice';
+import { Heading } from './Heading';
 import type { NextStep } from './Notice';
 import { Page } from './Page';
 import { RowList } from './RowList';
@@ -21,7 +24,7 @@ export function inNameOrder<Item extends { name: string }>(items: readonly Item[
 
 /** For a list with no rows. Before a new phone's first sync, or with days missing, the business may still have some. */
 export function NoneYet({ unless, ...blank }: Parameters<typeof Blank>[0] & { unless?: string | null }): ReactNode {
-  return useHasSynced() ? !unless && <Blank {...blank} /> : <Blank loading title="Fetching your records…" />;
+  return useHasSynced() ? !unless && <Blank {...blank} /> : <Blank loading title={t('Fetching your records…')} />;
 }
 
 interface NamedListProps<Item> {
@@ -35,11 +38,6 @@ interface NamedListProps<Item> {
   empty: ReactElement;
   fab?: NextStep;
 }
-
-const SHELVES = [
-  { value: 'current', label: 'Current' },
-  { value: 'archived', label: 'Archived' },
-];
 
 /** A page of records by name, with search. Archived ones are kept apart. */
 export function NamedList<Item extends Named>({
@@ -55,11 +53,14 @@ export function NamedList<Item extends Named>({
   const [shelf, setShelf] = useState('current');
   const sorted = useMemo(() => inNameOrder(items), [items]);
   const hasArchive = items.some(({ archived }) => archived);
-  const words = typed.toLowerCase().split(/\s+/);
-  const found = sorted.filter((item) => {
-    const text = `${item.name} ${moreWords?.(item) ?? ''}`.toLowerCase();
-    return item.archived === (hasArchive && shelf === 'archived') && words.every((word) => text.includes(word));
-  });
+  const matches = search(sorted, typed, (item) => ({ name: item.name, more: moreWords?.(item) }));
+  const [archived, current] = partition(matches, 'archived');
+  // A search looks on both shelves, so that an archived record is restored and not added again.
+  const found = hasArchive && shelf === 'archived' ? archived : typed.trim() ? [...current, ...archived] : current;
+  const shelves = [
+    { value: 'current', label: t('Current') },
+    { value: 'archived', label: t('Archived') },
+  ];
   return (
     <Page
       {...page}
@@ -68,7 +69,7 @@ export function NamedList<Item extends Named>({
         items.length > 0 && (
           <>
             <SearchField value={typed} onChange={setTyped} />
-            {hasArchive && <Choice variant="chips" label="Show" options={SHELVES} value={shelf} onChange={setShelf} />}
+            {hasArchive && <Choice variant="chips" label={t('Show')} options={shelves} value={shelf} onChange={setShelf} />}
           </>
         )
       }
@@ -76,12 +77,17 @@ export function NamedList<Item extends Named>({
       <RowList
         data={found}
         keyOf={({ id }) => id}
-        renderRow={renderRow}
+        renderRow={(item) => (
+          <>
+            {shelf === 'current' && item === archived[0] && <Heading title={t('Archived')} />}
+            {renderRow(item)}
+          </>
+        )}
         header={header}
         onRefresh={syncNow}
         empty={
           typed.trim() ? (
-            <Blank icon="magnify" title="Nothing matches" message="Check the spelling, or try fewer letters." />
+            <Blank icon="magnify" title={t('Nothing matches')} message={t('Check the spelling, or try fewer letters.')} />
           ) : (
             empty
           )

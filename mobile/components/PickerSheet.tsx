@@ -1,3 +1,5 @@
+import { search, t } from '@dairy/domain';
+import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { space } from '@/constants/tokens';
@@ -14,6 +16,8 @@ export interface PickerOption<Value> {
   detail?: string;
   /** Short text for the avatar, such as a supplier's number. It is searched too. */
   badge?: string | number;
+  /** For an archived record, which only a search shows. Picking it restores it first; a failure gives undefined. */
+  restore?: () => Promise<unknown>;
 }
 
 export interface PickerSheetProps<Value> {
@@ -27,13 +31,9 @@ export interface PickerSheetProps<Value> {
 }
 
 function matching<Value>(options: readonly PickerOption<Value>[], query: string): PickerOption<Value>[] {
-  const words = query.toLowerCase().split(/\s+/);
-  const found = options.filter(({ badge = '', title, detail = '' }) => {
-    const text = `${badge} ${title} ${detail}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
-  // Typing 1 means number 1, ahead of 10 and 21.
-  return found.sort((a, b) => Number(String(b.badge) === query) - Number(String(a.badge) === query));
+  const found = search(options, query, ({ badge, title, detail }) => ({ number: badge, name: title, more: detail }));
+  const [archived, current] = partition(found, 'restore');
+  return query ? [...current, ...archived] : current;
 }
 
 /** Open for as long as it is rendered. */
@@ -49,9 +49,9 @@ export function PickerSheet<Value extends string | number>({
   const query = typed.trim();
   const found = matching(options, query);
 
-  function pick(option: PickerOption<Value>): void {
+  async function pick(option: PickerOption<Value>): Promise<void> {
     onClose();
-    onChange(option.value);
+    if (!option.restore || (await option.restore())) onChange(option.value);
   }
 
   function add(): void {
@@ -62,7 +62,7 @@ export function PickerSheet<Value extends string | number>({
   return (
     <Sheet open scroll={false} title={title} onClose={onClose}>
       <View style={{ paddingHorizontal: space.page, paddingBottom: space.xs }}>
-        <SearchField value={typed} onChange={setTyped} onSubmit={() => found.length === 1 && pick(found[0]!)} />
+        <SearchField value={typed} onChange={setTyped} onSubmit={() => found.length === 1 && !found[0]!.restore && pick(found[0]!)} />
       </View>
       <RowList
         data={found}
@@ -72,6 +72,7 @@ export function PickerSheet<Value extends string | number>({
             avatar={option.badge === undefined ? undefined : { text: option.badge }}
             title={option.title}
             detail={option.detail}
+ note={option.restore && t('Archived. Press to restore.')}
             trailing={option.value === value && <Icon name="check" />}
             chevron={false}
             onPress={() => pick(option)}
@@ -80,9 +81,9 @@ export function PickerSheet<Value extends string | number>({
         empty={
           <Blank
             icon="magnify"
-            title={query ? 'Nothing matches' : 'Nothing to choose from yet'}
-            message={query ? 'Check the spelling, or try fewer letters.' : undefined}
-            action={onAdd && { label: query ? `Add “${query}”` : 'Add new', onPress: add }}
+            title={query ? t('Nothing matches') : t('Nothing to choose from yet')}
+            message={query ? t('Check the spelling, or try fewer letters.') : undefined}
+            action={onAdd && { label: query ? t('Add “{{query}}”', { query }) : t('Add new'), onPress: add }}
           />
         }
       />

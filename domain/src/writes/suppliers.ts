@@ -1,20 +1,22 @@
 import { z } from 'zod';
 import { COUNTER_STAFF } from '../access';
-import { choiceField, ifRev, LIMITS, nameField, optionalText, ownId } from '../fields';
-import { msg } from '../language/translate';
-import { brokenRule, notFound } from '../refusal';
+import { choiceField, idField, ifRev, LIMITS, nameField, optionalText, ownId } from '../fields';
+import { msg, phrase } from '../language/translate';
+import { brokenRule, notFound, Refusal } from '../refusal';
 import { MILK_TYPES, type Supplier } from '../tables';
 import { defineRule, revise, targetAt, type Context } from '../write';
 
 const NUMBER_RANGE = msg('Number must be a whole number from 1 to 99,999.');
 
-const details = z.object({
+export const supplierDetails = z.object({
   name: nameField(msg('Name')),
   milkType: choiceField(msg('Milk type'), MILK_TYPES),
   number: z.int({ error: NUMBER_RANGE }).min(1, NUMBER_RANGE).max(LIMITS.supplierNumber, NUMBER_RANGE).optional(),
   phone: optionalText(msg('Phone'), LIMITS.name),
   village: optionalText(msg('Village'), LIMITS.name),
 });
+
+const link = idField(msg('Choose the farmer’s first record.')).nullish();
 
 /** One past the highest, or the lowest gap once 99,999 is taken. */
 export function nextSupplierNumber(suppliers: readonly Supplier[]): number {
@@ -37,7 +39,7 @@ async function freeNumber({ read }: Context, wanted: number | undefined): Promis
 
 async function refuseTakenNumber({ read }: Context, number: number): Promise<void> {
   const [holder] = await read.find('suppliers', { number }, 1);
-  if (holder) throw brokenRule('number_taken', `Number ${number} belongs to ${holder.name}.`, 'number');
+  if (holder) throw brokenRule('number_taken', phrase('Number {{number}} belongs to {{name}}.', { number, name: holder.name }), 'number');
 }
 
 /** The milk is already in the can, so a supplier who was deleted meanwhile comes back, archived. */
@@ -49,16 +51,30 @@ export async function supplierForEntry(context: Context, id: string): Promise<Su
   return revise(context, 'suppliers', supplier, { deleted: false, archived: true, number });
 }
 
+async function hasSecondRecord({ read }: Context, id: string): Promise<boolean> {
+  return (await read.find('suppliers', { paidWith: id }, 1)).length > 0;
+}
+
+/** A link leads straight to a first record, so there is never a chain or a circle. */
+async function checkLink(context: Context, id: string, first: Supplier): Promise<void> {
+  const refuse = (said: string): Refusal => brokenRule('bad_link', said, 'paidWith');
+  if (first.id === id) throw refuse(msg('A record cannot be paid with itself.'));
+  if (first.paidWith) throw refuse(msg('That record is paid with another. Choose the farmer’s first record.'));
+  if (await hasSecondRecord(context, id)) throw refuse(msg('Another record is paid with this one. Unlink it first.'));
+}
+
 export const addSupplier = defineRule({
   roles: COUNTER_STAFF,
   table: 'suppliers',
   creates: true,
-  input: details.extend({ id: ownId }),
-  async run(context, { number, phone = null, village = null, ...input }): Promise<Supplier> {
+  input: supplierDetails.extend({ id: ownId, paidWith: link }),
+  async run(context, { number, phone = null, village = null, paidWith = null, ...input }): Promise<Supplier> {
     // Only the form can ask for another number. Later on, the supplier is kept and renumbered.
     if (number && context.stage === 'first') await refuseTakenNumber(context, number);
+    if (paidWith) await checkLink(context, input.id, await context.need('suppliers', paidWith, 'paidWith'));
     return context.insert('suppliers', {
       ...input,
+      paidWith,
       phone,
       village,
       number: await freeNumber(context, number),
@@ -72,10 +88,17 @@ export const addSupplier = defineRule({
 export const editSupplier = defineRule({
   roles: COUNTER_STAFF,
   table: 'suppliers',
-  input: details.partial().extend({ archived: z.boolean().optional(), ifRev }),
+  input: supplierDetails.partial().extend({ archived: z.boolean().optional(), paidWith: link, ifRev }),
   async run(context, { ifRev: rev, ...changes }): Promise<Supplier> {
     const supplier = await targetAt(context, 'suppliers', rev);
     if (changes.number && changes.number !== supplier.number) await refuseTakenNumber(context, changes.number);
+    if (changes.paidWith !== undefined && changes.paidWith !== supplier.paidWith) {
+      // A link decides who gets the money for milk that is already recorded.
+      if (context.role !== 'owner')
+        throw new Refusal(403, 'wrong_role', msg('Only the owner can link or unlink two records.'), 'paidWith');
+      if (changes.paidWith)
+        await checkLink(context, supplier.id, await context.need('suppliers', changes.paidWith, 'paidWith'));
+    }
     return revise(context, 'suppliers', supplier, changes);
   },
 });
@@ -87,6 +110,8 @@ export const deleteSupplier = defineRule({
   async run(context, input): Promise<Supplier> {
     const supplier = await targetAt(context, 'suppliers', input.ifRev);
     const [entry] = await context.read.find('collections', { supplierId: supplier.id }, 1);
-    return revise(context, 'suppliers', supplier, entry ? { archived: true } : { deleted: true });
+    const isNamed = entry || (await hasSecondRecord(context, supplier.id));
+    // Should it come back for a late entry, its first record may be gone or linked elsewhere.
+    return revise(context, 'suppliers', supplier, isNamed ? { archived: true } : { deleted: true, paidWith: null });
   },
 });

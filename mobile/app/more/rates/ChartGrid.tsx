@@ -18,7 +18,7 @@ function inView(first: number, showing: number, count: number): number[] {
 }
 
 /** Fat down and SNF across, with both headings held in place. Only the cells in view are drawn, out of up to 20,000. */
-export function ChartGrid({ chart: { fat, snf, rates } }: { chart: RateChart }): ReactNode {
+export function ChartGrid({ chart: { fat, snf = [0], rates } }: { chart: RateChart }): ReactNode {
   const palette = usePalette();
   const screen = useWindowDimensions();
   const zoom = Math.min(screen.fontScale, maxFontScale);

@@ -40,10 +40,10 @@ export function RateCardDetail({ route }: ScreenProps<'RateCardDetail'>): ReactN
 }
 
 function standingOf(card: RateCard, cards: readonly RateCard[], today: Day): string {
-  if (cardInEffect(cards, card.milkType, card.effectiveFrom) !== card)
+  if (cardInEffect(cards, card.milkType, { date: card.effectiveFrom, shift: card.effectiveShift }) !== card)
     return 'Replaced by a rate that was saved later for the same day.';
   if (card.effectiveFrom > today) return 'Not in effect yet.';
-  return cardInEffect(cards, card.milkType, today) === card ? 'In effect today.' : 'No longer in effect.';
+  return cardInEffect(cards, card.milkType, { date: today, shift: 'evening' }) === card ? 'In effect today.' : 'No longer in effect.';
 }
 
 function PerPoint({ of, rate }: { of: string; rate: Paise }): ReactNode {
