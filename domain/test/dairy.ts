@@ -140,7 +140,7 @@ export function storedEntry(values: Partial<Collection> = {}): Collection {
 
 export function storedSupplier(number: number, name: string, values: Partial<Supplier> = {}): Supplier {
   const rest = { deleted: false, rev: 1, phone: null, village: null, milkType: 'cow', archived: false } as const;
-  return { id: `s${number}`, number, name, ...rest, ...values };
+  return { id: `s${number}`, number, name, paidWith: null, ...rest, ...values };
 }
 
 export const smallChart = {

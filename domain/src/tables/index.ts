@@ -37,7 +37,6 @@ export type Shift = (typeof SHIFTS)[number];
 export type Member = Row<'members'>;
 export type Supplier = Row<'suppliers'>;
 export type RateCard = Row<'rateCards'>;
-export type RateChart = NonNullable<RateCard['chart']>;
 export type Collection = Row<'collections'>;
 export type Customer = Row<'customers'>;
 export type Product = Row<'products'>;

@@ -7,6 +7,7 @@ import {
   problemsByField,
   quoteRate,
   supplierCalled,
+  t,
   typedNumber,
   type Collection,
   entryBody,
@@ -76,15 +77,15 @@ export function reviewEntry(typed: Typed, { suppliers, cards, dayEntries, fixing
   const before = target ?? typed.told;
   const milkType = before && before.supplierId === supplier?.id ? before.milkType : supplier?.milkType;
   const keptId = milkType && keptCardId(before, milkType, date);
-  const card = milkType && (cards.find(({ id }) => id === keptId) ?? cardInEffect(cards, milkType, date));
+  const card = milkType && (cards.find(({ id }) => id === keptId) ?? cardInEffect(cards, milkType, { date, shift }));
 
   const readings = readingsBody(typed);
   const [litres, fat, snf, override] = (['litres', 'fatPct', 'snfPct', 'rateOverride'] as const).map(
     (field) => entryInput.shape[field].safeParse(readings[field]).data ?? undefined,
   );
-  const quote = supplier && (!card || (fat && snf)) ? quoteRate(card, fat ?? 0, snf ?? 0) : undefined;
+  const quote = supplier && (!card || (fat && snf)) ? quoteRate(card, { fatPct: fat ?? 0, snfPct: snf }) : undefined;
   const rate = readings.rateOverride ? override : quote?.rate;
-  const noRate = readings.rateOverride ? undefined : quote?.problem;
+  const noRate = readings.rateOverride ? undefined : quote?.problem && t(quote.problem);
 
   const rateCardId = readings.rateOverride ? null : (card?.id ?? null);
   const body = { supplierId: supplier?.id ?? '', date, shift, milkType, rateCardId, ...readings };
