@@ -1,4 +1,5 @@
 import { showDay } from './dates';
+import { findSuppliers } from './farmers';
 import { readDigits, showMoney, showPercent, showQuantity } from './numbers';
 import { summariseEntries, type Summary } from './report';
 import { MILK_TYPES, type Collection, type MilkType, type Shift, type Supplier } from './tables';
@@ -11,51 +12,6 @@ export type SupplierLabel = Pick<Supplier, 'number' | 'name' | 'village'>;
 /** `12 · Ram Patil · Wadgaon`. Names repeat, so one never appears alone. */
 export function showSupplier({ number, name, village }: SupplierLabel): string {
   return [number, name, village].filter(Boolean).join(' · ');
-}
-
-// Keyboards differ on the nukta, on joiners, and on chandrabindu for anusvara.
-function searchable(text: string): string {
-  const lower = text.toLowerCase();
-  if (/^[ -~]*$/.test(lower)) return lower;
-  return readDigits(lower.normalize('NFD'))
-    .replace(/[\u0300-\u036f]|\u093c|\u200c|\u200d/g, '')
-    .replace(/\u0901/g, '\u0902');
-}
-
-/** Rows are never changed in place, so each is prepared once and not at every key press. */
-const prepared = new WeakMap<SupplierLabel, { name: string; all: string }>();
-
-function matchRank(supplier: SupplierLabel, words: string[], phrase: string): number | undefined {
-  let texts = prepared.get(supplier);
-  if (!texts) {
-    const name = searchable(supplier.name);
-    prepared.set(supplier, (texts = { name, all: `${name} ${searchable(supplier.village ?? '')}` }));
-  }
-  const { name, all } = texts;
-  const number = String(supplier.number);
-  if (number === phrase) return 0;
-  if (!words.every((word) => all.includes(word) || number.startsWith(word))) return undefined;
-  if (number.startsWith(phrase) || name.startsWith(phrase)) return 1;
-  if (name.includes(` ${phrase}`)) return 2;
-  return name.includes(phrase) ? 3 : 4;
-}
-
-/**
- * The exact number, then numbers and names that start with the query, then other names, then villages; within each, by
- * number. An empty query gives all. Archived suppliers are the caller's to leave out.
- */
-export function findSuppliers<Item extends SupplierLabel>(suppliers: readonly Item[], query: string): Item[] {
-  const words = searchable(query)
-    .split(/[\s·]+/)
-    .map((word) => word.replace(/^#?0*(?=\d+$)/, ''))
-    .filter(Boolean);
-  const phrase = words.join(' ');
-  const found: { supplier: Item; rank: number }[] = [];
-  for (const supplier of suppliers) {
-    const rank = matchRank(supplier, words, phrase);
-    if (rank !== undefined) found.push({ supplier, rank });
-  }
-  return found.sort((a, b) => a.rank - b.rank || a.supplier.number - b.supplier.number).map(({ supplier }) => supplier);
 }
 
 /** Who is meant at the counter: a number only if it is exact, and a name only if it fits nobody else. */

@@ -88,7 +88,7 @@ describe('size', () => {
     [sized(2, 101), 'Row 1, column 102'],
     ['1,'.repeat(CHART_CHARACTERS), 'too long'],
   ])('more is refused (%#)', (text, where) => {
-    expect(readChart(text).problem).toMatch(new RegExp(`${where}.*at most 200 fat rows and 100 SNF columns`));
+    expect(readChart(text).problem).toMatch(new RegExp(`${where}.*at most 200 fat rows and 100 columns`));
   });
 });
 

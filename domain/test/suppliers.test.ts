@@ -69,10 +69,18 @@ test('a link leads straight to a first record, and only the owner changes one', 
   const [first, third] = [await dairy.supplier(), await dairy.supplier()];
   const operator = dairy.member('operator');
   const second = await dairy.write('addSupplier', { name: 'Ram', milkType: 'buffalo', paidWith: first.id }, operator);
-  const link = ({ id }, to, by = {}) => dairy.attempt('editSupplier', { paidWith: to?.id ?? null }, { target: id, ...by });
-  for (const [from, to] of [[first, first], [first, second], [third, second], [first, third]])
+  const link = ({ id }, to, by = {}) =>
+    dairy.attempt('editSupplier', { paidWith: to?.id ?? null }, { target: id, ...by });
+  for (const [from, to] of [
+    [first, first],
+    [first, second],
+    [third, second],
+    [first, third],
+  ])
     expect(await link(from, to)).toMatchObject({ status: 422, code: 'bad_link' });
-  expect(await dairy.attempt('addSupplier', { ...third, id: uuid(), paidWith: second.id })).toMatchObject({ code: 'bad_link' });
+  expect(await dairy.attempt('addSupplier', { ...third, id: uuid(), paidWith: second.id })).toMatchObject({
+    code: 'bad_link',
+  });
   expect(await link(third, { id: uuid() })).toMatchObject({ status: 404, field: 'paidWith' });
   expect(await link(second, null, operator)).toMatchObject({ status: 403 });
   expect(await dairy.write('deleteSupplier', {}, { target: first.id })).toMatchObject({ archived: true });

@@ -69,7 +69,9 @@ export function NamedList<Item extends Named>({
         items.length > 0 && (
           <>
             <SearchField value={typed} onChange={setTyped} />
-            {hasArchive && <Choice variant="chips" label={t('Show')} options={shelves} value={shelf} onChange={setShelf} />}
+            {hasArchive && (
+              <Choice variant="chips" label={t('Show')} options={shelves} value={shelf} onChange={setShelf} />
+            )}
           </>
         )
       }
@@ -87,7 +89,11 @@ export function NamedList<Item extends Named>({
         onRefresh={syncNow}
         empty={
           typed.trim() ? (
-            <Blank icon="magnify" title={t('Nothing matches')} message={t('Check the spelling, or try fewer letters.')} />
+            <Blank
+              icon="magnify"
+              title={t('Nothing matches')}
+              message={t('Check the spelling, or try fewer letters.')}
+            />
           ) : (
             empty
           )

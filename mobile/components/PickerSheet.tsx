@@ -62,7 +62,11 @@ export function PickerSheet<Value extends string | number>({
   return (
     <Sheet open scroll={false} title={title} onClose={onClose}>
       <View style={{ paddingHorizontal: space.page, paddingBottom: space.xs }}>
-        <SearchField value={typed} onChange={setTyped} onSubmit={() => found.length === 1 && !found[0]!.restore && pick(found[0]!)} />
+        <SearchField
+          value={typed}
+          onChange={setTyped}
+          onSubmit={() => found.length === 1 && !found[0]!.restore && pick(found[0]!)}
+        />
       </View>
       <RowList
         data={found}
@@ -72,7 +76,7 @@ export function PickerSheet<Value extends string | number>({
             avatar={option.badge === undefined ? undefined : { text: option.badge }}
             title={option.title}
             detail={option.detail}
- note={option.restore && t('Archived. Press to restore.')}
+            note={option.restore && t('Archived. Press to restore.')}
             trailing={option.value === value && <Icon name="check" />}
             chevron={false}
             onPress={() => pick(option)}

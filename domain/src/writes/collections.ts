@@ -23,7 +23,7 @@ export const entryInput = z.object({
   rateCardId: idField(msg('Name a rate card.')).nullish(),
 });
 
-type Reading = Pick<Collection, 'date' | 'milkType' | 'litres' | 'fatPct' | 'snfPct' | 'rateOverride'>;
+type Reading = Pick<Collection, 'date' | 'shift' | 'milkType' | 'litres' | 'fatPct' | 'snfPct' | 'rateOverride'>;
 type Pricing = Pick<Collection, 'rate' | 'amount' | 'rateCardId'>;
 
 async function price(context: Context, reading: Reading, cardId: string | null | undefined): Promise<Pricing> {
@@ -31,11 +31,11 @@ async function price(context: Context, reading: Reading, cardId: string | null |
   if (rateOverride !== null) return { rate: rateOverride, amount: amountFor(litres, rateOverride), rateCardId: null };
   const card = cardId
     ? await context.need('rateCards', cardId, 'rateCardId')
-    : inEffect(await context.read.find('rateCards', { milkType }), date);
+    : inEffect(await context.read.find('rateCards', { milkType }), date, reading.shift);
   if (card && (card.milkType !== milkType || card.effectiveFrom > date)) {
     throw brokenRule('wrong_card', `This rate card is not for ${milkType} milk on ${showDay(date)}.`, 'rateCardId');
   }
-  const { rate, problem } = quoteRate(card, reading.fatPct, reading.snfPct);
+  const { rate, problem } = quoteRate(card, reading);
   if (rate === undefined) throw brokenRule('no_rate', problem, 'rateOverride');
   return { rate, amount: amountFor(litres, rate), rateCardId: card?.id ?? null };
 }

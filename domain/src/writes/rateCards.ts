@@ -71,7 +71,10 @@ function checkChart({ fat, snf, clr, rates }: RateChart): void {
   const refuse = (field: string, said: string): Refusal => brokenRule('bad_value', said, `chart.${field}`);
   if (!reaches(fat, 'fat')) throw refuse('fat', msg('No entry would have a rate: its fat is between 2 and 10.'));
   if (snf && !reaches(snf, 'snf'))
-    throw refuse('snf', msg('These headings are not SNF, which is between 7 and 10. Are they lactometer readings (clr)?'));
+    throw refuse(
+      'snf',
+      msg('These headings are not SNF, which is between 7 and 10. Are they lactometer readings (clr)?'),
+    );
   if (clr && !reaches(clr, 'clr'))
     throw refuse('clr', msg('These headings are not lactometer readings, which are between 15 and 40. Are they SNF?'));
   if (!rates.some((row) => row.some(Boolean))) throw refuse('rates', msg('The chart has no rates.'));

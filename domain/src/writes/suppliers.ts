@@ -39,7 +39,12 @@ async function freeNumber({ read }: Context, wanted: number | undefined): Promis
 
 async function refuseTakenNumber({ read }: Context, number: number): Promise<void> {
   const [holder] = await read.find('suppliers', { number }, 1);
-  if (holder) throw brokenRule('number_taken', phrase('Number {{number}} belongs to {{name}}.', { number, name: holder.name }), 'number');
+  if (holder)
+    throw brokenRule(
+      'number_taken',
+      phrase('Number {{number}} belongs to {{name}}.', { number, name: holder.name }),
+      'number',
+    );
 }
 
 /** The milk is already in the can, so a supplier who was deleted meanwhile comes back, archived. */

@@ -43,7 +43,9 @@ function standingOf(card: RateCard, cards: readonly RateCard[], today: Day): str
   if (cardInEffect(cards, card.milkType, { date: card.effectiveFrom, shift: card.effectiveShift }) !== card)
     return 'Replaced by a rate that was saved later for the same day.';
   if (card.effectiveFrom > today) return 'Not in effect yet.';
-  return cardInEffect(cards, card.milkType, { date: today, shift: 'evening' }) === card ? 'In effect today.' : 'No longer in effect.';
+  return cardInEffect(cards, card.milkType, { date: today, shift: 'evening' }) === card
+    ? 'In effect today.'
+    : 'No longer in effect.';
 }
 
 function PerPoint({ of, rate }: { of: string; rate: Paise }): ReactNode {

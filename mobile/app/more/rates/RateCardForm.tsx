@@ -39,7 +39,8 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
   const cards = useRows('rateCards');
   const refused = useWriteToFix(fixId);
   const fixing = refused?.payload as BodyOf<'addRateCard'> | undefined;
-  const currentTerms = (type: MilkType): TermValues => valuesOfCard(cardInEffect(cards, type, { date: today, shift: 'evening' }));
+  const currentTerms = (type: MilkType): TermValues =>
+    valuesOfCard(cardInEffect(cards, type, { date: today, shift: 'evening' }));
   // Entries that wait for a refused card name it by its id.
   const [id] = useState(() => fixing?.id ?? nextId());
   const form = useForm<CardValues>(() =>

@@ -24,7 +24,9 @@ const SAMPLE_FATS: Record<MilkType, Percent[]> = {
 const SAMPLE_SNFS: Percent[] = [80, 85, 90];
 
 function sampleChart(terms: RateTerms, fat: Percent[]): RateChart {
-  const rates = fat.map((row) => SAMPLE_SNFS.map((column) => quoteRate(terms, { fatPct: row, snfPct: column }).rate ?? null));
+  const rates = fat.map((row) =>
+    SAMPLE_SNFS.map((column) => quoteRate(terms, { fatPct: row, snfPct: column }).rate ?? null),
+  );
   return { fat, snf: SAMPLE_SNFS, rates };
 }
 
@@ -61,7 +63,8 @@ function TrialReading({ terms, usesSnf }: { terms: RateTerms; usesSnf: boolean }
   const [snfText, setSnfText] = useState('');
   const fat = entryInput.shape.fatPct.safeParse(readTyped(fatText));
   const snf = entryInput.shape.snfPct.safeParse(readTyped(snfText));
-  const quote = fat.success && (snf.success || !usesSnf) ? quoteRate(terms, { fatPct: fat.data, snfPct: snf.data }) : undefined;
+  const quote =
+    fat.success && (snf.success || !usesSnf) ? quoteRate(terms, { fatPct: fat.data, snfPct: snf.data }) : undefined;
   const problem =
     (fatText && fat.error && firstProblem(fat.error)) || (usesSnf && snfText && snf.error && firstProblem(snf.error));
   return (
