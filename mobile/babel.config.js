@@ -2,7 +2,11 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    // Bundles only the parts of Paper that are imported.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: {
+      // Bundles only the parts of Paper that are imported.
+      production: { plugins: ['react-native-paper/babel'] },
+      // Metro handles import() itself, and Jest does not.
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
   };
 };

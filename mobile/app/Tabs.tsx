@@ -1,12 +1,13 @@
-import type { Role } from '@dairy/domain';
+import { msg, t, type Role } from '@dairy/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components';
 import { typeface } from '@/constants/tokens';
+import { useLanguage } from '@/src/language';
 import { usePalette } from '@/src/theme';
 import type { ScreenName, ScreenParams } from './params';
 import { screens } from './screens';
@@ -17,19 +18,19 @@ interface TabSpec {
   icons: [idle: IconName, active: IconName];
 }
 
-const collection: TabSpec = { name: 'Collection', home: 'CollectionHome', icons: ['water-outline', 'water'] };
+const collection: TabSpec = { name: msg('Collection'), home: 'CollectionHome', icons: ['water-outline', 'water'] };
 
 const TABS_BY_ROLE: Record<Exclude<Role, 'delivery'>, TabSpec[]> = {
   owner: [
-    { name: 'Dashboard', home: 'DashboardHome', icons: ['view-dashboard-outline', 'view-dashboard'] },
+    { name: msg('Dashboard'), home: 'DashboardHome', icons: ['view-dashboard-outline', 'view-dashboard'] },
     collection,
-    { name: 'Sales', home: 'SalesHome', icons: ['cart-outline', 'cart'] },
-    { name: 'Stock', home: 'StockHome', icons: ['package-variant', 'package-variant-closed'] },
-    { name: 'More', home: 'MoreHome', icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'] },
+    { name: msg('Sales'), home: 'SalesHome', icons: ['cart-outline', 'cart'] },
+    { name: msg('Stock'), home: 'StockHome', icons: ['package-variant', 'package-variant-closed'] },
+    { name: msg('More'), home: 'MoreHome', icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'] },
   ],
   operator: [
     collection,
-    { name: 'Suppliers', home: 'SupplierList', icons: ['account-group-outline', 'account-group'] },
+    { name: msg('Suppliers'), home: 'SupplierList', icons: ['account-group-outline', 'account-group'] },
   ],
 };
 
@@ -38,8 +39,14 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 
 /** Any screen can open in any tab's stack, so that "back" always returns to where the user came from. */
 function TabStack({ home }: { home: ScreenName }): ReactNode {
+  const language = useLanguage((state) => state.screens);
   return (
-    <Stack.Navigator initialRouteName={home} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+    <Stack.Navigator
+      initialRouteName={home}
+      // Texts are translated as they are drawn, so another language draws every screen afresh.
+      screenLayout={({ children }) => <Fragment key={language}>{children}</Fragment>}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name as ScreenName} component={component as ComponentType} />
       ))}
@@ -49,6 +56,7 @@ function TabStack({ home }: { home: ScreenName }): ReactNode {
 
 export function Tabs({ role }: { role: Role }): ReactNode {
   const palette = usePalette();
+  useLanguage((state) => state.screens);
   const insets = useSafeAreaInsets();
   // A browser tells of its keyboard only by shrinking, and the counter needs the tab bar's room then.
   const isShort = useWindowDimensions().height < 420;
@@ -84,7 +92,8 @@ export function Tabs({ role }: { role: Role }): ReactNode {
           key={name}
           name={name}
           options={{
-            tabBarAccessibilityLabel: name,
+            tabBarLabel: t(name),
+            tabBarAccessibilityLabel: t(name),
             tabBarIcon: ({ focused, color }) => <Icon name={icons[focused ? 1 : 0]} size={26} color={color} />,
           }}
         >

@@ -14,6 +14,7 @@ export * from './Gone';
 export * from './Heading';
 export * from './Icon';
 export * from './IconButton';
+export * from './LanguageChoice';
 export * from './Layout';
 export * from './LinesField';
 export * from './ListRow';

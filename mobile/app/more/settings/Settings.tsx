@@ -1,6 +1,7 @@
+import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, Choice, ListRow, MenuGroup, Page, toast, type MenuItem } from '@/components';
+import { Button, Choice, LanguageChoice, ListRow, MenuGroup, Page, toast, type MenuItem } from '@/components';
 import { useSessionState, useWork } from '@/src/hooks/useSession';
 import { useSignOut } from '@/src/hooks/useSignOut';
 import { useAppearance } from '@/src/theme';
@@ -25,6 +26,8 @@ export function Settings(): ReactNode {
   return (
     <Page title="Settings" subtitle={business.name}>
       <ListRow avatar={{ name }} title={name} detail={`${ROLE_WORDS[role].name} · ${me?.user.login}`} />
+      <LanguageChoice of="screens" label={t('Language')} />
+      {role !== 'delivery' && <LanguageChoice of="documents" label={t('Language of slips and statements')} />}
       <Choice
         label="Theme"
         options={THEME_OPTIONS}
