@@ -45,8 +45,9 @@ export class Phone {
     for (const [name, value] of Object.entries(fields)) await this.field(name).fill(value);
   }
 
+  /** Every press is a double tap, so each button of every test shows that its second tap does nothing. */
   async press(name: string | RegExp) {
-    await this.button(name).click();
+    await this.button(name).dblclick({ delay: 15 });
   }
 
   async choose(name: string) {

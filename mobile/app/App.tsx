@@ -8,8 +8,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/DialogHost';
+import { TapShield } from '@/components/TapShield';
 import { typeface } from '@/constants/tokens';
 import type { Device } from '@/src/auth/session';
+import { loadLanguage, useLanguage } from '@/src/language';
 import { libraryThemes, useAppearance, useColourMode, usePalette } from '@/src/theme';
 import { Root } from './Root';
 
@@ -21,11 +23,13 @@ export function App({ device }: { device?: Device }): ReactNode {
     [typeface.semibold]: Poppins_600SemiBold,
   });
   const appearanceLoaded = useAppearance((state) => state.loaded);
+  const languageLoaded = useLanguage((state) => state.loaded);
   const mode = useColourMode();
   const palette = usePalette();
   // A font that fails to load must not stop the morning's collection.
-  const ready = appearanceLoaded && (fontsLoaded || fontError !== null);
+  const ready = appearanceLoaded && languageLoaded && (fontsLoaded || fontError !== null);
 
+  useEffect(() => void loadLanguage(), []);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
@@ -37,6 +41,7 @@ export function App({ device }: { device?: Device }): ReactNode {
         <PaperProvider theme={libraryThemes[mode].paper}>
           <Root device={device} />
           <DialogHost />
+          <TapShield />
           <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
         </PaperProvider>
       </SafeAreaProvider>

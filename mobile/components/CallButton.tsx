@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { CallForm } from '@/src/hooks/useCallForm';
 import { Button } from './Button';
@@ -12,7 +13,7 @@ interface CallButtonProps {
 export function CallButton({ label, form }: CallButtonProps): ReactNode {
   return (
     <>
-      <Notice danger text={form.error} action={{ label: 'Try again', onPress: form.submit }} />
+      <Notice danger text={form.error} action={{ label: t('Try again'), onPress: form.submit }} />
       <Button label={label} busy={form.busy} onPress={form.submit} />
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { corner, space } from '@/constants/tokens';
@@ -15,8 +16,9 @@ interface ChoiceProps<Value> extends LabelledProps {
   disabled?: boolean;
 }
 
+/** `labels` are English, and come out translated. */
 export function optionsOf<Value extends string>(labels: Record<Value, string>): { value: Value; label: string }[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: t(labels[value]) }));
 }
 
 export function Choice<Value extends string | number>({

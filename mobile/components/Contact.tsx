@@ -1,4 +1,4 @@
-import { readDigits, type Customer } from '@dairy/domain';
+import { readDigits, t, type Customer } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { toast } from '@/src/dialogs';
@@ -8,7 +8,7 @@ import { Txt } from './Txt';
 
 function dial(phone: string): void {
   Linking.openURL(`tel:${readDigits(phone).replace(/[^\d+]/g, '')}`).catch(() =>
-    toast('This device cannot make calls.'),
+    toast(t('This device cannot make calls.')),
   );
 }
 
@@ -21,7 +21,7 @@ export function Contact({ customer: { name, address, phone } }: { customer: Cust
           {phone ? `${address}\n${phone}` : address}
         </Txt>
       </Column>
-      {!!phone && <IconButton icon="phone-outline" label={`Call ${name}`} onPress={() => dial(phone)} />}
+      {!!phone && <IconButton icon="phone-outline" label={t('Call {{name}}', { name })} onPress={() => dial(phone)} />}
     </Inline>
   );
 }

@@ -1,4 +1,4 @@
-import { showDay, type Day } from '@dairy/domain';
+import { showDay, t, type Day } from '@dairy/domain';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -40,7 +40,7 @@ export function DateInput({ label, value, onChange, min, max, error }: DateField
         <FieldFace text={showDay(value)} icon="calendar-blank-outline" error={error} />
       </Touch>
       {/* Turning the month or year wheel also reports a day, so the sheet stays until it is closed. */}
-      <Sheet open={open} title={label} closeLabel="Done" onClose={() => setOpen(false)}>
+      <Sheet open={open} title={label} closeLabel={t('Done')} onClose={() => setOpen(false)}>
         <DateTimePicker
           {...calendar}
           mode="date"

@@ -1,4 +1,4 @@
-import { showDay, showRange, type Day } from '@dairy/domain';
+import { showDay, showRange, t, type Day } from '@dairy/domain';
 import maxBy from 'lodash/maxBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,10 @@ export function DayBars({ label, days, format }: DayBarsProps): ReactNode {
   const peak = maxBy(days, 'value');
   if (!peak) return null;
   const range = { from: days[0]!.day, to: days.at(-1)!.day };
-  const summary = peak.value > 0 ? `Highest ${format(peak.value)} on ${showDay(peak.day)}` : 'Nothing in these days';
+  const summary =
+    peak.value > 0
+      ? t('Highest {{value}} on {{day, day}}', { value: format(peak.value), day: peak.day })
+      : t('Nothing in these days');
   return (
     <View accessible role="img" aria-label={`${label}, ${showRange(range)}. ${summary}`} style={{ gap: space.xs }}>
       <Txt size={14} muted>

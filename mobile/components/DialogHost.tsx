@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { useEffect, useId, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +37,7 @@ function QuestionDialog(): ReactNode {
   const palette = usePalette();
   const question = useDialogs(({ questions }) => questions[0]);
   if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = question;
+  const { title, message, confirmLabel, cancelLabel = t('Cancel'), danger, answer } = question;
   return (
     <Overlay name={title} onDismiss={() => answer(false)} style={styles.middle}>
       <View style={[styles.dialog, { backgroundColor: palette.raised }]}>

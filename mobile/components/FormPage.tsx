@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -29,7 +30,7 @@ export function FormPage({ form, save, remove, working, children, ...header }: F
         </>
       }
     >
-      <Notice danger text={form.refusal && `Not accepted: ${form.refusal}`} />
+      <Notice danger text={form.refusal && t('Not accepted: {{reason}}', { reason: form.refusal })} />
       {children}
     </Page>
   );

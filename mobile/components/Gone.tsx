@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Blank } from './Blank';
 import { Page } from './Page';
@@ -6,7 +7,7 @@ import { Page } from './Page';
 export function Gone({ title }: { title: string }): ReactNode {
   return (
     <Page title={title}>
-      <Blank title="No longer here" message="It was deleted, or the server did not accept it." />
+      <Blank title={t('No longer here')} message={t('It was deleted, or the server did not accept it.')} />
     </Page>
   );
 }

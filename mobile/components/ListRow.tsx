@@ -4,6 +4,7 @@ import { space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 import { Avatar, AVATAR_SIZE, type AvatarProps } from './Avatar';
 import { Icon } from './Icon';
+import { shieldTap } from './TapShield';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
@@ -88,7 +89,10 @@ export function ListRow({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onPress && (() => onPress())}
+          onPress={(event) => {
+            shieldTap(event);
+            onPress?.();
+          }}
           style={[styles.tags, avatar && { paddingLeft: AVATAR_SIZE + GAP }]}
         >
           {tags}

@@ -1,4 +1,4 @@
-import { showDay, type Day } from '@dairy/domain';
+import { t, type Day } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -11,7 +11,11 @@ interface IncompleteProps {
 /** Says that a range is short of the days that only the server has. */
 export function Incomplete({ of: { incomplete, loading, retry } }: IncompleteProps): ReactNode {
   return (
-    <Notice danger={!loading} text={incomplete} action={loading ? undefined : { label: 'Try again', onPress: retry }} />
+    <Notice
+      danger={!loading}
+      text={incomplete}
+      action={loading ? undefined : { label: t('Try again'), onPress: retry }}
+    />
   );
 }
 
@@ -23,12 +27,12 @@ export function ShowEarlier({
     of.showEarlier && (
       <>
         <Txt size={14} muted align="center">
-          From {showDay(of.from)} on
+          {t('From {{day, day}} on', { day: of.from })}
         </Txt>
         {of.incomplete ? (
           <Incomplete of={of} />
         ) : (
-          <Button variant="link" label="Show earlier" onPress={of.showEarlier} />
+          <Button variant="link" label={t('Show earlier')} onPress={of.showEarlier} />
         )}
       </>
     )

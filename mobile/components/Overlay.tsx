@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/src/theme';
+import { shieldTap, TapShield } from './TapShield';
 
 interface OverlayProps {
   name: string;
@@ -32,11 +33,15 @@ export function Overlay({ name, onDismiss, style, children }: OverlayProps): Rea
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onDismiss}
+            onPress={(event) => {
+              shieldTap(event);
+              onDismiss();
+            }}
             style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
           />
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

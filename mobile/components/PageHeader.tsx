@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +33,7 @@ export const PageHeader = memo(function PageHeader({ title, subtitle, actions, o
   return (
     <View style={{ borderBottomWidth: 1, borderColor: palette.hairline }}>
       <View style={[styles.bar, { paddingLeft: back ? 0 : space.page }]}>
-        {back && <IconButton icon="chevron-left" label="Back" onPress={back} />}
+        {back && <IconButton icon="chevron-left" label={t('Back')} onPress={back} />}
         <View style={styles.titles}>
           <Txt role="heading" size={20} semibold numberOfLines={2}>
             {title}

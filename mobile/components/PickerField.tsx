@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { useState, type ReactNode } from 'react';
 import { FieldFace } from './FieldFace';
 import { Labelled, type LabelledProps } from './Labelled';
@@ -14,7 +15,7 @@ export function PickerField<Value extends string | number>({
   value,
   onChange,
   onAdd,
-  placeholder = 'Choose',
+  placeholder = t('Choose'),
   disabled,
   ...labels
 }: PickerFieldProps<Value>): ReactNode {

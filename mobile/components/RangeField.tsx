@@ -1,4 +1,4 @@
-import { rangePresets, type Day, type DayRange } from '@dairy/domain';
+import { rangePresets, t, type Day, type DayRange } from '@dairy/domain';
 import isEqual from 'lodash/isEqual';
 import { useMemo, type ReactNode } from 'react';
 import { space } from '@/constants/tokens';
@@ -20,7 +20,7 @@ export function RangeField({ value, onChange, today }: RangeFieldProps): ReactNo
     <Column gap={space.xs}>
       <Choice
         variant="chips"
-        label="Period"
+        label={t('Period')}
         options={presets.map(({ label }) => ({ value: label, label }))}
         value={presets.find(({ range }) => isEqual(range, { from, to }))?.label}
         onChange={(chosen) => onChange(presets.find(({ label }) => label === chosen)!.range)}
@@ -28,13 +28,13 @@ export function RangeField({ value, onChange, today }: RangeFieldProps): ReactNo
       <Split minWidth={140}>
         <DateField
           hideLabel
-          label="From"
+          label={t('From')}
           value={from}
           onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
         />
         <DateField
           hideLabel
-          label="To"
+          label={t('To')}
           value={to}
           onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
         />

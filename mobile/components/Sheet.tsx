@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,7 +48,7 @@ function OpenSheet({
           {closeLabel ? (
             <Button variant="link" label={closeLabel} onPress={onClose} />
           ) : (
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label={t('Close')} onPress={onClose} />
           )}
         </View>
         {scroll ? (

@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useIsWaiting } from '@/src/hooks/useRecords';
@@ -8,7 +9,7 @@ export function SyncBadge({ id }: { id: string | string[] | undefined }): ReactN
   const navigation = useNavigation();
   return (
     useIsWaiting(id) && (
-      <Tag label="waiting to sync" icon="cloud-upload-outline" onPress={() => navigation.navigate('Sync')} />
+      <Tag label={t('waiting to sync')} icon="cloud-upload-outline" onPress={() => navigation.navigate('Sync')} />
     )
   );
 }

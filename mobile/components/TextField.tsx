@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { corner, maxFontScale, space, touchTarget, typeface } from '@/constants/tokens';
@@ -102,7 +103,7 @@ export function TextField({
         {kind === 'password' && (
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={revealed ? 'Hide characters' : 'Show characters'}
+            label={revealed ? t('Hide characters') : t('Show characters')}
             onPress={() => setRevealed(!revealed)}
           />
         )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { touchTarget } from '@/constants/tokens';
+import { shieldTap } from './TapShield';
 
 interface TouchProps extends Omit<PressableProps, 'style' | 'onPress' | 'children' | 'hitSlop'> {
   onPress?: () => unknown;
@@ -8,7 +9,7 @@ interface TouchProps extends Omit<PressableProps, 'style' | 'onPress' | 'childre
   children: ReactNode;
 }
 
-/** What every control is made of: room for a thumb, and dimmed while pressed. Without `onPress` it is a plain box. */
+/** What every control is made of: room for a thumb, and one action for a double tap. Without `onPress` it is a plain box. */
 export function Touch({ onPress, style, disabled, ...rest }: TouchProps): ReactNode {
   if (!onPress)
     return (
@@ -20,7 +21,10 @@ export function Touch({ onPress, style, disabled, ...rest }: TouchProps): ReactN
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        shieldTap(event);
+        onPress();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

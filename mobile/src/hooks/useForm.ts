@@ -1,6 +1,8 @@
 import {
-  reasonOf,
+  msg,
   problemsByField,
+  reasonOf,
+  t,
   writeRoutes,
   type BodyOf,
   type Mutation,
@@ -112,14 +114,18 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
   };
 }
 
-/** Why a call that needs the network failed, in words for the user. */
+/** Why a call that needs the network failed, for `reasonOf` to put into words. */
 export function explainFailure(failure: unknown): Refused['error'] {
   if (!(failure instanceof CallFailure))
-    return { code: 'not_stored', message: 'The phone’s storage is full or failing. Free some space, then try again.' };
+    return {
+      code: 'not_stored',
+      message: msg('The phone’s storage is full or failing. Free some space, then try again.'),
+    };
   return (
     failure.refused?.error ?? {
       code: failure.kind,
-      message: failure.kind === 'offline' ? 'This needs the network. The server cannot be reached.' : failure.message,
+      message:
+        failure.kind === 'offline' ? msg('This needs the network. The server cannot be reached.') : failure.message,
     }
   );
 }
@@ -131,10 +137,10 @@ export function useLeaveGuard(dirty: boolean | (() => boolean), onDiscard?: () =
   // Turning the guard on or off draws every navigator again, so a form where that happens often passes a function.
   usePreventRemove(!!dirty, async ({ data }) => {
     const question = {
-      title: 'Leave without saving?',
-      message: 'What you typed here will be lost.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
+      title: t('Leave without saving?'),
+      message: t('What you typed here will be lost.'),
+      confirmLabel: t('Leave'),
+      cancelLabel: t('Stay'),
       danger: true,
     };
     if (!mayLeave.current && (typeof dirty !== 'function' || dirty())) {

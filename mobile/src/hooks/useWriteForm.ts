@@ -1,4 +1,4 @@
-import { reasonOf, fromApi, type ApiRow, type BodyOf, type Mutation, type Row, type Table } from '@dairy/domain';
+import { fromApi, reasonOf, t, type ApiRow, type BodyOf, type Mutation, type Row, type Table } from '@dairy/domain';
 import mapValues from 'lodash/mapValues';
 import { useRef, useState } from 'react';
 import { confirm, toast, type Question } from '@/src/dialogs';
@@ -80,7 +80,8 @@ export function useWriteForm<T extends Table, Values extends object>(
     refusal: reasonOf(fix?.refusal?.error),
     finish,
     async remove(mutation, body, question) {
-      if (await confirm({ ...question, confirmLabel: 'Delete', danger: true })) await finish(mutation, body, 'Deleted');
+      if (await confirm({ ...question, confirmLabel: t('Delete'), danger: true }))
+        await finish(mutation, body, t('Deleted'));
     },
   };
 }
