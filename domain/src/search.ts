@@ -28,9 +28,9 @@ const asNumber = (word: string): string => word.replace(/^#?0*(?=\d+$)/, '');
 function matchRank(texts: SearchTexts, words: string[], phrase: string): number | undefined {
   const [number, name] = [String(texts.number ?? ''), folded(texts.name)];
   const all = `${name} ${folded(texts.more ?? '')}`;
-  if (number === asNumber(phrase)) return 0;
-  if (!words.every((word) => all.includes(word) || number.startsWith(asNumber(word)))) return undefined;
-  if (number.startsWith(asNumber(phrase)) || name.startsWith(phrase)) return 1;
+  if (number === phrase) return 0;
+  if (!words.every((word) => all.includes(word) || number.startsWith(word))) return undefined;
+  if (number.startsWith(phrase) || name.startsWith(phrase)) return 1;
   if (name.includes(` ${phrase}`)) return 2;
   return name.includes(phrase) ? 3 : 4;
 }
@@ -42,6 +42,7 @@ function matchRank(texts: SearchTexts, words: string[], phrase: string): number 
 export function search<Item>(items: readonly Item[], query: string, textsOf: (item: Item) => SearchTexts): Item[] {
   const words = folded(query)
     .split(/[\s·]+/)
+    .map(asNumber)
     .filter(Boolean);
   if (words.length === 0) return [...items];
   const phrase = words.join(' ');
