@@ -24,8 +24,8 @@ export function scratchFolder() {
   return folder;
 }
 
-async function onCluster(statement) {
-  const client = new pg.Client(clusterUrl);
+export async function runOnPostgres(statement, url = clusterUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -35,8 +35,8 @@ export async function freshDatabase() {
   if (!onPostgres) return { dataDir: join(scratchFolder(), 'data') };
   const url = new URL(clusterUrl);
   const name = `dairy_test_${randomUUID().replaceAll('-', '')}`;
-  await onCluster(`create database ${name}`);
-  atEnd(() => onCluster(`drop database ${name} with (force)`));
+  await runOnPostgres(`create database ${name}`);
+  atEnd(() => runOnPostgres(`drop database ${name} with (force)`));
   url.pathname = name;
   return { url: url.href };
 }
