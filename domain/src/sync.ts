@@ -44,7 +44,13 @@ export const errorReply = z.object({
 });
 
 export const pushReply = z.object({
-  results: z.array(errorReply.partial().extend({ status: z.int() })),
+  results: z.array(
+    errorReply.partial().extend({
+      status: z.int(),
+      /** What the write's own route would have answered. Only for a write that needs the network. */
+      reply: z.unknown().optional(),
+    }),
+  ),
   mark: z.string(),
   now: z.number(),
 });

@@ -25,6 +25,8 @@ export interface Occasion {
   now: Instant;
   /** `first` is the phone at the moment of saving, and `replay` is the phone ever after. Only the server sees all. */
   stage: 'first' | 'replay' | 'server';
+  /** The server accepted it once and lost it in a restore. Member, role and both times are those of the first run. */
+  resent?: boolean;
 }
 
 /** With `before`, storage can leave alone the fields that stay as they were. */
@@ -51,6 +53,8 @@ export interface Rule<Schema extends z.ZodType = z.ZodType, Result = unknown> {
   table?: Table;
   /** The input's `id` is that of a new row in `table`. */
   creates?: boolean;
+  /** Only the server runs it. Saving it needs the network, and waits for the server's answer. */
+  needsNetwork?: boolean;
   run(context: Context, input: z.output<Schema>): Promise<Result>;
   /** What the phone chose for the user (a card, a price, a number), added to the request so that the server keeps to it. */
   pin?(result: Result, body: z.input<Schema>): Partial<z.input<Schema>>;

@@ -166,14 +166,16 @@ export class Session {
     const client: ServerClient = new ServerClient(transport, identity.address, credentials);
     let work: SessionState['work'] = null;
     if (user && member && business) {
-      const local = new LocalStore(
+      const local: LocalStore = new LocalStore(
         this.device.store,
         scopeOf(user.id, business.id),
         { memberId: member.id, role: member.role },
         this.clock.now,
+        () => syncer.sync(),
       );
+      const syncer = new Syncer(local, client, this.clock, () => void this.refresh());
       await local.load();
-      work = { local, syncer: new Syncer(local, client, this.clock, () => void this.refresh()) };
+      work = { local, syncer };
     }
     this.state.setState({ ...identity, phase: 'ready', expired, client, work });
   }

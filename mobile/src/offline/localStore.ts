@@ -16,6 +16,7 @@ import type { Cache } from './store/cache';
 import { outlineOf } from './store/outline';
 import { QueueAndCache, type LocalState } from './store/queueAndCache';
 import { ApplyRemote } from './sync/applyRemote';
+import { saveOnline } from './sync/onlineWrite';
 import type { KeyValueStore } from './store/keys';
 import type { PendingWrite } from './store/queue';
 import type { Status } from './store/status';
@@ -76,6 +77,7 @@ export class LocalStore {
     readonly scope: string,
     readonly actor: Actor,
     readonly now: () => Instant,
+    private readonly sync = async (): Promise<boolean> => false,
   ) {
     this.held = new QueueAndCache(store, scope, actor, now);
     this.state = this.held.state;
@@ -98,9 +100,15 @@ export class LocalStore {
     return this.held.close();
   }
 
-  /** Runs the write's rule over the view. If it passes, the write is stored and then shown. */
+  /**
+   * Runs the write's rule over what the phone holds. If it passes, the write is stored and then shown. A rule that
+   * needs the network is run by the server instead.
+   */
   save<M extends Mutation>(mutation: M, body: BodyOf<M>, options: SaveOptions = {}): Promise<Saved<M>> {
-    return this.held.exclusively(() => this.saveNow(mutation, body, options)).catch(() => NOT_STORED);
+    const saving = (writeRoutes[mutation].rule as Rule).needsNetwork
+      ? (saveOnline(this.held, this.sync, { mutation, targetId: options.targetId, payload: body }) as Promise<Saved<M>>)
+      : this.held.exclusively(() => this.saveNow(mutation, body, options));
+    return saving.catch(() => NOT_STORED);
   }
 
   private async saveNow<M extends Mutation>(

@@ -17,7 +17,7 @@ export type AskedWrite = Omit<PushedWrite, 'key'> & { key?: string };
 
 const PATTERNS = Object.values(writeRoutes).map(({ method, path, rule }) => ({
   method,
-  rule,
+  rule: rule as Rule,
   pattern: new RegExp(`^${path.replace(':id', '([^/]+)')}$`),
 }));
 
@@ -66,9 +66,13 @@ export interface ResolvedWrite {
   fingerprint: string;
 }
 
+export function routeOf({ method, path }: Pick<AskedWrite, 'method' | 'path'>): (typeof PATTERNS)[number] | undefined {
+  return PATTERNS.find((route) => route.method === method && route.pattern.test(path.split('?')[0]!));
+}
+
 export function resolveWrite(write: AskedWrite, memberId: string): ResolvedWrite {
   const [path = '', query] = write.path.split('?');
-  const route = PATTERNS.find(({ method, pattern }) => method === write.method && pattern.test(path));
+  const route = routeOf(write);
   // Some clients and proxies drop the body of a DELETE.
   const ifRev = query && new URLSearchParams(query).get('ifRev');
   const sent = write.body ?? {};

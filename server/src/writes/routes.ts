@@ -9,7 +9,7 @@ import type { App, Services } from '../services';
 import { markOf, refuseLostMark } from '../storage/history';
 import { isolated } from '../storage/statements';
 import { applyWrite } from './apply';
-import { keyField } from './request';
+import { keyField, routeOf } from './request';
 
 const writeHeaders = z.object({ 'idempotency-key': keyField, 'made-at': z.string().optional() });
 const deleteQuery = z.object({ ifRev: z.int().optional() });
@@ -68,7 +68,9 @@ export function addWriteRoutes(app: App, services: Services): void {
           const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now()));
           if (outcome.status === 'fulfilled') {
             const { status } = outcome.value;
-            results.push(status < 300 ? { status } : { status, ...JSON.parse(outcome.value.body) });
+            if (status >= 300) results.push({ status, ...JSON.parse(outcome.value.body) });
+            else if (routeOf(write)?.rule.needsNetwork) results.push({ status, reply: JSON.parse(outcome.value.body) });
+            else results.push({ status });
           } else if (outcome.reason instanceof Refusal) {
             results.push(outcome.reason.refused);
           } else {

@@ -80,6 +80,7 @@ export async function replay(base: RecordSet, writes: readonly PendingWrite[], a
   const view = new Replay(base);
   const leftOut = new Set<string>();
   for (const write of sendable(writes)) {
+    if ((writeRoutes[write.mutation].rule as Rule).needsNetwork) continue;
     const fits =
       !write.after.some((id) => leftOut.has(id)) &&
       (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' }).then(

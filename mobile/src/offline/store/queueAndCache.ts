@@ -36,6 +36,8 @@ export class QueueAndCache {
   }));
   readonly status: Status;
   readonly cache: Cache;
+  /** The server's answers to writes that need the network, by write id, until their screens take them. */
+  readonly replies = new Map<string, unknown>();
   private readonly turns = createMutex();
   private closed = false;
 

@@ -27,6 +27,10 @@ export class ApplyRemote {
     return Math.max(0, MOST_RESCUED - writes.filter(({ id, rescued }) => rescued && !accepted.has(id)).length);
   }
 
+  takeReply(id: string, reply: unknown): void {
+    this.held.replies.set(id, reply);
+  }
+
   takeAnswers(acceptedIds: readonly string[], refused: readonly PendingWrite[]): Promise<void> {
     const { held } = this;
     return held.exclusively(async () => {

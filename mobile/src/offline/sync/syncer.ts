@@ -142,8 +142,9 @@ export class Syncer {
     const accepted: string[] = [];
     const refused: PendingWrite[] = [];
     const left: PendingWrite[] = [];
-    reply.results.forEach(({ status, error, current }, index) => {
+    reply.results.forEach(({ status, error, current, reply }, index) => {
       const write = batch[index]!;
+      if (reply) this.local.remote.takeReply(write.id, reply);
       const refusal: Refused | undefined =
         error && FINAL_REFUSALS.includes(status) ? { status, error, current } : undefined;
       if ((status >= 200 && status < 300) || (refusal && wasRescuedAlready(write, refusal))) accepted.push(write.id);
