@@ -2,7 +2,7 @@
 process.env.TZ = 'America/Los_Angeles';
 
 /** Packages that ship only ES modules, beyond those that the preset already transforms. */
-const esModules = ['uuid', '@shopify/flash-list'];
+const esModules = ['uuid', '@shopify/flash-list', '@exodus/bytes'];
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
