@@ -27,24 +27,43 @@ const password = anyPassword.min(1, msg('Password is needed.'));
 const newPassword = anyPassword.min(8, msg('Password needs at least 8 characters.'));
 const code = nameField(msg('Code')).transform((typed) => readDigits(typed).replace(/[\s-]/g, '').toUpperCase());
 
+export const roleField = choiceField(msg('Role'), ROLES);
+const person = z.object({ name: nameField(msg('Name')) });
+const place = z.object({ name: nameField(msg('Business name')), city: nameField(msg('City')) });
+const refreshToken = nameField(msg('Refresh token'));
+
 /** The body of each account call, for its form and its route alike. */
 export const accountInputs = {
-  signUp: z.object({ name: nameField(msg('Name')), login: loginField, password: newPassword }),
+  signUp: person.extend({ login: loginField, password: newPassword }),
   signIn: z.object({ login: loginField, password }),
-  refresh: z.object({ refreshToken: nameField(msg('Refresh token')) }),
+  refresh: z.object({ refreshToken }),
+  signOut: z
+    .object({ refreshToken, sessionId: refreshToken })
+    .partial()
+    .refine((named) => named.refreshToken ?? named.sessionId, {
+      path: ['refreshToken'],
+      error: msg('Refresh token is needed.'),
+    }),
   changePassword: z.object({ password, newPassword }),
   resetPassword: z.object({ login: loginField, code, password: newPassword }),
-  createBusiness: z.object({
-    name: nameField(msg('Business name')),
-    city: nameField(msg('City')),
-    milkUnit: choiceField(msg('Milk unit'), ['litre']).default('litre'),
-  }),
-  invite: z.object({ name: nameField(msg('Name')), login: loginField, role: choiceField(msg('Role'), ROLES) }),
+  createBusiness: place.extend({ milkUnit: choiceField(msg('Milk unit'), ['litre']).default('litre') }),
+  editBusiness: place,
+  editMe: person,
+  invite: person.extend({ login: loginField, role: roleField }),
+  cancelInvite: z.object({ login: loginField }),
   acceptInvite: z.object({ code }),
 };
 
-export const tokensReply = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export const tokensReply = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** Ends the session and opens nothing, so a phone that signs out with no signal can keep it. Older sessions lack it. */
+  sessionId: z.string().optional(),
+});
 export const codeReply = z.object({ code: z.string(), expiresAt: z.string() });
+export const invitesReply = z.object({
+  items: z.array(z.object({ login: z.string(), name: z.string(), role: z.enum(ROLES), expiresAt: z.string() })),
+});
 
 const member = z.object({
   id: z.string(),
@@ -75,6 +94,8 @@ export const signedInReply = tokensReply.extend({ me: meReply });
 export const teamMember = member.extend({ login: z.string(), lastSyncAt: z.string().nullable() });
 
 export type Tokens = z.infer<typeof tokensReply>;
+export type IssuedCode = z.infer<typeof codeReply>;
+export type OpenInvite = z.infer<typeof invitesReply>['items'][number];
 export type Me = z.infer<typeof meReply>;
 export type SignedIn = z.infer<typeof signedInReply>;
 export type Business = z.infer<typeof business>;

@@ -11,6 +11,7 @@ import { addRateCard } from './writes/rateCards';
 import { addIncome, cancelOrder, deleteIncome, editIncome, recordSale } from './writes/sales';
 import { adjustStock } from './writes/stock';
 import { addSupplier, deleteSupplier, editSupplier } from './writes/suppliers';
+import { changeRole, removeMember } from './writes/team';
 
 export interface WriteRoute<R extends Rule = Rule> {
   method: 'POST' | 'PATCH' | 'DELETE';
@@ -53,6 +54,8 @@ export const writeRoutes = {
   addIncome: route('POST', '/income', addIncome),
   editIncome: route('PATCH', '/income/:id', editIncome),
   deleteIncome: route('DELETE', '/income/:id', deleteIncome),
+  changeRole: route('POST', '/members/:id/role', changeRole),
+  removeMember: route('POST', '/members/:id/remove', removeMember),
 };
 
 export type Mutation = keyof typeof writeRoutes;

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { v4 as uuid } from 'uuid';
 import {
-  removeMember,
   runRule,
   writeRoutes,
   type Collection,
@@ -56,12 +55,8 @@ export class Dairy {
   };
 
   /** The outcome, with its changes stored. Creates get an id. */
-  async attempt(
-    name: Mutation | 'removeMember',
-    body: object,
-    { target = '', ...options }: Options = {},
-  ): Promise<any> {
-    const rule = name === 'removeMember' ? removeMember : writeRoutes[name].rule;
+  async attempt(name: Mutation, body: object, { target = '', ...options }: Options = {}): Promise<any> {
+    const rule = writeRoutes[name].rule;
     const now = options.now ?? at(TODAY);
     const occasion: Occasion = { ...this.owner, stage: 'server', madeAt: now, ...options, now };
     const outcome = await runRule(rule, this.reader, occasion, target, rule.creates ? { id: uuid(), ...body } : body);

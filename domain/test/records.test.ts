@@ -136,7 +136,7 @@ describe('roles', () => {
   ] as const)('%s is refused every other write', async (role, allowed) => {
     const dairy = new Dairy();
     const open = [];
-    for (const name of [...Object.keys(writeRoutes), 'removeMember'] as any[])
+    for (const name of Object.keys(writeRoutes) as any[])
       if ((await dairy.attempt(name, {}, dairy.member(role))).status !== 403) open.push(name);
     expect(open).toEqual(allowed);
   });

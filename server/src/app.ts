@@ -4,6 +4,7 @@ import fastify, { type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { addAuthRoutes } from './accounts/authRoutes';
+import { addBusinessRoutes } from './accounts/businessRoutes';
 import { trackLastSyncs } from './accounts/lastSyncs';
 import type { HashCost } from './accounts/secrets';
 import { addTeamRoutes } from './accounts/teamRoutes';
@@ -86,7 +87,15 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
       return { ok: true };
     },
   );
-  for (const add of [addAuthRoutes, addTeamRoutes, addWriteRoutes, addListRoutes, addReportRoutes, addPullRoute]) {
+  for (const add of [
+    addAuthRoutes,
+    addBusinessRoutes,
+    addTeamRoutes,
+    addWriteRoutes,
+    addListRoutes,
+    addReportRoutes,
+    addPullRoute,
+  ]) {
     add(app, services);
   }
   await addWebBuild(app, options.webRoot);

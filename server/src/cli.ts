@@ -41,7 +41,7 @@ addCommand('restore <file>', 'replace the database with a backup, keeping the ol
   (file, options) => restore(sourceOf(options), file),
 );
 
-addCommand('reset-password <login>', 'give an account a new random password, and sign it out everywhere').action(
+addCommand('reset-password <login>', 'print a one-time code with which an account sets a new password').action(
   (login, options) => resetPassword(sourceOf(options), login),
 );
 

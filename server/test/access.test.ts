@@ -74,6 +74,8 @@ const WRITES = {
   'POST /income': { roles: OWNER, body: () => created({ date: TODAY, amount: '5' }) },
   'PATCH /income/{id}': { roles: OWNER, of: 'income', body: () => ({ amount: '6' }) },
   'DELETE /income/{id}': { roles: OWNER, of: 'income' },
+  'POST /members/{id}/role': { roles: OWNER, of: 'members', body: () => ({ role: 'delivery' }) },
+  'POST /members/{id}/remove': { roles: OWNER, of: 'members', body: () => ({}) },
 };
 
 const READERS = {
@@ -95,11 +97,16 @@ const OTHERS = {
   'GET /dashboard': { roles: OWNER },
   'GET /sync/pull': { roles: ROLES },
   'POST /sync/push': { roles: ROLES, body: () => ({ writes: [] }) },
+  'PATCH /me': { roles: ROLES, body: named },
+  'PATCH /business': { roles: OWNER, body: () => ({ name: 'Renamed', city: 'Nadiad' }) },
+  'GET /invites': { roles: OWNER },
+  'POST /invites/cancel': { roles: OWNER, body: () => ({ login: freshLogin() }) },
   'POST /invites': { roles: OWNER, body: () => ({ login: freshLogin(), name: 'Sita', role: 'operator' }) },
   'POST /members/{id}/reset-code': { roles: OWNER, of: 'members' },
   'DELETE /members/{id}': { roles: OWNER, of: 'members' },
 };
 
+const GIVING_UP = 'DELETE /business';
 const FOR_ANY_USER = ['GET /me', 'POST /business', 'POST /invites/accept', 'POST /auth/password'];
 const FOR_ANYBODY = [
   'GET /health',
@@ -127,12 +134,16 @@ it('has a row for every route of the server', async () => {
   const served = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
   );
-  const listed = [...Object.keys(WRITES), ...Object.keys(OTHERS), ...FOR_ANY_USER, ...FOR_ANYBODY];
+  const listed = [...Object.keys(WRITES), ...Object.keys(OTHERS), ...FOR_ANY_USER, ...FOR_ANYBODY, GIVING_UP];
   expect(served.sort()).toEqual(listed.sort());
 });
 
 it.each(FOR_ANY_USER)('%s needs a token', async (route) => {
   expect(await directly(guest, callOn(shared, route, {}))).toMatchObject(refusal(401, 'signed_out'));
+});
+
+it.each(['operator', 'delivery'])(`${GIVING_UP} is not for %s`, async (role) => {
+  expect(await directly(shared[role], callOn(shared, GIVING_UP, {}))).toMatchObject(refusal(403, 'wrong_role'));
 });
 
 describe.each(Object.entries({ ...WRITES, ...OTHERS }))('%s', (route, row) => {

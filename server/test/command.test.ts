@@ -47,12 +47,14 @@ it('answers a request that is still arriving when it is told to stop', async () 
   expect((await stopped).code).toBe(0);
 });
 
-it('resets a password while serving, and ends that user’s sessions', async () => {
+it('gives a reset code while serving, whose use ends that user’s sessions', async () => {
   const { database, owner } = await servingBusiness();
   expect(await runDairy(database, 'reset-password', '9123456789')).toEqual(failure('No account'));
   const { output } = await runDairy(database, 'reset-password', owner.login.toUpperCase());
+  const code = output.trim().split(' ').pop();
+  await owner.ok('POST', '/auth/reset', { login: owner.login, code, password: 'new password' });
   expect((await owner.send('GET', '/me')).status).toBe(401);
-  expect((await owner.signIn(owner.login, output.trim().split(' ').pop())).status).toBe(200);
+  expect((await owner.signIn(owner.login, 'new password')).status).toBe(200);
 });
 
 it('adds a demo business whose printed sign-ins work', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   accountInputs,
   brokenRule,
+  msg,
   Refusal,
   signedInReply,
   tokensReply,
@@ -11,28 +12,28 @@ import {
 import { describe } from '../http/openapi';
 import type { App, Services } from '../services';
 import type { Tx } from '../storage/schema';
+import { redeemResetCode, wrongCode } from './codes';
 import { signedOut, userGuard } from './guards';
 import { describeUser } from './membership';
 import { digestOf, hashPassword, isPassword } from './secrets';
 import { endSession, lockUser, renewSession, setPassword, startSession } from './sessions';
-
-export function wrongCode(): Refusal {
-  return brokenRule('wrong_code', 'This code is wrong, used or out of date. Ask the owner for a new one.', 'code');
-}
 
 export function addAuthRoutes(app: App, services: Services): void {
   const { database, now, hashCost, throttle } = services;
 
   function checkPassword(
     login: string,
-    password: string,
+    passwords: string[],
     address: string,
   ): Promise<{ id: string; passwordHash: string } | undefined> {
     return throttle(`password ${login}`, address, async () => {
       const user = await database.peek.selectFrom('users').selectAll().where('login', '=', login).executeTakeFirst();
-      if (user) return (await isPassword(user.passwordHash, password)) ? user : undefined;
-      // An unknown login takes as long to refuse as a wrong password.
-      return void (await hashPassword(password, hashCost));
+      for (const password of passwords) {
+        // An unknown login takes as long to refuse as a wrong password.
+        if (!user) await hashPassword(password, hashCost);
+        else if (await isPassword(user.passwordHash, password)) return user;
+      }
+      return undefined;
     });
   }
 
@@ -52,7 +53,7 @@ export function addAuthRoutes(app: App, services: Services): void {
           .onConflict((clash) => clash.column('login').doNothing())
           .returning('id')
           .executeTakeFirst();
-        if (!user) throw new Refusal(409, 'login_taken', 'This phone or e-mail already has an account.', 'login');
+        if (!user) throw new Refusal(409, 'login_taken', msg('This phone or e-mail already has an account.'), 'login');
         return signIn(tx, user.id);
       });
     },
@@ -62,8 +63,8 @@ export function addAuthRoutes(app: App, services: Services): void {
     '/auth/signin',
     { schema: { ...describe('Sign in', signedInReply, 'public'), body: accountInputs.signIn } },
     async ({ body: { login, password }, ip }): Promise<SignedIn> => {
-      const wrong = new Refusal(401, 'wrong_credentials', 'Wrong phone, e-mail or password.', 'password');
-      const user = await checkPassword(login, password, ip);
+      const wrong = new Refusal(401, 'wrong_credentials', msg('Wrong phone, e-mail or password.'), 'password');
+      const user = await checkPassword(login, [password], ip);
       if (!user) throw wrong;
       return database.write(async (tx) => {
         // The password may have been changed while it was being checked.
@@ -85,9 +86,9 @@ export function addAuthRoutes(app: App, services: Services): void {
 
   app.post(
     '/auth/signout',
-    { schema: { ...describe('End a session', undefined, 'public'), body: accountInputs.refresh } },
+    { schema: { ...describe('End a session', undefined, 'public'), body: accountInputs.signOut } },
     async ({ body }, reply) => {
-      await database.write((tx) => endSession(tx, body.refreshToken));
+      await database.write((tx) => endSession(tx, body.sessionId ?? digestOf(body.refreshToken!)));
       return reply.code(204).send();
     },
   );
@@ -99,8 +100,9 @@ export function addAuthRoutes(app: App, services: Services): void {
       schema: { ...describe('Change the password and end other sessions'), body: accountInputs.changePassword },
     },
     async ({ body, session, ip }, reply) => {
-      const wrong = brokenRule('wrong_password', 'This is not your current password.', 'password');
-      const user = await checkPassword(session.login, body.password, ip);
+      const wrong = brokenRule('wrong_password', msg('This is not your current password.'), 'password');
+      // The new one is already in place if an earlier try went through with its reply lost.
+      const user = await checkPassword(session.login, [body.password, body.newPassword], ip);
       if (!user) throw wrong;
       const passwordHash = await hashPassword(body.newPassword, hashCost);
       await database.write(async (tx) => {
@@ -120,16 +122,10 @@ export function addAuthRoutes(app: App, services: Services): void {
       const signedIn = await throttle(`reset ${login}`, ip, async () => {
         const passwordHash = await hashPassword(password, hashCost);
         return database.write(async (tx) => {
-          const used = await tx
-            .deleteFrom('resetCodes')
-            .where('userId', 'in', tx.selectFrom('users').select('id').where('login', '=', login))
-            .where('codeHash', '=', digestOf(code))
-            .where('expiresAt', '>', now())
-            .returning('userId')
-            .executeTakeFirst();
-          if (!used) return undefined;
-          await setPassword(tx, used.userId, passwordHash);
-          return signIn(tx, used.userId);
+          const userId = await redeemResetCode(tx, login, code, now());
+          if (!userId) return undefined;
+          await setPassword(tx, userId, passwordHash);
+          return signIn(tx, userId);
         });
       });
       if (!signedIn) throw wrongCode();

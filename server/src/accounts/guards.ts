@@ -1,4 +1,4 @@
-import { BUSINESS_HEADER, Refusal, wrongRole, type Member, type Role } from '@dairy/domain';
+import { BUSINESS_HEADER, msg, Refusal, wrongRole, type Member, type Role } from '@dairy/domain';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Services } from '../services';
@@ -24,11 +24,11 @@ declare module 'fastify' {
 type Guard = (request: FastifyRequest) => Promise<void>;
 
 export function signedOut(): Refusal {
-  return new Refusal(401, 'signed_out', 'Your session has ended. Sign in again.');
+  return new Refusal(401, 'signed_out', msg('Your session has ended. Sign in again.'));
 }
 
 function notAMember(): Refusal {
-  return new Refusal(403, 'not_a_member', 'You are not a member of this business.');
+  return new Refusal(403, 'not_a_member', msg('You are not a member of this business.'));
 }
 
 async function identify({ database, now }: Services, request: FastifyRequest): Promise<Caller | undefined> {

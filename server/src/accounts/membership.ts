@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { Refusal, type Me, type Member, type Role } from '@dairy/domain';
+import { derivedId, inRole, msg, Refusal, type Instant, type Me, type Member, type Role } from '@dairy/domain';
 import { sql } from 'kysely';
 import type { BusinessTx } from '../storage/history';
 import type { Scope } from '../storage/records';
@@ -35,27 +34,29 @@ export async function describeUser(tx: Tx, userId: string): Promise<Me> {
   };
 }
 
-/** Somebody who comes back gets their old member id, so that their entries and their phone's queue are still theirs. */
-export async function join(business: BusinessTx, userId: string, role: Role, name?: string): Promise<Me> {
+/**
+ * Somebody who comes back gets their old member id, so that their entries and their phone's queue are still theirs.
+ * The id follows from the login, so that also holds when a restore has lost their account.
+ */
+export async function join(business: BusinessTx, userId: string, role: Role, now: Instant, name?: string): Promise<Me> {
   const user = await lockUser(business.tx, userId);
   if (await activeMember(business.tx, userId)) {
-    throw new Refusal(409, 'already_a_member', 'You are already in a business, and can be in only one at a time.');
+    throw new Refusal(409, 'already_a_member', msg('You are already in a business, and can be in only one at a time.'));
   }
   const [former] = await business.read.find('members', { userId }, 1);
-  const id = former?.id ?? randomUUID();
-  const row: Member = { id, userId, name: name ?? user.name, role, active: true, deleted: false };
+  const member = former
+    ? inRole(former, role, now)
+    : {
+        id: derivedId(business.businessId, user.login),
+        userId,
+        role,
+        operatorUntil: null,
+        deliveryUntil: null,
+        deleted: false,
+      };
+  const row: Member = { ...member, name: name ?? user.name, active: true };
   await business.store([{ table: 'members', row, isNew: !former }]);
   return describeUser(business.tx, userId);
-}
-
-/** A code is good only while the one who issued it, and the one whose password it resets, are both in the team. */
-export async function voidCodes({ tx, businessId }: Scope, { id, userId }: Member): Promise<void> {
-  await tx.deleteFrom('invites').where('businessId', '=', businessId).where('issuedBy', '=', id).execute();
-  await tx
-    .deleteFrom('resetCodes')
-    .where('businessId', '=', businessId)
-    .where((code) => code.or([code('issuedBy', '=', id), code('userId', '=', userId)]))
-    .execute();
 }
 
 /** By user id, for past members too. */

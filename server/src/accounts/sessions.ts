@@ -1,5 +1,5 @@
 import type { Instant, Tokens } from '@dairy/domain';
-import type { Tx } from '../storage/schema';
+import type { Schema, Tx } from '../storage/schema';
 import { digestOf, randomToken } from './secrets';
 
 export const HOUR_MS = 3_600_000;
@@ -7,12 +7,12 @@ export const HOUR_MS = 3_600_000;
 const SESSION_MS = 400 * 24 * HOUR_MS;
 
 async function grantAccess(tx: Tx, userId: string, refreshToken: string, now: Instant): Promise<Tokens> {
-  const accessToken = randomToken();
+  const [accessToken, refreshHash] = [randomToken(), digestOf(refreshToken)];
   await tx
     .insertInto('accessTokens')
-    .values({ hash: digestOf(accessToken), refreshHash: digestOf(refreshToken), userId, expiresAt: now + HOUR_MS })
+    .values({ hash: digestOf(accessToken), refreshHash, userId, expiresAt: now + HOUR_MS })
     .execute();
-  return { accessToken, refreshToken };
+  return { accessToken, refreshToken, sessionId: refreshHash };
 }
 
 export async function startSession(tx: Tx, userId: string, now: Instant): Promise<Tokens> {
@@ -41,8 +41,8 @@ export async function renewSession(tx: Tx, refreshToken: string, now: Instant): 
 }
 
 /** Its access tokens go with it. */
-export async function endSession(tx: Tx, refreshToken: string): Promise<void> {
-  await tx.deleteFrom('sessions').where('refreshHash', '=', digestOf(refreshToken)).execute();
+export async function endSession(tx: Tx, sessionId: string): Promise<void> {
+  await tx.deleteFrom('sessions').where('refreshHash', '=', sessionId).execute();
 }
 
 /** Ends every session but `keptSession`, and voids any reset code. */
@@ -53,11 +53,11 @@ export async function setPassword(tx: Tx, userId: string, passwordHash: string, 
 }
 
 /** Reads a user, and holds off other changes to their account until the transaction ends. */
-export function lockUser(tx: Tx, userId: string): Promise<{ name: string; passwordHash: string }> {
+export function lockUser(tx: Tx, userId: string): Promise<Schema['users']> {
   return tx
     .updateTable('users')
     .set((user) => ({ name: user.ref('name') }))
     .where('id', '=', userId)
-    .returning(['name', 'passwordHash'])
+    .returningAll()
     .executeTakeFirstOrThrow();
 }

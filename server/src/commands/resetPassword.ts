@@ -1,9 +1,8 @@
 import { loginField, parseInput } from '@dairy/domain';
-import { hashPassword, randomPassword } from '../accounts/secrets';
-import { setPassword } from '../accounts/sessions';
+import { issueResetCode } from '../accounts/codes';
 import { existingFile, openDatabase, type DatabaseSource } from '../storage/open';
 
-/** The password is made here, since one given as an argument would stay in the shell's history. */
+/** Prints a code rather than a password, so that whoever runs the server never knows the password. */
 export async function resetPassword(source: DatabaseSource, typedLogin: string): Promise<void> {
   const login = parseInput(loginField, typedLogin);
   if ('dataDir' in source) existingFile(source.dataDir);
@@ -11,10 +10,9 @@ export async function resetPassword(source: DatabaseSource, typedLogin: string):
   try {
     const user = await database.peek.selectFrom('users').select('id').where('login', '=', login).executeTakeFirst();
     if (!user) throw new Error(`No account has the login ${login}.`);
-    const password = randomPassword();
-    const passwordHash = await hashPassword(password);
-    await database.write((tx) => setPassword(tx, user.id, passwordHash));
-    console.log(`New password for ${login}: ${password}`);
+    const { code } = await database.write((tx) => issueResetCode(tx, user.id, Date.now()));
+    console.log('In the app, choose “Forgot it? Reset with a code”. The code works once, within a day.');
+    console.log(`Reset code for ${login}: ${code}`);
   } finally {
     await database.close();
   }

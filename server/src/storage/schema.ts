@@ -23,7 +23,13 @@ export interface Schema {
     issuedBy: string;
     expiresAt: number;
   };
-  resetCodes: { userId: string; businessId: string; codeHash: string; issuedBy: string; expiresAt: number };
+  resetCodes: {
+    userId: string;
+    businessId: string | null;
+    codeHash: string;
+    issuedBy: string | null;
+    expiresAt: number;
+  };
   lastSyncs: { businessId: string; memberId: string; at: number };
   members: { businessId: string; id: string; userId: string; name: string; role: Role; active: number };
 }

@@ -1,4 +1,13 @@
-import { brokenRule, Refusal, runRule, type Member, type Occasion, type Refused, type Row } from '@dairy/domain';
+import {
+  brokenRule,
+  Refusal,
+  roleFor,
+  runRule,
+  type Member,
+  type Occasion,
+  type Refused,
+  type Row,
+} from '@dairy/domain';
 import { noSuchRoute } from '../http/errors';
 import { present } from '../http/records';
 import type { BusinessTx } from '../storage/history';
@@ -53,7 +62,8 @@ export async function applyWrite(
     if (keyField.safeParse(needed).success && (await hasSucceeded(business, needed.toLowerCase()))) continue;
     throw new Refusal(424, 'waiting', 'This builds on a write that has not succeeded.');
   }
-  const occasion = { memberId: member.id, role: member.role, madeAt, now, stage: 'server' } as const;
+  const role = resolved.rule ? roleFor(member, resolved.rule, madeAt, now) : member.role;
+  const occasion = { memberId: member.id, role, madeAt, now, stage: 'server' } as const;
   const answer = await carryOut(business, occasion, resolved);
   await keepAnswer(business, key, { fingerprint, ...answer });
   return answer;

@@ -1,7 +1,17 @@
-import type { Role } from '@dairy/domain';
+import { msg, type Role } from '@dairy/domain';
 
-export const ROLE_WORDS: Record<Role, { name: string; duties: string }> = {
-  operator: { name: 'Operator', duties: 'Records today’s milk and keeps the supplier list.' },
-  delivery: { name: 'Delivery', duties: 'Sees only their own deliveries, and marks each one.' },
-  owner: { name: 'Owner', duties: 'Can do all that you can, including prices, finance and the team.' },
+export const ROLE_NAMES: Record<Role, string> = {
+  operator: msg('Operator'),
+  delivery: msg('Delivery'),
+  owner: msg('Owner'),
 };
+
+export const ROLE_DUTIES: Record<Role, string> = {
+  operator: msg('Records today’s milk and keeps the supplier list.'),
+  delivery: msg('Sees only their own deliveries, and marks each one.'),
+  owner: msg('Can do all that you can, including prices, finance and the team.'),
+};
+
+export const ROLE_WORDS = Object.fromEntries(
+  (Object.keys(ROLE_NAMES) as Role[]).map((role) => [role, { name: ROLE_NAMES[role], duties: ROLE_DUTIES[role] }]),
+) as Record<Role, { name: string; duties: string }>;

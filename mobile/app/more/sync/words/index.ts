@@ -8,15 +8,17 @@ import type { AreaRows, Facts, WriteWords } from './kinds';
 import { payingRows, payingWrites } from './paying';
 import { salesRows, salesWrites } from './sales';
 import { supplierRows, supplierWrites } from './suppliers';
+import { teamRows, teamWrites } from './team';
 
 export const WRITE_WORDS: Record<Mutation, WriteWords> = {
   ...entryWrites,
   ...supplierWrites,
   ...payingWrites,
   ...salesWrites,
+  ...teamWrites,
 };
 
-const ROW_WORDS: AreaRows = { ...entryRows, ...supplierRows, ...payingRows, ...salesRows };
+const ROW_WORDS: AreaRows = { ...entryRows, ...supplierRows, ...payingRows, ...salesRows, ...teamRows };
 
 /** Groups of facts that belong together. */
 export type Described = string[][];
