@@ -8,7 +8,7 @@ export const DELIVERERS: readonly Role[] = ['owner', 'delivery'];
 const SERVER_ONLY: readonly Table[] = ['collectionChanges', 'movements'];
 
 const READABLE: Record<Exclude<Role, 'owner'>, readonly Table[]> = {
-  operator: ['suppliers', 'rateCards', 'collections'],
+  operator: ['suppliers', 'rateCards', 'collections', 'measuring'],
   // Only the rows of their own stops.
   delivery: ['assignments', 'orders', 'customers', 'products'],
 };

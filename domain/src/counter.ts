@@ -1,11 +1,17 @@
 import { showDay } from './dates';
 import { findSuppliers } from './farmers';
-import { readDigits, showMoney, showPercent, showQuantity } from './numbers';
+import { msg, t } from './language/translate';
+import type { Can, Quality } from './measuring';
+import { readDigits, showMoney, showPercent, showQuantity, showTyped } from './numbers';
 import { summariseEntries, type Summary } from './report';
 import { MILK_TYPES, type Collection, type MilkType, type Shift, type Supplier } from './tables';
 
-export const SHIFT_NAMES: Record<Shift, string> = { morning: 'Morning', evening: 'Evening' };
-export const MILK_TYPE_NAMES: Record<MilkType, string> = { cow: 'Cow', buffalo: 'Buffalo', mixed: 'Mixed' };
+export const SHIFT_NAMES: Record<Shift, string> = { morning: msg('Morning'), evening: msg('Evening') };
+export const MILK_TYPE_NAMES: Record<MilkType, string> = {
+  cow: msg('Cow'),
+  buffalo: msg('Buffalo'),
+  mixed: msg('Mixed'),
+};
 
 export type SupplierLabel = Pick<Supplier, 'number' | 'name' | 'village'>;
 
@@ -44,12 +50,23 @@ export type ShiftSlot = Pick<Collection, 'date' | 'shift'>;
 
 /** `Morning, 6 Jan 2027` */
 export function showShiftSlot({ date, shift }: ShiftSlot): string {
-  return `${SHIFT_NAMES[shift]}, ${showDay(date)}`;
+  return `${t(SHIFT_NAMES[shift])}, ${showDay(date)}`;
+}
+
+/** `fat 4.5% · SNF 8.5%`, with the lactometer's reading between them if there is one. */
+export function showQuality({ fatPct, snfPct, clr }: Quality): string {
+  return [
+    t('fat {{fat}}', { fat: showPercent(fatPct) }),
+    clr !== null && t('CLR {{clr}}', { clr: showTyped(clr, 1) }),
+    snfPct !== null && t('SNF {{snf}}', { snf: showPercent(snfPct) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** `10 L · fat 4.5% · SNF 8.5%` */
-export function showReading({ litres, fatPct, snfPct }: Pick<Collection, 'litres' | 'fatPct' | 'snfPct'>): string {
-  return `${showQuantity(litres)} · fat ${showPercent(fatPct)} · SNF ${showPercent(snfPct)}`;
+export function showReading(can: Can): string {
+  return `${showQuantity(can.litres)} · ${showQuality(can)}`;
 }
 
 type Turnout = Summary & { suppliers: number };

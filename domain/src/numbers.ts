@@ -75,9 +75,9 @@ export function showQuantity(quantity: Quantity, unit: keyof typeof UNIT_SIGNS =
   return `${dropZeros(showGrouped(quantity))} ${t(UNIT_SIGNS[unit])}`;
 }
 
-/** `40%`, `4.5%` */
-export function showPercent(percent: Percent): string {
-  return `${dropZeros(toFixed(percent, 1))}%`;
+/** `40%`, `4.5%`, or a dash for what was not measured. */
+export function showPercent(percent: Percent | null): string {
+  return percent === null ? '—' : `${dropZeros(toFixed(percent, 1))}%`;
 }
 
 /** A stored figure as it is put back in a field: `10.5`, `42`. */

@@ -51,6 +51,7 @@ const NOUNS: Record<Table, string> = {
   rateCards: msg('rate card'),
   collections: msg('entry'),
   collectionChanges: msg('change'),
+  measuring: msg('setting'),
   customers: msg('customer'),
   products: msg('product'),
   prices: msg('price'),

@@ -2,12 +2,14 @@ import type { z } from 'zod';
 import type { Table } from './tables';
 import type { Rule } from './write';
 import { addBatch, deleteBatch, editBatch } from './writes/batches';
-import { addCollection, deleteCollection, editCollection, repriceCollections } from './writes/collections';
+import { addCollection, deleteCollection, editCollection, swapCollections } from './writes/collections';
 import { addCustomer, deleteCustomer, editCustomer } from './writes/customers';
 import { assignOrder, closeStop } from './writes/deliveries';
+import { setMeasuring } from './writes/measuring';
 import { addOrder, addStandingOrders, editOrder } from './writes/orders';
 import { addPrice, addProduct, deleteProduct, editProduct } from './writes/products';
 import { addRateCard } from './writes/rateCards';
+import { repriceCollections } from './writes/repricing';
 import { addIncome, cancelOrder, deleteIncome, editIncome, recordSale } from './writes/sales';
 import { adjustStock } from './writes/stock';
 import { addSupplier, deleteSupplier, editSupplier } from './writes/suppliers';
@@ -32,6 +34,8 @@ export const writeRoutes = {
   addCollection: route('POST', '/collections', addCollection),
   editCollection: route('PATCH', '/collections/:id', editCollection),
   deleteCollection: route('DELETE', '/collections/:id', deleteCollection),
+  swapCollections: route('POST', '/collections/:id/swap', swapCollections),
+  setMeasuring: route('POST', '/measuring', setMeasuring),
   repriceCollections: route('POST', '/collections/reprice', repriceCollections),
   addCustomer: route('POST', '/customers', addCustomer),
   editCustomer: route('PATCH', '/customers/:id', editCustomer),
@@ -73,6 +77,7 @@ export const listPaths: Record<Table, string> = {
   rateCards: '/rate-cards',
   collections: '/collections',
   collectionChanges: '/collection-changes',
+  measuring: '/measuring',
   customers: '/customers',
   products: '/products',
   prices: '/prices',

@@ -127,7 +127,7 @@ export function milkFrom(supplier: { id: string }, values = {}) {
 
 /** A stored entry, for the sums that read rows and run no rule. */
 export function storedEntry(values: Partial<Collection> = {}): Collection {
-  const reading = { litres: 1000, fatPct: 45, snfPct: 85, rate: 4200, amount: 42_000, rateOverride: null };
+  const reading = { litres: 1000, fatPct: 45, snfPct: 85, clr: null, rate: 4200, amount: 42_000, rateOverride: null };
   const slot = { supplierId: 's1', date: TODAY, shift: 'morning', milkType: 'cow' } as const;
   const record = { deleted: false, rev: 1, enteredBy: 'm', changedBy: null, createdAt: 0, syncedLate: false };
   return { id: uuid(), rateCardId: null, ...slot, ...reading, ...record, ...values };

@@ -25,6 +25,8 @@ const WRITES = {
   'POST /collections': { roles: COUNTER, links: true, body: (ids) => entryFor(ids.suppliers, { shift: 'evening' }) },
   'PATCH /collections/{id}': { roles: COUNTER, of: 'collections', body: () => ({ litres: '5' }) },
   'DELETE /collections/{id}': { roles: COUNTER, of: 'collections' },
+  'POST /collections/{id}/swap': { roles: COUNTER, of: 'collections', body: (ids) => ({ otherId: ids.otherEntry }) },
+  'POST /measuring': { roles: OWNER, body: () => created({ reading: 'clr' }) },
   'POST /collections/reprice': { roles: OWNER, body: () => ({ from: TODAY, to: TODAY, entries: 0, difference: '0' }) },
   'POST /customers': { roles: OWNER, body: () => created({ name: 'Sita', address: 'Lane 2' }) },
   'PATCH /customers/{id}': { roles: OWNER, of: 'customers', body: named },
@@ -80,7 +82,7 @@ const WRITES = {
 
 const READERS = {
   ...Object.fromEntries(TABLE_NAMES.map((table) => [table, OWNER])),
-  ...{ suppliers: COUNTER, rateCards: COUNTER, collections: COUNTER },
+  ...{ suppliers: COUNTER, rateCards: COUNTER, collections: COUNTER, measuring: COUNTER },
   ...{ assignments: ROUTE, orders: ROUTE, customers: ROUTE, products: ROUTE },
 };
 

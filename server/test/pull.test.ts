@@ -61,7 +61,7 @@ describe('a first page', () => {
 
   it('gives an operator the counter’s tables and the team’s names', async () => {
     const page = await pull((await wholeBusiness(guest)).operator);
-    expect(Object.keys(page.tables)).toEqual(['members', 'suppliers', 'rateCards', 'collections']);
+    expect(Object.keys(page.tables)).toEqual(['members', 'suppliers', 'rateCards', 'collections', 'measuring']);
     expect(page.tables.members.columns).not.toHaveProperty('userId');
   });
 
@@ -153,9 +153,9 @@ describe('a later page', () => {
       refusal(409, 'history_changed'),
     );
     expect(await owner.send('GET', `/sync/pull?mark=${lost}`)).toMatchObject(refusal(409, 'history_changed'));
-    expect(await owner.list('/collections')).toHaveLength(1);
+    expect(await owner.list('/collections')).toHaveLength(2);
     const pushed = await owner.ok('POST', '/sync/push', { writes, mark });
-    expect(idsIn(await pull(owner, { mark: pushed.mark }), 'collections')).toHaveLength(2);
+    expect(idsIn(await pull(owner, { mark: pushed.mark }), 'collections')).toHaveLength(3);
   });
 });
 

@@ -30,10 +30,19 @@ it('reports the stored amounts of a range, for archived suppliers too and not fo
   await owner.ok('DELETE', `/suppliers/${id}`);
 
   const range = { from: daysAgo(3), to: daysAgo(1) };
-  const totals = { entries: 3, litres: '30.75', amount: '1294.59', fatPct: '4.5', snfPct: '8.5', rate: '42.10' };
+  const totals = {
+    entries: 3,
+    litres: '30.75',
+    amount: '1294.59',
+    fatPct: '4.5',
+    snfPct: '8.5',
+    clr: null,
+    rate: '42.10',
+  };
   expect(await owner.get('/reports/collections', range)).toEqual({
     suppliers: [{ supplierId: id, number: 1, name: 'Ram', village: null, ...totals }],
     days: [3, 2, 1].map((day) => ({ date: daysAgo(day), litres: '10.25', amount: '431.53' })),
+    milkTypes: [{ milkType: 'cow', ...totals }],
     totals,
   });
   const entries = (await owner.list('/collections', range)).map((entry) => fromApi('collections', entry));

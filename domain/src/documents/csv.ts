@@ -10,7 +10,9 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
 
 function figureFields({ entries, litres, fatPct, snfPct, rate, amount }: Summary): string[] {
-  const averages = litres ? [toFixed(fatPct, 1), toFixed(snfPct, 1), toFixed(rate, 2)] : ['', '', ''];
+  const averages = litres
+    ? [toFixed(fatPct, 1), snfPct === null ? '' : toFixed(snfPct, 1), toFixed(rate, 2)]
+    : ['', '', ''];
   return [String(entries), toFixed(litres, 2), ...averages, toFixed(amount, 2)];
 }
 

@@ -13,7 +13,9 @@ function figureColumns(...labels: string[]): PrintedPage['columns'] {
 }
 
 function figureCells({ litres, fatPct, snfPct, rate, amount }: Figures): string[] {
-  const averages = litres ? [toFixed(fatPct, 1), toFixed(snfPct, 1), showMoney(rate)] : ['—', '—', '—'];
+  const averages = litres
+    ? [toFixed(fatPct, 1), snfPct === null ? '—' : toFixed(snfPct, 1), showMoney(rate)]
+    : ['—', '—', '—'];
   return [showGrouped(litres), ...averages, showMoney(amount)];
 }
 

@@ -1,7 +1,9 @@
-import { flag, instant, money, objectOf, oneOf, orNull, percent, quantity, text } from '../columns';
+import { flag, instant, integer, money, objectOf, oneOf, orNull, percent, quantity, text } from '../columns';
 import { base, editable, MILK_TYPES, SHIFTS } from './common';
 
 export const CHANGE_KINDS = ['edit', 'delete', 'reprice'] as const;
+/** What a centre measures beside fat: SNF, a lactometer's reading, or nothing. */
+export const MEASURED = ['snf', 'clr', 'none'] as const;
 
 const reading = {
   supplierId: text,
@@ -10,7 +12,9 @@ const reading = {
   milkType: oneOf(MILK_TYPES),
   litres: quantity,
   fatPct: percent,
-  snfPct: percent,
+  snfPct: orNull(percent),
+  /** The corrected lactometer reading, in tenths. Entries that older phones have stored lack it. */
+  clr: { ...orNull(percent), api: orNull(percent).api.default(null) },
   rate: money,
   amount: money,
 };
@@ -34,4 +38,6 @@ export const entryTables = {
     at: instant,
     before: objectOf(reading),
   },
+  /** The one with the highest `rank` holds. `fatFactor` and `constant` are in hundredths. */
+  measuring: { ...base, rank: integer, reading: oneOf(MEASURED), fatFactor: quantity, constant: quantity },
 };

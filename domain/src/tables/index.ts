@@ -38,6 +38,7 @@ export type Member = Row<'members'>;
 export type Supplier = Row<'suppliers'>;
 export type RateCard = Row<'rateCards'>;
 export type Collection = Row<'collections'>;
+export type Measuring = Row<'measuring'>;
 export type Customer = Row<'customers'>;
 export type Product = Row<'products'>;
 export type Price = Row<'prices'>;

@@ -11,6 +11,7 @@ import {
   typedNumber,
   type Collection,
   entryBody,
+  type EntryBody,
   type Paise,
   type Quantity,
   type RateCard,
@@ -47,7 +48,7 @@ export interface Review {
   noRate: string | undefined;
   /** By field. Empty when the entry is fit to save. */
   problems: Record<string, string>;
-  body: ReturnType<typeof entryBody>;
+  body: EntryBody;
 }
 
 export function activeOf(suppliers: readonly Supplier[]): Supplier[] {
@@ -88,7 +89,7 @@ export function reviewEntry(typed: Typed, { suppliers, cards, dayEntries, fixing
   const noRate = readings.rateOverride ? undefined : quote?.problem && t(quote.problem);
 
   const rateCardId = readings.rateOverride ? null : (card?.id ?? null);
-  const body = { supplierId: supplier?.id ?? '', date, shift, milkType, rateCardId, ...readings };
+  const body = { supplierId: supplier?.id ?? '', date, shift, milkType, rateCardId, clr: null, ...readings };
   const { data, error } = entryInput.safeParse(body);
   const { supplierId: nobody, ...problems } = error ? problemsByField(error) : ({} as Record<string, string>);
   if (nobody) problems.supplier = whyNobody(suppliers, typed.supplier);

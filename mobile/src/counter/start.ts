@@ -47,7 +47,7 @@ export function startFix(local: LocalStore, { payload, targetId, refusal, basis 
     id: body.id ?? blank.id,
     litres: body.litres,
     fatPct: body.fatPct,
-    snfPct: body.snfPct,
+    snfPct: body.snfPct ?? '',
     rateOverride: body.rateOverride ?? '',
     editing: entry ?? null,
     told: milkType && refusal?.error.code !== 'wrong_card' ? { supplierId, date, milkType, rateCardId } : undefined,

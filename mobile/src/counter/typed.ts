@@ -74,7 +74,7 @@ export function readingsOf({ litres, fatPct, snfPct, rateOverride }: Collection)
   return {
     litres: showTyped(litres, 2),
     fatPct: showTyped(fatPct, 1),
-    snfPct: showTyped(snfPct, 1),
+    snfPct: snfPct === null ? '' : showTyped(snfPct, 1),
     rateOverride: rateOverride === null ? '' : showTyped(rateOverride, 2),
   };
 }

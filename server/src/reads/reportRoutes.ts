@@ -7,6 +7,7 @@ import {
   dayOf,
   FIRST_DAY,
   LAST_DAY,
+  MILK_TYPES,
   outstandingByCustomer,
   OWNER,
   summaryOf,
@@ -37,12 +38,14 @@ const litres = tables.collections.litres.api;
 const percent = tables.collections.fatPct.api;
 
 const sums = { litres, amount: rupees };
-const summary = { entries: z.int(), ...sums, fatPct: percent, snfPct: percent, rate: rupees };
+const readings = { fatPct: percent, snfPct: percent.nullable(), clr: percent.nullable() };
+const summary = { entries: z.int(), ...sums, ...readings, rate: rupees };
 const supplier = { supplierId: z.string(), number: z.int(), name: z.string(), village: z.string().nullable() };
 
 const reportReply = z.object({
   suppliers: z.array(z.object({ ...supplier, ...summary })),
   days: z.array(z.object({ date: z.string(), ...sums })),
+  milkTypes: z.array(z.object({ milkType: z.enum(MILK_TYPES), ...summary })),
   totals: z.object(summary),
 });
 const financeReply = z.object({

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { addTallies, addDays, type Day, type DayRange, type Tallies, type Tally } from '@dairy/domain';
+import { addDays, addToGroup, noTallies, type Day, type DayRange, type Tallies, type Tally } from '@dairy/domain';
 import { sql } from 'kysely';
 import { liveRows, type RecordQuery, type Scope } from '../storage/records';
 
@@ -10,26 +10,31 @@ function entriesIn(scope: Scope, { from, to }: DayRange): RecordQuery {
   return liveRows(scope, 'collections').where('date', '>=', from).where('date', '<=', to);
 }
 
-async function sumBy(scope: Scope, range: DayRange, column: 'supplierId' | 'date'): Promise<Record<string, Tally>> {
+type Sums = Tally & { key: string; milkType: string };
+
+function sumBy(scope: Scope, range: DayRange, column: 'supplierId' | 'date'): Promise<Sums[]> {
   // The concatenation stops SQLite from walking all of history in the order of its supplier index.
   const group = column === 'date' ? sql<string>`date` : sql<string>`"supplierId" || ''`;
-  const sums = await entriesIn(scope, range)
+  return entriesIn(scope, range)
     .select([
       group.as('key'),
+      sql<string>`"milkType"`.as('milkType'),
       sql<number>`count(*)`.as('entries'),
       sql<number>`sum(litres)`.as('litres'),
       sql<number>`sum(amount)`.as('amount'),
       sql<number>`sum(litres * "fatPct")`.as('fatLitres'),
-      sql<number>`sum(litres * "snfPct")`.as('snfLitres'),
+      sql<number>`coalesce(sum(litres * "snfPct"), 0)`.as('snfLitres'),
+      sql<number>`sum(case when "snfPct" is null then 0 else litres end)`.as('litresWithSnf'),
+      sql<number>`coalesce(sum(litres * clr), 0)`.as('clrLitres'),
+      sql<number>`sum(case when clr is null then 0 else litres end)`.as('litresWithClr'),
     ])
-    .groupBy(group)
+    .groupBy([group, 'milkType'])
     .execute();
-  return Object.fromEntries(sums.map((tally) => [tally.key, tally]));
 }
 
 /** Run it in a scan, so that every step sees the same entries while writes go on in between. */
 export async function tallyRange(scope: Scope, { from, to }: DayRange): Promise<Tallies> {
-  const tallies: Tallies = { bySupplier: {}, byDay: {} };
+  const tallies = noTallies();
   for (;;) {
     const edge = await entriesIn(scope, { from, to })
       .select('date')
@@ -38,8 +43,11 @@ export async function tallyRange(scope: Scope, { from, to }: DayRange): Promise<
       .offset(ENTRIES_A_STEP)
       .executeTakeFirst();
     const step = { from, to: (edge?.date as Day | undefined) ?? to };
-    const part = { bySupplier: await sumBy(scope, step, 'supplierId'), byDay: await sumBy(scope, step, 'date') };
-    addTallies(tallies, part);
+    for (const sums of await sumBy(scope, step, 'supplierId')) addToGroup(tallies.bySupplier, sums.key, sums);
+    for (const sums of await sumBy(scope, step, 'date')) {
+      addToGroup(tallies.byDay, sums.key, sums);
+      addToGroup(tallies.byMilkType, sums.milkType, sums);
+    }
     if (step.to === to) return tallies;
     from = addDays(step.to, 1);
     await nextTurn();

@@ -69,6 +69,8 @@ export async function wholeBusiness(guest) {
     rateCards: card.id,
     collections: entry.id,
     collectionChanges: (await owner.list('/collection-changes'))[0].id,
+    otherEntry: (await owner.create('/collections', entryFor((await addFarmer(owner)).id))).id,
+    measuring: (await owner.create('/measuring', { reading: 'snf' })).id,
     customers: customer.id,
     products: productId,
     prices: price.id,

@@ -129,7 +129,7 @@ function EntryCell({ entry }: { entry: Collection }): ReactNode {
   const { local } = useWork();
   const amount = showMoney(entry.amount);
   const working = `${showQuantity(entry.litres)} × ${showMoney(entry.rate)}`;
-  const reading = `Fat ${toFixed(entry.fatPct, 1)} · SNF ${toFixed(entry.snfPct, 1)}`;
+  const reading = `Fat ${toFixed(entry.fatPct, 1)} · SNF ${entry.snfPct === null ? '—' : toFixed(entry.snfPct, 1)}`;
   return (
     <View style={styles.cell}>
       <Touch

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { OWNER } from '../access';
+import { countDays } from '../dates';
+import { dayField, decimalField, LIMITS } from '../fields';
+import { msg, phrase } from '../language/translate';
+import { toFixed } from '../numbers';
+import { planRepricing } from '../rates';
+import { brokenRule, Refusal } from '../refusal';
+import { defineRule } from '../write';
+import { changeEntry } from './entryHistory';
+
+/** `entries` and `difference` are what the owner confirmed. If the server finds otherwise, nothing is re-priced. */
+export const repriceCollections = defineRule({
+  roles: OWNER,
+  input: z.object({
+    from: dayField,
+    to: dayField,
+    entries: z.int({ error: msg('Give the number of entries to re-price.') }),
+    difference: decimalField(msg('Difference'), 2, -1e13, 1e13),
+  }),
+  async run(context, { entries, difference, ...range }): Promise<{ entries: number; difference: string }> {
+    const days = countDays(range);
+    if (days < 1 || days > LIMITS.repriceDays)
+      throw brokenRule(
+        'bad_range',
+        phrase('Re-price from 1 to {{days}} days at a time.', { days: LIMITS.repriceDays }),
+        'to',
+      );
+    const plan = planRepricing(
+      await context.read.between('collections', range),
+      await context.read.find('rateCards', {}),
+    );
+    if (context.stage === 'server' && (plan.changes.length !== entries || plan.difference !== difference)) {
+      throw new Refusal(
+        409,
+        'changed',
+        msg('The entries or rates changed after you looked. Review the difference again.'),
+      );
+    }
+    for (const { entry, ...pricing } of plan.changes) changeEntry(context, entry, 'reprice', pricing);
+    return { entries, difference: toFixed(difference, 2) };
+  },
+});
