@@ -7,6 +7,9 @@ import { ROLES, type Assignment, type Order, type Row, type Table } from './tabl
 import type { ApiRow } from './wire';
 import { awaitsDelivery } from './writes/deliveries';
 
+/** Goes up when a release changes the tables, the writes or the sync calls. The first release, 1, sent no number. */
+export const PROTOCOL = 2;
+
 /** A phone names the business that its queue and cache belong to. Any other gets 403 `not_a_member`. */
 export const BUSINESS_HEADER = 'business-id';
 

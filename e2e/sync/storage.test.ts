@@ -94,6 +94,7 @@ describe('a damaged cache is rebuilt without touching the queue', () => {
   const damages = {
     missing: () => undefined,
     'cut short': (text: string) => text.slice(0, 50),
+    'changed in one digit': (text: string) => text.replace(/[1-8](?=\D*$)/, '9').replace(/(all":\s*)1000/, '$19000'),
     overwritten: (text: string) => '#'.repeat(text.length),
   };
   const places = ['manifest', 'suppliers/all', 'collections/2027-01-06', 'collections/2027-01-02'];

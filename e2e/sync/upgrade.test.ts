@@ -7,6 +7,7 @@ import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { restore } from '../../server/src/commands/backup';
 import stored from './fixtures/phone-format-1.json';
+import { checkAgreement } from './simulation/agreement';
 import { clear, offline } from './support/network';
 import { Phone } from './support/phone';
 import { openDairy, scratchFolder } from './support/scene';
@@ -45,4 +46,5 @@ test('a phone and a server of the first format are upgraded, and all 29 kinds of
     expect(items, table).toHaveLength(rows.length);
   }
   expect(await dairy.ask('GET', '/finance')).toMatchObject(stored.finance);
+  await checkAgreement(dairy, phone, 'The upgraded phone');
 });

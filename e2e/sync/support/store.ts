@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@/src/offline/store/keys';
+import type { KeyValueStore } from '@/src/services/storage';
 
 export const ANDROID_TOTAL = 6 * 1024 * 1024;
 const ANDROID_VALUE = 2 * 1024 * 1024;

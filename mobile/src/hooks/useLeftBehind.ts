@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { keysWhere, userScope } from '@/src/offline/store/keys';
+import { keysWhere } from '@/src/services/storage';
+import { userScope } from '@/src/offline/store/keys';
 import { discardLeftBehind, readLeftBehind, type StoredQueue } from '@/src/offline/store/queue';
 import { useSession, useSessionState } from './useSession';
 

@@ -2,7 +2,7 @@ import { addDays, createMutex, type StockAlert } from '@dairy/domain';
 import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import type { LocalStore } from './localStore';
-import { parseStored, readKey } from './store/keys';
+import { parseStored, readKey } from '@/src/services/storage';
 
 /** An older alert is listed but not announced, which keeps the stored note small. */
 const NEWS_DAYS = 7;

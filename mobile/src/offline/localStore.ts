@@ -17,7 +17,7 @@ import { outlineOf } from './store/outline';
 import { QueueAndCache, type LocalState } from './store/queueAndCache';
 import { ApplyRemote } from './sync/applyRemote';
 import { saveOnline } from './sync/onlineWrite';
-import type { KeyValueStore } from './store/keys';
+import type { KeyValueStore } from '@/src/services/storage';
 import type { PendingWrite } from './store/queue';
 import type { Status } from './store/status';
 import { Replay, type Actor } from './replay/replay';

@@ -1,6 +1,6 @@
 import type { Instant } from '@dairy/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { readKey, type KeyValueStore } from '@/src/offline/store/keys';
+import { readKey, type KeyValueStore } from '@/src/services/storage';
 
 const KEY = 'dairy/clock';
 /** Less than this is only the network's delay. */

@@ -1,4 +1,4 @@
-import type { Refused } from '@dairy/domain';
+import { msg, type Refused } from '@dairy/domain';
 import axios from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
 
@@ -16,16 +16,17 @@ export interface HttpRequest {
 export type Transport = (request: HttpRequest) => Promise<{ status: number; body: unknown }>;
 
 const EXPLANATIONS = {
-  offline: 'The server cannot be reached. Check the network.',
-  timeout: 'The server took too long to answer.',
-  garbled:
+  offline: msg('The server cannot be reached. Check the network.'),
+  timeout: msg('The server took too long to answer.'),
+  garbled: msg(
     'The answer did not come from the dairy server. The Wi-Fi may need a login, or the server address may be wrong.',
-  busy: 'The server is busy or has a fault.',
-  expired: 'Your session has ended. Sign in again.',
-  refused: 'The server refused the request.',
+  ),
+  busy: msg('The server is busy or has a fault.'),
+  expired: msg('Your session has ended. Sign in again.'),
+  refused: msg('The server refused the request.'),
 };
 
-/** A call that did not succeed. Its message is fit to show. */
+/** A call that did not succeed. Show its message with `t`. */
 export class CallFailure extends Error {
   constructor(
     readonly kind: keyof typeof EXPLANATIONS,
@@ -44,19 +45,22 @@ export const httpTransport: Transport = async ({ method, url, headers, body, tim
   const zipped = json && json.length > GZIP_FROM ? gzipSync(strToU8(json)) : undefined;
   // React Native on Android strips Content-Encoding from a binary body, so the server takes this name for it too.
   const bodyHeaders = json && { 'content-type': 'application/json', ...(zipped && { 'body-encoding': 'gzip' }) };
+  // Not axios's `timeout`: Android reports that one as a plain network error, and the batch would never be halved.
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), timeoutMs);
   try {
     const { status, data } = await axios.request({
       method,
       url,
       headers: { ...headers, ...bodyHeaders },
       data: zipped ?? json,
-      timeout: timeoutMs,
+      signal: deadline.signal,
       validateStatus: null,
     });
     return { status, body: data };
-  } catch (error) {
-    throw new CallFailure(
-      axios.isAxiosError(error) && /^(ECONNABORTED|ETIMEDOUT)$/.test(error.code ?? '') ? 'timeout' : 'offline',
-    );
+  } catch {
+    throw new CallFailure(deadline.signal.aborted ? 'timeout' : 'offline');
+  } finally {
+    clearTimeout(timer);
   }
 };

@@ -3,7 +3,6 @@ import {
   runRule,
   writeRoutes,
   type ApiRow,
-  type Change,
   type Occasion,
   type Outcome,
   type Reader,
@@ -12,16 +11,14 @@ import {
 } from '@dairy/domain';
 import { Draft, type RecordSet } from '../store/recordSet';
 import { sendable, type PendingWrite } from '../store/queue';
+import { Overlays } from './overlays';
 
 export type Actor = Pick<Occasion, 'memberId' | 'role'>;
 type Runnable = Pick<PendingWrite, 'id' | 'mutation' | 'targetId' | 'payload' | 'createdAt' | 'basis'>;
 
-/** A row as queued writes leave it, with the last write that changed it and the one that made it. */
-export type Overlay = Change & { writeId: string; makerId?: string };
-
 /** Whether a record that came from the server is ahead of all that the phone knows of it. */
 export function isNewerThanHeld(
-  { records, overlays }: { records: RecordSet; overlays: ReadonlyMap<string, Overlay> },
+  { records, overlays }: { records: RecordSet; overlays: Overlays },
   table: Table,
   { id, rev }: ApiRow,
 ): boolean {
@@ -32,12 +29,11 @@ export function isNewerThanHeld(
 /** What the screens show: the server's rows with the queued writes replayed on top. */
 export class Replay {
   readonly records: Draft;
-  /** By row id. Deleted rows are here too. */
-  readonly overlays: Map<string, Overlay>;
+  readonly overlays: Overlays;
 
-  constructor(base: RecordSet, overlays?: ReadonlyMap<string, Overlay>) {
+  constructor(base: RecordSet, overlays = new Overlays()) {
     this.records = new Draft(base);
-    this.overlays = new Map(overlays);
+    this.overlays = overlays.copy();
   }
 
   /** Runs a write's rule and applies its changes. `after` names the queued writes that it turned out to build on. */

@@ -1,9 +1,9 @@
 import { FIRST_DAY, LAST_DAY, addDays, TABLE_NAMES, type Day, type Table } from '@dairy/domain';
-import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import { CACHE, keysWhere, readKey, type KeyValueStore } from './keys';
+import { keysWhere, readKey, type KeyValueStore } from '@/src/services/storage';
+import { CACHE } from './keys';
 import { Draft, isHistory, RecordSet } from './recordSet';
-import { Partition } from './partition';
+import { checksumOf, Partition } from './partition';
 import { keepingFrom, listParts, NO_SNAPSHOT, oldestDay, type Snapshot } from './snapshot';
 
 export const CACHED_DAYS = 35;
@@ -14,6 +14,8 @@ const PIECE = 500_000;
 
 const manifestSchema = z.object({
   format: z.literal(1),
+  /** The first release stored none, and no checksums. */
+  schema: z.string().default(''),
   cursor: z.string().nullable(),
   floor: z.string(),
   parts: z.array(z.tuple([z.enum(TABLE_NAMES), z.string(), z.string(), z.int()])),
@@ -22,10 +24,10 @@ const manifestSchema = z.object({
 });
 
 type Manifest = z.infer<typeof manifestSchema>;
-type Listing = [table: Table, name: string, generation: string, length: number];
+type Listing = [table: Table, name: string, checksum: string, length: number];
 
 /**
- * The stored snapshot. Changed parts go to new keys, and then one write of the manifest switches to them, so a kill at
+ * The stored snapshot. A part's checksum is in its key, so changed parts go to new keys, and then one write of the manifest switches to them, so a kill at
  * any moment leaves the old snapshot or the new one, whole.
  */
 export class Cache {
@@ -60,7 +62,9 @@ export class Cache {
   /** Whatever cannot be read is left for the next pull to bring again. */
   async load(): Promise<void> {
     try {
-      const manifest = manifestSchema.parse(JSON.parse((await readKey(this.store, `${this.prefix}manifest`)) ?? ''));
+      const { checksum, ...stored } = JSON.parse((await readKey(this.store, `${this.prefix}manifest`)) ?? '');
+      const manifest = manifestSchema.parse(stored);
+      if (manifest.schema && checksum !== checksumOf(JSON.stringify(stored))) throw new Error('Damaged manifest.');
       this.included = manifest.included;
       this.fitsFrom = manifest.fitsFrom;
       if (this.fitsFrom > this.roomFrom) this.roomFrom = this.fitsFrom;
@@ -70,22 +74,25 @@ export class Cache {
     }
   }
 
-  private async readParts({ parts, cursor, floor }: Manifest): Promise<Snapshot> {
+  private async readParts({ parts, cursor, floor, schema }: Manifest): Promise<Snapshot> {
     const pieces = new Map(await this.store.multiGet(parts.flatMap((listing) => this.keysOf(listing))));
     const records = new Draft(RecordSet.empty);
     let isWhole = true;
     this.listings = new Map();
     for (const listing of parts) {
-      const [table, name, , length] = listing;
+      const [table, name, checksum, length] = listing;
       const text = this.keysOf(listing).reduce((sofar, key) => sofar + (pieces.get(key) ?? ''), '');
       if (text.length === length) {
-        const part = new Partition(table, text, undefined, () => this.distrust());
+        const part = new Partition(table, text, undefined, {
+          checksum: schema && checksum,
+          onDamage: () => this.distrust(),
+        });
         records.setPart(table, name, part);
         this.listings.set(part, listing);
       } else if (!isHistory(name)) isWhole = false;
       else if (name >= floor) floor = addDays(name, 1);
     }
-    return isWhole ? keepingFrom({ records, cursor, floor }, floor) : { records, cursor: null, floor: LAST_DAY };
+    return isWhole ? keepingFrom({ records, cursor, floor, schema }, floor) : { ...NO_SNAPSHOT, records, schema };
   }
 
   /** What is left stays in use, but no day counts as whole until a pull has replaced it. */
@@ -131,29 +138,30 @@ export class Cache {
   }
 
   private async write(snapshot: Snapshot, included: string[]): Promise<void> {
-    // Not counted up: after a failed read of the manifest, a count would start again and overwrite parts in use.
-    const generation = uuid().slice(0, 8);
     const listings = new Map<Partition, Listing>();
     for (const { table, name, part } of listParts(snapshot.records)) {
       // A part that a fresh start has brought again is not stored twice, which could push other days out.
       const old = this.snapshot.records.parts[table].get(name);
-      const stored = old?.text === part.text ? this.listings.get(old) : undefined;
-      const listing: Listing = stored ?? [table, name, generation, part.text.length];
+      const stored =
+        old?.text === part.text && this.snapshot.schema === snapshot.schema ? this.listings.get(old) : undefined;
+      const listing: Listing = stored ?? [table, name, checksumOf(part.text), part.text.length];
       listings.set(part, listing);
       if (stored) continue;
       for (const [index, key] of this.keysOf(listing).entries())
         await this.store.setItem(key, part.text.slice(index * PIECE, (index + 1) * PIECE));
     }
-    const { cursor, floor } = snapshot;
+    const { cursor, floor, schema } = snapshot;
     const manifest: Manifest = {
       format: 1,
+      schema,
       cursor,
       floor,
       parts: [...listings.values()],
       included,
       fitsFrom: this.fitsFrom,
     };
-    await this.store.setItem(`${this.prefix}manifest`, JSON.stringify(manifest));
+    const checksum = checksumOf(JSON.stringify(manifest));
+    await this.store.setItem(`${this.prefix}manifest`, JSON.stringify({ ...manifest, checksum }));
     this.snapshot = snapshot;
     this.included = included;
     this.listings = listings;
@@ -174,10 +182,10 @@ export class Cache {
     }
   }
 
-  private keysOf([table, name, generation, length]: Listing): string[] {
+  private keysOf([table, name, checksum, length]: Listing): string[] {
     return Array.from(
       { length: Math.ceil(length / PIECE) },
-      (_, piece) => `${this.prefix}${table}/${name}/${generation}.${piece}`,
+      (_, piece) => `${this.prefix}${table}/${name}/${checksum}.${piece}`,
     );
   }
 }

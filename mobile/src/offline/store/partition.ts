@@ -1,4 +1,7 @@
 import { packRows, unpackRows, type Row, type Table } from '@dairy/domain';
+import CRC32 from 'crc-32';
+
+export const checksumOf = (text: string): string => (CRC32.str(text) >>> 0).toString(16);
 
 type Index = Map<unknown, Set<string>>;
 
@@ -9,7 +12,7 @@ function addTo(index: Index, field: string, row: Row): void {
 
 /** The rows that are stored together. Text and rows are each made from the other only when needed, so start-up reads no old day. */
 export class Partition {
-  /** Its text turned out not to be rows. */
+  /** Its text turned out not to be what was stored. */
   damaged = false;
   private readonly indexes = new Map<string, Index>();
 
@@ -17,17 +20,19 @@ export class Partition {
     private readonly table: Table,
     private stored?: string,
     private decoded?: Map<string, Row>,
-    private readonly onDamage?: () => void,
+    private readonly origin?: { checksum: string; onDamage(): void },
   ) {}
 
   get rows(): Map<string, Row> {
     if (this.decoded) return this.decoded;
     this.decoded = new Map();
     try {
+      const checksum = this.origin?.checksum;
+      if (checksum && checksum !== checksumOf(this.text)) throw new Error('This part has changed in storage.');
       for (const row of unpackRows(this.table, JSON.parse(this.text))) this.decoded.set(row.id, row);
     } catch {
       this.damaged = true;
-      this.onDamage?.();
+      this.origin?.onDamage();
     }
     return this.decoded;
   }

@@ -1,6 +1,7 @@
 import { errorReply, writeRoutes, type ApiRow, type Mutation } from '@dairy/domain';
 import { z } from 'zod';
-import { keysWhere, parseStored, QUEUE, userScope, type KeyValueStore } from './keys';
+import { keysWhere, parseStored, type KeyValueStore } from '@/src/services/storage';
+import { QUEUE, userScope } from './keys';
 import { outline } from './outline';
 
 const pendingWrite = z.object({

@@ -1,18 +1,19 @@
 import { dayOf, createMutex, type Day, type Instant } from '@dairy/domain';
+import { v4 as uuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { nextKey } from '@/src/services/ids';
 import { Cache } from './cache';
-import type { KeyValueStore } from './keys';
+import type { KeyValueStore } from '@/src/services/storage';
 import type { RecordSet } from './recordSet';
 import { readQueue, removeWrites, storeWrite, type NewWrite, type PendingWrite, type StoredQueue } from './queue';
 import { NO_SNAPSHOT, type Snapshot } from './snapshot';
 import { Status } from './status';
-import { replay, type Actor, type Overlay } from '../replay/replay';
+import { Overlays } from '../replay/overlays';
+import { replay, type Actor } from '../replay/replay';
 
 export interface LocalState extends StoredQueue, Snapshot {
   /** The cache with the queue replayed on top. */
   records: RecordSet;
-  overlays: ReadonlyMap<string, Overlay>;
+  overlays: Overlays;
   /** Writes that the server has accepted. They stay queued and replayed until a pull brings them into the cache. */
   accepted: ReadonlySet<string>;
 }
@@ -31,7 +32,7 @@ export class QueueAndCache {
     ...NO_SNAPSHOT,
     writes: [],
     unreadable: [],
-    overlays: new Map(),
+    overlays: new Overlays(),
     accepted: new Set(),
   }));
   readonly status: Status;
@@ -78,7 +79,7 @@ export class QueueAndCache {
   stamp(writes: readonly NewWrite[]): PendingWrite[] {
     const last = this.state.getState().writes.at(-1)?.order ?? 0;
     const failuresBefore = this.status.state.getState().failures;
-    return writes.map((write, index) => ({ ...write, key: nextKey(), order: last + 1 + index, failuresBefore }));
+    return writes.map((write, index) => ({ ...write, key: uuid(), order: last + 1 + index, failuresBefore }));
   }
 
   /** Stores a write without showing it. When storage is full, the cache gives way to the queue. */

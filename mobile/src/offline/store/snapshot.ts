@@ -1,6 +1,21 @@
-import { LAST_DAY, addDays, TABLE_NAMES, unpackRows, type Day, type PullReply, type Table } from '@dairy/domain';
+import {
+  LAST_DAY,
+  addDays,
+  PROTOCOL,
+  TABLE_NAMES,
+  tables,
+  unpackRows,
+  type Day,
+  type PullReply,
+  type Table,
+} from '@dairy/domain';
 import { Draft, isHistory, RecordSet } from './recordSet';
-import type { Partition } from './partition';
+import { checksumOf, type Partition } from './partition';
+
+/** Names the tables and columns of this app. */
+export const SCHEMA = checksumOf(
+  JSON.stringify([PROTOCOL, TABLE_NAMES.map((table) => [table, Object.keys(tables[table])])]),
+);
 
 /** The server's rows as they stood at one cursor. */
 export interface Snapshot {
@@ -9,9 +24,11 @@ export interface Snapshot {
   cursor: string | null;
   /** Every record dated from here on is held. Of older days, only unsettled records are. */
   floor: Day;
+  /** If this is not `SCHEMA`, an earlier app stored the rows. They serve until the next pull, which starts afresh. */
+  schema: string;
 }
 
-export const NO_SNAPSHOT: Snapshot = { records: RecordSet.empty, cursor: null, floor: LAST_DAY };
+export const NO_SNAPSHOT: Snapshot = { records: RecordSet.empty, cursor: null, floor: LAST_DAY, schema: SCHEMA };
 
 export function listParts(records: RecordSet): { table: Table; name: string; part: Partition }[] {
   return TABLE_NAMES.flatMap((table) => [...records.parts[table]].map(([name, part]) => ({ table, name, part })));
@@ -23,7 +40,7 @@ export function withPage(snapshot: Snapshot, page: PullReply): Snapshot {
     const packed = page.tables[table];
     for (const row of packed ? unpackRows(table, packed) : []) records.put(table, row, page.replace);
   }
-  return { records, cursor: page.cursor, floor: page.floor };
+  return { records, cursor: page.cursor, floor: page.floor, schema: SCHEMA };
 }
 
 /** Drops settled history from before `keep`, and any that lies under the floor, since such a day is not whole. */

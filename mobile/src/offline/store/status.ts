@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { parseStored, readKey, type KeyValueStore } from './keys';
+import { parseStored, readKey, type KeyValueStore } from '@/src/services/storage';
 
 const storedStatus = z.object({
   lastSyncAt: z.number().nullable(),

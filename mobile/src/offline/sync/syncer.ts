@@ -15,7 +15,7 @@ import { CallFailure, TIMEOUT_MS } from '@/src/services/transport';
 import type { LocalStore } from '../localStore';
 import { sendable, type PendingWrite } from '../store/queue';
 import { wasRescuedAlready } from './restoreRecovery';
-import { NO_SNAPSHOT, withPage, type Snapshot } from '../store/snapshot';
+import { NO_SNAPSHOT, SCHEMA, withPage, type Snapshot } from '../store/snapshot';
 
 const FULL_BATCH = 500;
 const LONGEST_TIMEOUT_MS = 120_000;
@@ -181,10 +181,10 @@ export class Syncer {
     return snapshot;
   }
 
-  private async fetchPage({ cursor, floor }: Snapshot, keep: Day): Promise<PullReply> {
+  private async fetchPage({ cursor, floor, schema }: Snapshot, keep: Day): Promise<PullReply> {
     // A phone with a wild clock must still get an answer, since that is what corrects it.
     const query = {
-      ...(cursor && { since: cursor, floor }),
+      ...(cursor && schema === SCHEMA && { since: cursor, floor }),
       keep: [FIRST_DAY, keep, LAST_DAY].sort()[1],
       mark: this.mark,
     };
