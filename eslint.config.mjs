@@ -28,7 +28,12 @@ export default defineConfig([
         typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'], noWarnOnMultipleProjects: true },
       },
     },
-    rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' },
+    // These parse every imported library, which takes longer than all other rules, for faults that tsc finds too.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   mayNotImport(['domain/src/**'], [...server, ...ui, 'node:*', '@/*', '**/mobile/**']),
   mayNotImport(['server/src/**'], [...ui, '@/*', '@dairy/mobile*', '**/mobile/**']),
