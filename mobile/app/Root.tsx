@@ -2,17 +2,22 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { IDENTITY_KEY } from '@/src/auth/identity';
+import { isAccepted } from '@/src/auth/inviteLink';
 import { thisDevice } from '@/src/auth/phone';
 import { Session, type Device, type SessionState } from '@/src/auth/session';
 import { useDialogs } from '@/src/dialogs';
+import { closeInvite, openInvite, useInvite } from '@/src/hooks/useInvite';
 import { SessionContext } from '@/src/hooks/useSession';
+import { onLink } from '@/src/platform/links';
 import { onOtherTabWrite } from '@/src/platform/tabs';
+import { onWake } from '@/src/platform/wake';
 import { libraryThemes, useColourMode } from '@/src/theme';
 import { AuthStack } from './auth/AuthStack';
 import { Workspace } from './Workspace';
 
 /** The screens for a state of the session. While `key` stays the same they stay mounted, with what was typed. */
-function stageOf({ phase, address, me, work }: SessionState): { key: string; screens: ReactNode } {
+function stageOf({ phase, address, me, work }: SessionState, isInvited: boolean): { key: string; screens: ReactNode } {
+  if (phase === 'ready' && isInvited) return { key: 'invite', screens: <AuthStack first="AcceptInvite" /> };
   if (phase === 'ready' && work && me?.business)
     return { key: work.local.scope + work.local.actor.role, screens: <Workspace {...work} business={me.business} /> };
   const first = phase === 'unreadable' ? 'StorageFailed' : me ? 'CreateBusiness' : address ? 'SignIn' : 'ServerAddress';
@@ -24,12 +29,19 @@ export function Root({ device }: { device?: Device }): ReactNode {
   const [session] = useState(() => new Session(device ?? thisDevice()));
   const state = useStore(session.state);
   const theme = libraryThemes[useColourMode()].navigation;
-  const { key, screens } = stageOf(state);
+  const { invite } = useInvite();
+  const hasJoined = !!invite && isAccepted(invite, state.me);
+  const { key, screens } = stageOf(state, !!invite && !hasJoined);
+
+  useEffect(() => onLink(openInvite), []);
+  useEffect(() => void (hasJoined && closeInvite()), [hasJoined]);
 
   useEffect(() => {
-    void session.start();
+    // Names may have changed since the app last ran.
+    void session.start().then(() => Promise.all([session.refresh(), session.finishSignOuts()]));
     return onOtherTabWrite((changed) => changed === IDENTITY_KEY && session.start());
   }, [session]);
+  useEffect(() => onWake(() => void session.finishSignOuts()), [session]);
 
   // A question put to one user must not be left for the next to answer.
   useEffect(() => () => useDialogs.getState().questions.forEach(({ answer }) => answer(false)), [key]);

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { LeftBehind } from '../more/sync/LeftBehind';
+import { AcceptInvite } from './AcceptInvite';
 import { CreateBusiness } from './CreateBusiness';
 import { JoinBusiness } from './JoinBusiness';
 import { ResetPassword } from './ResetPassword';
@@ -16,6 +17,7 @@ const screens = {
   ServerAddress,
   CreateBusiness,
   JoinBusiness,
+  AcceptInvite,
   LeftBehind,
   StorageFailed,
 };

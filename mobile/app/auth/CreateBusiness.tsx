@@ -1,7 +1,6 @@
-import { accountInputs } from '@dairy/domain';
+import { accountInputs, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactNode } from 'react';
 import { Button, CallButton, Column, MenuGroup, Notice, Page, TextField } from '@/components';
 import { space } from '@/constants/tokens';
 import { useCallForm } from '@/src/hooks/useCallForm';
@@ -9,6 +8,7 @@ import { useLeftBehind } from '@/src/hooks/useLeftBehind';
 import { useSession, useSessionState } from '@/src/hooks/useSession';
 import { useSignOut } from '@/src/hooks/useSignOut';
 import { LeftBehindNotice } from '../more/sync/LeftBehind';
+import { BusinessFields } from './fields';
 
 export function CreateBusiness(): ReactNode {
   const navigation = useNavigation();
@@ -16,48 +16,37 @@ export function CreateBusiness(): ReactNode {
   const signOut = useSignOut();
   const login = useSessionState(({ me }) => me?.user.login);
   const left = useLeftBehind();
-  const city = useRef<TextInput>(null);
   const form = useCallForm({ name: '', city: '', milkUnit: 'litre' }, accountInputs.createBusiness, (body) =>
     session.join('/business', body),
   );
   return (
     <Page
-      title="Create Business"
+      title={t('Create Business')}
       subtitle={login}
       actions={
         <Column style={{ marginRight: space.sm }}>
-          <Button variant="link" label="Sign out" onPress={() => signOut()} />
+          <Button variant="link" label={t('Sign out')} onPress={() => signOut()} />
         </Column>
       }
-      footer={<CallButton label="Create business" form={form} />}
+      footer={<CallButton label={t('Create business')} form={form} />}
     >
-      <Notice icon="account-off-outline" text={left.wasMember ? 'You were removed from your dairy’s team.' : null} />
+      <Notice
+        icon="account-off-outline"
+        text={left.wasMember ? t('You were removed from your dairy’s team, or have left it.') : null}
+      />
       <LeftBehindNotice left={left} />
       <MenuGroup
         items={[
           {
             icon: 'account-key-outline',
-            title: 'Join with a code',
-            detail: 'If a dairy has invited you',
+            title: t('Join with a code'),
+            detail: t('If a dairy has invited you'),
             onPress: () => navigation.navigate('JoinBusiness'),
           },
         ]}
       />
-      <TextField
-        label="Business name"
-        autoCapitalize="words"
-        {...form.field('name')}
-        onSubmit={() => city.current?.focus()}
-      />
-      <TextField
-        ref={city}
-        label="City"
-        autoCapitalize="words"
-        returnKeyType="go"
-        {...form.field('city')}
-        onSubmit={form.submit}
-      />
-      <TextField label="Milk unit" editable={false} {...form.field('milkUnit')} />
+      <BusinessFields form={form} />
+      <TextField label={t('Milk unit')} editable={false} {...form.field('milkUnit')} value={t('litre')} />
     </Page>
   );
 }

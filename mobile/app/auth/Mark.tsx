@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
 import { Column, Txt } from '@/components';
@@ -11,7 +12,7 @@ export function Mark(): ReactNode {
     <Column gap={0} style={{ alignItems: 'center' }}>
       <Image aria-hidden source={CANS[useColourMode()]} style={{ width: 120, height: 120, marginVertical: -12 }} />
       <Txt role="heading" size={26} semibold align="center">
-        Dairy Management
+        {t('Dairy Management')}
       </Txt>
     </Column>
   );

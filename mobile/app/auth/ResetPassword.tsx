@@ -1,4 +1,4 @@
-import { accountInputs } from '@dairy/domain';
+import { accountInputs, t } from '@dairy/domain';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { CallButton, Notice, Page } from '@/components';
@@ -14,11 +14,21 @@ export function ResetPassword(): ReactNode {
     session.enter('/auth/reset', body),
   );
   return (
-    <Page title="Reset with a code" footer={<CallButton label="Set password" form={form} />}>
-      <Notice text="Staff get a reset code from the owner. An owner gets one from whoever runs the server." />
+    <Page title={t('Reset with a code')} footer={<CallButton label={t('Set password')} form={form} />}>
+      <Notice
+        text={t(
+          'Staff get a reset code from the owner. An owner gets one from whoever runs the server, with the command “dairy reset-password”.',
+        )}
+      />
       <LoginField {...form.field('login')} onSubmit={() => code.current?.focus()} />
       <CodeField ref={code} {...form.field('code')} onSubmit={() => password.current?.focus()} />
-      <NewPasswordField pill ref={password} label="New password" {...form.field('password')} onSubmit={form.submit} />
+      <NewPasswordField
+        pill
+        ref={password}
+        label={t('New password')}
+        {...form.field('password')}
+        onSubmit={form.submit}
+      />
     </Page>
   );
 }

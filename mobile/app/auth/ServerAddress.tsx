@@ -1,7 +1,9 @@
+import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CallButton, Notice, Page, TextField } from '@/components';
-import { useCallForm } from '@/src/hooks/useCallForm';
+import { useCallForm, type CallForm } from '@/src/hooks/useCallForm';
+import { openInvite } from '@/src/hooks/useInvite';
 import { useSession, useSessionState } from '@/src/hooks/useSession';
 import { useSignOut } from '@/src/hooks/useSignOut';
 import { addressInput } from '@/src/services/address';
@@ -14,30 +16,35 @@ export function ServerAddress(): ReactNode {
   const session = useSession();
   const signOut = useSignOut();
   const { address: present, me } = useSessionState((state) => state);
-  const form = useCallForm({ address: present }, addressInput, async ({ address }, leave) => {
-    if (me && address !== present) return signOut(address);
-    await session.setAddress(address);
-    if (!isFirst) leave();
-  });
+  const form: CallForm<{ address: string }> = useCallForm(
+    { address: present },
+    addressInput,
+    async ({ address }, leave) => {
+      if (openInvite(form.values.address)) return;
+      if (me && address !== present) return signOut(address);
+      await session.setAddress(address);
+      if (!isFirst) leave();
+    },
+  );
   return (
     <Page
-      title={isFirst ? undefined : 'Server'}
+      title={isFirst ? undefined : t('Server')}
       centred={isFirst}
-      footer={<CallButton label={isFirst ? 'Continue' : 'Save'} form={form} />}
+      footer={<CallButton label={isFirst ? t('Continue') : t('Save')} form={form} />}
     >
       {isFirst && <Mark />}
       <TextField
         pill={!me}
         kind="url"
-        label="Server address"
+        label={t('Server address')}
         placeholder="dairy.example.com"
-        help="Where your dairy’s records are kept. The owner can tell you."
+        help={t('Where your dairy’s records are kept. The owner can tell you. You can also paste an invite’s link.')}
         returnKeyType="go"
         {...form.field('address')}
         onSubmit={form.submit}
       />
       <PlainHttpNotice address={addressInput.safeParse(form.values).data?.address} />
-      <Notice text={me && 'Your account belongs to this server, so changing the address signs you out.'} />
+      <Notice text={me && t('Your account belongs to this server, so changing the address signs you out.')} />
     </Page>
   );
 }

@@ -39,7 +39,7 @@ export function SignIn(): ReactNode {
           onSubmit={form.submit}
         />
         <CallButton label={t('Sign in')} form={form} />
-        {!!form.error && <PlainHttpNotice address={address} />}
+        <PlainHttpNotice address={form.error && address} />
         <Button variant="outline" label={t('Create an account')} onPress={() => navigation.navigate('SignUp')} />
         <Column gap={0} style={{ alignItems: 'center' }}>
           <Button

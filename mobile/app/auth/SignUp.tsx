@@ -1,4 +1,4 @@
-import { accountInputs } from '@dairy/domain';
+import { accountInputs, t } from '@dairy/domain';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { CallButton, Page, TextField } from '@/components';
@@ -14,10 +14,14 @@ export function SignUp(): ReactNode {
     session.enter('/auth/signup', body),
   );
   return (
-    <Page title="Create an account" subtitle="For owners and staff" footer={<CallButton label="Sign up" form={form} />}>
+    <Page
+      title={t('Create an account')}
+      subtitle={t('For owners and staff')}
+      footer={<CallButton label={t('Sign up')} form={form} />}
+    >
       <TextField
         pill
-        label="Your name"
+        label={t('Your name')}
         autoComplete="name"
         autoCapitalize="words"
         {...form.field('name')}
@@ -25,11 +29,11 @@ export function SignUp(): ReactNode {
       />
       <LoginField
         ref={login}
-        help="If you were invited, use the one in the invitation."
+        help={t('If you were invited, use the one in the invitation.')}
         {...form.field('login')}
         onSubmit={() => password.current?.focus()}
       />
-      <NewPasswordField pill ref={password} label="Password" {...form.field('password')} onSubmit={form.submit} />
+      <NewPasswordField pill ref={password} label={t('Password')} {...form.field('password')} onSubmit={form.submit} />
     </Page>
   );
 }

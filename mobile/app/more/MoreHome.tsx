@@ -1,3 +1,4 @@
+import { msg, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MenuGroup, Page } from '@/components';
@@ -5,31 +6,31 @@ import { useWork } from '@/src/hooks/useSession';
 
 const GROUPS = [
   {
-    title: 'People',
+    title: msg('People'),
     rows: [
-      { title: 'Customers', icon: 'account-multiple-outline', screen: 'CustomerList' },
-      { title: 'Suppliers', icon: 'cow', screen: 'SupplierList' },
+      { title: msg('Customers'), icon: 'account-multiple-outline', screen: 'CustomerList' },
+      { title: msg('Suppliers'), icon: 'cow', screen: 'SupplierList' },
     ],
   },
   {
-    title: 'Daily work',
+    title: msg('Daily work'),
     rows: [
-      { title: 'Deliveries', icon: 'truck-outline', screen: 'Deliveries' },
-      { title: 'Production', icon: 'factory', screen: 'Production' },
+      { title: msg('Deliveries'), icon: 'truck-outline', screen: 'Deliveries' },
+      { title: msg('Production'), icon: 'factory', screen: 'Production' },
     ],
   },
   {
-    title: 'Money',
+    title: msg('Money'),
     rows: [
-      { title: 'Finance', icon: 'wallet-outline', screen: 'Finance' },
-      { title: 'Prices', icon: 'tag-outline', screen: 'Prices' },
+      { title: msg('Finance'), icon: 'wallet-outline', screen: 'Finance' },
+      { title: msg('Prices'), icon: 'tag-outline', screen: 'Prices' },
     ],
   },
   {
-    title: 'Business',
+    title: msg('Business'),
     rows: [
-      { title: 'Team', icon: 'account-key-outline', screen: 'Team' },
-      { title: 'Settings', icon: 'cog-outline', screen: 'Settings' },
+      { title: msg('Team'), icon: 'account-key-outline', screen: 'Team' },
+      { title: msg('Settings'), icon: 'cog-outline', screen: 'Settings' },
     ],
   },
 ] as const;
@@ -38,12 +39,16 @@ export function MoreHome(): ReactNode {
   const navigation = useNavigation();
   const { business } = useWork();
   return (
-    <Page title="More" subtitle={`${business.name} · ${business.city}`}>
+    <Page title={t('More')} subtitle={`${business.name} · ${business.city}`}>
       {GROUPS.map(({ title, rows }) => (
         <MenuGroup
           key={title}
-          title={title}
-          items={rows.map(({ screen, ...row }) => ({ ...row, onPress: () => navigation.navigate(screen) }))}
+          title={t(title)}
+          items={rows.map(({ screen, ...row }) => ({
+            ...row,
+            title: t(row.title),
+            onPress: () => navigation.navigate(screen),
+          }))}
         />
       ))}
     </Page>

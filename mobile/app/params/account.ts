@@ -1,3 +1,5 @@
+import type { OpenInvite } from '@dairy/domain';
+
 export type AccountParams = {
   SignUp: undefined;
   ResetPassword: undefined;
@@ -5,9 +7,11 @@ export type AccountParams = {
   ServerAddress: undefined;
   MoreHome: undefined;
   Team: undefined;
-  Invite: undefined;
+  Invite: Omit<OpenInvite, 'expiresAt'> | undefined;
   Settings: undefined;
   ChangePassword: undefined;
+  EditMyName: undefined;
+  EditBusiness: undefined;
   Sync: undefined;
   LeftBehind: undefined;
 };

@@ -1,5 +1,4 @@
 import { meReply, signedInReply, createMutex, type Instant, type Me, type Tokens } from '@dairy/domain';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { LocalStore } from '@/src/offline/localStore';
 import { clearCaches, scopeOf, type KeyValueStore } from '@/src/offline/store/keys';
@@ -8,6 +7,10 @@ import { ServerClient } from '@/src/services/client';
 import { Clock } from '@/src/services/clock';
 import { CallFailure, type Transport } from '@/src/services/transport';
 import { readIdentity, tokenSlot, writeIdentity, type Identity, type SecretStore } from './identity';
+import { keepSignOut, sendSignOuts } from './signOuts';
+
+/** What a sign-up or a reset answers when an earlier try went through with its reply lost. Its password then signs in. */
+const ALREADY_DONE: unknown[] = ['login_taken', 'wrong_code'];
 
 /** All that the app's logic needs of a phone. */
 export interface Device {
@@ -65,23 +68,34 @@ export class Session {
   async enter(path: '/auth/signin' | '/auth/signup' | '/auth/reset', body: object): Promise<void> {
     const { transport, secrets } = this.device;
     const { address } = this.state.getState();
-    const { me, ...tokens } = await new ServerClient(transport, address).call('POST', path, signedInReply, { body });
+    const guest = new ServerClient(transport, address);
+    const { me, ...tokens } = await guest.call('POST', path, signedInReply, { body }).catch((error: CallFailure) => {
+      if (!ALREADY_DONE.includes(error.refused?.error.code)) throw error;
+      return guest.call('POST', '/auth/signin', signedInReply, { body }).catch(() => Promise.reject(error));
+    });
     await this.exclusively(async () => {
       await tokenSlot(secrets, me.user.id).write(tokens);
       await this.become({ address, me });
     });
+    void this.finishSignOuts();
   }
 
   /** Creates a business, or joins one with a code. */
-  async join(path: '/business' | '/invites/accept', body: object): Promise<void> {
+  join(path: '/business' | '/invites/accept', body: object): Promise<void> {
+    return this.changeBusiness('POST', path, body);
+  }
+
+  /** Leaves a business that has no records. What waits on this phone goes first, since it would be a record. */
+  async giveUp(): Promise<void> {
+    const { work } = this.state.getState();
+    if (work?.local.state.getState().writes.length && !(await work.syncer.sync())) throw new CallFailure('offline');
+    await this.changeBusiness('DELETE', '/business');
+  }
+
+  /** Changes the user's name, or the business's name and city. */
+  async edit(path: '/me' | '/business', body: object): Promise<void> {
     const { client } = this.state.getState();
-    try {
-      await this.adopt(client, await client.call('POST', path, meReply, { body }));
-    } catch (error) {
-      // An earlier try may have gone through with its reply lost.
-      if (error instanceof CallFailure && error.refused) await this.refresh();
-      if (!this.state.getState().me?.business) throw error;
-    }
+    await this.adopt(client, await client.call('PATCH', path, meReply, { body }));
   }
 
   /** Asks the server whether the user's business or role has changed. With no answer, things stay as they are. */
@@ -102,12 +116,16 @@ export class Session {
       await this.become({ address, me: null });
       if (!me) return;
       const slot = tokenSlot(this.device.secrets, me.user.id);
-      const body = { refreshToken: (await slot.read().catch(() => null))?.refreshToken };
+      const tokens = await slot.read().catch(() => null);
+      if (tokens) await keepSignOut(this.device.store, oldAddress, tokens).catch(() => undefined);
       await slot.remove().catch(() => undefined);
-      new ServerClient(this.device.transport, oldAddress)
-        .call('POST', '/auth/signout', z.unknown(), { body })
-        .catch(() => undefined);
+      void this.finishSignOuts();
     });
+  }
+
+  /** Tells the server of sign-outs that it has not heard of. */
+  finishSignOuts(): Promise<void> {
+    return sendSignOuts(this.device.store, this.device.transport);
   }
 
   /** Tokens belong to one server, so another address signs out first. */
@@ -115,12 +133,27 @@ export class Session {
     if (address !== this.state.getState().address) await this.signOut(address);
   }
 
+  private async changeBusiness(method: 'POST' | 'DELETE', path: string, body?: object): Promise<void> {
+    const { client, me } = this.state.getState();
+    try {
+      await this.adopt(client, await client.call(method, path, meReply, { body }));
+    } catch (error) {
+      // An earlier try may have gone through with its reply lost.
+      if (error instanceof CallFailure && error.refused) await this.refresh();
+      if (this.state.getState().me?.business?.id === me?.business?.id) throw error;
+    }
+  }
+
   /** Takes on a new `me`, unless the user has changed since `askedBy` made the call. */
   private adopt(askedBy: ServerClient, me: Me): Promise<void> {
     return this.exclusively(async () => {
-      const state = this.state.getState();
-      if (state.client === askedBy && JSON.stringify(state.me) !== JSON.stringify(me))
-        await this.become({ address: state.address, me });
+      const { client, address, me: known } = this.state.getState();
+      if (client !== askedBy || JSON.stringify(known) === JSON.stringify(me)) return;
+      if (known?.member?.id !== me.member?.id || known?.member?.role !== me.member?.role)
+        return this.become({ address, me });
+      // Only names differ, so the work goes on.
+      await writeIdentity(this.device.store, { address, me });
+      this.state.setState({ me });
     });
   }
 

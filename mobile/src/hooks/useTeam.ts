@@ -1,4 +1,4 @@
-import { teamMember, type TeamMember } from '@dairy/domain';
+import { invitesReply, teamMember, type OpenInvite, type TeamMember } from '@dairy/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useSessionState } from './useSession';
@@ -11,5 +11,13 @@ export function useTeam(): UseQueryResult<TeamMember[]> {
   return useQuery({
     queryKey: ['team'],
     queryFn: async () => (await client.call('GET', '/members', teamReply)).items.filter(({ active }) => active),
+  });
+}
+
+export function useOpenInvites(): UseQueryResult<OpenInvite[]> {
+  const client = useSessionState((state) => state.client);
+  return useQuery({
+    queryKey: ['invites'],
+    queryFn: async () => (await client.call('GET', '/invites', invitesReply)).items,
   });
 }

@@ -1,4 +1,4 @@
-import { nameField } from '@dairy/domain';
+import { msg, nameField } from '@dairy/domain';
 import { z } from 'zod';
 
 /** A server on the dairy's own network has no certificate, so its bare address means plain HTTP. */
@@ -13,7 +13,7 @@ function readAddress(typed: string): string | undefined {
 }
 
 export const addressInput = z.object({
-  address: nameField('Server address')
+  address: nameField(msg('Server address'))
     .transform(readAddress)
-    .pipe(z.string({ error: 'Give an address such as dairy.example.com or 192.168.1.20:4000.' })),
+    .pipe(z.string({ error: msg('Give an address such as dairy.example.com or 192.168.1.20:4000.') })),
 });

@@ -1,6 +1,9 @@
 import { BUSINESS_HEADER, errorReply, tokensReply, type Tokens } from '@dairy/domain';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { CallFailure, TIMEOUT_MS, type HttpRequest, type Transport } from './transport';
+
+/** The reply of a call that answers with no body, for which a Wi-Fi login page cannot pass. */
+export const noContent = z.literal('');
 
 export interface CallOptions {
   body?: unknown;

@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components';
@@ -7,5 +8,7 @@ import { useWork } from '@/src/hooks/useSession';
 export function SettingsButton(): ReactNode {
   const { navigate } = useNavigation();
   const { role } = useWork();
-  return role !== 'owner' && <IconButton icon="cog-outline" label="Settings" onPress={() => navigate('Settings')} />;
+  return (
+    role !== 'owner' && <IconButton icon="cog-outline" label={t('Settings')} onPress={() => navigate('Settings')} />
+  );
 }

@@ -1,5 +1,6 @@
 import { ServerAddress } from '../../auth/ServerAddress';
 import { ChangePassword } from './ChangePassword';
+import { EditBusiness, EditMyName } from './EditNames';
 import { Settings } from './Settings';
 
-export const settingsScreens = { Settings, ChangePassword, ServerAddress };
+export const settingsScreens = { Settings, ChangePassword, EditMyName, EditBusiness, ServerAddress };

@@ -1,47 +1,90 @@
-import { accountInputs, codeReply, type Role } from '@dairy/domain';
+import { accountInputs, codeReply, t, type IssuedCode, type Role } from '@dairy/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, CallButton, Choice, Page, TextField } from '@/components';
+import type { ScreenProps } from '@/app/params';
+import { Button, CallButton, Notice, Page, TextField, Txt } from '@/components';
+import { QrCode } from '@/components/QrCode';
+import { writeInviteLink } from '@/src/auth/inviteLink';
 import { useCallForm } from '@/src/hooks/useCallForm';
 import { useSessionState, useWork } from '@/src/hooks/useSession';
-import { CodeCard, type IssuedCode } from './CodeCard';
-import { ROLE_WORDS } from './roles';
+import { offerText } from '@/src/sharing';
+import { CodeCard, codeMessage } from './CodeCard';
+import { RoleChoice } from './RoleChoice';
 
-const ROLE_OPTIONS = (Object.keys(ROLE_WORDS) as Role[]).map((value) => ({ value, label: ROLE_WORDS[value].name }));
+type Invited = IssuedCode & { name: string; login: string };
 
-export function Invite(): ReactNode {
-  const { business } = useWork();
+const THIS_COMPUTER = /^https?:\/\/(localhost|127\.)/;
+
+export function Invite({ route }: ScreenProps<'Invite'>): ReactNode {
   const client = useSessionState((state) => state.client);
-  const [invited, setInvited] = useState<{ name: string; login: string; issued: IssuedCode }>();
+  const [invited, setInvited] = useState<Invited>();
   const login = useRef<TextInput>(null);
-  const form = useCallForm({ name: '', login: '', role: 'operator' as Role }, accountInputs.invite, async (body) =>
-    setInvited({ ...body, issued: await client.call('POST', '/invites', codeReply, { body }) }),
+  const start = route.params ?? { name: '', login: '', role: 'operator' as Role };
+  const form = useCallForm(start, accountInputs.invite, async (body) =>
+    setInvited({ ...body, ...(await client.call('POST', '/invites', codeReply, { body })) }),
   );
 
-  if (invited)
-    return (
-      <Page
-        title="Pass on this code"
-        subtitle={`To ${invited.name}`}
-        footer={<Button variant="outline" label="Done" onPress={form.leave} />}
-      >
-        <CodeCard
-          issued={invited.issued}
-          steps={`To join ${business.name}, open Dairy Management, create an account as ${invited.login}, and choose “Join with a code”.`}
-        />
-      </Page>
-    );
+  if (invited) return <PassOn invited={invited} onDone={form.leave} />;
   return (
-    <Page title="Invite a member" subtitle="Needs the network" footer={<CallButton label="Get a code" form={form} />}>
-      <TextField label="Name" autoCapitalize="words" {...form.field('name')} onSubmit={() => login.current?.focus()} />
+    <Page
+      title={t('Invite a member')}
+      subtitle={t('Needs the network')}
+      footer={<CallButton label={t('Get a code')} form={form} />}
+    >
+      <TextField
+        label={t('Name')}
+        autoCapitalize="words"
+        {...form.field('name')}
+        onSubmit={() => login.current?.focus()}
+      />
       <TextField
         ref={login}
         kind="email"
-        label="Phone or e-mail"
-        help="The code works only for this login."
+        label={t('Phone or e-mail')}
+        help={t('The code works only for this login.')}
         {...form.field('login')}
       />
-      <Choice label="Role" options={ROLE_OPTIONS} help={ROLE_WORDS[form.values.role].duties} {...form.field('role')} />
+      <RoleChoice {...form.field('role')} />
+    </Page>
+  );
+}
+
+function PassOn({ invited, onDone }: { invited: Invited; onDone: () => void }): ReactNode {
+  const { business } = useWork();
+  const address = useSessionState((state) => state.address);
+  const link = writeInviteLink({ ...invited, address, to: business.id });
+  const byHand = t(
+    'Without the link: open Dairy Management, create an account as {{login}}, and choose “Join with a code”.',
+    {
+      login: invited.login,
+    },
+  );
+  const greeting = t('To join {{business}}, open this link and choose a password:', { business: business.name });
+  const message = `${greeting}\n${link}\n\n${codeMessage(invited, byHand)}`;
+  return (
+    <Page
+      title={t('Pass on this invite')}
+      subtitle={t('To {{name}}', { name: invited.name })}
+      footer={<Button icon="share-variant-outline" label={t('Share')} onPress={() => offerText('Invite', message)} />}
+      actions={<Button variant="link" label={t('Done')} onPress={onDone} />}
+    >
+      <Notice
+        text={
+          THIS_COMPUTER.test(address)
+            ? t(
+                'This link opens only on the server’s own computer. For a phone, open the app at the server’s network address, and invite from there.',
+              )
+            : null
+        }
+      />
+      <Txt size={14} align="center">
+        {t('They point their phone’s camera at this, or open the link that you share.')}
+      </Txt>
+      <QrCode text={link} label={t('QR code of the invite')} />
+      <CodeCard issued={invited} />
+      <Txt size={14} muted>
+        {byHand}
+      </Txt>
     </Page>
   );
 }

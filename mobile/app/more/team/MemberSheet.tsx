@@ -1,74 +1,94 @@
-import { codeReply, type TeamMember } from '@dairy/domain';
+import { codeReply, t, type IssuedCode, type TeamMember } from '@dairy/domain';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { Button, Column, confirm, Figure, Notice, Sheet, toast } from '@/components';
-import { explainFailure } from '@/src/hooks/useForm';
+import { Button, Column, confirm, Figure, Notice, Sheet, toast, Txt } from '@/components';
+import { useForm } from '@/src/hooks/useForm';
+import { useGiveUp } from '@/src/hooks/useGiveUp';
 import { useSessionState, useWork } from '@/src/hooks/useSession';
-import { CodeCard, type IssuedCode } from './CodeCard';
-import { ROLE_WORDS } from './roles';
+import { offerText } from '@/src/sharing';
+import { CodeCard, codeMessage } from './CodeCard';
+import { RoleChoice } from './RoleChoice';
 
 interface MemberSheetProps {
   member: TeamMember;
   lastSync: string;
+  /** The team has nobody else. */
+  isAlone: boolean;
   onClose: () => void;
-  onRemoved: () => unknown;
+  onChanged: () => unknown;
 }
 
-export function MemberSheet({ member, lastSync, onClose, onRemoved }: MemberSheetProps): ReactNode {
-  const { local, syncNow } = useWork();
-  const client = useSessionState((state) => state.client);
+export function MemberSheet({ member, lastSync, isAlone, onClose, onChanged }: MemberSheetProps): ReactNode {
+  const { id: targetId, name, login } = member;
+  const isSelf = useWork().local.actor.memberId === targetId;
+  const { client, address } = useSessionState((state) => state);
+  const giveUp = useGiveUp();
+  const form = useForm({ role: member.role });
   const [issued, setIssued] = useState<IssuedCode>();
-  const [problem, setProblem] = useState<string>();
-  const isSelf = member.id === local.actor.memberId;
-  const showFailure = (failure: unknown): void => setProblem(explainFailure(failure).message);
+  const call = (request: () => Promise<unknown>): Promise<unknown> => form.send(z.undefined(), undefined, request);
 
-  function issueCode(): Promise<void> {
-    setProblem(undefined);
-    return client.call('POST', `/members/${member.id}/reset-code`, codeReply).then(setIssued, showFailure);
+  function finish(said: string): void {
+    onClose();
+    toast(said);
+    onChanged();
+  }
+
+  async function changeRole(): Promise<void> {
+    if (await form.save('changeRole', form.values, { targetId }))
+      finish(t('The role of {{name}} was changed', { name }));
   }
 
   async function remove(): Promise<void> {
-    setProblem(undefined);
-    const question = {
-      title: isSelf ? 'Leave this business?' : `Remove ${member.name}?`,
-      message: `Access ends at once. Entries that the server has stay, but any still waiting on the phone can no longer be sent. Last sync: ${lastSync}.`,
-      confirmLabel: isSelf ? 'Leave' : 'Remove',
+    const confirmed = await confirm({
+      title: isSelf ? t('Leave this business?') : t('Remove {{name}}?', { name }),
+      message: t(
+        'Access ends at once. Entries that the server has stay, but any still waiting on the phone can no longer be sent. Last sync: {{time}}.',
+        { time: lastSync },
+      ),
+      confirmLabel: isSelf ? t('Leave') : t('Remove'),
       danger: true,
-    };
-    if (!(await confirm(question))) return;
-    await client.call('DELETE', `/members/${member.id}`, z.object({ id: z.string() }));
-    onClose();
-    toast(`${member.name} was removed`);
-    onRemoved();
-    // Their stops were reopened on the server.
-    void syncNow();
+    });
+    if (confirmed && (await form.save('removeMember', {}, { targetId }))) finish(t('{{name}} was removed', { name }));
   }
 
-  return (
-    <Sheet open title={member.name} onClose={onClose}>
-      {issued ? (
-        <CodeCard
-          issued={issued}
-          steps={`To set a new password for ${member.login}, open Dairy Management and choose “Reset with a code”.`}
+  if (issued) {
+    const steps = t('To set a new password for {{login}}, open {{link}} and choose “Reset with a code”.', {
+      login,
+      link: `${address}/app/`,
+    });
+    return (
+      <Sheet open title={name} onClose={onClose}>
+        <CodeCard issued={issued} />
+        <Txt size={14}>{steps}</Txt>
+        <Button
+          icon="share-variant-outline"
+          label={t('Share')}
+          onPress={() => offerText('Code', codeMessage(issued, steps))}
         />
-      ) : (
-        <>
-          <Column gap={0}>
-            <Figure label="Role" value={ROLE_WORDS[member.role].name} />
-            <Figure label="Login" value={member.login} />
-            <Figure label="Last sync" value={lastSync} />
-          </Column>
-          <Notice danger text={problem} />
-          {member.role !== 'owner' && (
-            <Button variant="outline" label="Get a password reset code" onPress={issueCode} />
-          )}
-          <Button
-            variant="outline"
-            label={isSelf ? 'Leave this business' : 'Remove from team'}
-            onPress={() => remove().catch(showFailure)}
-          />
-        </>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet open title={name} onClose={onClose}>
+      <Column gap={0}>
+        <Figure label={t('Login')} value={login} />
+        <Figure label={t('Last sync')} value={lastSync} />
+      </Column>
+      <RoleChoice {...form.field('role')} />
+      <Notice danger text={form.error} />
+      {form.values.role !== member.role && <Button label={t('Change role')} onPress={changeRole} />}
+      {member.role !== 'owner' && (
+        <Button
+          variant="outline"
+          label={t('Get a password reset code')}
+          onPress={() => call(() => client.call('POST', `/members/${targetId}/reset-code`, codeReply).then(setIssued))}
+        />
       )}
+      <Button
+        variant="outline"
+        label={isSelf ? t('Leave this business') : t('Remove from team')}
+        onPress={isAlone ? () => call(giveUp) : remove}
+      />
     </Sheet>
   );
 }

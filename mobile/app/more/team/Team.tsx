@@ -1,51 +1,59 @@
-import { showCount, showInstant, type TeamMember } from '@dairy/domain';
+import { reasonOf, showInstant, t, type TeamMember } from '@dairy/domain';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Blank, Button, ListRow, Notice, Page, RowList } from '@/components';
 import { explainFailure } from '@/src/hooks/useForm';
 import { useWork } from '@/src/hooks/useSession';
-import { useTeam } from '@/src/hooks/useTeam';
+import { useOpenInvites, useTeam } from '@/src/hooks/useTeam';
 import { MemberSheet } from './MemberSheet';
-import { ROLE_WORDS } from './roles';
+import { OpenInvites } from './OpenInvites';
+import { ROLE_NAMES } from './roles';
 
 function lastSyncOf({ lastSyncAt }: TeamMember): string {
-  return lastSyncAt ? showInstant(Date.parse(lastSyncAt)) : 'never';
+  return lastSyncAt ? showInstant(Date.parse(lastSyncAt)) : t('never');
 }
 
 export function Team(): ReactNode {
   const navigation = useNavigation();
   const { memberId } = useWork().local.actor;
-  const { data: members, error, refetch } = useTeam();
+  const { data: members, error: teamError, refetch: fetchTeam } = useTeam();
+  const { data: invites = [], error: invitesError, refetch: fetchInvites } = useOpenInvites();
   const [chosen, setChosen] = useState<TeamMember>();
-  const problem = error && explainFailure(error).message;
-  const retry = { label: 'Try again', onPress: () => refetch() };
+  const error = teamError ?? invitesError;
+  const problem = error && reasonOf(explainFailure(error));
+  const refresh = useCallback(
+    (cancelRefetch = true) => Promise.all([fetchTeam({ cancelRefetch }), fetchInvites({ cancelRefetch })]),
+    [fetchTeam, fetchInvites],
+  );
+  const retry = { label: t('Try again'), onPress: () => refresh() };
   // Somebody may have joined while their code was on show.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useFocusEffect(useCallback(() => void refresh(false), [refresh]));
 
   return (
     <Page
-      title="Team"
-      subtitle={members && showCount(members.length, 'member')}
+      title={t('Team')}
+      subtitle={members && t('{{count}} members', { count: members.length, one: '{{count}} member' })}
       scroll={false}
-      footer={<Button icon="plus" label="Invite a member" onPress={() => navigation.navigate('Invite')} />}
+      footer={<Button icon="plus" label={t('Invite a member')} onPress={() => navigation.navigate('Invite')} />}
     >
       <RowList
         data={members ?? []}
         keyOf={({ id }) => id}
         onRefresh={retry.onPress}
         header={members && problem ? <Notice text={problem} action={retry} /> : undefined}
+        footer={invites.length > 0 && <OpenInvites invites={invites} onChanged={retry.onPress} />}
         empty={
           problem ? (
-            <Blank icon="cloud-off-outline" title="The team cannot be shown" message={problem} action={retry} />
+            <Blank icon="cloud-off-outline" title={t('The team cannot be shown')} message={problem} action={retry} />
           ) : (
-            <Blank loading title="Loading the team" />
+            <Blank loading title={t('Loading the team')} />
           )
         }
         renderRow={(member) => (
           <ListRow
             avatar={{ name: member.name }}
-            title={member.id === memberId ? `${member.name} (you)` : member.name}
-            detail={`${ROLE_WORDS[member.role].name}\nLast sync: ${lastSyncOf(member)}`}
+            title={member.id === memberId ? t('{{name}} (you)', { name: member.name }) : member.name}
+            detail={`${t(ROLE_NAMES[member.role])}\n${t('Last sync: {{time}}', { time: lastSyncOf(member) })}`}
             onPress={() => setChosen(member)}
           />
         )}
@@ -54,8 +62,9 @@ export function Team(): ReactNode {
         <MemberSheet
           member={chosen}
           lastSync={lastSyncOf(chosen)}
+          isAlone={members?.length === 1}
           onClose={() => setChosen(undefined)}
-          onRemoved={retry.onPress}
+          onChanged={retry.onPress}
         />
       )}
     </Page>

@@ -11,7 +11,3 @@ export const ROLE_DUTIES: Record<Role, string> = {
   delivery: msg('Sees only their own deliveries, and marks each one.'),
   owner: msg('Can do all that you can, including prices, finance and the team.'),
 };
-
-export const ROLE_WORDS = Object.fromEntries(
-  (Object.keys(ROLE_NAMES) as Role[]).map((role) => [role, { name: ROLE_NAMES[role], duties: ROLE_DUTIES[role] }]),
-) as Record<Role, { name: string; duties: string }>;
