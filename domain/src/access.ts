@@ -5,7 +5,7 @@ export const COUNTER_STAFF: readonly Role[] = ['owner', 'operator'];
 export const DELIVERERS: readonly Role[] = ['owner', 'delivery'];
 
 /** Logs that only the server keeps. */
-const SERVER_ONLY: readonly Table[] = ['collectionChanges', 'movements'];
+const SERVER_ONLY: readonly Table[] = ['collectionChanges', 'movements', 'bills', 'billLines', 'billedDays'];
 
 const READABLE: Record<Exclude<Role, 'owner'>, readonly Table[]> = {
   operator: ['suppliers', 'rateCards', 'collections', 'measuring'],

@@ -15,6 +15,7 @@ export * from './lines';
 export * from './measuring';
 export * from './numbers';
 export * from './pack';
+export * from './paying';
 export * from './pricing';
 export * from './rates';
 export * from './rateWords';

@@ -1,11 +1,15 @@
 import type { z } from 'zod';
 import type { Table } from './tables';
 import type { Rule } from './write';
+import { addAccountItem, deleteAccountItem, openAccount } from './writes/accountItems';
+import { setBankDetails } from './writes/bankDetails';
 import { addBatch, deleteBatch, editBatch } from './writes/batches';
+import { closeBill, reopenBill } from './writes/bills';
 import { addCollection, deleteCollection, editCollection, swapCollections } from './writes/collections';
 import { addCustomer, deleteCustomer, editCustomer } from './writes/customers';
 import { assignOrder, closeStop } from './writes/deliveries';
 import { setMeasuring } from './writes/measuring';
+import { addPerLitre, payBill, undoItemGroup } from './writes/itemGroups';
 import { addOrder, addStandingOrders, editOrder } from './writes/orders';
 import { addPrice, addProduct, deleteProduct, editProduct } from './writes/products';
 import { addRateCard } from './writes/rateCards';
@@ -37,6 +41,15 @@ export const writeRoutes = {
   swapCollections: route('POST', '/collections/:id/swap', swapCollections),
   setMeasuring: route('POST', '/measuring', setMeasuring),
   repriceCollections: route('POST', '/collections/reprice', repriceCollections),
+  addAccountItem: route('POST', '/account-items', addAccountItem),
+  deleteAccountItem: route('DELETE', '/account-items/:id', deleteAccountItem),
+  addPerLitre: route('POST', '/account-item-groups', addPerLitre),
+  undoItemGroup: route('DELETE', '/account-item-groups/:id', undoItemGroup),
+  openAccount: route('POST', '/accounts/open', openAccount),
+  setBankDetails: route('POST', '/bank-details', setBankDetails),
+  closeBill: route('POST', '/bills', closeBill),
+  reopenBill: route('DELETE', '/bills/:id', reopenBill),
+  payBill: route('POST', '/bills/:id/pay', payBill),
   addCustomer: route('POST', '/customers', addCustomer),
   editCustomer: route('PATCH', '/customers/:id', editCustomer),
   deleteCustomer: route('DELETE', '/customers/:id', deleteCustomer),
@@ -78,6 +91,13 @@ export const listPaths: Record<Table, string> = {
   collections: '/collections',
   collectionChanges: '/collection-changes',
   measuring: '/measuring',
+  accounts: '/accounts',
+  accountItems: '/account-items',
+  bankDetails: '/bank-details',
+  bills: '/bills',
+  latestBill: '/latest-bill',
+  billLines: '/bill-lines',
+  billedDays: '/billed-days',
   customers: '/customers',
   products: '/products',
   prices: '/prices',

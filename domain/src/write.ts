@@ -15,6 +15,8 @@ export interface Reader {
   between<T extends DatedTable>(table: T, range: DayRange): Promise<readonly Row<T>[]>;
   /** The highest value of a number among live rows, or 0. */
   highest<T extends Table>(table: T, field: keyof Row<T> & string): Promise<number>;
+  /** The days whose entries may have changed since a bill was closed. Only the server can tell. */
+  daysTouchedSince?(billId: string): Promise<Day[]>;
 }
 
 export interface Occasion {

@@ -14,6 +14,7 @@ import { noSuchRoute, sendError } from './http/errors';
 import { addOpenApi, describe } from './http/openapi';
 import { addWebBuild } from './http/web';
 import { addListRoutes } from './reads/listRoutes';
+import { addPayingRoutes } from './reads/paying';
 import { addPullRoute } from './reads/pull';
 import { addReportRoutes } from './reads/reportRoutes';
 import type { Services } from './services';
@@ -93,6 +94,7 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
     addTeamRoutes,
     addWriteRoutes,
     addListRoutes,
+    addPayingRoutes,
     addReportRoutes,
     addPullRoute,
   ]) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listPaths, ROLES, TABLE_NAMES } from '@dairy/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { freshLogin, refusal } from './support/client';
-import { entryFor, wholeBusiness } from './support/dairy';
+import { daysAgo, entryFor, wholeBusiness } from './support/dairy';
 import { cleanUpAll } from './support/databases';
 import { startServer, TODAY } from './support/server';
 
@@ -28,6 +28,32 @@ const WRITES = {
   'POST /collections/{id}/swap': { roles: COUNTER, of: 'collections', body: (ids) => ({ otherId: ids.otherEntry }) },
   'POST /measuring': { roles: OWNER, body: () => created({ reading: 'clr' }) },
   'POST /collections/reprice': { roles: OWNER, body: () => ({ from: TODAY, to: TODAY, entries: 0, difference: '0' }) },
+  'POST /account-items': {
+    roles: OWNER,
+    links: true,
+    body: (ids) => created({ supplierId: ids.suppliers, date: TODAY, kind: 'advance', amount: '500' }),
+  },
+  'DELETE /account-items/{id}': { roles: OWNER, of: 'accountItems' },
+  'POST /account-item-groups': {
+    roles: OWNER,
+    links: true,
+    body: (ids) =>
+      created({ date: TODAY, kind: 'bonus', perLitre: '1', farmers: [{ supplierId: ids.suppliers, litres: '5' }] }),
+  },
+  'DELETE /account-item-groups/{id}': { roles: OWNER, of: 'itemGroup' },
+  'POST /accounts/open': {
+    roles: OWNER,
+    links: true,
+    body: (ids) => ({ supplierId: ids.suppliers, date: TODAY, due: '5' }),
+  },
+  'POST /bank-details': { roles: OWNER, links: true, body: (ids) => created({ supplierId: ids.suppliers }) },
+  'POST /bills': { roles: OWNER, once: true, body: () => created({ from: daysAgo(1), to: daysAgo(1), net: '0' }) },
+  'DELETE /bills/{id}': { roles: OWNER, of: 'bills' },
+  'POST /bills/{id}/pay': {
+    roles: OWNER,
+    of: 'bills',
+    body: () => created({ date: TODAY, method: 'cash', total: '420' }),
+  },
   'POST /customers': { roles: OWNER, body: () => created({ name: 'Sita', address: 'Lane 2' }) },
   'PATCH /customers/{id}': { roles: OWNER, of: 'customers', body: named },
   'DELETE /customers/{id}': { roles: OWNER, of: 'customers' },
@@ -95,6 +121,9 @@ const OTHERS = {
   ),
   'GET /reports/collections': { roles: COUNTER },
   'GET /reports/tallies': { roles: COUNTER },
+  'GET /bills/preview': { roles: OWNER, query: `?from=${TODAY}&to=${TODAY}` },
+  'GET /reports/accounts': { roles: OWNER },
+  'GET /reports/payments': { roles: OWNER },
   'GET /finance': { roles: OWNER },
   'GET /dashboard': { roles: OWNER },
   'GET /sync/pull': { roles: ROLES },
@@ -122,9 +151,9 @@ beforeAll(async () => {
 });
 afterAll(cleanUpAll);
 
-function callOn(business, route, { of, body }) {
+function callOn(business, route, { of, body, query = '' }) {
   const [method, path] = route.split(' ');
-  return { method, path: path.replace('{id}', business.ids[of]), body: body?.(business.ids, business) };
+  return { method, path: path.replace('{id}', business.ids[of]) + query, body: body?.(business.ids, business) };
 }
 
 const directly = (user, { method, path, body }, headers) => user.send(method, path, body, headers);
@@ -171,7 +200,10 @@ describe.each(Object.entries({ ...WRITES, ...OTHERS }))('%s', (route, row) => {
 
   it.each(ways.map((way) => [way.name, way]))('reaches nothing of another business, %s', async (_, way) => {
     const before = await markOf(shared);
-    const { status, body = {} } = await way(stranger, callOn(shared, route, row));
+    const { status, body = {} } = await way(
+      row.once ? await guest.startBusiness() : stranger,
+      callOn(shared, route, row),
+    );
     expect(row.of || row.links ? [404] : [200, 201]).toContain(status);
     for (const id of Object.values(shared.ids)) expect(JSON.stringify(body)).not.toContain(id);
     expect(await markOf(shared)).toBe(before);

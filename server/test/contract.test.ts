@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fromApi, isCached, isDated, listPaths, TABLE_NAMES, unpackRows } from '@dairy/domain';
+import { addDays, fromApi, isCached, isDated, listPaths, TABLE_NAMES, unpackRows } from '@dairy/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { refusal } from './support/client';
 import { addCard, addFarmer, daysAgo, entryFor, fillHistory, openShop, wholeBusiness } from './support/dairy';
@@ -19,7 +19,8 @@ describe.each(TABLE_NAMES)('reading %s', (table) => {
   it('gives the same record in its list, by its id and in a pull', async () => {
     const record = await owner.get(`${path}/${ids[table].toUpperCase()}`);
     expect(record).toMatchObject({ id: ids[table], businessId: owner.business.id, deleted: false });
-    expect(await owner.list(path)).toContainEqual(record);
+    // A list leaves out the lines of a bill.
+    expect(await owner.list(path)).toContainEqual(table === 'bills' ? { ...record, lines: undefined } : record);
     const pulled = (await owner.get('/sync/pull')).tables[table];
     if (isCached(table)) expect(unpackRows(table, pulled)).toContainEqual(fromApi(table, record));
     else expect(pulled).toBeUndefined();
@@ -38,11 +39,12 @@ describe.each(TABLE_NAMES)('reading %s', (table) => {
   });
 
   it.runIf(isDated(table))('includes both ends of a range', async () => {
-    expect(await owner.list(path, { from: TODAY, to: TODAY })).toContainEqual(
+    const { date } = await owner.get(`${path}/${ids[table]}`);
+    expect(await owner.list(path, { from: date, to: date })).toContainEqual(
       expect.objectContaining({ id: ids[table] }),
     );
-    expect(await owner.list(path, { to: daysAgo(1) })).toEqual([]);
-    expect(await owner.list(path, { from: daysAgo(-1) })).toEqual([]);
+    expect(await owner.list(path, { to: addDays(date, -1) })).toEqual([]);
+    expect(await owner.list(path, { from: addDays(date, 1) })).toEqual([]);
     expect(await owner.send('GET', `${path}?from=2027-02-30`)).toMatchObject(refusal(422, 'bad_value', 'from'));
     expect(await owner.send('GET', `${path}?from=${TODAY}&to=${daysAgo(1)}`)).toMatchObject(refusal(422, 'bad_range'));
   });

@@ -1,12 +1,14 @@
 import type { ValuesOf } from '../columns';
 import type { MILK_TYPES, SHIFTS } from './common';
 import { entryTables } from './entry';
+import { payingTables } from './paying';
 import { salesTables } from './sales';
 import { supplierTables } from './supplier';
 import { teamTables, type ROLES } from './team';
 
 export { MILK_TYPES, SHIFTS } from './common';
 export * from './entry';
+export * from './paying';
 export * from './sales';
 export * from './supplier';
 export * from './team';
@@ -16,6 +18,7 @@ export const tables = {
   ...teamTables,
   ...supplierTables,
   ...entryTables,
+  ...payingTables,
   ...salesTables,
 };
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { COUNTER_STAFF } from '../access';
 import { choiceField, idField, ifRev, LIMITS, nameField, optionalText, ownId } from '../fields';
 import { msg, phrase } from '../language/translate';
+import { hasMoneyRecords } from '../paying/accounts';
 import { brokenRule, notFound, Refusal } from '../refusal';
 import { MILK_TYPES, type Supplier } from '../tables';
 import { defineRule, revise, targetAt, type Context } from '../write';
@@ -115,7 +116,8 @@ export const deleteSupplier = defineRule({
   async run(context, input): Promise<Supplier> {
     const supplier = await targetAt(context, 'suppliers', input.ifRev);
     const [entry] = await context.read.find('collections', { supplierId: supplier.id }, 1);
-    const isNamed = entry || (await hasSecondRecord(context, supplier.id));
+    const isNamed =
+      entry || (await hasSecondRecord(context, supplier.id)) || (await hasMoneyRecords(context.read, supplier.id));
     // Should it come back for a late entry, its first record may be gone or linked elsewhere.
     return revise(context, 'suppliers', supplier, isNamed ? { archived: true } : { deleted: true, paidWith: null });
   },

@@ -57,6 +57,8 @@ export function addListRoutes(app: App, services: Services): void {
         }),
     );
 
+    // One bill comes with its lines, from a route of its own.
+    if (table === 'bills') continue;
     app.get(
       `${listPaths[table]}/:id`,
       { onRequest, schema: { ...describe(`Read one of ${table}`, record), params: idParams } },

@@ -4,6 +4,7 @@ import {
   choiceField,
   dayField,
   idField,
+  ITEM_KINDS,
   MOVEMENT_KINDS,
   ORDER_STATUSES,
   tables,
@@ -26,8 +27,10 @@ const EQUALITY_FILTERS = {
   collectionId: anId,
   memberId: anId,
   orderId: anId,
+  billId: anId,
+  groupId: anId,
   status: choiceField('Status', ORDER_STATUSES),
-  kind: choiceField('Kind', [...CHANGE_KINDS, ...MOVEMENT_KINDS]),
+  kind: choiceField('Kind', [...CHANGE_KINDS, ...MOVEMENT_KINDS, ...ITEM_KINDS]),
 };
 
 export type ListQuery = Partial<Record<'since' | 'from' | 'to' | keyof typeof EQUALITY_FILTERS, string>>;

@@ -30,7 +30,7 @@ export function refuseBackwards({ from, to }: Partial<DayRange>): void {
   if (from && to && from > to) throw brokenRule('bad_range', 'The range must not end before it starts.', 'to');
 }
 
-const rangeQuery = z.object({ from: dayField.default(FIRST_DAY), to: dayField.default(LAST_DAY) });
+export const rangeQuery = z.object({ from: dayField.default(FIRST_DAY), to: dayField.default(LAST_DAY) });
 
 /** Encoding a reply turns its whole units into decimal strings. */
 const rupees = tables.collections.amount.api;

@@ -4,6 +4,7 @@ import {
   type Change,
   type Column,
   type Columns,
+  type Day,
   type Reader,
   type Row,
   type Table,
@@ -61,6 +62,20 @@ export async function fetchRows<T extends Table>(table: T, query: RecordQuery): 
   return (await withColumns(table, query).execute()).map((stored) => fromStored(table, stored));
 }
 
+/** The days on which an entry has been made or changed since a bill was closed, and those that one has moved from. */
+async function daysTouchedSince(scope: Scope, billId: string): Promise<Day[]> {
+  const { seq } = await everyRow(scope, 'bills').select('seq').where('id', '=', billId).executeTakeFirstOrThrow();
+  // The writes of one push share a number, so those of the bill's own push are included. The concatenation keeps the
+  // planner on the index of changes.
+  const days = await everyRow(scope, 'collections')
+    .select(sql<Day>`date || ''`.as('day'))
+    .distinct()
+    .where('seq', '>=', seq)
+    .execute();
+  const changes = await everyRow(scope, 'collectionChanges').select('before').where('seq', '>=', seq).execute();
+  return [...days.map(({ day }) => day), ...changes.map(({ before }) => JSON.parse(before as string).date)];
+}
+
 export function readerOf(scope: Scope): Reader {
   async function select<T extends Table>(
     table: T,
@@ -93,6 +108,7 @@ export function readerOf(scope: Scope): Reader {
       select(table, 'between', [from, to], () =>
         liveRows(scope, table).where('date', '>=', from).where('date', '<=', to),
       ),
+    daysTouchedSince: (billId) => daysTouchedSince(scope, billId),
     async highest(table, field) {
       const [top] = await runCached(scope.tx, `${table} highest ${field}`, [scope.businessId], () =>
         liveRows(scope, table).select(sql<number | null>`max(${sql.ref(field)})`.as('value')),

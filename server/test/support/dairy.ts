@@ -51,6 +51,27 @@ export async function openShop(owner, stock = '100') {
   return { product, price, movement, customer, lines, order, stop };
 }
 
+/** A closed bill of ₹420, whose entry was then deleted, so that the next one comes to nothing. */
+async function closedBill(owner, supplierId) {
+  const date = daysAgo(2);
+  const entry = await owner.create('/collections', entryFor(supplierId, { date }));
+  const bill = await owner.create('/bills', { from: date, to: date, net: '420' });
+  await owner.ok('DELETE', `/collections/${entry.id}`);
+  const farmers = [{ supplierId, litres: '10' }];
+  const group = await owner.create('/account-item-groups', { date: TODAY, kind: 'bonus', perLitre: '1', farmers });
+  const firstOf = async (path) => (await owner.list(path))[0].id;
+  return {
+    bills: bill.id,
+    itemGroup: group.id,
+    bankDetails: (await owner.create('/bank-details', { supplierId, upiId: 'ram@oksbi' })).id,
+    accounts: await firstOf('/accounts'),
+    accountItems: await firstOf('/account-items'),
+    latestBill: await firstOf('/latest-bill'),
+    billLines: await firstOf('/bill-lines'),
+    billedDays: await firstOf('/billed-days'),
+  };
+}
+
 /** A business with a member of each role, and a row in every table. `ids` names one of each. */
 export async function wholeBusiness(guest) {
   const owner = await guest.startBusiness();
@@ -71,6 +92,7 @@ export async function wholeBusiness(guest) {
     collectionChanges: (await owner.list('/collection-changes'))[0].id,
     otherEntry: (await owner.create('/collections', entryFor((await addFarmer(owner)).id))).id,
     measuring: (await owner.create('/measuring', { reading: 'snf' })).id,
+    ...(await closedBill(owner, supplier.id)),
     customers: customer.id,
     products: productId,
     prices: price.id,

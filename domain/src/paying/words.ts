@@ -1,0 +1,30 @@
+import { msg, t } from '../language/translate';
+import { showMoney, showQuantity } from '../numbers';
+import type { AccountItem, ItemKind, PayoutMethod } from './accounts';
+
+export const ITEM_KIND_NAMES: Record<ItemKind, string> = {
+  advance: msg('Advance'),
+  repayment: msg('Repayment'),
+  deduction: msg('Deduction'),
+  bonus: msg('Bonus'),
+  payment: msg('Payment'),
+  opening: msg('Opening due'),
+};
+
+export const PAYOUT_METHOD_NAMES: Record<PayoutMethod, string> = {
+  cash: msg('Cash'),
+  upi: msg('UPI'),
+  bank: msg('Bank'),
+};
+
+/** What there is to say of an item beside its kind, date and amount. */
+export function itemDetails({ note, litres, perLitre, instalment, method }: AccountItem): string {
+  return [
+    note,
+    litres && perLitre && `${showQuantity(litres)} × ${showMoney(perLitre)}`,
+    instalment && t('{{amount}} a bill', { amount: showMoney(instalment) }),
+    method && t(PAYOUT_METHOD_NAMES[method]),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

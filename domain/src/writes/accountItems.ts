@@ -1,0 +1,149 @@
+import { z } from 'zod';
+import { OWNER } from '../access';
+import { choiceField, dayField, decimalField, LIMITS, MOST, optionalText, ownId, quantityField } from '../fields';
+import { sumOf } from '../figures';
+import { msg, phrase } from '../language/translate';
+import { showMoney } from '../numbers';
+import {
+  advancesOf,
+  latestBillId,
+  Postings,
+  takeFromAdvances,
+  type AccountItem,
+  type AdvancePart,
+} from '../paying/accounts';
+import { brokenRule } from '../refusal';
+import { PAYOUT_METHODS } from '../tables';
+import { defineRule, derivedId, type Context } from '../write';
+import { accountsOf, insertItem, supplierField, type NewItem } from './accountSteps';
+import { refuseFuture } from './collections';
+import { supplierForEntry } from './suppliers';
+
+const wholeAdvance = ({ id, supplierId, date, notedAt, instalment, amount }: AccountItem): AdvancePart => ({
+  advanceId: id,
+  supplierId,
+  date,
+  notedAt,
+  instalment,
+  amount,
+});
+
+/** Puts an item's effect on the balances, or with a `sign` of -1 takes it off. A bonus or deduction waits for a bill. */
+function post(postings: Postings, item: AccountItem, sign: 1 | -1 = 1): void {
+  const { kind, supplierId, amount } = item;
+  // Having an account is what keeps a supplier from being deleted.
+  postings.account(supplierId);
+  if (kind === 'opening') postings.addDue(supplierId, sign * amount);
+  if (kind === 'payment') postings.addDue(supplierId, -sign * amount);
+  if (kind === 'advance') postings.addAdvances([wholeAdvance(item)], sign);
+  if (kind === 'repayment') postings.addAdvances(item.repaid, sign === 1 ? -1 : 1);
+}
+
+/** Stores new items, and their effect on the accounts. */
+export function noteItems(context: Context, postings: Postings, items: NewItem[]): AccountItem[] {
+  const noted = items.map((item) => insertItem(context, item));
+  for (const item of noted) post(postings, item);
+  postings.save(context);
+  return noted;
+}
+
+const instalment = quantityField(msg('Instalment')).nullable().default(null);
+
+export const addAccountItem = defineRule({
+  roles: OWNER,
+  table: 'accountItems',
+  creates: true,
+  input: z.object({
+    id: ownId,
+    supplierId: supplierField,
+    date: dayField,
+    kind: choiceField(msg('Kind'), ['advance', 'repayment', 'deduction', 'bonus', 'payment']),
+    amount: quantityField(msg('Amount')),
+    instalment,
+    method: choiceField(msg('Method'), PAYOUT_METHODS).nullable().default(null),
+    note: optionalText(msg('Note'), LIMITS.text),
+  }),
+  async run(context, { note = null, ...input }): Promise<AccountItem> {
+    const { kind, amount } = input;
+    refuseFuture(context, input.date);
+    if (input.instalment !== null && kind !== 'advance')
+      throw brokenRule('bad_value', msg('Only an advance has an instalment.'), 'instalment');
+    const supplier = await supplierForEntry(context, input.supplierId);
+    const first = supplier.paidWith ?? supplier.id;
+    const others = await context.read.find('suppliers', { paidWith: first });
+    const accounts = await accountsOf(context, [first, ...others.map(({ id }) => id)]);
+    const item: NewItem = { ...input, note };
+
+    if (kind === 'payment') {
+      const due = Math.max(sumOf(accounts, 'due'), 0);
+      if (amount > due)
+        throw brokenRule('more_than_due', phrase('Only {{due}} is due.', { due: showMoney(due) }), 'amount');
+      item.supplierId = first;
+      item.billId = await latestBillId(context.read);
+    } else if (kind === 'repayment') {
+      item.repaid = takeFromAdvances(advancesOf(accounts), amount);
+      const left = sumOf(item.repaid, 'amount');
+      if (amount > left) {
+        const said = phrase('Only {{left}} of the advances is left.', { left: showMoney(left) });
+        throw brokenRule('more_than_left', said, 'amount');
+      }
+    }
+    return noteItems(context, new Postings(accounts), [item])[0]!;
+  },
+});
+
+/** Removes an item, or takes a payment back. */
+export function undoItem(context: Context, postings: Postings, item: AccountItem): AccountItem {
+  const isPayment = item.kind === 'payment';
+  if (item.takenBackOn) throw brokenRule('taken_back', msg('This payment has already been taken back.'));
+  if (item.billId && !isPayment)
+    throw brokenRule('item_billed', msg('A closed bill has taken this item, so it cannot be removed.'));
+  if (item.kind === 'advance') {
+    const left = postings.account(item.supplierId).advances.find(({ advanceId }) => advanceId === item.id);
+    if (left?.amount !== item.amount)
+      throw brokenRule('partly_repaid', msg('Some of this advance has been repaid. Remove the repayment first.'));
+  }
+  post(postings, item, -1);
+  return context.update('accountItems', item, isPayment ? { takenBackOn: context.today } : { deleted: true });
+}
+
+export const deleteAccountItem = defineRule({
+  roles: OWNER,
+  table: 'accountItems',
+  input: z.object({}),
+  async run(context): Promise<AccountItem> {
+    const item = await context.need('accountItems', context.targetId);
+    const touched = [item, ...item.repaid].map(({ supplierId }) => supplierId);
+    const postings = new Postings(await accountsOf(context, touched));
+    const undone = undoItem(context, postings, item);
+    postings.save(context);
+    return undone;
+  },
+});
+
+export const openingInput = z.object({
+  /** Below zero, the farmer owes the dairy. */
+  due: decimalField(msg('Opening due'), 2, -MOST, MOST).default(0),
+  advance: quantityField(msg('Opening advance'), 0).default(0),
+  instalment,
+});
+
+/** Brings in balances from the dairy's earlier books. Each account takes them once, so a repeat adds nothing. */
+export const openAccount = defineRule({
+  roles: OWNER,
+  input: openingInput.extend({ supplierId: supplierField, date: dayField }),
+  async run(context, { supplierId, date, due, advance, instalment }): Promise<{ added: boolean }> {
+    refuseFuture(context, date);
+    await supplierForEntry(context, supplierId);
+    const postings = new Postings(await accountsOf(context, [supplierId]));
+    const account = postings.account(supplierId);
+    if (account.opened) return { added: false };
+    const items = [
+      { kind: 'opening', amount: due } as const,
+      { kind: 'advance', amount: advance, instalment } as const,
+    ].flatMap((item) => (item.amount ? { id: derivedId(supplierId, item.kind), supplierId, date, ...item } : []));
+    account.opened = items.length > 0;
+    noteItems(context, postings, items);
+    return { added: account.opened };
+  },
+});
