@@ -1,25 +1,34 @@
 import escape from 'lodash/escape';
 import { showRange } from '../dates';
+import { currentLanguage, t } from '../language/translate';
 import type { DocumentHeading } from './heading';
 
+interface PrintedColumn {
+  label: string;
+  /** `words` wrap, and `label` and `figure` do not. `signature` leaves room to write in. */
+  holds: 'words' | 'label' | 'figure' | 'signature';
+}
+
+export interface PrintedTable {
+  columns: PrintedColumn[];
+  rows: string[][];
+  totals: string[];
+}
+
 /** Everything here is plain text. This file alone writes markup, and escapes all that it is given. */
-export interface PrintedPage {
-  title: string;
+export interface PrintedPage extends PrintedTable {
   kind: string;
   /** Whom the document is about. */
   subject?: string;
   tiles: { label: string; value: string }[];
-  /** `words` columns wrap, and `label` and `figure` columns do not. */
-  columns: { label: string; holds: 'words' | 'label' | 'figure' }[];
-  rows: string[][];
-  totals: string[];
+  /** Tables under the first. One with no rows is left out. */
+  further?: PrintedTable[];
   footnote: string;
 }
 
 // The totals are the body's last row, since a tfoot would be printed on every page as if it were that page's sum.
 const PRINT_STYLES = `
-@page { size: A4; margin: 14mm 13mm 16mm;
-  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt sans-serif; color: #525252; } }
+@page { size: A4; margin: 14mm 13mm 16mm; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: #0a0a0a; background: #fff; font: 9.5pt/1.4 Roboto, -apple-system, 'Segoe UI', 'Noto Sans',
   'Noto Sans Devanagari', 'Kohinoor Devanagari', 'Nirmala UI', sans-serif; font-variant-numeric: tabular-nums; }
@@ -44,24 +53,32 @@ th { font-size: 8.5pt; border-bottom: 0.75pt solid #0a0a0a; }
 td { border-bottom: 0.5pt solid #e5e5e5; }
 td.words { white-space: normal; overflow-wrap: anywhere; min-width: 28mm; }
 .figure { text-align: right; }
+.signature { width: 32mm; }
+td.signature { height: 10mm; }
+tr:has(.signature) td { vertical-align: middle; border-color: #8f8f8f; }
+table + table { margin-top: 10pt; }
+article + article { break-before: page; page-break-before: always; }
 .total { break-before: avoid; }
 .total td { padding-top: 6pt; font-weight: 700; border-top: 1.5pt solid #0a0a0a; border-bottom: 0; }
 .footnote { margin-top: 8pt; font-size: 8pt; break-before: avoid; }`;
 
-export function pageHtml({ business, range, notes }: DocumentHeading, page: PrintedPage): string {
+function tableHtml({ columns, rows, totals }: PrintedTable): string {
   const cells = (tag: 'th' | 'td', texts: string[]): string =>
-    texts.map((text, index) => `<${tag} class="${page.columns[index]?.holds}">${escape(text)}</${tag}>`).join('');
+    texts.map((text, index) => `<${tag} class="${columns[index]?.holds}">${escape(text)}</${tag}>`).join('');
+  const labels = columns.map(({ label }) => label);
+  return `<table>
+<thead><tr>${cells('th', labels)}</tr></thead>
+<tbody>
+${rows.map((row) => `<tr>${cells('td', row)}</tr>`).join('\n')}
+<tr class="total">${cells('td', totals)}</tr>
+</tbody>
+</table>`;
+}
+
+function articleHtml({ business, range, notes }: DocumentHeading, page: PrintedPage): string {
   const tiles = page.tiles.map(({ label, value }) => `<p class="quiet">${escape(label)}<b>${escape(value)}</b></p>`);
-  const labels = page.columns.map(({ label }) => label);
-  return `<!doctype html>
-<html lang="en">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escape(page.title)}</title>
-<style>${PRINT_STYLES}</style>
-</head>
-<body>
+  const tables = [page, ...(page.further ?? [])].filter(({ rows }) => rows.length > 0);
+  return `<article>
 <header>
 <div><h1>${escape(business.name)}</h1><p class="quiet">${escape(business.city)}</p></div>
 <div class="about"><p><b>${escape(page.kind)}</b></p><p>${escape(showRange(range))}</p></div>
@@ -69,14 +86,34 @@ export function pageHtml({ business, range, notes }: DocumentHeading, page: Prin
 ${page.subject ? `<h2>${escape(page.subject)}</h2>` : ''}
 ${notes.map((note) => `<p class="note">${escape(note)}</p>`).join('\n')}
 <div class="tiles">${tiles.join('')}</div>
-<table>
-<thead><tr>${cells('th', labels)}</tr></thead>
-<tbody>
-${page.rows.map((row) => `<tr>${cells('td', row)}</tr>`).join('\n')}
-<tr class="total">${cells('td', page.totals)}</tr>
-</tbody>
-</table>
-<p class="quiet footnote">${escape(page.rows.length ? page.footnote : 'There are no entries in this range.')}</p>
+${(tables.length > 0 ? tables : [page]).map(tableHtml).join('\n')}
+<p class="quiet footnote">${escape(tables.length > 0 ? page.footnote : t('There are no entries in this range.'))}</p>
+</article>`;
+}
+
+/** One document, in which each of `pages` starts a new sheet. */
+export function pagesHtml(heading: DocumentHeading, title: string, pages: readonly PrintedPage[]): string {
+  const pageNumber = t('Page {{page}} of {{pages}}', { page: '" counter(page) "', pages: '" counter(pages) "' });
+  // Sheets that go to different people are not numbered.
+  const numbering = `@page { @bottom-right { content: "${pageNumber}"; font: 8pt sans-serif; color: #525252; } }`;
+  return `<!doctype html>
+<html lang="${currentLanguage()}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escape(title)}</title>
+<style>${PRINT_STYLES}${pages.length === 1 ? numbering : ''}</style>
+</head>
+<body>
+${pages.map((page) => articleHtml(heading, page)).join('\n')}
 </body>
 </html>`;
+}
+
+export function pageHtml(heading: DocumentHeading, page: PrintedPage & { title: string }): string {
+  return pagesHtml(heading, page.title, [page]);
+}
+
+export function columnsOf(holds: PrintedColumn['holds'], ...labels: string[]): PrintedColumn[] {
+  return labels.map((label) => ({ label, holds }));
 }
