@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     viewport: { width: 360, height: 640 },
     timezoneId: 'America/Los_Angeles',
+    // Each test would copy the whole app into a new profile. Those about installing allow it.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     launchOptions: launchOptions(),
   },

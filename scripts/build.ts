@@ -7,6 +7,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { bundleServer } from './bundleServer';
+import { bundleServiceWorker } from './bundleServiceWorker';
 import { expoCommand } from './expo';
 
 interface Part {
@@ -57,6 +58,7 @@ async function buildWeb(): Promise<void> {
   execFileSync(
     ...expoCommand(['export', '--platform', 'web', '--output-dir', resolve(webFolder)], { NODE_ENV: 'production' }),
   );
+  await bundleServiceWorker(webFolder, filesIn(webFolder));
   const compressible = filesIn(webFolder).filter((file) => /\.(js|css|html|json|ttf|ico)$/.test(file));
   await Promise.all(compressible.map(compress));
 }

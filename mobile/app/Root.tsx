@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { IDENTITY_KEY } from '@/src/auth/identity';
@@ -6,6 +6,7 @@ import { isAccepted } from '@/src/auth/inviteLink';
 import { thisDevice } from '@/src/auth/phone';
 import { Session, type Device, type SessionState } from '@/src/auth/session';
 import { useDialogs } from '@/src/dialogs';
+import { useInstalled } from '@/src/hooks/useInstalled';
 import { closeInvite, openInvite, useInvite } from '@/src/hooks/useInvite';
 import { SessionContext } from '@/src/hooks/useSession';
 import { onLink } from '@/src/platform/links';
@@ -32,7 +33,9 @@ export function Root({ device }: { device?: Device }): ReactNode {
   const { invite } = useInvite();
   const hasJoined = !!invite && isAccepted(invite, state.me);
   const { key, screens } = stageOf(state, !!invite && !hasJoined);
+  const navigation = useNavigationContainerRef();
 
+  useInstalled(navigation, state.work?.local);
   useEffect(() => onLink(openInvite), []);
   useEffect(() => void (hasJoined && closeInvite()), [hasJoined]);
 
@@ -50,7 +53,7 @@ export function Root({ device }: { device?: Device }): ReactNode {
   return (
     <SessionContext value={session}>
       {/* The container holds the navigation state, so each user gets a new one. */}
-      <NavigationContainer key={key} theme={theme} documentTitle={{ enabled: false }}>
+      <NavigationContainer key={key} ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
         {screens}
       </NavigationContainer>
     </SessionContext>

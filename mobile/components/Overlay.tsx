@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenOverlay } from '@/src/hooks/useUnfinished';
 import { usePalette } from '@/src/theme';
 import { shieldTap, TapShield } from './TapShield';
 
 interface OverlayProps {
   name: string;
-  /** Called by a tap outside, Android's back button and Escape. */
+  /** Called by a tap outside, the Back button and Escape. */
   onDismiss: () => void;
   style: ViewStyle;
   children: ReactNode;
@@ -16,6 +17,7 @@ interface OverlayProps {
 export function Overlay({ name, onDismiss, style, children }: OverlayProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useOpenOverlay(onDismiss);
   return (
     <Modal
       transparent

@@ -17,6 +17,7 @@ import { confirm } from '@/src/dialogs';
 import type { SaveOptions } from '@/src/offline/localStore';
 import { CallFailure } from '@/src/services/transport';
 import { WorkContext } from './useSession';
+import { useUnsavedForm } from './useUnfinished';
 
 type Problems = Record<string, string>;
 
@@ -134,6 +135,8 @@ export function explainFailure(failure: unknown): Refused['error'] {
 export function useLeaveGuard(dirty: boolean | (() => boolean), onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
+  const isDirty = (): boolean => (typeof dirty === 'function' ? dirty() : dirty);
+  useUnsavedForm(isDirty);
   // Turning the guard on or off draws every navigator again, so a form where that happens often passes a function.
   usePreventRemove(!!dirty, async ({ data }) => {
     const question = {
@@ -143,7 +146,7 @@ export function useLeaveGuard(dirty: boolean | (() => boolean), onDiscard?: () =
       cancelLabel: t('Stay'),
       danger: true,
     };
-    if (!mayLeave.current && (typeof dirty !== 'function' || dirty())) {
+    if (!mayLeave.current && isDirty()) {
       if (!(await confirm(question))) return;
       onDiscard?.();
     }

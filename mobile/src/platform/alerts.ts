@@ -1,4 +1,4 @@
-import { FIRST_DAY, LAST_DAY, showQuantity, type Product, type StockAlert } from '@dairy/domain';
+import { FIRST_DAY, LAST_DAY, showQuantity, t, type Product, type StockAlert } from '@dairy/domain';
 import type { RecordSet } from '@/src/offline/store/recordSet';
 import { askToNotify, mayNotify, showNotification } from './notifications';
 
@@ -16,8 +16,11 @@ export function alertWords(
   product: Product | undefined,
 ): { title: string; body: string } {
   return {
-    title: `${product?.name ?? 'A product'} is low`,
-    body: `Fell to ${showQuantity(onHand, product?.unit)}. Low at ${showQuantity(threshold, product?.unit)}.`,
+    title: product ? t('{{name}} is low', { name: product.name }) : t('A product is low'),
+    body: t('Fell to {{quantity}}. Low at {{threshold}}.', {
+      quantity: showQuantity(onHand, product?.unit),
+      threshold: showQuantity(threshold, product?.unit),
+    }),
   };
 }
 

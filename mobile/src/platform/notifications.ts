@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import { Platform } from 'react-native';
 
 type Library = typeof import('expo-notifications');
@@ -20,7 +21,7 @@ async function library(): Promise<Library> {
   // Android 13 does not ask for permission until a channel exists.
   if (Platform.OS === 'android')
     await loaded.setNotificationChannelAsync(channelId, {
-      name: 'Low stock',
+      name: t('Low stock'),
       importance: loaded.AndroidImportance.HIGH,
     });
   return loaded;

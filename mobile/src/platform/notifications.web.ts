@@ -8,5 +8,9 @@ export async function askToNotify(): Promise<boolean> {
 
 export async function showNotification(id: string, title: string, body: string): Promise<void> {
   // The tag makes one notification of the same alert from several tabs.
-  new Notification(title, { body, tag: id });
+  const options = { body, tag: id };
+  // Chrome on Android shows one only through a service worker.
+  const worker = await navigator.serviceWorker?.getRegistration();
+  if (worker?.active) await worker.showNotification(title, options);
+  else new Notification(title, options);
 }
