@@ -4,11 +4,11 @@ import { dependencies } from '../package.json';
 export async function bundleServer(outdir: string): Promise<void> {
   const { build } = await import('esbuild');
   await build({
-    entryPoints: { dairy: 'server/src/main.ts' },
+    entryPoints: { dairy: 'server/src/cli.ts', 'backup-thread': 'server/src/backups/thread.ts' },
     outdir,
     outExtension: { '.js': '.mjs' },
     bundle: true,
-    // What is imported late stays late. In one file, both threads would load every library.
+    // What is imported late stays late, so that a server on SQLite never loads PostgreSQL's driver.
     splitting: true,
     chunkNames: 'server-[hash]',
     platform: 'node',

@@ -100,3 +100,14 @@ export type Me = z.infer<typeof meReply>;
 export type SignedIn = z.infer<typeof signedInReply>;
 export type Business = z.infer<typeof business>;
 export type TeamMember = z.infer<typeof teamMember>;
+
+/** How the server's own backups stand. It names no path, since every owner on a server may ask. */
+export const backupsReply = z.object({
+  /** False on PostgreSQL, which is backed up with its own tools. */
+  daily: z.boolean(),
+  lastAt: z.string().nullable(),
+  /** Of the latest try. */
+  failure: z.object({ at: z.string(), cause: z.enum(['disk_full', 'other']) }).nullable(),
+});
+
+export type BackupsReply = z.infer<typeof backupsReply>;

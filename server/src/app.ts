@@ -2,16 +2,17 @@ import type { Instant } from '@dairy/domain';
 import cors from '@fastify/cors';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { addAuthRoutes } from './accounts/authRoutes';
 import { addBusinessRoutes } from './accounts/businessRoutes';
 import { trackLastSyncs } from './accounts/lastSyncs';
 import type { HashCost } from './accounts/secrets';
 import { addTeamRoutes } from './accounts/teamRoutes';
 import { createThrottle, type ThrottleLimits } from './accounts/throttle';
+import type { DailyBackups } from './backups/daily';
 import { handleBodies } from './http/bodies';
 import { noSuchRoute, sendError } from './http/errors';
-import { addOpenApi, describe } from './http/openapi';
+import { addHealthRoutes } from './http/health';
+import { addOpenApi } from './http/openapi';
 import { addWebBuild } from './http/web';
 import { addListRoutes } from './reads/listRoutes';
 import { addPayingRoutes } from './reads/paying';
@@ -31,6 +32,9 @@ export interface AppOptions {
   trustProxy?: string;
   hashCost?: HashCost;
   throttle?: Partial<ThrottleLimits>;
+  /** Whether a user may create a business. By default, yes. */
+  newBusinesses?: boolean;
+  backups?: DailyBackups;
 }
 
 /** Few, since every poll carries them. Strict-Transport-Security belongs to the proxy that adds HTTPS. */
@@ -45,7 +49,7 @@ const SAFE_HEADERS = {
 
 /** The server over a database that is already open. Closing it leaves the database open. */
 export async function buildApp(database: Database, options: AppOptions = {}): Promise<FastifyInstance> {
-  const { now = Date.now, hashCost } = options;
+  const { now = Date.now, hashCost, newBusinesses = true, backups } = options;
   const app = fastify({
     logger: options.log && { level: 'warn', stream: process.stderr },
     trustProxy: options.trustProxy,
@@ -59,7 +63,9 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
     database,
     now,
     hashCost,
-    throttle: createThrottle(now, options.throttle),
+    newBusinesses,
+    backups,
+    throttle: createThrottle(database, now, options.throttle),
     lastSyncs: trackLastSyncs(database, now, app.log),
   };
 
@@ -80,15 +86,8 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
   await handleBodies(app);
   await addOpenApi(app);
 
-  app.get(
-    '/health',
-    { schema: describe('Whether the server can reach its database', z.object({ ok: z.boolean() }), 'public') },
-    async () => {
-      await database.peek.selectFrom('schemaVersion').select('version').execute();
-      return { ok: true };
-    },
-  );
   for (const add of [
+    addHealthRoutes,
     addAuthRoutes,
     addBusinessRoutes,
     addTeamRoutes,

@@ -10,6 +10,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { LastSyncs } from './accounts/lastSyncs';
 import type { HashCost } from './accounts/secrets';
 import type { Throttle } from './accounts/throttle';
+import type { DailyBackups } from './backups/daily';
 import type { Database } from './storage/schema';
 
 export type App = FastifyInstance<
@@ -26,6 +27,8 @@ export interface Services {
   /** The only clock that the server reads. */
   now(): Instant;
   hashCost?: HashCost;
+  newBusinesses: boolean;
+  backups?: DailyBackups;
   throttle: Throttle;
   lastSyncs: LastSyncs;
 }

@@ -104,8 +104,11 @@ describe.skipIf(onPostgres)('SQLite’s files', () => {
     const { database, owner } = await servingBusiness();
     const { dataDir } = database;
     await runDairy(database, 'backup', join(dataDir, 'backup'));
-    const files = readdirSync(dataDir).map((name) => join(dataDir, name));
-    expect([dataDir, ...files].map(modeOf)).toEqual(['700', '600', '600', '600', '600']);
+    await expect.poll(async () => (await owner.get('/backups')).lastAt, { timeout: 30_000 }).not.toBeNull();
+    const folders = [dataDir, join(dataDir, 'backups')];
+    const paths = readdirSync(dataDir, { recursive: true }).map((name) => join(dataDir, name));
+    const files = paths.filter((path) => !folders.includes(path));
+    expect([...folders, ...files].map(modeOf)).toEqual(['700', '700', '600', '600', '600', '600', '600']);
     const bytes = Buffer.concat(files.map((file) => readFileSync(file)));
     expect(
       [owner.login, PASSWORD, owner.accessToken, owner.refreshToken].filter((text) => bytes.includes(text)),

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button, Column, Figure, Heading, IconButton, Notice, Page, Tiles, Txt } from '@/components';
 import { useDashboardPoll, useDayFigures, useSetupStep } from '@/src/hooks/useDashboard';
 import { useToday, useWork } from '@/src/hooks/useSession';
+import { BackupFailure } from '../more/settings/Backups';
 
 /** 100%, in tenths. */
 const ALL_USED = 1000;
@@ -37,6 +38,7 @@ export function DashboardHome(): ReactNode {
       onRefresh={syncNow}
       fab={{ label: 'Add collection', onPress: () => navigation.navigate('EntryForm') }}
     >
+      <BackupFailure />
       <Tiles
         items={[
           { label: 'Milk collected', value: showQuantity(litres), testID: 'milk-collected' },

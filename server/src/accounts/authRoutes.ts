@@ -17,6 +17,7 @@ import { signedOut, userGuard } from './guards';
 import { describeUser } from './membership';
 import { digestOf, hashPassword, isPassword } from './secrets';
 import { endSession, lockUser, renewSession, setPassword, startSession } from './sessions';
+import { forgetGuesses } from './throttle';
 
 export function addAuthRoutes(app: App, services: Services): void {
   const { database, now, hashCost, throttle } = services;
@@ -125,6 +126,7 @@ export function addAuthRoutes(app: App, services: Services): void {
           const userId = await redeemResetCode(tx, login, code, now());
           if (!userId) return undefined;
           await setPassword(tx, userId, passwordHash);
+          await forgetGuesses(tx, `password ${login}`);
           return signIn(tx, userId);
         });
       });

@@ -1,5 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { accountInputs, brokenRule, meReply, msg, OWNER, TABLE_NAMES, type Me, type Table } from '@dairy/domain';
+import {
+  accountInputs,
+  brokenRule,
+  meReply,
+  msg,
+  OWNER,
+  Refusal,
+  TABLE_NAMES,
+  type Me,
+  type Table,
+} from '@dairy/domain';
 import { describe } from '../http/openapi';
 import type { App, Services } from '../services';
 import { withBusinessTx } from '../storage/history';
@@ -12,7 +22,7 @@ const RECORDS: readonly Table[] = TABLE_NAMES.filter((table) => !SETTINGS.includ
 
 /** The signed-in user, and their business. */
 export function addBusinessRoutes(app: App, services: Services): void {
-  const { database, now } = services;
+  const { database, now, newBusinesses } = services;
   const anyUser = userGuard(services);
   const ownerOnly = memberGuard(services, OWNER);
 
@@ -41,6 +51,10 @@ export function addBusinessRoutes(app: App, services: Services): void {
     { onRequest: anyUser, schema: { ...describe('Create a business', meReply), body: accountInputs.createBusiness } },
     ({ body, session }): Promise<Me> =>
       database.write(async (tx) => {
+        if (!newBusinesses) {
+          const said = msg('This server takes no new businesses. To join one, ask its owner for an invite.');
+          throw new Refusal(403, 'no_new_businesses', said);
+        }
         const businessId = randomUUID();
         await tx
           .insertInto('businesses')

@@ -4,6 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema, Tx } from '../storage/schema';
 import { digestOf, randomCode } from './secrets';
 import { HOUR_MS, lockUser } from './sessions';
+import { forgetGuesses } from './throttle';
 
 type Invite = Schema['invites'];
 type Issuer = Pick<Schema['resetCodes'], 'businessId' | 'issuedBy'>;
@@ -36,12 +37,14 @@ export function issueInvite(tx: Tx, invite: Omit<Invite, 'codeHash' | 'expiresAt
 }
 
 /** It replaces the user's earlier code. The server's command issues one in nobody's name. */
-export function issueResetCode(
+export async function issueResetCode(
   tx: Tx,
   userId: string,
   now: Instant,
   issuer: Issuer = { businessId: null, issuedBy: null },
 ): Promise<IssuedCode> {
+  const { login } = await tx.selectFrom('users').select('login').where('id', '=', userId).executeTakeFirstOrThrow();
+  await forgetGuesses(tx, `reset ${login}`);
   return issue(now + RESET_CODE_MS, (secret) =>
     tx
       .insertInto('resetCodes')

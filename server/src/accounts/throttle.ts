@@ -1,4 +1,6 @@
-import { Refusal, showCount, type Instant } from '@dairy/domain';
+import { phrase, Refusal, type Instant } from '@dairy/domain';
+import type { Database, Tx } from '../storage/schema';
+import { digestOf } from './secrets';
 
 export interface ThrottleLimits {
   /** Wrong guesses at one secret from one address. */
@@ -10,7 +12,11 @@ export interface ThrottleLimits {
 
 export class Throttled extends Refusal {
   constructor(readonly seconds: number) {
-    super(429, 'too_many_tries', `Too many wrong tries. Try again in ${showCount(Math.ceil(seconds / 60), 'minute')}.`);
+    const said = phrase('Too many wrong tries. Try again in {{count}} minutes.', {
+      count: Math.ceil(seconds / 60),
+      one: 'Too many wrong tries. Try again in {{count}} minute.',
+    });
+    super(429, 'too_many_tries', said);
   }
 }
 
@@ -22,32 +28,54 @@ export type Throttle = <Found>(
 ) => Promise<Found | undefined>;
 
 const USUAL_LIMITS: ThrottleLimits = { perAddress: 10, overall: 100, windowMs: 15 * 60_000 };
-const MOST_COUNTS = 100_000;
+const EVERYWHERE = '';
 
-/** A whole village can share one address, so nothing is counted against an address alone. */
-export function createThrottle(now: () => Instant, overrides?: Partial<ThrottleLimits>): Throttle {
+/** Guesses at a secret that has been replaced no longer hold up its owner. */
+export async function forgetGuesses(tx: Tx, secret: string): Promise<void> {
+  await tx.deleteFrom('wrongGuesses').where('secret', '=', secret).execute();
+}
+
+/**
+ * Wrong guesses are counted in the database, so every process sees them and a restart forgets none. A whole village can
+ * share one address, so nothing is counted against an address alone.
+ */
+export function createThrottle(database: Database, now: () => Instant, overrides?: Partial<ThrottleLimits>): Throttle {
   const { perAddress, overall, windowMs } = { ...USUAL_LIMITS, ...overrides };
-  /** Oldest first. */
-  const failures = new Map<string, { count: number; until: Instant }>();
   const lastInLine = new Map<string, Promise<unknown>>();
 
+  async function refuseIfSpent(secret: string, addresses: string[]): Promise<void> {
+    const counts = await database.peek
+      .selectFrom('wrongGuesses')
+      .selectAll()
+      .where('secret', '=', secret)
+      .where('address', 'in', addresses)
+      .where('until', '>', now())
+      .orderBy('until', 'desc')
+      .execute();
+    const spent = counts.find(({ address, count }) => count >= (address === EVERYWHERE ? overall : perAddress));
+    if (spent) throw new Throttled(Math.ceil((spent.until - now()) / 1000));
+  }
+
+  async function countWrong(secret: string, addresses: string[]): Promise<void> {
+    // Apart from the count, or two processes could each hold a row that the other wants.
+    await database.write((tx) => tx.deleteFrom('wrongGuesses').where('until', '<=', now()).execute());
+    await database.write((tx) =>
+      tx
+        .insertInto('wrongGuesses')
+        .values(addresses.map((address) => ({ secret, address, count: 1, until: now() + windowMs })))
+        .onConflict((clash) =>
+          clash.columns(['secret', 'address']).doUpdateSet((row) => ({ count: row('wrongGuesses.count', '+', 1) })),
+        )
+        .execute(),
+    );
+  }
+
   const attempt: Throttle = async (secret, address, guess) => {
-    for (const [key, { until }] of failures) {
-      if (until > now() && failures.size < MOST_COUNTS) break;
-      failures.delete(key);
-    }
-    const limits = { [secret]: overall, [`${secret} from ${address}`]: perAddress };
-    for (const [key, limit] of Object.entries(limits)) {
-      const failed = failures.get(key);
-      if (failed && failed.count >= limit) throw new Throttled(Math.ceil((failed.until - now()) / 1000));
-    }
+    const addresses = [EVERYWHERE, digestOf(address)];
+    await refuseIfSpent(secret, addresses);
     const found = await guess();
-    if (found !== undefined) return found;
-    for (const key of Object.keys(limits)) {
-      const { count, until } = failures.get(key) ?? { count: 0, until: now() + windowMs };
-      failures.set(key, { count: count + 1, until });
-    }
-    return undefined;
+    if (found === undefined) await countWrong(secret, addresses);
+    return found;
   };
 
   // Guesses at one secret take turns, or a burst of them would all pass before the first was counted.

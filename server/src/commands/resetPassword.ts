@@ -1,6 +1,7 @@
 import { loginField, parseInput } from '@dairy/domain';
 import { issueResetCode } from '../accounts/codes';
-import { existingFile, openDatabase, type DatabaseSource } from '../storage/open';
+import { openDatabase, type DatabaseSource } from '../storage/open';
+import { existingFile } from '../storage/sqliteFiles';
 
 /** Prints a code rather than a password, so that whoever runs the server never knows the password. */
 export async function resetPassword(source: DatabaseSource, typedLogin: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { Refusal } from '@dairy/domain';
+import { msg, Refusal } from '@dairy/domain';
 import serveFiles from '@fastify/static';
 import type { App } from '../services';
 import { noSuchRoute } from './errors';
@@ -27,7 +27,7 @@ export async function addWebBuild(app: App, root: string | undefined): Promise<v
   for (const path of ['/', '/app']) app.get(path, unlisted, (_, reply) => reply.redirect('/app/'));
   if (!root) {
     app.get('/app/*', unlisted, async () => {
-      throw new Refusal(404, 'no_web_build', 'This server has no web build. Start it with “npm start”.');
+      throw new Refusal(404, 'no_web_build', msg('This server has no web build. Start it with “npm start”.'));
     });
     return;
   }

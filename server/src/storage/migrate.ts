@@ -7,13 +7,15 @@ import type { Database, Tx } from './schema';
 /** Add to the end; a released one never changes. */
 const MIGRATIONS: readonly (readonly Step[])[] = [firstFormat, secondFormat];
 
+export const LATEST_FORMAT = MIGRATIONS.length;
+
 const MIGRATION_LOCK = 0x64616972;
 
 export function refuseNewerFormat(version: number): void {
-  if (version <= MIGRATIONS.length) return;
+  if (version <= LATEST_FORMAT) return;
   throw new Error(
     `This database is from a newer version of Dairy Management (format ${version}; this one reads up to ` +
-      `${MIGRATIONS.length}). Nothing was changed. Install the newer version.`,
+      `${LATEST_FORMAT}). Nothing was changed. Install the newer version.`,
   );
 }
 
@@ -25,7 +27,7 @@ export async function migrate(db: Tx, kind: Database['kind']): Promise<void> {
     const applied = await tx.selectFrom('schemaVersion').select('version').execute();
     const current = Math.max(0, ...applied.map(({ version }) => version));
     refuseNewerFormat(current);
-    for (let version = current + 1; version <= MIGRATIONS.length; version++) {
+    for (let version = current + 1; version <= LATEST_FORMAT; version++) {
       for (const step of MIGRATIONS[version - 1]!)
         await (typeof step === 'string' ? sql.raw(step).execute(tx) : step(tx, kind));
       await tx.insertInto('schemaVersion').values({ version }).execute();

@@ -1,18 +1,26 @@
 import { existsSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import { addBackup, type SqliteFolders } from '../backups/folder';
+import { LATEST_FORMAT } from './migrate';
 import type { Database } from './schema';
-import { databaseFile, openSqlite } from './sqlite';
+import { openSqlite } from './sqlite';
+import { databaseFile, formatOf, using } from './sqliteFiles';
 
-export type DatabaseSource = { dataDir: string } | { memory: true } | { url: string };
+export type DatabaseSource = SqliteFolders | { memory: true } | { url: string };
 
-/** For commands that have no use for a new, empty database. */
-export function existingFile(dataDir: string): string {
-  const file = databaseFile(dataDir);
-  if (!existsSync(file)) throw new Error(`There is no database in ${dataDir}. Name its folder with --data.`);
-  return file;
+async function backUpIfOlder(folders: SqliteFolders): Promise<void> {
+  const file = databaseFile(folders.dataDir);
+  const format = existsSync(file) ? using(new Sqlite(file), formatOf) : 0;
+  if (format === 0 || format >= LATEST_FORMAT) return;
+  await addBackup(folders, 'before-upgrade', Date.now()).catch(({ message }: Error) => {
+    throw new Error(`The database was not upgraded, because it could not be backed up first. ${message}`);
+  });
 }
 
 /** Creates the database or brings it up to date. */
 export async function openDatabase(source: DatabaseSource): Promise<Database> {
   if ('url' in source) return (await import('./postgres')).openPostgres(source.url);
-  return openSqlite('dataDir' in source ? databaseFile(source.dataDir) : undefined);
+  if ('memory' in source) return openSqlite();
+  await backUpIfOlder(source);
+  return openSqlite(databaseFile(source.dataDir));
 }

@@ -30,6 +30,8 @@ export interface Schema {
     issuedBy: string | null;
     expiresAt: number;
   };
+  wrongGuesses: { secret: string; address: string; count: number; until: number };
+  roomTest: { filler: string };
   lastSyncs: { businessId: string; memberId: string; at: number };
   members: { businessId: string; id: string; userId: string; name: string; role: Role; active: number };
 }

@@ -1,31 +1,30 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, type AccessMode, type Driver, type SqliteDatabase } from 'kysely';
 import { groupCommits } from './groupCommit';
 import { migrate } from './migrate';
 import type { Database, Tx } from './schema';
-import { keepingStatements, runInTransaction } from './sqliteStatements';
-import { withShortcut } from './statements';
+import { createPrivately, isBusy } from './sqliteFiles';
 
 const BEGIN_READING = CompiledQuery.raw('begin');
 const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
 const ROLL_BACK = CompiledQuery.raw('rollback');
 
-export function databaseFile(dataDir: string): string {
-  return join(dataDir, 'dairy.sqlite');
-}
+const STATEMENTS_KEPT = 500;
 
-/** SQLite gives its journal files the permissions of the database, so this keeps all of them private. */
-export function createPrivately(file: string): void {
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  // Closing a file that is already open would drop SQLite's locks on it.
-  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-}
-
-export function isBusy(error: unknown): boolean {
-  return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+/** A connection as Kysely takes it, with each statement prepared once. */
+function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    prepare(sql) {
+      if (statements.size > STATEMENTS_KEPT) statements.clear();
+      return statements.get(sql) ?? statements.set(sql, connection.prepare(sql)).get(sql)!;
+    },
+  };
 }
 
 class WritingDialect extends SqliteDialect {
@@ -72,8 +71,7 @@ function openScanner(file: string): Tx {
 export async function openSqlite(file?: string): Promise<Database> {
   if (file) createPrivately(file);
   const connection = new Sqlite(file ?? ':memory:');
-  const statements = keepingStatements(connection);
-  const writer: Tx = new Kysely({ dialect: new WritingDialect(statements) });
+  const writer: Tx = new Kysely({ dialect: new WritingDialect(keepingStatements(connection)) });
   try {
     // In WAL mode, anything less loses acknowledged rows in a power cut.
     connection.pragma('synchronous = FULL');
@@ -96,10 +94,7 @@ export async function openSqlite(file?: string): Promise<Database> {
   const transactions =
     (mode: AccessMode): Database['read'] =>
     (work) =>
-      writer
-        .transaction()
-        .setAccessMode(mode)
-        .execute((tx) => withShortcut(tx, (sql, values) => runInTransaction(statements, sql, values), work));
+      writer.transaction().setAccessMode(mode).execute(work);
   const commit = groupCommits(transactions('read write'));
   return {
     kind: 'sqlite',

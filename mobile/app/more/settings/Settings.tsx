@@ -23,6 +23,7 @@ import { useAppearance } from '@/src/theme';
 import { PlainHttpNotice } from '../../auth/PlainHttpNotice';
 import { useQueueLine } from '../sync/SyncState';
 import { ROLE_NAMES } from '../team/roles';
+import { Backups } from './Backups';
 
 const THEME_NAMES = { system: msg('Automatic'), light: msg('Light'), dark: msg('Dark') };
 
@@ -79,6 +80,7 @@ export function Settings(): ReactNode {
         }
       />
       <MenuGroup items={items.filter((item) => !!item)} />
+      {isOwner && <Backups />}
       <Button variant="outline" icon="logout" label={t('Sign out')} onPress={() => signOut()} />
     </Page>
   );
