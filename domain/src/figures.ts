@@ -1,6 +1,10 @@
-import groupBy from 'lodash/groupBy';
 import { scale, type Paise, type Percent, type Quantity } from './numbers';
-import type { Batch, Collection, Order, Product } from './tables';
+import type { Batch, Collection, Customer, Dispatch, Order, Product } from './tables';
+
+export interface Goods {
+  productId: string;
+  qty: Quantity;
+}
 
 export function sumOf<Field extends string>(rows: readonly Record<Field, number>[], field: Field): number {
   return rows.reduce((sum, row) => sum + row[field], 0);
@@ -11,8 +15,15 @@ export function isSold({ status, payMethod }: Order): boolean {
   return status === 'delivered' || (payMethod !== null && status !== 'failed' && status !== 'cancelled');
 }
 
-export function isOwed(order: Order): boolean {
-  return isSold(order) && !order.paid;
+export function isPaidDirectly({ payMethod }: Order): boolean {
+  return payMethod === 'cash' || payMethod === 'upi';
+}
+
+/** Adds up the lines of each product. */
+export function totalGoods(lines: readonly Goods[]): Goods[] {
+  const totals = new Map<string, Quantity>();
+  for (const { productId, qty } of lines) totals.set(productId, (totals.get(productId) ?? 0) + qty);
+  return [...totals].map(([productId, qty]) => ({ productId, qty }));
 }
 
 export function isOnSale({ active, archived }: Product): boolean {
@@ -24,13 +35,8 @@ export function isLowOnStock(product: Product): boolean {
 }
 
 /** Largest debt first. */
-export function outstandingByCustomer(
-  orders: readonly Order[],
-): { customerId: string; amount: Paise; orders: Order[] }[] {
-  return Object.entries(groupBy(orders.filter(isOwed), 'customerId'))
-    .map(([customerId, owed]) => ({ customerId, amount: sumOf(owed, 'total'), orders: owed }))
-    .filter(({ amount }) => amount > 0)
-    .sort((a, b) => b.amount - a.amount);
+export function debtors(customers: readonly Customer[]): Customer[] {
+  return customers.filter(({ balance }) => balance > 0).sort((a, b) => b.balance - a.balance);
 }
 
 export interface DayFigures {
@@ -46,13 +52,14 @@ export interface DayFigures {
 export function dayFigures(day: {
   collections: readonly Collection[];
   orders: readonly Order[];
+  dispatches: readonly Dispatch[];
   batches: readonly Batch[];
   products: readonly Product[];
 }): DayFigures {
   const litres = sumOf(day.collections, 'litres');
   return {
     litres,
-    sales: sumOf(day.orders.filter(isSold), 'total'),
+    sales: sumOf(day.orders.filter(isSold), 'total') + sumOf(day.dispatches, 'amount'),
     activeItems: day.products.filter(isOnSale).length,
     utilisation: litres ? scale(sumOf(day.batches, 'milkLitresUsed'), 1000, litres) : null,
     lowStock: day.products.filter(isLowOnStock),

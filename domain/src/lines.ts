@@ -1,7 +1,8 @@
 import type { Day } from './dates';
 import { quantityField } from './fields';
+import type { Goods } from './figures';
 import { msg } from './language/translate';
-import { amountFor, readTyped, showTyped, type Paise, type Quantity } from './numbers';
+import { amountFor, readTyped, showTyped, type Paise } from './numbers';
 import { inEffect } from './schedule';
 import type { Order, Price } from './tables';
 
@@ -11,7 +12,7 @@ export interface TypedLine {
   qty: string;
 }
 
-export function linesToType(lines: readonly { productId: string; qty: Quantity }[]): TypedLine[] {
+export function linesToType(lines: readonly Goods[]): TypedLine[] {
   return lines.map(({ productId, qty }) => ({ productId, qty: showTyped(qty, 2) }));
 }
 
@@ -19,24 +20,30 @@ export function readTypedLines(lines: readonly TypedLine[]): TypedLine[] {
   return lines.map(({ productId, qty }) => ({ productId, qty: readTyped(qty) }));
 }
 
-export interface LineQuote {
-  unitPrice: Paise | undefined;
-  amount: Paise;
+export type OrderLine = Order['lines'][number];
+
+/** What a product costs on a day. An order that stays on its date keeps the prices that it had `before`. */
+export function priceFor(productId: string, date: Day, prices: readonly Price[], before?: Order): Price | undefined {
+  const own = prices.filter((price) => price.productId === productId);
+  const kept = before?.date === date ? before.lines.find((line) => line.productId === productId) : undefined;
+  return own.find(({ id }) => id === kept?.priceId) ?? inEffect(own, date);
+}
+
+export function lineAt({ productId, id, price }: Pick<Price, 'productId' | 'id' | 'price'>, qty: number): OrderLine {
+  return { productId, qty, priceId: id, unitPrice: price, amount: amountFor(qty, price) };
 }
 
 const lineQuantity = quantityField(msg('Quantity'));
 
-/** What saving would charge for each line. An order that stays on its date keeps the prices that it has. */
+/** What saving would charge for each line. */
 export function quoteLines(
   lines: readonly TypedLine[],
   date: Day,
   prices: readonly Price[],
   before?: Order,
-): LineQuote[] {
-  const kept = before?.date === date ? before.lines : [];
+): { unitPrice: Paise | undefined; amount: Paise }[] {
   return readTypedLines(lines).map(({ productId, qty }) => {
-    const isOwn = (other: { productId: string }): boolean => other.productId === productId;
-    const unitPrice = kept.find(isOwn)?.unitPrice ?? inEffect(prices.filter(isOwn), date)?.price;
-    return { unitPrice, amount: amountFor(lineQuantity.safeParse(qty).data ?? 0, unitPrice ?? 0) };
+    const price = priceFor(productId, date, prices, before);
+    return price ? lineAt(price, lineQuantity.safeParse(qty).data ?? 0) : { unitPrice: undefined, amount: 0 };
   });
 }

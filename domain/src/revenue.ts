@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import { addDays, type Day } from './dates';
 import { isSold, sumOf } from './figures';
 import { scale, type Paise, type Quantity } from './numbers';
-import type { Order } from './tables';
+import type { Dispatch, Order } from './tables';
 
 /** Each breakdown adds up to `total`. Days come latest first, and the others largest first. */
 export interface RevenueBreakdown {
@@ -10,6 +10,9 @@ export interface RevenueBreakdown {
   orders: number;
   byDay: { date: Day; orders: number; amount: Paise }[];
   byProduct: { productId: string; qty: Quantity; amount: Paise }[];
+  /** Milk sent in bulk is no product, so `byProduct` needs this to add up. */
+  dispatched: { litres: Quantity; amount: Paise };
+  /** Sales at the counter have an empty id. */
   byCustomer: { customerId: string; orders: number; amount: Paise }[];
 }
 
@@ -25,10 +28,11 @@ function productTotals(orders: readonly Order[]): (RevenueBreakdown['byProduct']
   }));
 }
 
-/** Sold orders only, credit included, by order date. */
-export function revenueBreakdown(orders: readonly Order[]): RevenueBreakdown {
-  const sold = orders.filter(isSold);
-  const sums = (own: Order[]): { orders: number; amount: Paise } => ({
+/** Sold orders, credit included, by order date. A dispatch counts as one. */
+export function revenueBreakdown(orders: readonly Order[], dispatches: readonly Dispatch[]): RevenueBreakdown {
+  const soldOrders = orders.filter(isSold);
+  const sold = [...soldOrders, ...dispatches.map(({ date, customerId, amount }) => ({ date, customerId, total: amount }))];
+  const sums = (own: typeof sold): { orders: number; amount: Paise } => ({
     orders: own.length,
     amount: sumOf(own, 'total'),
   });
@@ -38,10 +42,11 @@ export function revenueBreakdown(orders: readonly Order[]): RevenueBreakdown {
     byDay: Object.entries(groupBy(sold, 'date'))
       .map(([date, own]) => ({ date, ...sums(own) }))
       .sort((a, b) => (a.date < b.date ? 1 : -1)),
-    byProduct: productTotals(sold)
+    byProduct: productTotals(soldOrders)
       .map(({ productId, qty, amount }) => ({ productId, qty, amount }))
       .sort(largestFirst),
-    byCustomer: Object.entries(groupBy(sold, 'customerId'))
+    dispatched: { litres: sumOf(dispatches, 'litres'), amount: sumOf(dispatches, 'amount') },
+    byCustomer: Object.entries(groupBy(sold, ({ customerId }) => customerId ?? ''))
       .map(([customerId, own]) => ({ customerId, ...sums(own) }))
       .sort(largestFirst),
   };

@@ -1,10 +1,16 @@
-import { flag, instant, listOf, money, objectOf, oneOf, orNull, quantity, text } from '../columns';
-import { base, editable, scheduled } from './common';
+import { flag, instant, integer, listOf, money, objectOf, oneOf, orNull, percent, quantity, text } from '../columns';
+import { base, editable, MILK_TYPES, scheduled } from './common';
 
 export const UNITS = ['litre', 'kg', 'piece'] as const;
 export const ORDER_STATUSES = ['open', 'assigned', 'delivered', 'failed', 'cancelled'] as const;
 export const PAY_METHODS = ['cash', 'upi', 'credit'] as const;
 export const MOVEMENT_KINDS = ['production', 'sale', 'adjustment'] as const;
+export const OUTCOMES = ['pending', 'delivered', 'failed'] as const;
+
+const goods = listOf(objectOf({ productId: text, qty: quantity }));
+const pricedLines = listOf(
+  objectOf({ productId: text, qty: quantity, priceId: text, unitPrice: money, amount: money }),
+);
 
 export const salesTables = {
   customers: {
@@ -12,8 +18,17 @@ export const salesTables = {
     name: text,
     phone: orNull(text),
     address: text,
-    standingOrder: listOf(objectOf({ productId: text, qty: quantity })),
+    standingOrder: goods,
     archived: flag,
+    driverId: orNull(text),
+    /** Their place on the route. */
+    stop: orNull(integer),
+    /** Away, both days included. A missing end is open. */
+    pausedFrom: orNull(text),
+    pausedTo: orNull(text),
+    openingBalance: money,
+    /** The opening balance, plus all that was sold to them, less all that they paid. Below zero they are ahead. */
+    balance: money,
   },
   products: {
     ...editable,
@@ -24,20 +39,32 @@ export const salesTables = {
     lowStockThreshold: quantity,
     onHand: quantity,
     alertArmed: flag,
+    /** It has a movement or an order. */
+    unitFixed: flag,
   },
   prices: { ...scheduled, productId: text, price: money },
   orders: {
     ...editable,
-    customerId: text,
+    /** Null for a sale at the counter. */
+    customerId: orNull(text),
     date: text,
-    lines: listOf(objectOf({ productId: text, qty: quantity, priceId: text, unitPrice: money, amount: money })),
+    lines: pricedLines,
     total: money,
     status: oneOf(ORDER_STATUSES),
+    /** By cash or UPI on the order itself, or else out of what the customer has paid on account. */
     paid: flag,
     payMethod: orNull(oneOf(PAY_METHODS)),
     /** The latest assignment. */
     assignmentId: orNull(text),
     createdAt: instant,
+    /** Made by the round, for the date that it still has. Even cancelled, it keeps the round from making another. */
+    standing: flag,
+    /** Cash or UPI taken for this very order, and not refunded. */
+    received: money,
+    /** What was ordered, where `lines` is another quantity that was really handed over. */
+    ordered: orNull(pricedLines),
+    /** Customers and products that it named while a driver had it, so that their lists can report them as gone. */
+    formerIds: orNull(listOf(text)),
   },
   assignments: {
     ...base,
@@ -45,11 +72,30 @@ export const salesTables = {
     memberId: text,
     date: text,
     assignedAt: instant,
-    outcome: oneOf(['pending', 'delivered', 'failed']),
+    outcome: oneOf(OUTCOMES),
     /** Closed by the owner (reassigned, cancelled) rather than failed at the door. */
     withdrawn: flag,
     reason: orNull(text),
     closedAt: orNull(instant),
+    /** When its outcome reached the server, which bounds how late its driver's correction may arrive. */
+    reportedAt: orNull(instant),
+    /** Who put it right and when, with what it said until then. */
+    corrections: orNull(
+      listOf(objectOf({ memberId: text, at: instant, outcome: oneOf(OUTCOMES), reason: orNull(text), lines: goods })),
+    ),
+  },
+  dispatches: {
+    ...editable,
+    customerId: text,
+    date: text,
+    milkType: oneOf(MILK_TYPES),
+    litres: quantity,
+    /** As the buyer found them. */
+    fatPct: orNull(percent),
+    snfPct: orNull(percent),
+    /** What the amount was first worked out from. */
+    rate: orNull(money),
+    amount: money,
   },
   batches: {
     ...editable,
@@ -75,6 +121,10 @@ export const salesTables = {
     source: oneOf(['sale', 'other']),
     orderId: orNull(text),
     note: orNull(text),
+    /** With a customer and no order, it is a payment on account, or the refund of one. */
+    customerId: orNull(text),
+    payMethod: orNull(oneOf(['cash', 'upi'])),
+    takenBack: flag,
   },
   alerts: { ...base, productId: text, date: text, at: instant, onHand: quantity, threshold: quantity },
 };

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
-import { dayField, idField, ifRev, optionalText, ownId, quantityField } from '../fields';
+import { dayField, ifRev, optionalText, ownId, quantityField } from '../fields';
 import { msg } from '../language/translate';
 import type { Quantity } from '../numbers';
 import type { Batch } from '../tables';
 import { defineRule, derivedId, revise, targetAt, type Context } from '../write';
 import { refuseFuture } from './collections';
-import { moveStock } from './stock';
+import { moveStock, needProduct, pinUnit, productField, refusePartOfPiece, seenUnit, type InUnit } from './stock';
 
 const details = z.object({
   date: dayField,
@@ -17,6 +17,7 @@ const details = z.object({
 
 async function stockBatch(context: Context, batch: Batch, change: Quantity): Promise<Batch> {
   const product = await context.need('products', batch.productId, 'productId');
+  if (change && !batch.deleted) refusePartOfPiece(product, batch.qtyProduced, 'qtyProduced');
   if (change)
     moveStock(context, product, change, {
       id: derivedId(batch.id, batch.rev),
@@ -31,11 +32,14 @@ export const addBatch = defineRule({
   roles: OWNER,
   table: 'batches',
   creates: true,
-  input: details.extend({ id: ownId, productId: idField(msg('Choose a product.')) }),
-  async run(context, { note = null, ...input }): Promise<Batch> {
+  input: details.extend({ id: ownId, productId: productField, unit: seenUnit }),
+  async run(context, { note = null, unit, ...input }): Promise<InUnit<Batch>> {
     refuseFuture(context, input.date);
-    return stockBatch(context, context.insert('batches', { ...input, note, rev: 1 }), input.qtyProduced);
+    const product = await needProduct(context, { productId: input.productId, unit });
+    const batch = context.insert('batches', { ...input, note, rev: 1 });
+    return { unit: product.unit, ...(await stockBatch(context, batch, input.qtyProduced)) };
   },
+  pin: pinUnit,
 });
 
 export const editBatch = defineRule({

@@ -1,78 +1,96 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
-import { showDay, type Day } from '../dates';
+import type { Day } from '../dates';
 import { dayField, idField, ifRev, LIMITS, ownId } from '../fields';
-import { isOnSale } from '../figures';
-import { msg } from '../language/translate';
-import { amountFor, toFixed, type Paise } from '../numbers';
-import { brokenRule, Refusal } from '../refusal';
-import { inEffect } from '../schedule';
+import { isOnSale, sumOf } from '../figures';
+import { msg, phrase } from '../language/translate';
+import { lineAt, priceFor, type OrderLine } from '../lines';
+import { toFixed } from '../numbers';
+import { brokenRule } from '../refusal';
 import type { Order } from '../tables';
-import { defineRule, derivedId, revise, targetAt, type Context } from '../write';
-import { lineInput, TOO_MANY_LINES } from './customers';
+import { defineRule, targetAt, type Context } from '../write';
+import { changeOrder } from './changeOrder';
+import { customerField, HIGHEST_SUM, lineInput, TOO_MANY_LINES } from './salesFields';
+import { needProduct, refusePartOfPiece, seenUnit } from './stock';
 
-const linesInput = z
-  .array(lineInput.extend({ priceId: idField(msg('Name a price.')).nullish() }), {
+export const linesInput = z
+  .array(lineInput.extend({ priceId: idField(msg('Name a price.')).nullish(), unit: seenUnit }), {
     error: msg('Add at least one product.'),
   })
   .min(1, msg('Add at least one product.'))
   .max(LIMITS.orderLines, TOO_MANY_LINES);
 
-const details = z.object({ customerId: idField(msg('Choose a customer.')), date: dayField, lines: linesInput });
+const details = z.object({ customerId: customerField, date: dayField, lines: linesInput });
 
-type AskedLines = z.output<typeof linesInput>;
-type Priced = Pick<Order, 'lines' | 'total'>;
+/** An order with its lines as a request names them, prices and units included, for `pinLines`. */
+export type Placed = Order & { asked: z.input<typeof linesInput> };
+export const pinLines = ({ asked }: Placed): { lines: Placed['asked'] } => ({ lines: asked });
 
-/** ₹10 crore. */
-const HIGHEST_TOTAL: Paise = 10_000_000_000;
-
-/** The lines that an edited order had `before` may have inactive products, and keep their prices unless it moves. */
-async function priceLines(context: Context, asked: AskedLines, date: Day, before?: Order): Promise<Priced> {
-  const lines: Order['lines'] = [];
-  for (const [index, { productId, qty, priceId }] of asked.entries()) {
-    const field = `lines.${index}.productId`;
-    const product = await context.need('products', productId, field);
-    const kept = before?.lines.find((line) => line.productId === productId);
-    if (!kept && !isOnSale(product)) throw brokenRule('inactive_product', `${product.name} is not active.`, field);
-    const namedId = priceId ?? (date === before?.date ? kept?.priceId : undefined);
-    const price = namedId
-      ? await context.need('prices', namedId, `lines.${index}.priceId`)
-      : inEffect(await context.read.find('prices', { productId }), date);
-    if (!price) throw brokenRule('no_price', msg('Set a price first'), field);
-    if (price.productId !== productId || price.effectiveFrom > date) {
-      throw brokenRule(
-        'wrong_price',
-        `This price is not for ${product.name} on ${showDay(date)}.`,
-        `lines.${index}.priceId`,
-      );
-    }
-    lines.push({ productId, qty, priceId: price.id, unitPrice: price.price, amount: amountFor(qty, price.price) });
-  }
-  const total = lines.reduce((sum, { amount }) => sum + amount, 0);
-  if (total > HIGHEST_TOTAL) throw brokenRule('too_large', msg('An order can come to at most ₹10 crore.'), 'lines');
+export function priced(lines: OrderLine[]): Pick<Order, 'lines' | 'total'> {
+  const total = sumOf(lines, 'amount');
+  if (total > HIGHEST_SUM) throw brokenRule('too_large', msg('An order can come to at most ₹10 crore.'), 'lines');
   return { lines, total };
 }
 
-async function placeOrder(
+/** The lines that an edited order had `before` may have inactive products, as may all of them if `evenInactive`. */
+async function priceLines(
   context: Context,
-  id: string,
-  { customerId, date, lines }: z.output<typeof details>,
-): Promise<Order> {
-  await context.need('customers', customerId, 'customerId');
-  const priced = await priceLines(context, lines, date);
-  const fresh = {
+  wanted: z.output<typeof linesInput>,
+  date: Day,
+  { before, evenInactive }: { before?: Order; evenInactive?: boolean },
+): Promise<Pick<Placed, 'lines' | 'total' | 'asked'>> {
+  const lines: OrderLine[] = [];
+  const asked: Placed['asked'] = [];
+  for (const [index, line] of wanted.entries()) {
+    const { productId, qty, priceId } = line;
+    const field = `lines.${index}.productId`;
+    const product = await needProduct(context, line, field);
+    const { name, unit } = product;
+    const kept = before?.lines.find((other) => other.productId === productId);
+    if (!kept && !evenInactive && !isOnSale(product))
+      throw brokenRule('inactive_product', phrase('{{name}} is not active.', { name }), field);
+    if (qty !== kept?.qty) refusePartOfPiece(product, qty, `lines.${index}.qty`);
+    const price = priceId
+      ? await context.need('prices', priceId, `lines.${index}.priceId`)
+      : priceFor(productId, date, await context.read.find('prices', { productId }), before);
+    if (!price) throw brokenRule('no_price', msg('Set a price first'), field);
+    if (price.productId !== productId || price.effectiveFrom > date) {
+      const said = phrase('This price is not for {{name}} on {{date, day}}.', { name, date });
+      throw brokenRule('wrong_price', said, `lines.${index}.priceId`);
+    }
+    if (!product.unitFixed) context.update('products', product, { unitFixed: true });
+    lines.push(lineAt(price, qty));
+    asked.push({ productId, qty: toFixed(qty, 2), priceId: price.id, unit });
+  }
+  return { asked, ...priced(lines) };
+}
+
+/** A standing order's products were chosen when the round was planned, so one that is inactive by now stays on it. */
+export async function placeOrder(
+  context: Context,
+  { id, customerId, date, lines: wanted }: Pick<Order, 'id' | 'customerId' | 'date'> & { lines: z.output<typeof linesInput> },
+  standing = false,
+): Promise<Placed> {
+  if (customerId) await context.need('customers', customerId, 'customerId');
+  const { asked, lines, total } = await priceLines(context, wanted, date, { evenInactive: standing });
+  const order = context.insert('orders', {
+    id,
+    customerId,
+    date,
+    lines,
+    total,
     status: 'open',
     paid: false,
     payMethod: null,
     assignmentId: null,
     createdAt: context.madeAt,
+    standing,
+    received: 0,
+    ordered: null,
+    formerIds: null,
     rev: 1,
-  } as const;
-  return context.insert('orders', { id, customerId, date, ...priced, ...fresh });
-}
-
-function pinnedLines({ lines }: Order): z.input<typeof linesInput> {
-  return lines.map(({ productId, qty, priceId }) => ({ productId, qty: toFixed(qty, 2), priceId }));
+  });
+  return { asked, ...order };
 }
 
 export const addOrder = defineRule({
@@ -80,8 +98,8 @@ export const addOrder = defineRule({
   table: 'orders',
   creates: true,
   input: details.extend({ id: ownId }),
-  run: (context, input): Promise<Order> => placeOrder(context, input.id, input),
-  pin: (order) => ({ lines: pinnedLines(order) }),
+  run: (context, input): Promise<Placed> => placeOrder(context, input),
+  pin: pinLines,
 });
 
 export function isLocked({ paid, status }: Order): boolean {
@@ -92,67 +110,18 @@ export const editOrder = defineRule({
   roles: OWNER,
   table: 'orders',
   input: details.partial().extend({ ifRev }),
-  async run(context, { ifRev: rev, ...changes }): Promise<Order> {
-    const order = await targetAt(context, 'orders', rev);
-    if (isLocked(order)) throw brokenRule('locked', msg('A paid, delivered or cancelled order cannot be changed.'));
+  async run(context, { ifRev: rev, ...changes }): Promise<Placed> {
+    const before = await targetAt(context, 'orders', rev);
+    if (isLocked(before)) throw brokenRule('locked', msg('A paid, delivered or cancelled order cannot be changed.'));
     if (changes.customerId) await context.need('customers', changes.customerId, 'customerId');
-    const { date = order.date, lines = order.lines.map(({ productId, qty }) => ({ productId, qty })) } = changes;
-    if (date !== order.date && order.status === 'assigned' && order.assignmentId) {
-      context.update('assignments', await context.need('assignments', order.assignmentId), { date });
+    const { date = before.date, lines = before.lines.map(({ productId, qty }) => ({ productId, qty })) } = changes;
+    if (date !== before.date && before.status === 'assigned' && before.assignmentId) {
+      context.update('assignments', await context.need('assignments', before.assignmentId), { date });
     }
-    return revise(context, 'orders', order, {
-      ...changes,
-      ...(await priceLines(context, lines, date, order)),
-    });
+    const { asked, ...goods } = await priceLines(context, lines, date, { before });
+    const { customerId = before.customerId } = changes;
+    const standing = before.standing && date === before.date && customerId === before.customerId;
+    return { asked, ...(await changeOrder(context, before, { customerId, date, standing, rev: before.rev + 1, ...goods })) };
   },
-  pin: (order) => ({ lines: pinnedLines(order) }),
-});
-
-const standingInput = z.object({
-  date: dayField,
-  /** Without this, every customer's standing order as the server has it. */
-  orders: z
-    .array(details.omit({ date: true }))
-    .max(10_000, msg('One day can have at most 10,000 standing orders.'))
-    .optional(),
-});
-
-export interface StandingOrdersMade {
-  orders: (NonNullable<z.input<typeof standingInput>['orders']>[number] & { id: string })[];
-  skipped: { customerId: string; reason: string }[];
-}
-
-export const addStandingOrders = defineRule({
-  roles: OWNER,
-  input: standingInput,
-  async run(context, { date, orders }): Promise<StandingOrdersMade> {
-    const wanted =
-      orders ??
-      (await context.read.find('customers', { archived: false }))
-        .filter(({ standingOrder }) => standingOrder.length > 0)
-        .map(({ id, standingOrder }) => ({ customerId: id, lines: standingOrder }));
-    const made: StandingOrdersMade = { orders: [], skipped: [] };
-    const seen = new Set<string>();
-    for (const { customerId, lines } of wanted) {
-      // Every phone derives the same id, which keeps it to once for a customer and date.
-      const id = derivedId(customerId, date);
-      try {
-        if (seen.has(id) || (await context.read.get('orders', id)))
-          throw brokenRule('already_made', msg('Already created for this day'));
-        seen.add(id);
-        made.orders.push({
-          id,
-          customerId,
-          lines: pinnedLines(await placeOrder(context, id, { customerId, date, lines })),
-        });
-      } catch (error) {
-        // An order that the phone showed as made must not vanish quietly, unless another phone made it too.
-        const mustTell = orders && context.stage === 'server';
-        if (!(error instanceof Refusal) || (mustTell && error.refused.error.code !== 'already_made')) throw error;
-        made.skipped.push({ customerId, reason: error.message });
-      }
-    }
-    return made;
-  },
-  pin: ({ orders }) => ({ orders: orders.map(({ customerId, lines }) => ({ customerId, lines })) }),
+  pin: pinLines,
 });

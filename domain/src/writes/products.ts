@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
-import { choiceField, dayField, decimalField, idField, ifRev, nameField, ownId, quantityField } from '../fields';
+import { choiceField, dayField, decimalField, ifRev, nameField, ownId, quantityField } from '../fields';
 import { msg } from '../language/translate';
+import { brokenRule } from '../refusal';
 import { nextRank } from '../schedule';
 import { UNITS, type Price, type Product } from '../tables';
 import { defineRule, revise, targetAt } from '../write';
+import { needProduct, pinUnit, productField, seenUnit, type InUnit } from './stock';
 
 const details = z.object({
   name: nameField(msg('Name')),
@@ -18,7 +20,8 @@ export const addProduct = defineRule({
   creates: true,
   input: details.extend({ id: ownId }),
   async run(context, input): Promise<Product> {
-    return context.insert('products', { ...input, active: true, archived: false, onHand: 0, alertArmed: true, rev: 1 });
+    const fresh = { active: true, archived: false, onHand: 0, alertArmed: true, unitFixed: false, rev: 1 };
+    return context.insert('products', { ...input, ...fresh });
   },
 });
 
@@ -28,6 +31,8 @@ export const editProduct = defineRule({
   input: details.extend({ active: z.boolean(), archived: z.boolean(), ifRev }).partial(),
   async run(context, { ifRev: rev, ...changes }): Promise<Product> {
     const product = await targetAt(context, 'products', rev);
+    if (product.unitFixed && (changes.unit ?? product.unit) !== product.unit)
+      throw brokenRule('unit_fixed', msg('The unit cannot change once a product has stock or orders.'), 'unit');
     const alertArmed = product.alertArmed || product.onHand > (changes.lowStockThreshold ?? product.lowStockThreshold);
     return revise(context, 'products', product, { ...changes, alertArmed });
   },
@@ -40,11 +45,9 @@ export const deleteProduct = defineRule({
   async run(context, input): Promise<Product> {
     const { read, targetId: productId } = context;
     const product = await targetAt(context, 'products', input.ifRev);
-    // Nothing is ordered without a price, so a price stands for its orders too.
     const hasRecords =
-      product.onHand !== 0 ||
+      product.unitFixed ||
       (await read.find('prices', { productId }, 1)).length > 0 ||
-      (await read.find('movements', { productId }, 1)).length > 0 ||
       (await read.find('customers', {})).some(({ standingOrder }) =>
         standingOrder.some((line) => line.productId === productId),
       );
@@ -58,16 +61,16 @@ export const addPrice = defineRule({
   creates: true,
   input: z.object({
     id: ownId,
-    productId: idField(msg('Choose a product.')),
+    productId: productField,
     price: decimalField(msg('Price'), 2, 1, 10_000_000),
     effectiveFrom: dayField,
+    unit: seenUnit,
   }),
-  async run(context, input): Promise<Price> {
+  async run(context, { unit, ...input }): Promise<InUnit<Price>> {
     const { productId, effectiveFrom } = input;
-    await context.need('products', productId, 'productId');
-    return context.insert('prices', {
-      ...input,
-      rank: nextRank(await context.read.find('prices', { productId, effectiveFrom })),
-    });
+    const product = await needProduct(context, { productId, unit });
+    const rank = nextRank(await context.read.find('prices', { productId, effectiveFrom }));
+    return { unit: product.unit, ...context.insert('prices', { ...input, rank }) };
   },
+  pin: pinUnit,
 });

@@ -1,90 +1,89 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
-import { choiceField, dayField, decimalField, ifRev, optionalText, ownId } from '../fields';
+import { choiceField, dayField, ifRev, ownId } from '../fields';
 import { msg } from '../language/translate';
 import type { Paise } from '../numbers';
 import { brokenRule } from '../refusal';
-import { PAY_METHODS, type IncomeEntry, type Order } from '../tables';
-import { defineRule, derivedId, revise, targetAt, type Context } from '../write';
+import { PAY_METHODS, type Order } from '../tables';
+import { awaitsDelivery } from '../unsettled';
+import { defineRule, derivedId, targetAt, type Context } from '../write';
+import { dueOn } from './balances';
+import { changeOrder, wrongStatus } from './changeOrder';
 import { refuseFuture } from './collections';
-import { awaitsDelivery, takeFromStock, withdrawStop } from './deliveries';
+import { withdrawStop } from './deliveries';
+import { bookSale } from './income';
+import { linesInput, pinLines, placeOrder, type Placed } from './orders';
+import { paidByField } from './salesFields';
+import { paymentSeen, pinSeen, refuseIfChanged, seenOrder, type Seeing } from './seen';
 
-function book(context: Context, order: Order, amount: Paise, note: 'Refund' | null): void {
-  const id = derivedId(order.id, note ?? 'payment');
-  context.insert('income', { id, date: context.today, amount, source: 'sale', orderId: order.id, note, rev: 1 });
+/** Enters money that came in or went back for an order, and gives what the order has received after that. */
+function book(context: Context, order: Order, amount: Paise, payMethod: Order['payMethod'], date = context.today): Paise {
+  const { id: orderId, customerId, rev } = order;
+  const id = derivedId(orderId, amount < 0 ? 'refund' : 'payment', rev);
+  if (amount && payMethod !== 'credit') bookSale(context, { id, date, amount, orderId, customerId, payMethod });
+  return order.received + amount;
 }
 
 export const recordSale = defineRule({
   roles: OWNER,
   table: 'orders',
-  input: z.object({ payMethod: choiceField(msg('Payment'), PAY_METHODS), handedOver: z.boolean().optional(), ifRev }),
-  async run(context, { payMethod, handedOver, ifRev: rev }): Promise<Order> {
+  input: z.object({
+    payMethod: choiceField(msg('Payment'), PAY_METHODS),
+    handedOver: z.boolean().optional(),
+    saw: seenOrder.optional(),
+    ifRev,
+  }),
+  async run(context, { payMethod, handedOver, saw, ifRev: rev }): Promise<Seeing<Order>> {
     const order = await targetAt(context, 'orders', rev);
-    if (order.status === 'cancelled') throw brokenRule('wrong_status', msg('This order is cancelled.'));
-    if (order.paid) throw brokenRule('already_paid', msg('This order is already paid.'));
-    if (handedOver) {
-      if (order.status !== 'open')
-        throw brokenRule('wrong_status', `This order is already ${order.status}.`, 'handedOver');
-      await takeFromStock(context, order);
-    }
-    const paid = payMethod !== 'credit';
-    if (paid) book(context, order, order.total, null);
-    return context.update('orders', order, { paid, payMethod, status: handedOver ? 'delivered' : order.status });
+    if (order.status === 'cancelled') throw wrongStatus(order);
+    const due = await dueOn(context, order);
+    const isPaid = order.paid || (due === 0 && order.total > 0);
+    if (isPaid && !handedOver) throw brokenRule('already_paid', msg('This order is already paid.'));
+    if (handedOver && order.status !== 'open' && order.status !== 'failed') throw wrongStatus(order, 'handedOver');
+    if (!handedOver && order.status === 'failed' && payMethod === 'credit') throw wrongStatus(order, 'handedOver');
+    refuseIfChanged(saw, { due, ...order }, 'orders', order);
+    const paying = payMethod !== 'credit';
+    const sold = await changeOrder(context, order, {
+      status: handedOver ? 'delivered' : order.status,
+      ...(!isPaid && { payMethod, paid: paying, received: book(context, order, paying ? due : 0, payMethod) }),
+    });
+    return { saw: paymentSeen(order, due), ...sold };
   },
+  pin: pinSeen,
 });
+
+/** Goods that are paid for and taken at once, by nobody in particular. */
+export const addCounterSale = defineRule({
+  roles: OWNER,
+  table: 'orders',
+  creates: true,
+  input: z.object({ id: ownId, date: dayField.optional(), lines: linesInput, payMethod: paidByField }),
+  async run(context, { id, date = context.today, lines, payMethod }): Promise<Placed> {
+    refuseFuture(context, date);
+    const { asked, ...order } = await placeOrder(context, { id, customerId: null, date, lines });
+    const received = book(context, order, order.total, payMethod, date);
+    return { asked, ...(await changeOrder(context, order, { status: 'delivered', paid: true, payMethod, received })) };
+  },
+  pin: (order) => ({ date: order.date, ...pinLines(order) }),
+});
+
+/** A sale at the counter has no stop to correct, so cancelling is how a wrong one is undone. */
+export function mayCancel(order: Order): boolean {
+  return awaitsDelivery(order) || (order.status === 'delivered' && !order.customerId);
+}
 
 export const cancelOrder = defineRule({
   roles: OWNER,
   table: 'orders',
-  input: z.object({}),
-  async run(context): Promise<Order> {
+  input: z.object({ saw: seenOrder.optional() }),
+  async run(context, { saw }): Promise<Seeing<Order>> {
     const order = await context.need('orders', context.targetId);
-    if (!awaitsDelivery(order)) throw brokenRule('wrong_status', `This order is already ${order.status}.`);
-    await withdrawStop(context, order, 'Order cancelled');
-    if (order.paid) book(context, order, -order.total, 'Refund');
-    return context.update('orders', order, { status: 'cancelled' });
+    if (!mayCancel(order)) throw wrongStatus(order);
+    refuseIfChanged(saw, order, 'orders', order);
+    await withdrawStop(context, order, msg('Order cancelled'));
+    const received = book(context, order, -order.received, order.payMethod);
+    const cancelled = await changeOrder(context, order, { status: 'cancelled', received, rev: order.rev + 1 });
+    return { saw: paymentSeen(order), ...cancelled };
   },
-});
-
-const incomeDetails = z.object({
-  date: dayField,
-  amount: decimalField(msg('Amount'), 2, 1, 10_000_000_000),
-  note: optionalText(msg('Note')),
-});
-
-async function otherIncome(context: Context, rev: number | undefined): Promise<IncomeEntry> {
-  const entry = await targetAt(context, 'income', rev);
-  if (entry.source === 'sale') throw brokenRule('locked', msg('Income from a sale changes only through its order.'));
-  return entry;
-}
-
-export const addIncome = defineRule({
-  roles: OWNER,
-  table: 'income',
-  creates: true,
-  input: incomeDetails.extend({ id: ownId }),
-  async run(context, { note = null, ...input }): Promise<IncomeEntry> {
-    refuseFuture(context, input.date);
-    return context.insert('income', { ...input, note, source: 'other', orderId: null, rev: 1 });
-  },
-});
-
-export const editIncome = defineRule({
-  roles: OWNER,
-  table: 'income',
-  input: incomeDetails.partial().extend({ ifRev }),
-  async run(context, { ifRev: rev, ...changes }): Promise<IncomeEntry> {
-    const entry = await otherIncome(context, rev);
-    refuseFuture(context, changes.date ?? entry.date);
-    return revise(context, 'income', entry, changes);
-  },
-});
-
-export const deleteIncome = defineRule({
-  roles: OWNER,
-  table: 'income',
-  input: z.object({ ifRev }),
-  async run(context, input): Promise<IncomeEntry> {
-    return revise(context, 'income', await otherIncome(context, input.ifRev), { deleted: true });
-  },
+  pin: pinSeen,
 });

@@ -1,4 +1,5 @@
 import { dayOf, addDays, startOfDay, type Instant, type Row, type Table } from '@dairy/domain';
+import mapValues from 'lodash/mapValues';
 import { everyRow, fromStored, withColumns, type RecordQuery, type Scope } from '../storage/records';
 
 /** `seq` is the last change to the row, or to the stop or order through which the member sees it. */
@@ -32,10 +33,12 @@ async function follow<From extends Table, To extends Table>(
   return found.map(({ row, seq }) => ({ row, seq: Math.max(seq, links.get(row.id)!) }));
 }
 
-async function rowsBehind(scope: Scope, assignments: Reached<'assignments'>[]): Promise<StopRows> {
+/** With `former`, also what the orders used to name. */
+async function rowsBehind(scope: Scope, assignments: Reached<'assignments'>[], former = false): Promise<StopRows> {
+  const gone = (order: Row<'orders'>): string[] => (former && order.formerIds) || [];
   const orders = await follow(scope, assignments, 'orders', (stop) => [stop.orderId]);
-  const customers = await follow(scope, orders, 'customers', (order) => [order.customerId]);
-  const products = await follow(scope, orders, 'products', (order) => order.lines.map((line) => line.productId));
+  const customers = await follow(scope, orders, 'customers', (order) => [order.customerId!, ...gone(order)]);
+  const products = await follow(scope, orders, 'products', (order) => [...order.lines.map((line) => line.productId), ...gone(order)]);
   const all = { assignments, orders, customers, products };
   for (const rows of Object.values(all)) rows.sort((a, b) => (a.row.id < b.row.id ? -1 : 1));
   return all;
@@ -44,20 +47,23 @@ async function rowsBehind(scope: Scope, assignments: Reached<'assignments'>[]): 
 const stopsOf = (scope: Scope, memberId: string): RecordQuery =>
   everyRow(scope, 'assignments').where('memberId', '=', memberId);
 
-/** All that delivery staff may see: their pending stops, those they closed since yesterday, and what these name. */
-export async function ownStops(scope: Scope, memberId: string, now: Instant): Promise<StopRows> {
+async function currentStops(scope: Scope, memberId: string, now: Instant): Promise<Reached<'assignments'>[]> {
   const pending = stopsOf(scope, memberId).where('outcome', '=', 'pending');
   const closed = stopsOf(scope, memberId)
     .where('outcome', 'in', ['delivered', 'failed'])
     .where('closedAt', '>=', startOfDay(addDays(dayOf(now), -1)))
     .where('withdrawn', '=', 0);
-  return rowsBehind(scope, [
-    ...(await fetchReached('assignments', pending)),
-    ...(await fetchReached('assignments', closed)),
-  ]);
+  return [...(await fetchReached('assignments', pending)), ...(await fetchReached('assignments', closed))];
 }
 
-/** The member's stops that changed after `seq`, withdrawn ones too, and what these name. */
-export async function changedStops(scope: Scope, memberId: string, seq: number): Promise<StopRows> {
-  return rowsBehind(scope, await fetchReached('assignments', stopsOf(scope, memberId).where('seq', '>', seq)));
+/** All that delivery staff may see: their pending stops, those they closed since yesterday, and what these name. */
+export async function ownStops(scope: Scope, memberId: string, now: Instant): Promise<StopRows> {
+  return rowsBehind(scope, await currentStops(scope, memberId, now));
+}
+
+/** Every row that the member may have seen through a stop or an order that has changed since `seq`. */
+export async function changedStops(scope: Scope, memberId: string, seq: number, now: Instant): Promise<StopRows> {
+  const changed = await fetchReached('assignments', stopsOf(scope, memberId).where('seq', '>', seq));
+  const reached = await rowsBehind(scope, [...changed, ...(await currentStops(scope, memberId, now))], true);
+  return mapValues(reached, (rows) => rows?.filter((row) => row.seq > seq));
 }

@@ -1,0 +1,83 @@
+// The day's round: which standing orders become orders. The screen previews it, and the server follows it for a bare date.
+import type { Day } from './dates';
+import { isOnSale, type Goods } from './figures';
+import { msg, phrase, type Phrase } from './language/translate';
+import { priceFor } from './lines';
+import type { Customer, Member, Order, Price, Product } from './tables';
+import { mayDeliver } from './writes/deliveries';
+import { isPartOfPiece } from './writes/stock';
+
+export interface Round {
+  orders: {
+    customerId: string;
+    driverId: string | null;
+    lines: (Goods & { priceId: string; unit: Product['unit'] })[];
+  }[];
+  /** Customers who get no order. */
+  skipped: { customerId: string; why: Phrase }[];
+  /** Products that are left out of an order that is made. */
+  leftOut: Round['skipped'];
+}
+
+export const ALREADY_ORDERED = msg('Already has an order for this day');
+
+export function isPaused({ pausedFrom, pausedTo }: Customer, date: Day): boolean {
+  return !!(pausedFrom ?? pausedTo) && (pausedFrom ?? date) <= date && date <= (pausedTo ?? date);
+}
+
+/** Gives a test of why a customer gets no standing order on a day, from that day's orders. */
+export function skipTest(date: Day, orders: readonly Order[]): (customer: Customer) => string | undefined {
+  const served = new Set(
+    orders.filter((order) => order.standing || order.status !== 'cancelled').map(({ customerId }) => customerId),
+  );
+  return (customer) => {
+    if (customer.deleted || customer.archived) return msg('No longer a customer');
+    if (isPaused(customer, date)) return msg('Away on this day');
+    return served.has(customer.id) ? ALREADY_ORDERED : undefined;
+  };
+}
+
+export function planRound(
+  date: Day,
+  held: {
+    customers: readonly Customer[];
+    products: readonly Product[];
+    prices: readonly Price[];
+    members: readonly Member[];
+    /** Of that day. */
+    orders: readonly Order[];
+  },
+): Round {
+  const whySkipped = skipTest(date, held.orders);
+  const drivers = new Set<string | null>(held.members.filter(mayDeliver).map(({ id }) => id));
+  const offers = new Map(
+    held.products.map((product) => [product.id, { product, price: priceFor(product.id, date, held.prices) }]),
+  );
+  const round: Round = { orders: [], skipped: [], leftOut: [] };
+  for (const customer of held.customers) {
+    const { id: customerId, driverId, standingOrder, archived } = customer;
+    if (archived || standingOrder.length === 0) continue;
+    const reason = whySkipped(customer);
+    if (reason) {
+      round.skipped.push({ customerId, why: { text: reason } });
+      continue;
+    }
+    const lines: Round['orders'][number]['lines'] = [];
+    const faults: Round['skipped'] = [];
+    for (const { productId, qty } of standingOrder) {
+      const { product, price } = offers.get(productId) ?? {};
+      const name = product?.name ?? '';
+      if (!product || !isOnSale(product)) faults.push({ customerId, why: phrase('{{name}} is not active.', { name }) });
+      else if (!price) faults.push({ customerId, why: phrase('Set a price first for {{name}}.', { name }) });
+      else if (isPartOfPiece(product, qty))
+        faults.push({ customerId, why: phrase('{{name}} is sold in whole pieces.', { name }) });
+      else lines.push({ productId, qty, priceId: price.id, unit: product.unit });
+    }
+    if (lines.length === 0) round.skipped.push(faults[0]!);
+    else {
+      round.orders.push({ customerId, driverId: drivers.has(driverId) ? driverId : null, lines });
+      round.leftOut.push(...faults);
+    }
+  }
+  return round;
+}
