@@ -4,6 +4,7 @@ import { isOnSale, type Goods } from './figures';
 import { msg, phrase, type Phrase } from './language/translate';
 import { priceFor } from './lines';
 import type { Customer, Member, Order, Price, Product } from './tables';
+import { derivedId } from './write';
 import { mayDeliver } from './writes/deliveries';
 import { isPartOfPiece } from './writes/stock';
 
@@ -25,11 +26,17 @@ export function isPaused({ pausedFrom, pausedTo }: Customer, date: Day): boolean
   return !!(pausedFrom ?? pausedTo) && (pausedFrom ?? date) <= date && date <= (pausedTo ?? date);
 }
 
+/** Every phone derives the same ids. An order that has moved keeps its id, and the day's next one takes the next. */
+export function standingId(customerId: string, date: Day, moved: number): string {
+  return moved ? derivedId(customerId, date, moved) : derivedId(customerId, date);
+}
+
 /** Gives a test of why a customer gets no standing order on a day, from that day's orders. */
 export function skipTest(date: Day, orders: readonly Order[]): (customer: Customer) => string | undefined {
-  const served = new Set(
-    orders.filter((order) => order.standing || order.status !== 'cancelled').map(({ customerId }) => customerId),
-  );
+  // Cancelling a standing order says that none is wanted that day. Cancelling any other does not.
+  const counts = ({ id, status, customerId }: Order): boolean =>
+    status !== 'cancelled' || id === standingId(customerId ?? '', date, 0);
+  const served = new Set(orders.filter(counts).map(({ customerId }) => customerId));
   return (customer) => {
     if (customer.deleted || customer.archived) return msg('No longer a customer');
     if (isPaused(customer, date)) return msg('Away on this day');

@@ -101,11 +101,42 @@ test('a product with any record is archived, and one without is deleted', async 
   expect(dairy.all('products')).toMatchObject(ids.slice(0, 3).map((id) => ({ id, archived: true })));
 });
 
+describe('units', () => {
+  test('are fixed by a movement or an order', async () => {
+    const [fresh, stocked, ordered] = [await dairy.product(), await dairy.product({ stock: '1' }), await dairy.product()];
+    await dairy.order(ordered, '0.25');
+    const toPieces = (target) => dairy.attempt('editProduct', { unit: 'piece' }, { target });
+    for (const id of [stocked, ordered]) expect(await toPieces(id)).toMatchObject({ status: 422, field: 'unit' });
+    expect(await toPieces(fresh)).toMatchObject({ result: { unit: 'piece' } });
+  });
+
+  test('a figure given in a unit that has since changed is a conflict', async () => {
+    const productId = await dairy.product({ unit: 'piece' });
+    const [unit, customerId] = ['kg', (await dairy.customer()).id];
+    for (const [name, body] of Object.entries({
+      adjustStock: { productId, unit, change: '2', reason: 'Counted' },
+      addBatch: { productId, unit, date: TODAY, milkLitresUsed: '9', qtyProduced: '2' },
+      addPrice: { productId, unit, price: '380', effectiveFrom: TODAY },
+      addOrder: { customerId, date: TODAY, lines: [{ productId, unit, qty: '2' }] },
+    }))
+      expect(await dairy.attempt(name, body)).toMatchObject({ status: 409, code: 'unit_changed' });
+  });
+
+  test('pieces are whole', async () => {
+    const eggs = await dairy.product({ unit: 'piece' });
+    expect(await adjust(eggs, '0.5')).toMatchObject({ status: 422, field: 'change' });
+    const standingOrder = [{ productId: eggs, qty: '1.5' }];
+    for (const write of [() => batch(eggs, { qtyProduced: '1.5' }), () => dairy.order(eggs, '1.5'), () => dairy.customer({ standingOrder })])
+      await expect(write()).rejects.toThrow('Pieces must be a whole number.');
+  });
+});
+
 describe('the dashboard', () => {
   const figures = () =>
     dayFigures({
       collections: dairy.all('collections'),
       orders: dairy.all('orders'),
+      dispatches: dairy.all('dispatches'),
       batches: dairy.all('batches'),
       products: dairy.all('products'),
     });

@@ -57,8 +57,6 @@ export const salesTables = {
     /** The latest assignment. */
     assignmentId: orNull(text),
     createdAt: instant,
-    /** Made by the round, for the date that it still has. Even cancelled, it keeps the round from making another. */
-    standing: flag,
     /** Cash or UPI taken for this very order, and not refunded. */
     received: money,
     /** What was ordered, where `lines` is another quantity that was really handed over. */

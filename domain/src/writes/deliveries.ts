@@ -29,7 +29,7 @@ export async function withdrawStop(context: Context, order: Order, reason: strin
 /** Leaves an order open, since its driver no longer delivers. */
 export async function reopen(context: Context, orderId: string): Promise<void> {
   const order = await context.need('orders', orderId);
-  await withdrawStop(context, order, msg('Left the team'));
+  await withdrawStop(context, order, msg('Left the delivery team'));
   await changeOrder(context, order, { status: 'open' });
 }
 

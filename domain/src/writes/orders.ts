@@ -69,10 +69,10 @@ async function priceLines(
 export async function placeOrder(
   context: Context,
   { id, customerId, date, lines: wanted }: Pick<Order, 'id' | 'customerId' | 'date'> & { lines: z.output<typeof linesInput> },
-  standing = false,
+  isStanding = false,
 ): Promise<Placed> {
   if (customerId) await context.need('customers', customerId, 'customerId');
-  const { asked, lines, total } = await priceLines(context, wanted, date, { evenInactive: standing });
+  const { asked, lines, total } = await priceLines(context, wanted, date, { evenInactive: isStanding });
   const order = context.insert('orders', {
     id,
     customerId,
@@ -84,7 +84,6 @@ export async function placeOrder(
     payMethod: null,
     assignmentId: null,
     createdAt: context.madeAt,
-    standing,
     received: 0,
     ordered: null,
     formerIds: null,
@@ -119,9 +118,7 @@ export const editOrder = defineRule({
       context.update('assignments', await context.need('assignments', before.assignmentId), { date });
     }
     const { asked, ...goods } = await priceLines(context, lines, date, { before });
-    const { customerId = before.customerId } = changes;
-    const standing = before.standing && date === before.date && customerId === before.customerId;
-    return { asked, ...(await changeOrder(context, before, { customerId, date, standing, rev: before.rev + 1, ...goods })) };
+    return { asked, ...(await changeOrder(context, before, { customerId: changes.customerId, date, rev: before.rev + 1, ...goods })) };
   },
   pin: pinLines,
 });

@@ -106,17 +106,15 @@ export const correctStop = defineRule({
       .array(lineInput.extend({ qty: quantityField(msg('Quantity'), 0) }))
       .max(LIMITS.orderLines, TOO_MANY_LINES)
       .optional(),
-    /** The outcome that the user saw. */
-    ifOutcome: choiceField(msg('Outcome'), OUTCOMES).optional(),
   }),
-  async run(context, input): Promise<Seeing<Assignment> & { ifOutcome: Assignment['outcome'] }> {
+  async run(context, input): Promise<Seeing<Assignment>> {
     const stop = await ownStop(context);
     refuseLate(context, stop);
     const order = await context.need('orders', stop.orderId);
     const { outcome, reason } = stop;
     if (order.assignmentId !== stop.id || order.status !== (outcome === 'pending' ? 'assigned' : outcome))
       throw brokenRule('stop_withdrawn', msg('This order has since been assigned again, handed over or cancelled.'));
-    if ((input.ifOutcome ?? outcome) !== outcome)
+    if ((input.saw?.outcome ?? outcome) !== outcome)
       throw conflict('order_changed', msg('Somebody marked this stop first.'), 'assignments', stop);
     refuseIfChanged(input.saw, order, 'assignments', stop);
     if (input.lines && input.outcome !== 'delivered')
@@ -128,12 +126,12 @@ export const correctStop = defineRule({
     const goods = keepsLines ? {} : await asHandedOver(context, order.ordered ?? order.lines, input.lines);
     const was = { memberId: context.memberId, at: context.madeAt, outcome, reason, lines: totalGoods(order.lines) };
     context.update('assignments', stop, { corrections: [...(stop.corrections ?? []), was] });
-    const result = await setOutcome(context, stop, order, input, { rev: order.rev + 1, ...goods });
+    const { saw } = await setOutcome(context, stop, order, input, { rev: order.rev + 1, ...goods });
     const isUndoneByOwner = input.outcome === 'pending' && context.role === 'owner';
     if (isUndoneByOwner && !mayDeliver(await context.need('members', stop.memberId))) await reopen(context, order.id);
-    return { ifOutcome: outcome, ...result, ...(await context.need('assignments', stop.id)) };
+    return { saw: { outcome, ...saw }, ...(await context.need('assignments', stop.id)) };
   },
-  pin: ({ saw, ifOutcome }) => ({ saw, ifOutcome }),
+  pin: pinSeen,
 });
 
 /** Applies a delivery that was refused, as its driver saw it. That overrides an edit, reassignment or cancellation. */

@@ -5,7 +5,7 @@ import { choiceField, idField, LIMITS } from '../fields';
 import { msg } from '../language/translate';
 import { toFixed, type Paise } from '../numbers';
 import { conflict } from '../refusal';
-import { PAY_METHODS, type Order, type Row, type Table } from '../tables';
+import { OUTCOMES, PAY_METHODS, type Order, type Row, type Table } from '../tables';
 import { customerField, lineInput, moneyField, TOO_MANY_LINES } from './salesFields';
 
 export const seenOrder = z.object({
@@ -15,6 +15,8 @@ export const seenOrder = z.object({
     .min(1)
     .max(LIMITS.orderLines, TOO_MANY_LINES),
   total: moneyField(msg('Total'), 0),
+  /** Of the stop, for a correction. */
+  outcome: choiceField(msg('Outcome'), OUTCOMES).optional(),
   /** Drivers see no payment, so these are only for a sale or a cancellation. */
   payMethod: choiceField(msg('Payment'), PAY_METHODS).nullish(),
   due: moneyField(msg('Due'), 0).optional(),

@@ -4,7 +4,7 @@ import type { Day } from '../dates';
 import { dayField } from '../fields';
 import { ENGLISH, inLanguage, t } from '../language/translate';
 import { notFound } from '../refusal';
-import { ALREADY_ORDERED, planRound, skipTest, type Round } from '../round';
+import { ALREADY_ORDERED, planRound, skipTest, standingId, type Round } from '../round';
 import { defineRule, derivedId, type Context } from '../write';
 import { mayDeliver, putOnRoute } from './deliveries';
 import { linesInput, placeOrder } from './orders';
@@ -18,11 +18,14 @@ export interface StandingOrdersMade {
   leftOut: StandingOrdersMade['skipped'];
 }
 
-/** Every phone derives the same id. One whose order has moved to another day is passed over. */
-async function freeId({ read }: Context, customerId: string, date: Day): Promise<string> {
-  let id = derivedId(customerId, date);
-  while (await read.get('orders', id)) id = derivedId(id, 'again');
-  return id;
+/** Undefined if the day still has its standing order. */
+async function freeId({ read }: Context, customerId: string, date: Day): Promise<string | undefined> {
+  for (let moved = 0; ; moved++) {
+    const id = standingId(customerId, date, moved);
+    const taken = await read.get('orders', id);
+    if (!taken) return id;
+    if (taken.date === date && taken.customerId === customerId) return undefined;
+  }
 }
 
 const inWords = (list: Round['skipped']): StandingOrdersMade['skipped'] =>
@@ -52,12 +55,12 @@ export const addStandingOrders = defineRule({
     for (const { customerId, lines, driverId } of round.orders) {
       const customer = await read.get('customers', customerId);
       if (!customer) throw notFound('customers', 'orders');
-      const reason = made.has(customerId) ? ALREADY_ORDERED : whySkipped(customer);
-      if (reason) {
-        round.skipped.push({ customerId, why: { text: reason } });
+      const reason = whySkipped(customer);
+      const id = !reason && !made.has(customerId) && (await freeId(context, customerId, date));
+      if (!id) {
+        round.skipped.push({ customerId, why: { text: reason ?? ALREADY_ORDERED } });
         continue;
       }
-      const id = await freeId(context, customerId, date);
       const { asked, ...order } = await placeOrder(context, { id, customerId, date, lines }, true);
       if (driverId && mayDeliver(await context.need('members', driverId, 'orders')))
         await putOnRoute(context, order, derivedId(id, driverId), driverId);

@@ -1,5 +1,4 @@
 import { dayOf, addDays, startOfDay, type Instant, type Row, type Table } from '@dairy/domain';
-import mapValues from 'lodash/mapValues';
 import { everyRow, fromStored, withColumns, type RecordQuery, type Scope } from '../storage/records';
 
 /** `seq` is the last change to the row, or to the stop or order through which the member sees it. */
@@ -65,5 +64,5 @@ export async function ownStops(scope: Scope, memberId: string, now: Instant): Pr
 export async function changedStops(scope: Scope, memberId: string, seq: number, now: Instant): Promise<StopRows> {
   const changed = await fetchReached('assignments', stopsOf(scope, memberId).where('seq', '>', seq));
   const reached = await rowsBehind(scope, [...changed, ...(await currentStops(scope, memberId, now))], true);
-  return mapValues(reached, (rows) => rows?.filter((row) => row.seq > seq));
+  return Object.fromEntries(Object.entries(reached).map(([table, rows]) => [table, rows.filter((row) => row.seq > seq)]));
 }

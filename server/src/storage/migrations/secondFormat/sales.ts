@@ -23,7 +23,6 @@ export const sales: Step[] = [
   ...add(
     'orders',
     'buyer text',
-    'standing smallint not null default 0',
     'received bigint not null default 0',
     'ordered text',
     '"formerIds" text',
