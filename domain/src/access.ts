@@ -17,9 +17,9 @@ const HIDDEN: Record<Role, Partial<Record<Table, readonly string[]>>> = {
   owner: {},
   operator: { members: ['userId'] },
   delivery: {
-    customers: ['standingOrder'],
-    products: ['lowStockThreshold', 'alertArmed'],
-    orders: ['paid', 'payMethod'],
+    customers: ['standingOrder', 'driverId', 'pausedFrom', 'pausedTo', 'openingBalance', 'balance'],
+    products: ['lowStockThreshold', 'alertArmed', 'unitFixed'],
+    orders: ['paid', 'payMethod', 'received', 'formerIds'],
   },
 };
 

@@ -64,6 +64,7 @@ const NOUNS: Record<Table, string> = {
   prices: msg('price'),
   orders: msg('order'),
   assignments: msg('stop'),
+  dispatches: msg('dispatch'),
   batches: msg('batch'),
   movements: msg('stock movement'),
   income: msg('income entry'),

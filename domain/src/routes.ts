@@ -7,14 +7,18 @@ import { addBatch, deleteBatch, editBatch } from './writes/batches';
 import { closeBill, reopenBill } from './writes/bills';
 import { addCollection, deleteCollection, editCollection, swapCollections } from './writes/collections';
 import { addCustomer, deleteCustomer, editCustomer } from './writes/customers';
-import { assignOrder, closeStop } from './writes/deliveries';
+import { assignOrder, assignOrders } from './writes/deliveries';
+import { addDispatch, deleteDispatch, editDispatch } from './writes/dispatches';
+import { addIncome, deleteIncome, editIncome, takeBackPayment, takePayment } from './writes/income';
 import { setMeasuring } from './writes/measuring';
 import { addPerLitre, payBill, undoItemGroup } from './writes/itemGroups';
-import { addOrder, addStandingOrders, editOrder } from './writes/orders';
+import { addOrder, editOrder } from './writes/orders';
+import { closeStop, correctStop } from './writes/outcomes';
 import { addPrice, addProduct, deleteProduct, editProduct } from './writes/products';
 import { addRateCard } from './writes/rateCards';
 import { repriceCollections } from './writes/repricing';
-import { addIncome, cancelOrder, deleteIncome, editIncome, recordSale } from './writes/sales';
+import { addCounterSale, cancelOrder, recordSale } from './writes/sales';
+import { addStandingOrders } from './writes/standingOrders';
 import { adjustStock } from './writes/stock';
 import { addSupplier, deleteSupplier, editSupplier } from './writes/suppliers';
 import { changeRole, removeMember } from './writes/team';
@@ -65,9 +69,17 @@ export const writeRoutes = {
   editOrder: route('PATCH', '/orders/:id', editOrder),
   addStandingOrders: route('POST', '/orders/standing', addStandingOrders),
   assignOrder: route('POST', '/orders/:id/assign', assignOrder),
+  assignOrders: route('POST', '/orders/assign', assignOrders),
+  addCounterSale: route('POST', '/orders/counter', addCounterSale),
   recordSale: route('POST', '/orders/:id/sale', recordSale),
   cancelOrder: route('POST', '/orders/:id/cancel', cancelOrder),
   closeStop: route('POST', '/assignments/:id/outcome', closeStop),
+  correctStop: route('POST', '/assignments/:id/correct', correctStop),
+  addDispatch: route('POST', '/dispatches', addDispatch),
+  editDispatch: route('PATCH', '/dispatches/:id', editDispatch),
+  deleteDispatch: route('DELETE', '/dispatches/:id', deleteDispatch),
+  takePayment: route('POST', '/customers/:id/payments', takePayment),
+  takeBackPayment: route('POST', '/income/:id/take-back', takeBackPayment),
   addIncome: route('POST', '/income', addIncome),
   editIncome: route('PATCH', '/income/:id', editIncome),
   deleteIncome: route('DELETE', '/income/:id', deleteIncome),
@@ -103,6 +115,7 @@ export const listPaths: Record<Table, string> = {
   prices: '/prices',
   orders: '/orders',
   assignments: '/assignments',
+  dispatches: '/dispatches',
   batches: '/batches',
   movements: '/stock/movements',
   income: '/income',

@@ -3,9 +3,8 @@ import type { Instant } from './dates';
 import { dayField, LIMITS } from './fields';
 import type { Packed } from './pack';
 import { writeRoutes, type Mutation } from './routes';
-import { ROLES, type Assignment, type Order, type Row, type Table } from './tables';
+import { ROLES, type Table } from './tables';
 import type { ApiRow } from './wire';
-import { awaitsDelivery } from './writes/deliveries';
 
 /** Goes up when a release changes the tables, the writes or the sync calls. The first release, 1, sent no number. */
 export const PROTOCOL = 2;
@@ -103,12 +102,4 @@ export function pushedWrite(
 ): PushedWrite {
   const { method, path } = writeRoutes[mutation];
   return { key, method, path: path.replace(':id', targetId), body, madeAt: new Date(madeAt).toISOString() };
-}
-
-/** Work still to do or money still to come. A phone holds these however old they are. */
-export function isUnsettled(table: Table, row: Row): boolean {
-  if (table === 'assignments') return (row as Assignment).outcome === 'pending';
-  if (table !== 'orders') return false;
-  const order = row as Order;
-  return awaitsDelivery(order) || (order.status === 'delivered' && !order.paid);
 }

@@ -34,7 +34,7 @@ export interface Occasion {
 /** With `before`, storage can leave alone the fields that stay as they were. */
 export type Change = { [T in Table]: { table: T; row: Row<T>; isNew: boolean; before?: Row<T> } }[Table];
 
-/** Reads do not see this write's own changes, and a rule changes each row at most once. */
+/** `need` sees this write's own changes, and `read` does not. Several changes to one row add up to one. */
 export interface Context extends Occasion {
   read: Reader;
   /** The day on which the user acted. */
@@ -82,9 +82,12 @@ export async function runRule(
   targetId: string,
   body: unknown,
 ): Promise<Outcome> {
-  const changes: Change[] = [];
-  const record = <T extends Table>(table: T, row: Row<T>, before?: Row<T>): Row<T> => {
-    changes.push({ table, row, isNew: !before, before } as unknown as Change);
+  const changes = new Map<string, Change>();
+  const changed = <T extends Table>(table: T, id: string): Row<T> | undefined =>
+    changes.get(table + id)?.row as Row<T> | undefined;
+  const record = <T extends Table>(table: T, row: Row<T>, old?: Row<T>): Row<T> => {
+    const { before } = changes.get(table + row.id) ?? { before: old };
+    changes.set(table + row.id, { table, row, isNew: !before, before } as unknown as Change);
     return row;
   };
   // Spreads come last on this path. V8 takes thirty times as long over an object that starts with one and adds fields.
@@ -93,9 +96,9 @@ export async function runRule(
     today: dayOf(occasion.madeAt),
     targetId,
     insert: (table, values) => record(table, { deleted: false, ...values } as Row<typeof table>),
-    update: (table, row, values) => record(table, withChanges(row, values), row),
+    update: (table, row, values) => record(table, withChanges(changed(table, row.id) ?? row, values), row),
     async need(table, id, field) {
-      const row = await read.get(table, id);
+      const row = changed(table, id) ?? (await read.get(table, id));
       if (!row || row.deleted) throw notFound(table, field);
       return row;
     },
@@ -108,7 +111,7 @@ export async function runRule(
       const existing = await read.get(rule.table, (input as { id: string }).id);
       if (existing) throw conflict('already_exists', msg('The server already has this record.'), rule.table, existing);
     }
-    return { ok: true, result: await rule.run(context, input), changes };
+    return { ok: true, result: await rule.run(context, input), changes: [...changes.values()] };
   } catch (error) {
     if (error instanceof Refusal) return { ok: false, ...error.refused };
     throw error;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listPaths, ROLES, TABLE_NAMES } from '@dairy/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { freshLogin, refusal } from './support/client';
-import { daysAgo, entryFor, wholeBusiness } from './support/dairy';
+import { daysAgo, dispatchTo, entryFor, wholeBusiness } from './support/dairy';
 import { cleanUpAll } from './support/databases';
 import { startServer, TODAY } from './support/server';
 
@@ -99,6 +99,26 @@ const WRITES = {
   'POST /orders/{id}/sale': { roles: OWNER, of: 'orders', body: () => ({ payMethod: 'cash' }) },
   'POST /orders/{id}/cancel': { roles: OWNER, of: 'orders', body: () => ({}) },
   'POST /assignments/{id}/outcome': { roles: ROUTE, of: 'assignments', body: () => ({ outcome: 'delivered' }) },
+  'POST /assignments/{id}/correct': { roles: ROUTE, of: 'assignments', body: () => ({ outcome: 'delivered' }) },
+  'POST /orders/assign': {
+    roles: OWNER,
+    links: true,
+    body: (ids, { owner }) => created({ memberId: owner.member.id, orderIds: [ids.orders] }),
+  },
+  'POST /orders/counter': {
+    roles: OWNER,
+    links: true,
+    body: (ids) => created({ payMethod: 'cash', lines: [{ productId: ids.products, qty: '1' }] }),
+  },
+  'POST /dispatches': { roles: OWNER, links: true, body: (ids) => created(dispatchTo(ids.customers)) },
+  'PATCH /dispatches/{id}': { roles: OWNER, of: 'dispatches', body: () => ({ amount: '6' }) },
+  'DELETE /dispatches/{id}': { roles: OWNER, of: 'dispatches' },
+  'POST /customers/{id}/payments': {
+    roles: OWNER,
+    of: 'customers',
+    body: () => created({ date: TODAY, amount: '5', payMethod: 'cash' }),
+  },
+  'POST /income/{id}/take-back': { roles: OWNER, of: 'payment', body: () => ({}) },
   'POST /income': { roles: OWNER, body: () => created({ date: TODAY, amount: '5' }) },
   'PATCH /income/{id}': { roles: OWNER, of: 'income', body: () => ({ amount: '6' }) },
   'DELETE /income/{id}': { roles: OWNER, of: 'income' },
@@ -124,6 +144,7 @@ const OTHERS = {
   'GET /bills/preview': { roles: OWNER, query: `?from=${TODAY}&to=${TODAY}` },
   'GET /reports/accounts': { roles: OWNER },
   'GET /reports/payments': { roles: OWNER },
+  'GET /reports/milk': { roles: OWNER },
   'GET /finance': { roles: OWNER },
   'GET /dashboard': { roles: OWNER },
   'GET /sync/pull': { roles: ROLES },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, fromApi, isCached, isDated, listPaths, TABLE_NAMES, unpackRows } from '@dairy/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { refusal } from './support/client';
-import { addCard, addFarmer, daysAgo, entryFor, fillHistory, openShop, wholeBusiness } from './support/dairy';
+import { addCard, addFarmer, daysAgo, dispatchTo, entryFor, fillHistory, openShop, wholeBusiness } from './support/dairy';
 import { cleanUpAll } from './support/databases';
 import { startServer, TODAY } from './support/server';
 
@@ -57,6 +57,7 @@ const EDITABLE = {
   customers: () => [{ name: 'Ram', address: 'Lane 1' }, { address: AWKWARD }],
   products: () => [{ name: 'Ghee', unit: 'kg', lowStockThreshold: '0' }, { lowStockThreshold: '1000000.00' }],
   batches: () => [{ date: TODAY, productId: ids.products, milkLitresUsed: '1', qtyProduced: '1' }, { note: AWKWARD }],
+  dispatches: () => [dispatchTo(ids.customers), { fatPct: '4.1' }],
   income: () => [{ date: TODAY, amount: '1' }, { amount: '100000000.00' }],
 };
 

@@ -52,7 +52,7 @@ describe('a first page', () => {
     const page = await pull(owner, { keep: daysAgo(35) });
     expect(page).toMatchObject({ floor: daysAgo(35), more: false });
     expect(rowsIn(page, 'suppliers')).toMatchObject([{ id: gone.id, name: 'Ram', deleted: true }]);
-    for (const [table, count] of Object.entries({ orders: 5, assignments: 1 })) {
+    for (const [table, count] of Object.entries({ orders: 3, assignments: 1 })) {
       const unsettled = (await owner.list(`/${table}`)).filter((row) => isUnsettled(table, fromApi(table, row)));
       expect(unsettled).toHaveLength(count);
       expect(idsIn(page, table)).toEqual(idsOf(unsettled));

@@ -47,6 +47,7 @@ export type Product = Row<'products'>;
 export type Price = Row<'prices'>;
 export type Order = Row<'orders'>;
 export type Assignment = Row<'assignments'>;
+export type Dispatch = Row<'dispatches'>;
 export type Batch = Row<'batches'>;
 export type IncomeEntry = Row<'income'>;
 export type StockAlert = Row<'alerts'>;

@@ -35,10 +35,12 @@ export const addStandingOrders = defineRule({
   roles: OWNER,
   input: z.object({
     date: dayField,
-    /** The round as a phone planned it. Without this, every customer's standing order as it is now. */
+    /** Without this, every customer's standing order as it is now. */
     orders: z.array(wantedOrder).max(MOST_ORDERS, TOO_MANY_ORDERS).optional(),
+    /** `orders` is a phone's plan, so whoever has since gone away or been given an order is still skipped. */
+    planned: z.boolean().optional(),
   }),
-  async run(context, { date, orders: wanted }): Promise<StandingOrdersMade> {
+  async run(context, { date, orders: wanted, planned }): Promise<StandingOrdersMade> {
     const { read } = context;
     const orders = await read.between('orders', { from: date, to: date });
     const round = wanted
@@ -55,7 +57,7 @@ export const addStandingOrders = defineRule({
     for (const { customerId, lines, driverId } of round.orders) {
       const customer = await read.get('customers', customerId);
       if (!customer) throw notFound('customers', 'orders');
-      const reason = whySkipped(customer);
+      const reason = planned ? whySkipped(customer) : undefined;
       const id = !reason && !made.has(customerId) && (await freeId(context, customerId, date));
       if (!id) {
         round.skipped.push({ customerId, why: { text: reason ?? ALREADY_ORDERED } });
@@ -68,5 +70,5 @@ export const addStandingOrders = defineRule({
     }
     return { orders: [...made.values()], skipped: inWords(round.skipped), leftOut: inWords(round.leftOut) };
   },
-  pin: ({ orders }) => ({ orders: orders.map(({ customerId, lines, driverId }) => ({ customerId, lines, driverId })) }),
+  pin: ({ orders }, body) => ({ planned: body.planned ?? !body.orders, orders: orders.map(({ customerId, lines, driverId }) => ({ customerId, lines, driverId })) }),
 });

@@ -6,7 +6,7 @@ import { msg } from '../language/translate';
 import { brokenRule, notFound } from '../refusal';
 import type { Member, Role } from '../tables';
 import { defineRule, type Context, type Rule } from '../write';
-import { mayDeliver, withdrawStop } from './deliveries';
+import { mayDeliver, reopenStops } from './deliveries';
 
 /** Only the phone says when a write was made, so a former role cannot count for ever. */
 const FORMER_ROLE_MS = 30 * 24 * 3_600_000;
@@ -39,13 +39,7 @@ async function changeMember(context: Context, member: Member, changed: Member, l
   if (owners.every(({ id }) => id === member.id) && !(changed.active && changed.role === 'owner')) {
     throw brokenRule('last_owner', lastOwner);
   }
-  if (!mayDeliver(changed)) {
-    for (const stop of await context.read.find('assignments', { memberId: member.id, outcome: 'pending' })) {
-      const order = await context.need('orders', stop.orderId);
-      await withdrawStop(context, order, 'Left the team');
-      context.update('orders', order, { status: 'open' });
-    }
-  }
+  if (!mayDeliver(changed)) await reopenStops(context, member.id);
   return context.update('members', member, changed);
 }
 

@@ -49,7 +49,8 @@ export function Revenue(): ReactNode {
   const [range, setRange] = useState(() => monthOf(today));
   const [by, setBy] = useState<Breakdown>('Day');
   const orders = useRange('orders', range);
-  const revenue = useMemo(() => revenueBreakdown(orders.rows), [orders.rows]);
+  const dispatches = useRange('dispatches', range);
+  const revenue = useMemo(() => revenueBreakdown(orders.rows, dispatches.rows), [orders.rows, dispatches.rows]);
   return (
     <RowList
       data={breakdowns[by](revenue, names)}

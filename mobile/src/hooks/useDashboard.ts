@@ -32,6 +32,7 @@ export function useDayFigures(day: Day): DayFigures & { shifts: (ShiftSummary & 
   const range = { from: day, to: day };
   const entries = useLocal(useShallow(({ records }) => records.partsBetween('collections', range)));
   const orders = useLocal(useShallow(({ records }) => records.partsBetween('orders', range)));
+  const dispatches = useLocal(useShallow(({ records }) => records.partsBetween('dispatches', range)));
   const batches = useLocal(useShallow(({ records }) => records.partsBetween('batches', range)));
   const products = useLocal(useShallow(({ records }) => [...records.parts.products.values()]));
   return useMemo(() => {
@@ -40,12 +41,13 @@ export function useDayFigures(day: Day): DayFigures & { shifts: (ShiftSummary & 
       ...dayFigures({
         collections,
         orders: liveRows<'orders'>(orders),
+        dispatches: liveRows<'dispatches'>(dispatches),
         batches: liveRows<'batches'>(batches),
         products: liveRows<'products'>(products),
       }),
       shifts: SHIFTS.map((shift) => ({ shift, ...shiftSummary(collections.filter((entry) => entry.shift === shift)) })),
     };
-  }, [entries, orders, batches, products]);
+  }, [entries, orders, dispatches, batches, products]);
 }
 
 const POLL_MS = 15_000;

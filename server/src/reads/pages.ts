@@ -120,7 +120,7 @@ export async function stopsPage(
 ): Promise<Page> {
   const after = since ? (await readPosition(scope, since)).point.seq : 0;
   const visible = (await ownStops(scope, memberId, now))[table] ?? [];
-  const touched = since ? ((await changedStops(scope, memberId, after))[table] ?? []) : [];
+  const touched = since ? ((await changedStops(scope, memberId, after, now))[table] ?? []) : [];
   const stillSeen = new Set(visible.map(({ row }) => row.id));
   const rows = [
     ...visible.filter(({ seq }) => seq > after).map(({ row }) => row),

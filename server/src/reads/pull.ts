@@ -27,7 +27,7 @@ import { cursorOf, isInHistory, latestPoint, readCursor, refuseLostMark } from '
 import { everyRow, fetchRows, readerOf, type Scope } from '../storage/records';
 import { nextFloor, settleFloor } from './days';
 import { ownStops } from './stops';
-import { pendingStops, unsettledOrders } from './unsettled';
+import { unsettledRows } from './unsettled';
 
 /** Past this many changed rows, a fresh start gets the phone working sooner. */
 const MOST_CHANGES = 5000;
@@ -75,9 +75,8 @@ async function wholeDays(scope: Scope, tables: Table[], range: DayRange): Promis
 async function undatedAndUnsettled(scope: Scope, tables: Table[]): Promise<Rows> {
   const rows: Rows = {};
   for (const table of tables) {
-    if (table === 'orders') rows[table] = await unsettledOrders(scope);
-    else if (table === 'assignments') rows[table] = await pendingStops(scope);
-    else if (!isDated(table)) rows[table] = await fetchRows(table, everyRow(scope, table).orderBy('seq'));
+    if (isDated(table)) rows[table] = await unsettledRows(scope, table);
+    else rows[table] = await fetchRows(table, everyRow(scope, table).orderBy('seq'));
   }
   return rows;
 }

@@ -5,10 +5,11 @@ import {
   dayField,
   dayFigures,
   dayOf,
+  debtors,
   FIRST_DAY,
   LAST_DAY,
   MILK_TYPES,
-  outstandingByCustomer,
+  milkFlow,
   OWNER,
   summaryOf,
   tables,
@@ -24,7 +25,6 @@ import type { App, Services } from '../services';
 import { latestPoint, markOf, readCursor } from '../storage/history';
 import { liveRows, readerOf } from '../storage/records';
 import { tallyRange } from './tallies';
-import { unsettledOrders } from './unsettled';
 
 export function refuseBackwards({ from, to }: Partial<DayRange>): void {
   if (from && to && from > to) throw brokenRule('bad_range', 'The range must not end before it starts.', 'to');
@@ -47,6 +47,10 @@ const reportReply = z.object({
   days: z.array(z.object({ date: z.string(), ...sums })),
   milkTypes: z.array(z.object({ milkType: z.enum(MILK_TYPES), ...summary })),
   totals: z.object(summary),
+});
+const flow = { collected: litres, used: litres, dispatched: litres, left: litres };
+const milkReply = z.object({
+  days: z.array(z.object({ date: z.string(), ...flow, fatBought: percent.nullable(), fatFound: percent.nullable() })),
 });
 const financeReply = z.object({
   income: rupees,
@@ -98,6 +102,19 @@ export function addReportRoutes(app: App, services: Services): void {
   );
 
   app.get(
+    '/reports/milk',
+    { onRequest: ownerOnly, schema: { ...describe('Where each day’s milk went', milkReply), querystring: rangeQuery } },
+    ({ caller: { businessId }, query }) =>
+      database.scan(async (tx) => {
+        refuseBackwards(query);
+        const read = readerOf({ tx, businessId });
+        const { byDay } = await tallyRange({ tx, businessId }, query);
+        const days = milkFlow(byDay, await read.between('batches', query), await read.between('dispatches', query));
+        return milkReply.encode({ days });
+      }),
+  );
+
+  app.get(
     '/finance',
     { onRequest: ownerOnly, schema: { ...describe('Income, and who owes', financeReply), querystring: rangeQuery } },
     ({ caller: { businessId }, query }) =>
@@ -108,7 +125,8 @@ export function addReportRoutes(app: App, services: Services): void {
           .where('date', '>=', query.from)
           .where('date', '<=', query.to)
           .executeTakeFirstOrThrow();
-        const outstanding = outstandingByCustomer(await unsettledOrders({ tx, businessId }));
+        const owing = debtors(await readerOf({ tx, businessId }).find('customers', {}));
+        const outstanding = owing.map(({ id, balance }) => ({ customerId: id, amount: balance }));
         return financeReply.encode({ income, outstanding });
       }),
   );
@@ -134,6 +152,7 @@ export function addReportRoutes(app: App, services: Services): void {
         const { lowStock, ...figures } = dayFigures({
           collections: await read.between('collections', today),
           orders: await read.between('orders', today),
+          dispatches: await read.between('dispatches', today),
           batches: await read.between('batches', today),
           products: await read.find('products', {}),
         });

@@ -10,6 +10,7 @@ export function entryFor(supplierId, values = {}) {
   return { id: randomUUID(), supplierId, date: TODAY, shift: 'morning', ...reading, ...values };
 }
 
+export const dispatchTo = (customerId) => ({ customerId, date: TODAY, milkType: 'cow', litres: '9', amount: '400' });
 export const posting = (path, body) => ({ method: 'POST', path, body });
 export const addFarmer = (owner) => owner.create('/suppliers', { name: 'Ram', milkType: 'cow' });
 
@@ -98,6 +99,8 @@ export async function wholeBusiness(guest) {
     prices: price.id,
     orders: assignment.orderId,
     assignments: assignment.id,
+    dispatches: (await owner.create('/dispatches', dispatchTo(customer.id))).id,
+    payment: (await owner.create(`/customers/${customer.id}/payments`, { date: TODAY, amount: '5', payMethod: 'upi' })).id,
     batches: batch.id,
     movements: movement.id,
     income: (await owner.create('/income', { date: TODAY, amount: '500' })).id,

@@ -1,7 +1,6 @@
 import {
   monthOf,
-  outstandingByCustomer,
-  showCount,
+  debtors,
   showDay,
   showMoney,
   sumOf,
@@ -15,10 +14,10 @@ import { useOpenOrder } from '@/app/sales/OrderRow';
 import { Choice, Incomplete, ListRow, NoneYet, Page, RangeField, RowList, SyncBadge, Tiles } from '@/components';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRange } from '@/src/hooks/useRange';
-import { useRow, useUnsettled } from '@/src/hooks/useRecords';
+import { useRow, useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 
-type Debt = ReturnType<typeof outstandingByCustomer>[number];
+type Debt = { customerId: string; amount: number };
 
 const MONEY_VIEWS = [
   { value: 'owed', label: 'Outstanding' },
@@ -54,8 +53,8 @@ export function Finance(): ReactNode {
   const [range, setRange] = useState(() => monthOf(today));
   const [view, setView] = useState('owed');
   const income = useRange('income', range);
-  const unsettled = useUnsettled('orders');
-  const debts = useMemo(() => outstandingByCustomer(unsettled), [unsettled]);
+  const customers = useRows('customers');
+  const debts = useMemo(() => debtors(customers).map(({ id, balance }) => ({ customerId: id, amount: balance })), [customers]);
   const entries = useMemo(() => orderBy(income.rows, ['date', 'id'], ['desc']), [income.rows]);
   return (
     <Page
@@ -74,7 +73,6 @@ export function Finance(): ReactNode {
             <ListRow
               testID="debt"
               title={names.customer(item.customerId)}
-              detail={`${showCount(item.orders.length, 'order')} unpaid`}
               value={showMoney(item.amount)}
               chevron
               onPress={() => navigation.navigate('Owed', { customerId: item.customerId })}

@@ -1,4 +1,4 @@
-import { isOwed, showDay, showMoney, sumOf } from '@dairy/domain';
+import { isSold, showDay, showMoney, sumOf } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/app/params';
 import { OrderRow } from '@/app/sales/OrderRow';
 import { Blank, Button, Page, RowList, SyncBadge } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
-import { useUnsettled } from '@/src/hooks/useRecords';
+import { useRows } from '@/src/hooks/useRecords';
 
 /** One customer's unpaid orders, oldest first. */
 export function Owed({
@@ -17,7 +17,7 @@ export function Owed({
   const navigation = useNavigation();
   const names = useNames();
   const orders = sortBy(
-    useUnsettled('orders').filter((order) => order.customerId === customerId && isOwed(order)),
+    useRows('orders').filter((order) => order.customerId === customerId && isSold(order) && !order.paid),
     'date',
     'createdAt',
   );

@@ -25,9 +25,23 @@ export const salesWrites = {
     ],
   },
   assignOrder: { title: msg('Delivery assigned') },
+  assignOrders: {
+    title: msg('Stops moved'),
+    facts: ({ memberId, orderIds }: { memberId: string; orderIds: number }, names) => [
+      names.get('members', memberId)?.name,
+      t('{{count}} orders', { count: orderIds, one: '{{count}} order' }),
+    ],
+  },
+  addCounterSale: { title: msg('Counter sale') },
   recordSale: { title: msg('Sale recorded'), fix: 'SaleForm' },
   cancelOrder: { title: msg('Order cancelled') },
   closeStop: { title: msg('Stop closed') },
+  correctStop: { title: msg('Stop corrected') },
+  addDispatch: { title: msg('New dispatch') },
+  editDispatch: { title: msg('Dispatch edited') },
+  deleteDispatch: { title: msg('Dispatch deleted') },
+  takePayment: { title: msg('Payment taken') },
+  takeBackPayment: { title: msg('Payment taken back') },
   addIncome: { title: msg('Other income'), fix: 'IncomeForm' },
   editIncome: { title: msg('Income edited'), fix: 'IncomeForm' },
   deleteIncome: { title: msg('Income deleted') },
@@ -38,7 +52,7 @@ const OUTCOMES = { delivered: msg('Delivered'), failed: msg('Failed') };
 
 export function orderFacts(order: Pick<Order, 'customerId' | 'date' | 'lines' | 'total'>, names: Names): Facts {
   return [
-    names.get('customers', order.customerId)?.name,
+    order.customerId && names.get('customers', order.customerId)?.name,
     showDay(order.date),
     order.lines.map((line) => productAmount(names, line)),
     showMoney(order.total),
@@ -100,5 +114,22 @@ export const salesRows: AreaRows = {
       ];
     },
   },
-  income: { icon: 'wallet-outline', facts: ({ date, amount, note }) => [showDay(date), showMoney(amount), note] },
+  dispatches: {
+    icon: 'tanker-truck',
+    facts: ({ customerId, date, litres, amount }, names) => [
+      names.get('customers', customerId)?.name,
+      showDay(date),
+      showQuantity(litres),
+      showMoney(amount),
+    ],
+  },
+  income: {
+    icon: 'wallet-outline',
+    facts: ({ customerId, date, amount, note }, names) => [
+      customerId && names.get('customers', customerId)?.name,
+      showDay(date),
+      showMoney(amount),
+      note,
+    ],
+  },
 };
