@@ -7,9 +7,7 @@ import type { Customer, Dispatch, IncomeEntry, Order } from './tables';
 
 /** One thing on a customer's account. */
 export type AccountLine = { id: string; customerId: string | null; date: Day; sold: Paise; paid: Paise } & (
-  | { order: Order }
-  | { dispatch: Dispatch }
-  | { payment: IncomeEntry }
+  { order: Order } | { dispatch: Dispatch } | { payment: IncomeEntry }
 );
 
 export interface SalesRecords {
@@ -29,18 +27,37 @@ export interface CustomerStatement {
 }
 
 function accountLines({ orders, dispatches, income }: SalesRecords): AccountLine[] {
-  const about = ({ id, customerId, date }: Order | Dispatch | IncomeEntry): Pick<AccountLine, 'id' | 'customerId' | 'date'> => ({ id, customerId, date });
+  const about = ({
+    id,
+    customerId,
+    date,
+  }: Order | Dispatch | IncomeEntry): Pick<AccountLine, 'id' | 'customerId' | 'date'> => ({ id, customerId, date });
   return [
     ...orders.filter(isSold).map((order) => ({ order, sold: order.total, paid: 0, ...about(order) })),
     ...dispatches.map((dispatch) => ({ dispatch, sold: dispatch.amount, paid: 0, ...about(dispatch) })),
     // A refund follows the payment that it takes back.
-    ...sortBy(income, ({ amount }) => amount < 0).map((payment) => ({ payment, sold: 0, paid: payment.amount, ...about(payment) })),
+    ...sortBy(income, ({ amount }) => amount < 0).map((payment) => ({
+      payment,
+      sold: 0,
+      paid: payment.amount,
+      ...about(payment),
+    })),
   ];
 }
 
 /** Works back from each balance, so `records` must have everything from the range's start on, later days too. */
-export function customerStatements(customers: readonly Customer[], range: DayRange, records: SalesRecords): CustomerStatement[] {
-  const byCustomer = groupBy(sortBy(accountLines(records).filter(({ date }) => date >= range.from), 'date'), 'customerId');
+export function customerStatements(
+  customers: readonly Customer[],
+  range: DayRange,
+  records: SalesRecords,
+): CustomerStatement[] {
+  const byCustomer = groupBy(
+    sortBy(
+      accountLines(records).filter(({ date }) => date >= range.from),
+      'date',
+    ),
+    'customerId',
+  );
   return customers.map((customer) => {
     const since = byCustomer[customer.id] ?? [];
     const broughtForward = customer.balance - sumOf(since, 'sold') + sumOf(since, 'paid');

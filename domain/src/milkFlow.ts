@@ -18,7 +18,11 @@ export interface MilkDay {
 }
 
 /** Where each day's milk went, earliest first. Days on which nothing happened are left out. */
-export function milkFlow(tallies: Tallies['byDay'], batches: readonly Batch[], dispatches: readonly Dispatch[]): MilkDay[] {
+export function milkFlow(
+  tallies: Tallies['byDay'],
+  batches: readonly Batch[],
+  dispatches: readonly Dispatch[],
+): MilkDay[] {
   const [made, sent] = [groupBy(batches, 'date'), groupBy(dispatches, 'date')];
   return Object.keys({ ...tallies, ...made, ...sent })
     .sort()
@@ -26,7 +30,9 @@ export function milkFlow(tallies: Tallies['byDay'], batches: readonly Batch[], d
       const tally = tallies[date];
       const collected = tally?.litres ?? 0;
       const [used, dispatched] = [sumOf(made[date] ?? [], 'milkLitresUsed'), sumOf(sent[date] ?? [], 'litres')];
-      const tested = (sent[date] ?? []).flatMap(({ litres, fatPct }) => (fatPct ? { litres, fat: litres * fatPct } : []));
+      const tested = (sent[date] ?? []).flatMap(({ litres, fatPct }) =>
+        fatPct ? { litres, fat: litres * fatPct } : [],
+      );
       return {
         date,
         collected,

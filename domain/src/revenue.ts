@@ -31,7 +31,10 @@ function productTotals(orders: readonly Order[]): (RevenueBreakdown['byProduct']
 /** Sold orders, credit included, by order date. A dispatch counts as one. */
 export function revenueBreakdown(orders: readonly Order[], dispatches: readonly Dispatch[]): RevenueBreakdown {
   const soldOrders = orders.filter(isSold);
-  const sold = [...soldOrders, ...dispatches.map(({ date, customerId, amount }) => ({ date, customerId, total: amount }))];
+  const sold = [
+    ...soldOrders,
+    ...dispatches.map(({ date, customerId, amount }) => ({ date, customerId, total: amount })),
+  ];
   const sums = (own: typeof sold): { orders: number; amount: Paise } => ({
     orders: own.length,
     amount: sumOf(own, 'total'),

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addDays, customerStatements, isPaidDirectly, isSold, milkFlow, revenueBreakdown, sumOf, tallyEntries } from '../src';
+import {
+  addDays,
+  customerStatements,
+  isPaidDirectly,
+  isSold,
+  milkFlow,
+  revenueBreakdown,
+  sumOf,
+  tallyEntries,
+} from '../src';
 import { at, Dairy, storedEntry, TODAY } from './dairy';
 
 let dairy, milk, customerId;
@@ -13,8 +22,10 @@ async function open(values = {}) {
 beforeEach(() => open());
 
 const on = (row, name, body = {}, options = {}) => dairy.attempt(name, body, { target: row?.id, ...options });
-const order = (qty = '1', date = TODAY) => dairy.write('addOrder', { customerId, date, lines: [{ productId: milk, qty }] });
-const pay = (amount, date = TODAY) => dairy.write('takePayment', { date, amount, payMethod: 'cash' }, { target: customerId });
+const order = (qty = '1', date = TODAY) =>
+  dairy.write('addOrder', { customerId, date, lines: [{ productId: milk, qty }] });
+const pay = (amount, date = TODAY) =>
+  dairy.write('takePayment', { date, amount, payMethod: 'cash' }, { target: customerId });
 const dispatch = (values = {}) =>
   dairy.write('addDispatch', { customerId, date: TODAY, milkType: 'cow', litres: '100', amount: '4500', ...values });
 const balance = (id = customerId) => dairy.row('customers', id).balance;
@@ -116,11 +127,16 @@ describe('a dispatch', () => {
   });
 });
 
-const records = () => ({ orders: dairy.all('orders'), dispatches: dairy.all('dispatches'), income: dairy.all('income') });
+const records = () => ({
+  orders: dairy.all('orders'),
+  dispatches: dairy.all('dispatches'),
+  income: dairy.all('income'),
+});
 
 test('a statement is cut at the end of its month', async () => {
   await open({ openingBalance: '100' });
-  for (const date of ['2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01']) await dairy.deliver(await order('1', date));
+  for (const date of ['2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01'])
+    await dairy.deliver(await order('1', date));
   await order('5', '2026-12-15');
   await pay('50', '2026-12-10');
   await pay('70');
@@ -153,7 +169,10 @@ test('after any mix of writes, stock is its movements and each balance is what w
     (n) => ['editDispatch', { customerId: pick('customers', n).id, amount: `${n + 1}00` }, pick('dispatches', n)],
     (n) => ['deleteDispatch', {}, pick('dispatches', n)],
   ];
-  const steps = fc.array(fc.tuple(fc.constantFrom(...moves, ...moves.slice(0, 4)), fc.nat(5)), { minLength: 30, maxLength: 60 });
+  const steps = fc.array(fc.tuple(fc.constantFrom(...moves, ...moves.slice(0, 4)), fc.nat(5)), {
+    minLength: 30,
+    maxLength: 60,
+  });
   await fc.assert(
     fc.asyncProperty(steps, async (list) => {
       await open({ openingBalance: '250' });
@@ -164,15 +183,27 @@ test('after any mix of writes, stock is its movements and each balance is what w
         const { onHand } = dairy.row('products', milk);
         const delivered = dairy.all('orders').filter(({ status }) => status === 'delivered');
         expect(onHand).toBe(sumOf(dairy.all('movements'), 'change'));
-        expect(onHand).toBe(10_000 - sumOf(delivered.flatMap((each) => each.lines), 'qty'));
+        expect(onHand).toBe(
+          10_000 -
+            sumOf(
+              delivered.flatMap((each) => each.lines),
+              'qty',
+            ),
+        );
         expect(onHand).toBeGreaterThanOrEqual(0);
         for (const customer of dairy.all('customers')) {
           const own = (table) => dairy.all(table).filter((row) => row.customerId === customer.id);
           const sold = sumOf(own('orders').filter(isSold), 'total') + sumOf(own('dispatches'), 'amount');
           expect(customer.balance).toBe(customer.openingBalance + sold - sumOf(own('income'), 'amount'));
           // An order shows as unpaid only while something is owed.
-          const owed = customer.balance + sumOf(own('orders').filter(({ status }) => status === 'failed'), 'received');
-          if (own('orders').some((each) => isSold(each) && !isPaidDirectly(each) && !each.paid)) expect(owed).toBeGreaterThan(0);
+          const owed =
+            customer.balance +
+            sumOf(
+              own('orders').filter(({ status }) => status === 'failed'),
+              'received',
+            );
+          if (own('orders').some((each) => isSold(each) && !isPaidDirectly(each) && !each.paid))
+            expect(owed).toBeGreaterThan(0);
         }
       }
     }),

@@ -28,7 +28,10 @@ test('makes each order once, from any phone, and gives it to the usual driver if
   expect(dairy.all('orders')).toMatchObject([{ total: 9000, status: 'assigned' }, { status: 'open' }]);
   expect(dairy.all('assignments')).toMatchObject([{ memberId: driver.memberId, date: TODAY }]);
   for (const pinned of [{}, pin(first)])
-    expect(await round(TODAY, pinned)).toMatchObject({ orders: [], skipped: homes.map((home) => skippedAs(home, HAS_ONE)) });
+    expect(await round(TODAY, pinned)).toMatchObject({
+      orders: [],
+      skipped: homes.map((home) => skippedAs(home, HAS_ONE)),
+    });
 });
 
 test('skips a customer who is away, on the first and last day too', async () => {
@@ -60,7 +63,10 @@ test('a hand-made order stands in for the standing one, unless it is cancelled',
 
 test('a product that cannot be sold costs only its own line', async () => {
   const [curd, ghee] = [await dairy.product({ name: 'Curd' }), await dairy.product({ name: 'Ghee', price: '' })];
-  const [both, onlyGhee] = [await household({}, curd), await household({ standingOrder: [{ productId: ghee, qty: '1' }] })];
+  const [both, onlyGhee] = [
+    await household({}, curd),
+    await household({ standingOrder: [{ productId: ghee, qty: '1' }] }),
+  ];
   const plannedOffline = pin(await round(TOMORROW));
   await on({ id: curd }, 'editProduct', { active: false });
   expect(await round()).toMatchObject({

@@ -103,7 +103,11 @@ test('a product with any record is archived, and one without is deleted', async 
 
 describe('units', () => {
   test('are fixed by a movement or an order', async () => {
-    const [fresh, stocked, ordered] = [await dairy.product(), await dairy.product({ stock: '1' }), await dairy.product()];
+    const [fresh, stocked, ordered] = [
+      await dairy.product(),
+      await dairy.product({ stock: '1' }),
+      await dairy.product(),
+    ];
     await dairy.order(ordered, '0.25');
     const toPieces = (target) => dairy.attempt('editProduct', { unit: 'piece' }, { target });
     for (const id of [stocked, ordered]) expect(await toPieces(id)).toMatchObject({ status: 422, field: 'unit' });
@@ -126,7 +130,11 @@ describe('units', () => {
     const eggs = await dairy.product({ unit: 'piece' });
     expect(await adjust(eggs, '0.5')).toMatchObject({ status: 422, field: 'change' });
     const standingOrder = [{ productId: eggs, qty: '1.5' }];
-    for (const write of [() => batch(eggs, { qtyProduced: '1.5' }), () => dairy.order(eggs, '1.5'), () => dairy.customer({ standingOrder })])
+    for (const write of [
+      () => batch(eggs, { qtyProduced: '1.5' }),
+      () => dairy.order(eggs, '1.5'),
+      () => dairy.customer({ standingOrder }),
+    ])
       await expect(write()).rejects.toThrow('Pieces must be a whole number.');
   });
 });

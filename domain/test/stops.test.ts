@@ -13,7 +13,8 @@ beforeEach(async () => {
 
 const on = (row, name, body = {}, options = {}) => dairy.attempt(name, body, { target: row.id, ...options });
 const litres = (qty) => [{ productId: milk, qty }];
-const deliver = (body = {}, options = {}) => on(stop, 'closeStop', { outcome: 'delivered', ...body }, { ...driver, ...options });
+const deliver = (body = {}, options = {}) =>
+  on(stop, 'closeStop', { outcome: 'delivered', ...body }, { ...driver, ...options });
 const fail = () => on(stop, 'closeStop', { outcome: 'failed', reason: 'Locked' }, driver);
 const correct = (body, options = driver) => on(stop, 'correctStop', body, options);
 const now = () => dairy.row('orders', order.id);
@@ -48,7 +49,9 @@ describe('a write does what its maker saw', () => {
   test('a sale takes the sum that was shown, or nothing', async () => {
     await deliver();
     await on({ id: order.customerId }, 'takePayment', { date: TODAY, amount: '50', payMethod: 'cash' });
-    expect(await on(order, 'recordSale', { payMethod: 'cash', saw: paymentSeen(order, 12_000) })).toMatchObject(CHANGED);
+    expect(await on(order, 'recordSale', { payMethod: 'cash', saw: paymentSeen(order, 12_000) })).toMatchObject(
+      CHANGED,
+    );
     await on(order, 'recordSale', { payMethod: 'cash', saw: paymentSeen(order, 7000) });
     expect(income()).toEqual([5000, 7000]);
   });
@@ -102,7 +105,9 @@ describe('putting a stop right', () => {
     const handed = (lines, saw) => correct({ outcome: 'delivered', lines, saw });
     expect(await handed(litres('101'))).toMatchObject({ code: 'not_enough_stock' });
     expect(await handed(litres('0'))).toMatchObject({ field: 'lines' });
-    expect(await handed([{ productId: await dairy.product(), qty: '1' }])).toMatchObject({ field: 'lines.0.productId' });
+    expect(await handed([{ productId: await dairy.product(), qty: '1' }])).toMatchObject({
+      field: 'lines.0.productId',
+    });
     expect(await handed(litres('1'), { ...goodsSeen(order), outcome: 'failed' })).toMatchObject(CHANGED);
     expect(stockAndDebt()).toEqual([9800, 12_000]);
   });
@@ -131,7 +136,9 @@ describe('handed over now', () => {
   });
 
   test('a counter sale has no customer and no credit, and cancelling undoes it', async () => {
-    expect(await dairy.attempt('addCounterSale', { lines: litres('1'), payMethod: 'credit' })).toMatchObject({ field: 'payMethod' });
+    expect(await dairy.attempt('addCounterSale', { lines: litres('1'), payMethod: 'credit' })).toMatchObject({
+      field: 'payMethod',
+    });
     const sale = await dairy.write('addCounterSale', { lines: litres('1'), payMethod: 'cash' });
     expect([sale.customerId, sale.status, stockAndDebt()[0]]).toEqual([null, 'delivered', 9900]);
     await on(sale, 'cancelOrder');

@@ -2,7 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { addDays, fromApi, isCached, isDated, listPaths, TABLE_NAMES, unpackRows } from '@dairy/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { refusal } from './support/client';
-import { addCard, addFarmer, daysAgo, dispatchTo, entryFor, fillHistory, openShop, wholeBusiness } from './support/dairy';
+import {
+  addCard,
+  addFarmer,
+  daysAgo,
+  dispatchTo,
+  entryFor,
+  fillHistory,
+  openShop,
+  wholeBusiness,
+} from './support/dairy';
 import { cleanUpAll } from './support/databases';
 import { startServer, TODAY } from './support/server';
 

@@ -16,7 +16,12 @@ const isOnAccount = (order: Order): boolean => isSold(order) && !isPaidDirectly(
 /** What is still to pay on each of a customer's orders that is on account, by id. */
 export function duesOf(balance: Paise, orders: readonly Order[], dispatches: readonly Dispatch[]): Map<string, Paise> {
   // Money for a failed order waits for that order, and settles no other.
-  let left = balance + sumOf(orders.filter(({ status }) => status === 'failed'), 'received');
+  let left =
+    balance +
+    sumOf(
+      orders.filter(({ status }) => status === 'failed'),
+      'received',
+    );
   const dues = new Map<string, Paise>();
   const charges = [...orders.filter(isOnAccount), ...dispatches];
   for (const charge of orderBy(charges, ['date', 'createdAt', 'id'], ['desc', 'desc', 'desc'])) {

@@ -3,7 +3,7 @@ import union from 'lodash/union';
 import { isPaidDirectly, isSold, totalGoods, type Goods } from '../figures';
 import { msg } from '../language/translate';
 import { brokenRule, type Refusal } from '../refusal';
-import type { Order } from '../tables';
+import type { Order, Table } from '../tables';
 import { derivedId, withChanges, type Context } from '../write';
 import { moveBalance, owedOn } from './balances';
 import { moveStock } from './stock';
@@ -23,12 +23,17 @@ export function wrongStatus({ status }: Order, field?: string): Refusal {
 }
 
 const handedOver = ({ status, lines }: Order): Goods[] => (status === 'delivered' ? lines : []);
-const idsIn = ({ customerId, lines }: Order): string[] => [customerId ?? [], lines.map((line) => line.productId)].flat();
+const idsIn = ({ customerId, lines }: Order): string[] =>
+  [customerId ?? [], lines.map((line) => line.productId)].flat();
 
-/**
- * The only way that an order changes. Stock and the customer's balance move by the difference, whatever it was. A change
- * that gives goods back must raise `rev`, which keeps the ids of the order's movements apart.
- */
+/** An order can leave stock, or be paid, again after that was undone. Each time takes the next id. */
+export async function nextIdFor({ read }: Context, table: Table, order: Order, what: string): Promise<string> {
+  let id = derivedId(order.id, what);
+  while (await read.get(table, id)) id = derivedId(id, what);
+  return id;
+}
+
+/** The only way that an order changes. Stock and the customer's balance move by the difference, whatever it was. */
 export async function changeOrder(
   context: Context,
   before: Order,
@@ -45,7 +50,7 @@ export async function changeOrder(
   const taken = handedOver(order).map(({ productId, qty }) => ({ productId, qty: -qty }));
   for (const { productId, qty } of totalGoods([...handedOver(before), ...taken])) {
     if (!qty) continue;
-    const id = derivedId(order.id, productId, before.rev, order.rev);
+    const id = await nextIdFor(context, 'movements', order, productId);
     const source = { id, kind: 'sale', refId: order.id, reason: null } as const;
     moveStock(context, await context.need('products', productId), qty, source, isGuarded);
   }

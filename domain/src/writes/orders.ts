@@ -68,7 +68,12 @@ async function priceLines(
 /** A standing order's products were chosen when the round was planned, so one that is inactive by now stays on it. */
 export async function placeOrder(
   context: Context,
-  { id, customerId, date, lines: wanted }: Pick<Order, 'id' | 'customerId' | 'date'> & { lines: z.output<typeof linesInput> },
+  {
+    id,
+    customerId,
+    date,
+    lines: wanted,
+  }: Pick<Order, 'id' | 'customerId' | 'date'> & { lines: z.output<typeof linesInput> },
   isStanding = false,
 ): Promise<Placed> {
   if (customerId) await context.need('customers', customerId, 'customerId');
@@ -118,7 +123,10 @@ export const editOrder = defineRule({
       context.update('assignments', await context.need('assignments', before.assignmentId), { date });
     }
     const { asked, ...goods } = await priceLines(context, lines, date, { before });
-    return { asked, ...(await changeOrder(context, before, { customerId: changes.customerId, date, rev: before.rev + 1, ...goods })) };
+    return {
+      asked,
+      ...(await changeOrder(context, before, { customerId: changes.customerId, date, rev: before.rev + 1, ...goods })),
+    };
   },
   pin: pinLines,
 });

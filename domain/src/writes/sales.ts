@@ -6,9 +6,9 @@ import type { Paise } from '../numbers';
 import { brokenRule } from '../refusal';
 import { PAY_METHODS, type Order } from '../tables';
 import { awaitsDelivery } from '../unsettled';
-import { defineRule, derivedId, targetAt, type Context } from '../write';
+import { defineRule, targetAt, type Context } from '../write';
 import { dueOn } from './balances';
-import { changeOrder, wrongStatus } from './changeOrder';
+import { changeOrder, nextIdFor, wrongStatus } from './changeOrder';
 import { refuseFuture } from './collections';
 import { withdrawStop } from './deliveries';
 import { bookSale } from './income';
@@ -17,10 +17,18 @@ import { paidByField } from './salesFields';
 import { paymentSeen, pinSeen, refuseIfChanged, seenOrder, type Seeing } from './seen';
 
 /** Enters money that came in or went back for an order, and gives what the order has received after that. */
-function book(context: Context, order: Order, amount: Paise, payMethod: Order['payMethod'], date = context.today): Paise {
-  const { id: orderId, customerId, rev } = order;
-  const id = derivedId(orderId, amount < 0 ? 'refund' : 'payment', rev);
-  if (amount && payMethod !== 'credit') bookSale(context, { id, date, amount, orderId, customerId, payMethod });
+async function book(
+  context: Context,
+  order: Order,
+  amount: Paise,
+  payMethod: Order['payMethod'],
+  date = context.today,
+): Promise<Paise> {
+  const { id: orderId, customerId } = order;
+  if (amount && payMethod !== 'credit') {
+    const id = await nextIdFor(context, 'income', order, amount < 0 ? 'Refund' : 'payment');
+    bookSale(context, { id, date, amount, orderId, customerId, payMethod });
+  }
   return order.received + amount;
 }
 
@@ -45,7 +53,7 @@ export const recordSale = defineRule({
     const paying = payMethod !== 'credit';
     const sold = await changeOrder(context, order, {
       status: handedOver ? 'delivered' : order.status,
-      ...(!isPaid && { payMethod, paid: paying, received: book(context, order, paying ? due : 0, payMethod) }),
+      ...(!isPaid && { payMethod, paid: paying, received: await book(context, order, paying ? due : 0, payMethod) }),
     });
     return { saw: paymentSeen(order, due), ...sold };
   },
@@ -61,7 +69,7 @@ export const addCounterSale = defineRule({
   async run(context, { id, date = context.today, lines, payMethod }): Promise<Placed> {
     refuseFuture(context, date);
     const { asked, ...order } = await placeOrder(context, { id, customerId: null, date, lines });
-    const received = book(context, order, order.total, payMethod, date);
+    const received = await book(context, order, order.total, payMethod, date);
     return { asked, ...(await changeOrder(context, order, { status: 'delivered', paid: true, payMethod, received })) };
   },
   pin: (order) => ({ date: order.date, ...pinLines(order) }),
@@ -81,8 +89,8 @@ export const cancelOrder = defineRule({
     if (!mayCancel(order)) throw wrongStatus(order);
     refuseIfChanged(saw, order, 'orders', order);
     await withdrawStop(context, order, msg('Order cancelled'));
-    const received = book(context, order, -order.received, order.payMethod);
-    const cancelled = await changeOrder(context, order, { status: 'cancelled', received, rev: order.rev + 1 });
+    const received = await book(context, order, -order.received, order.payMethod);
+    const cancelled = await changeOrder(context, order, { status: 'cancelled', received });
     return { saw: paymentSeen(order), ...cancelled };
   },
   pin: pinSeen,

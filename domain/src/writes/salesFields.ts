@@ -7,7 +7,8 @@ import { productField } from './stock';
 /** ₹10 crore. */
 export const HIGHEST_SUM: Paise = 10_000_000_000;
 
-export const moneyField = (label: string, min = 1): z.ZodType<Paise, string> => decimalField(label, 2, min, HIGHEST_SUM);
+export const moneyField = (label: string, min = 1): z.ZodType<Paise, string> =>
+  decimalField(label, 2, min, HIGHEST_SUM);
 
 export const customerField = idField(msg('Choose a customer.'));
 export const driverField = idField(msg('Choose who delivers it.'));

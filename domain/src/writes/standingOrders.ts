@@ -70,5 +70,8 @@ export const addStandingOrders = defineRule({
     }
     return { orders: [...made.values()], skipped: inWords(round.skipped), leftOut: inWords(round.leftOut) };
   },
-  pin: ({ orders }, body) => ({ planned: body.planned ?? !body.orders, orders: orders.map(({ customerId, lines, driverId }) => ({ customerId, lines, driverId })) }),
+  pin: ({ orders }, body) => ({
+    planned: body.planned ?? !body.orders,
+    orders: orders.map(({ customerId, lines, driverId }) => ({ customerId, lines, driverId })),
+  }),
 });

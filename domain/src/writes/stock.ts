@@ -59,7 +59,11 @@ export function moveStock(
     };
     context.insert('alerts', { id: derivedId(source.id, 'alert'), ...alert });
   }
-  context.update('products', product, { onHand, unitFixed: true, alertArmed: !isLow || (product.alertArmed && !fires) });
+  context.update('products', product, {
+    onHand,
+    unitFixed: true,
+    alertArmed: !isLow || (product.alertArmed && !fires),
+  });
   return context.insert('movements', { ...source, productId: product.id, change, at: context.madeAt });
 }
 

@@ -37,7 +37,10 @@ async function rowsBehind(scope: Scope, assignments: Reached<'assignments'>[], f
   const gone = (order: Row<'orders'>): string[] => (former && order.formerIds) || [];
   const orders = await follow(scope, assignments, 'orders', (stop) => [stop.orderId]);
   const customers = await follow(scope, orders, 'customers', (order) => [order.customerId!, ...gone(order)]);
-  const products = await follow(scope, orders, 'products', (order) => [...order.lines.map((line) => line.productId), ...gone(order)]);
+  const products = await follow(scope, orders, 'products', (order) => [
+    ...order.lines.map((line) => line.productId),
+    ...gone(order),
+  ]);
   const all = { assignments, orders, customers, products };
   for (const rows of Object.values(all)) rows.sort((a, b) => (a.row.id < b.row.id ? -1 : 1));
   return all;
@@ -64,5 +67,7 @@ export async function ownStops(scope: Scope, memberId: string, now: Instant): Pr
 export async function changedStops(scope: Scope, memberId: string, seq: number, now: Instant): Promise<StopRows> {
   const changed = await fetchReached('assignments', stopsOf(scope, memberId).where('seq', '>', seq));
   const reached = await rowsBehind(scope, [...changed, ...(await currentStops(scope, memberId, now))], true);
-  return Object.fromEntries(Object.entries(reached).map(([table, rows]) => [table, rows.filter((row) => row.seq > seq)]));
+  return Object.fromEntries(
+    Object.entries(reached).map(([table, rows]) => [table, rows.filter((row) => row.seq > seq)]),
+  );
 }

@@ -100,7 +100,8 @@ export async function wholeBusiness(guest) {
     orders: assignment.orderId,
     assignments: assignment.id,
     dispatches: (await owner.create('/dispatches', dispatchTo(customer.id))).id,
-    payment: (await owner.create(`/customers/${customer.id}/payments`, { date: TODAY, amount: '5', payMethod: 'upi' })).id,
+    payment: (await owner.create(`/customers/${customer.id}/payments`, { date: TODAY, amount: '5', payMethod: 'upi' }))
+      .id,
     batches: batch.id,
     movements: movement.id,
     income: (await owner.create('/income', { date: TODAY, amount: '500' })).id,

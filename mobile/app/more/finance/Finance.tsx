@@ -1,12 +1,4 @@
-import {
-  monthOf,
-  debtors,
-  showDay,
-  showMoney,
-  sumOf,
-  toApi,
-  type IncomeEntry,
-} from '@dairy/domain';
+import { monthOf, debtors, showDay, showMoney, sumOf, toApi, type IncomeEntry } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -54,7 +46,10 @@ export function Finance(): ReactNode {
   const [view, setView] = useState('owed');
   const income = useRange('income', range);
   const customers = useRows('customers');
-  const debts = useMemo(() => debtors(customers).map(({ id, balance }) => ({ customerId: id, amount: balance })), [customers]);
+  const debts = useMemo(
+    () => debtors(customers).map(({ id, balance }) => ({ customerId: id, amount: balance })),
+    [customers],
+  );
   const entries = useMemo(() => orderBy(income.rows, ['date', 'id'], ['desc']), [income.rows]);
   return (
     <Page

@@ -20,13 +20,7 @@ export const sales: Step[] = [
     or exists (select 1 from orders o where o."businessId" = products."businessId" and o.lines like '%' || products.id || '%')`,
 
   // SQLite cannot drop a "not null", so the customer moves to a new column.
-  ...add(
-    'orders',
-    'buyer text',
-    'received bigint not null default 0',
-    'ordered text',
-    '"formerIds" text',
-  ),
+  ...add('orders', 'buyer text', 'received bigint not null default 0', 'ordered text', '"formerIds" text'),
   `update orders set buyer = "customerId", received = case when paid = 1 and status <> 'cancelled' then total else 0 end`,
   'drop index "ordersByCustomer"',
   'alter table orders drop column "customerId"',
