@@ -1,0 +1,95 @@
+// A list becomes ordinary writes, a few for each row, so it is queued, synced and refused as if it had been typed.
+import mapValues from 'lodash/mapValues';
+import { msg, phrase } from '../language/translate';
+import { readDigits } from '../numbers';
+import { parseInput, reasonOf, Refusal } from '../refusal';
+import { writeRoutes, type BodyOf, type Mutation } from '../routes';
+import type { Rule } from '../write';
+import type { ColumnMatch, ListColumns } from './columns';
+import { excerpt, SheetFault, type Sheet } from './sheet';
+
+export interface ListRow<Key extends string> {
+  /** As the user's sheet counts it. */
+  row: number;
+  /** Blank where the sheet has no such column. */
+  cells: Record<Key, string>;
+  /** A total or a note. */
+  isRemark: boolean;
+  /** The whole row, for showing. */
+  text: string;
+}
+
+export interface PlannedWrite {
+  mutation: Mutation;
+  body: BodyOf<Mutation>;
+  targetId?: string;
+}
+
+/** What a row comes to. With no writes, the business has it all already. */
+export interface RowPlan {
+  title: string;
+  detail?: string;
+  /** Anything that the user might not expect. */
+  note?: string;
+  writes: PlannedWrite[];
+}
+
+export type RowFate = RowPlan & { row: number; fate: 'saved' | 'known' | 'remark' | 'bad' };
+
+const TOTAL = /^(?:(?:grand|sub) ?)?(?:totals?|count|कुल(?: योग)?|योग|एकूण)(?: (?:farmers|members|suppliers|customers|किसान|सदस्य|ग्राहक))?[\s:=\-\d]*$/i;
+const NOTE = /^(?:[*#]|(?:notes?|source|generated|printed|prepared|exported|page|end of)\b|नोट)/i;
+
+/** The rows under the headings, less empty ones and the headings again at the top of a page. */
+export function listRows<Key extends string>(
+  { rows }: Sheet,
+  columns: ListColumns<Key>,
+  { headerRow, places }: ColumnMatch<Key>,
+): ListRow<Key>[] {
+  const header = rows[headerRow]?.filter(Boolean).join(' · ');
+  return rows.flatMap((row, index) => {
+    const filled = row.filter(Boolean);
+    const text = filled.join(' · ');
+    if (index <= headerRow || !text || text === header) return [];
+    const cells = mapValues(columns, (_, key) => row[places[key as Key] ?? -1] ?? '');
+    const isRemark = filled.some((cell) => TOTAL.test(cell)) || (filled.length === 1 && NOTE.test(text));
+    return { row: index + 1, cells, isRemark, text };
+  });
+}
+
+/** Checks a write against its schema. A bad value makes the row a bad one. */
+export function planned<M extends Mutation>(mutation: M, body: BodyOf<M>, targetId?: string): PlannedWrite {
+  parseInput((writeRoutes[mutation].rule as Rule).input, body);
+  return { mutation, body, targetId };
+}
+
+/** A phone or account number, which a spreadsheet may have taken for a figure. */
+export function digitsCell(cell: string): string {
+  if (/^\d(?:[.,]\d+)?e\+?\d+$/i.test(cell))
+    throw new SheetFault(
+      phrase('The spreadsheet has rounded “{{cell}}”. Format its column as text and type it again.', { cell: excerpt(cell) }),
+    );
+  return /^(?:[-–—]+|n\/?a|nil|null|none)$/i.test(cell) ? '' : readDigits(cell).replace(/^(\d+)[.,]0+$/, '$1');
+}
+
+/** Plain "CSV" from Excel puts ? for each Hindi letter, and saves accents in a form that is not UTF-8. */
+const LOST_LETTERS = /\ufffd|\?\?/;
+
+/** `plan` throws a `SheetFault` for a bad row, which holds up no other. */
+export function planRows<Key extends string>(
+  rows: readonly ListRow<Key>[],
+  plan: (cells: Record<Key, string>, row: number) => RowPlan,
+): RowFate[] {
+  return rows.map(({ row, cells, isRemark, text }): RowFate => {
+    if (isRemark) return { row, fate: 'remark', title: text, writes: [] };
+    try {
+      if (Object.values<string>(cells).some((cell) => LOST_LETTERS.test(cell)))
+        throw new SheetFault(msg('Some letters were lost when the file was saved. Save it as .xlsx or “CSV UTF-8”.'));
+      const made = plan(cells, row);
+      return { row, fate: made.writes.length > 0 ? 'saved' : 'known', ...made };
+    } catch (error) {
+      if (!(error instanceof SheetFault || error instanceof Refusal)) throw error;
+      const note = error instanceof Refusal ? reasonOf(error.refused.error) : error.message;
+      return { row, fate: 'bad', title: text, note, writes: [] };
+    }
+  });
+}
