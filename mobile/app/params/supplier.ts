@@ -5,7 +5,8 @@ export type SupplierParams = {
   SupplierList: undefined;
   /** `start` is what a new supplier begins with. By its id the caller knows the supplier afterwards. */
   SupplierForm: (Fixing & { supplierId?: string; start?: Partial<Supplier> }) | undefined;
-  MilkRates: undefined;
+  ImportSuppliers: undefined;
+  MilkRates: { milkType: MilkType } | undefined;
   RateCardForm: (Fixing & { milkType?: MilkType }) | undefined;
   RateCardDetail: { cardId: string };
   Reprice: (Fixing & { range?: DayRange }) | undefined;

@@ -6,6 +6,8 @@ import {
   type Day,
   type Instant,
   type Mutation,
+  type Outcome,
+  type PlannedWrite,
   type Refused,
   type ResultOf,
   type Rule,
@@ -18,7 +20,7 @@ import { QueueAndCache, type LocalState } from './store/queueAndCache';
 import { ApplyRemote } from './sync/applyRemote';
 import { saveOnline } from './sync/onlineWrite';
 import type { KeyValueStore } from '@/src/services/storage';
-import type { PendingWrite } from './store/queue';
+import type { NewWrite, PendingWrite } from './store/queue';
 import type { Status } from './store/status';
 import { Replay, type Actor } from './replay/replay';
 
@@ -111,6 +113,35 @@ export class LocalStore {
     return saving.catch(() => NOT_STORED);
   }
 
+  /** Saves an import's writes in order, and shows them at once. If one is refused, none is saved and this says why. */
+  saveAll(asked: readonly PlannedWrite[]): Promise<Refused | undefined> {
+    const saving = this.held.exclusively(async () => {
+      const { records, overlays } = this.state.getState();
+      const view = new Replay(records, overlays);
+      const writes: NewWrite[] = [];
+      for (const { mutation, body, targetId } of asked) {
+        const made = await this.tryOut(view, { id: uuid(), mutation, targetId, payload: body, createdAt: this.now() });
+        if (!made.ok) return made;
+        writes.push(made.write);
+      }
+      await this.held.putAll(this.held.stamp(writes));
+    });
+    return saving.catch(() => NOT_STORED);
+  }
+
+  /** Runs a new write over the view, and gives it as the queue keeps it. */
+  private async tryOut(
+    view: Replay,
+    draft: Omit<NewWrite, 'format' | 'after'>,
+  ): Promise<NotSaved | (Extract<Outcome, { ok: true }> & { write: NewWrite })> {
+    const { outcome, after } = await view.apply(draft, { ...this.actor, now: this.now(), stage: 'first' });
+    if (!outcome.ok) return outcome;
+    const rule: Rule = writeRoutes[draft.mutation].rule;
+    const payload = { ...draft.payload, ...(rule.pin?.(outcome.result, draft.payload) as object) };
+    const outline = outlineOf(draft.mutation, payload, outcome.result, view.records);
+    return { write: { format: 1, ...draft, payload, after, outline }, ...outcome };
+  }
+
   private async saveNow<M extends Mutation>(
     mutation: M,
     body: BodyOf<M>,
@@ -136,15 +167,13 @@ export class LocalStore {
     basis ??= batch && toApi('batches', batch);
     const draft = { id: old?.id ?? uuid(), mutation, targetId, basis, payload: asked, createdAt };
     const view = new Replay(records, overlays);
-    const { outcome, after } = await view.apply(draft, { ...this.actor, now, stage: 'first' });
+    const outcome = await this.tryOut(view, draft);
     if (!outcome.ok) return outcome;
     // A form keeps one id, so a second tap on Save comes with the id of the first.
     if (outcome.changes.some(({ table, row, isNew }) => isNew && row.id === asked.id && records.holds(table, row)))
       return SAVED_ALREADY;
 
-    const payload = { ...asked, ...(rule.pin?.(outcome.result, body) as object) };
-    const outline = outlineOf(mutation, payload, outcome.result, view.records);
-    const write = held.stamp([{ format: 1, ...draft, payload, after, outline }])[0]!;
+    const write = held.stamp([outcome.write])[0]!;
     if (JSON.stringify(write).length > LARGEST_WRITE) return TOO_LARGE;
     await held.put(write);
     // A fix frees the writes that waited for it, so everything is replayed.

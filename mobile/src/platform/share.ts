@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { safeFileName, type TextDocument } from './documents';
+import { contentOf, safeFileName, type FileDocument } from './documents';
 
 /** `shared` means that the share sheet was shown: Android does not tell whether anything was sent. */
 export async function shareText(text: string): Promise<'shared' | 'copied'> {
@@ -9,9 +9,10 @@ export async function shareText(text: string): Promise<'shared' | 'copied'> {
   return 'shared';
 }
 
-export async function shareFile({ fileName, mimeType, text }: TextDocument): Promise<void> {
+export async function shareFile(shared: FileDocument): Promise<void> {
+  const { fileName, mimeType } = shared;
   const file = new File(Paths.cache, safeFileName(fileName));
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(contentOf(shared));
   await shareAsync(file.uri, { mimeType });
 }

@@ -1,4 +1,4 @@
-import { safeFileName, type TextDocument } from './documents';
+import { contentOf, safeFileName, type FileDocument } from './documents';
 
 export async function shareText(text: string): Promise<'shared' | 'copied'> {
   if (navigator.share) {
@@ -13,9 +13,10 @@ export async function shareText(text: string): Promise<'shared' | 'copied'> {
   return 'copied';
 }
 
-export async function shareFile({ fileName, mimeType, text }: TextDocument): Promise<void> {
+export async function shareFile(shared: FileDocument): Promise<void> {
+  const { fileName, mimeType } = shared;
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([contentOf(shared)], { type: mimeType }));
   link.download = safeFileName(fileName);
   link.click();
   // Safari reads the address some time after the click.

@@ -1,23 +1,20 @@
-import { CHART_CHARACTERS } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Button, Notice, Split, TextField } from '@/components';
 import type { Form } from '@/src/hooks/useForm';
-import { pickTextFile } from '@/src/platform/files';
+import { pickFile } from '@/src/platform/files';
 import type { CardValues } from './cardValues';
 
 /** A phone's text box crawls with more than this. */
 const EDITABLE_CHARACTERS = 12_000;
-/** `₹` takes three bytes. */
-const CHART_BYTES = CHART_CHARACTERS * 3;
 
 /** `problem` is what is wrong with the text as it stands. */
 export function ChartFields({ form, problem }: { form: Form<CardValues>; problem: string | undefined }): ReactNode {
   const { value, onChange, error = value ? problem : undefined } = form.field('chart');
 
-  async function pickFile(): Promise<void> {
+  async function pick(): Promise<void> {
     try {
-      const file = await pickTextFile(CHART_BYTES);
-      if (file) onChange(file.text);
+      const file = await pickFile();
+      if (file) onChange(new TextDecoder().decode(file.bytes));
     } catch (failure) {
       form.setErrors({ chart: (failure as Error).message });
     }
@@ -43,7 +40,7 @@ export function ChartFields({ form, problem }: { form: Form<CardValues>; problem
         />
       )}
       <Split minWidth={140}>
-        <Button variant="outline" label="Pick a CSV file" onPress={pickFile} />
+        <Button variant="outline" label="Pick a CSV file" onPress={pick} />
         {value !== '' && <Button variant="outline" label="Clear" onPress={() => onChange('')} />}
       </Split>
     </>

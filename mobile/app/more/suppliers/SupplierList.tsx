@@ -1,51 +1,74 @@
-import { findSuppliers, showCount, showSupplier, type Supplier } from '@dairy/domain';
+import { findSuppliers, msg, showSupplier, supplierTable, t, tableXlsx, XLSX_TYPE, type Supplier } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
-import { Blank, Button, Heading, Page, RowList, SearchField, SyncBadge, toast } from '@/components';
-import { useHasSynced, useIsWaiting, useRows } from '@/src/hooks/useRecords';
+import { Blank, Button, Heading, Inline, NoneYet, Page, RowList, SearchField, SyncBadge, toast } from '@/components';
+import { useIsWaiting, useRows } from '@/src/hooks/useRecords';
+import { useRestoreSupplier } from '@/src/hooks/useRestoreSupplier';
 import { useWork } from '@/src/hooks/useSession';
-import { useWrite } from '@/src/hooks/useWrite';
+import { shareFile } from '@/src/platform/share';
 import { SupplierRow } from './SupplierRow';
 
-const ARCHIVE_HEADING = 'Archived';
+const ARCHIVE_HEADING = msg('Archived');
 
 export function SupplierList(): ReactNode {
   const navigation = useNavigation();
   const { syncNow } = useWork();
-  const hasSynced = useHasSynced();
   const suppliers = useRows('suppliers');
   const [query, setQuery] = useState('');
   const lines = useMemo((): (Supplier | string)[] => {
     const [archived, active] = partition(findSuppliers(suppliers, query), 'archived');
     return archived.length > 0 ? [...active, ARCHIVE_HEADING, ...archived] : active;
   }, [suppliers, query]);
+  const count = suppliers.filter(({ archived }) => !archived).length;
+  const importing = { label: t('Import a list'), onPress: () => navigation.navigate('ImportSuppliers') };
+
+  async function exportList(): Promise<void> {
+    try {
+      const bytes = await tableXlsx(supplierTable(suppliers), 'Suppliers');
+      await shareFile({ fileName: `${t('Suppliers')}.xlsx`, mimeType: XLSX_TYPE, bytes });
+    } catch {
+      toast(t('The list could not be shared. Try again.'));
+    }
+  }
 
   return (
     <Page
-      title="Suppliers"
-      subtitle={showCount(suppliers.filter(({ archived }) => !archived).length, 'supplier')}
+      title={t('Suppliers')}
+      subtitle={t('{{count}} suppliers', { count, one: '{{count}} supplier' })}
       actions={<SettingsButton />}
       above={
-        suppliers.length > 0 && <SearchField value={query} onChange={setQuery} placeholder="Number, name or village" />
+        suppliers.length > 0 && <SearchField value={query} onChange={setQuery} placeholder={t('Number, name or village')} />
       }
       scroll={false}
-      fab={{ label: 'Add supplier', onPress: () => navigation.navigate('SupplierForm') }}
+      fab={{ label: t('Add supplier'), onPress: () => navigation.navigate('SupplierForm') }}
     >
       <RowList
         data={lines}
         keyOf={(line) => (typeof line === 'string' ? line : line.id)}
         typeOf={(line) => typeof line}
-        renderRow={(line) => (typeof line === 'string' ? <Heading title={line} /> : <ListedSupplier supplier={line} />)}
+        renderRow={(line) => (typeof line === 'string' ? <Heading title={t(line)} /> : <ListedSupplier supplier={line} />)}
         onRefresh={syncNow}
+        header={
+          suppliers.length > 0 &&
+          !query && (
+            <Inline spread wrap>
+              <Button variant="link" {...importing} />
+              <Button variant="link" label={t('Export the list')} onPress={exportList} />
+            </Inline>
+          )
+        }
         empty={
           suppliers.length > 0 ? (
-            <Blank icon="magnify" title="Nobody matches" message="Check the spelling, or try fewer letters." />
-          ) : hasSynced ? (
-            <Blank icon="cow" title="No suppliers yet" message="Press + to add the first farmer." />
+            <Blank icon="magnify" title={t('Nobody matches')} message={t('Check the spelling, or try fewer letters.')} />
           ) : (
-            <Blank loading title="Fetching suppliers" />
+            <NoneYet
+              icon="cow"
+              title={t('No suppliers yet')}
+              message={t('Press + to add the first farmer, or bring them all from a spreadsheet.')}
+              action={importing}
+            />
           )
         }
       />
@@ -55,15 +78,9 @@ export function SupplierList(): ReactNode {
 
 function ListedSupplier({ supplier }: { supplier: Supplier }): ReactNode {
   const navigation = useNavigation();
-  const write = useWrite();
-  const { id, rev, archived } = supplier;
+  const restore = useRestoreSupplier();
+  const { id, archived } = supplier;
   const waiting = useIsWaiting(id);
-
-  async function restore(): Promise<void> {
-    if (await write('editSupplier', { archived: false, ifRev: rev }, { targetId: id }))
-      toast(`${showSupplier(supplier)} is restored`);
-  }
-
   return (
     <SupplierRow
       testID="supplier"
@@ -74,9 +91,9 @@ function ListedSupplier({ supplier }: { supplier: Supplier }): ReactNode {
         archived && (
           <Button
             variant="link"
-            label="Restore"
-            accessibilityLabel={`Restore ${showSupplier(supplier)}`}
-            onPress={restore}
+            label={t('Restore')}
+            accessibilityLabel={t('Restore {{supplier}}', { supplier: showSupplier(supplier) })}
+            onPress={() => restore(supplier)}
           />
         )
       }

@@ -1,4 +1,5 @@
+import { ImportSuppliers } from './ImportSuppliers';
 import { SupplierForm } from './SupplierForm';
 import { SupplierList } from './SupplierList';
 
-export const supplierScreens = { SupplierList, SupplierForm };
+export const supplierScreens = { SupplierList, SupplierForm, ImportSuppliers };
