@@ -1,3 +1,4 @@
+import { readFile, tableXlsx } from '@dairy/domain';
 import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
@@ -5,7 +6,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
-import { pickTextFile } from '@/src/platform/files';
+import { pickFile } from '@/src/platform/files';
 import { sharePdf } from '@/src/platform/print';
 import { deviceStorage } from '@/src/platform/storage';
 import { onWake } from '@/src/platform/wake';
@@ -43,8 +44,11 @@ test('a PDF is A4, and its name cannot leave the cache folder', async () => {
 
 test('a picked file is read up to the limit and refused past it', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'suppliers.csv', uri: 'cache/copy' }] });
-  expect(await pickTextFile(5000)).toEqual({ name: 'suppliers.csv', text: 'name,village' });
-  await expect(pickTextFile(4000)).rejects.toThrow('suppliers.csv is too large. The limit is 4 kB.');
+  const [sheet] = await readFile((await pickFile()).bytes);
+  expect(sheet.rows).toEqual([['name', 'village']]);
+  expect((await readFile(await tableXlsx([['नाम', 7]], 'List')))[0].rows).toEqual([['नाम', '7']]);
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'film.mp4', uri: 'cache/large' }] });
+  await expect(pickFile()).rejects.toThrow('The limit is 5 MB.');
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
-  expect(await pickTextFile(5000)).toBeNull();
+  expect(await pickFile()).toBeNull();
 });

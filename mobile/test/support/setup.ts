@@ -57,11 +57,13 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
   File: class {
-    size = 5000;
     constructor(...parts) {
       this.uri = parts.join('/');
     }
     move = async () => {};
-    text = async () => 'name,village';
+    get size() {
+      return this.uri.includes('large') ? 5_000_001 : 12;
+    }
+    arrayBuffer = async () => Uint8Array.from(Buffer.from('name,village')).buffer;
   },
 }));
