@@ -63,7 +63,7 @@ test('a bad row is named with its cause, and holds up no other', async () => {
   expect(await bring(`Code,Name,Milk,Phone\n${rows.join('\n')}`)).toEqual([
     'saved',
     'Row 2 has number 1 already, for Ram.',
-    'Row 2 has number 1 already, for Ram.',
+    expect.stringContaining('Row 2 has this farmer already.'),
     'Number 9 belongs to Ram Patil.',
     '“A-2” is not a number from 1 to 99,999.',
     'Name is needed.',

@@ -7,8 +7,7 @@ import { digitsCell, planned, planRows, type ListRow, type PlannedWrite, type Ro
 import { SheetFault } from './sheet';
 import { milkCell, numberCell, type SupplierKey } from './supplierCells';
 
-/** `row` is set on those that this list adds. */
-type Known = Pick<Supplier, 'id' | 'number' | 'name' | 'phone' | 'village' | 'milkType' | 'paidWith'> & { row?: number };
+type Known = Pick<Supplier, 'id' | 'number' | 'name' | 'phone' | 'village' | 'milkType' | 'paidWith'>;
 type Person = Pick<Known, 'name' | 'phone' | 'village'>;
 
 export interface SupplierImport<Key extends string> {
@@ -28,6 +27,8 @@ const mayShareAPhone = (a: Person, b: Person): boolean =>
 /** The business's suppliers, and those that the rows so far add. */
 class Roll {
   readonly byNumber = new Map<number, Known>();
+  /** By id, the row of the list that was about each. */
+  readonly rows = new Map<string, number>();
   private readonly byPerson = new Map<string, Known[]>();
   private readonly byFarmer = new Map<string, Known[]>();
   private highest: number;
@@ -66,11 +67,12 @@ class Roll {
   }
 }
 
-function usedAlready({ number, name, row }: Known): SheetFault {
+function usedAlready({ rows }: Roll, { id, number, name, village }: Known): SheetFault {
+  const [row, holder] = [rows.get(id), { number, name: [name, village].filter(Boolean).join(' · ') }];
   return new SheetFault(
     row
-      ? phrase('Row {{row}} has number {{number}} already, for {{name}}.', { row, number, name })
-      : phrase('Number {{number}} belongs to {{name}}.', { number, name }),
+      ? phrase('Row {{row}} has number {{number}} already, for {{name}}.', { row, ...holder })
+      : phrase('Number {{number}} belongs to {{name}}.', holder),
   );
 }
 
@@ -81,9 +83,9 @@ function recordFor(roll: Roll, person: Person, number: number | undefined, milkT
     return alike.find((other) => other.milkType === milkType) ?? alike[0];
   }
   const holder = roll.byNumber.get(number);
-  // The village may have been left off a farmer's second row, or corrected in the app.
-  const isOtherVillage = holder?.row && holder.village && person.village && personKey(holder) !== personKey(person);
-  if (holder && (nameKey(holder) !== nameKey(person) || isOtherVillage)) throw usedAlready(holder);
+  // The village may have been left off a farmer's second row.
+  const isOtherVillage = holder?.village && person.village && personKey(holder) !== personKey(person);
+  if (holder && (nameKey(holder) !== nameKey(person) || isOtherVillage)) throw usedAlready(roll, holder);
   return holder;
 }
 
@@ -117,8 +119,12 @@ export function planSuppliers<Key extends string>(
     if (types.length === 0) types.push(own?.milkType ?? defaults.milkType);
     const held = own ? roll.recordsOf(own) : [];
     const missing = types.filter((type) => !held.some(({ milkType }) => milkType === type));
-    if (own?.row && missing.length === 0)
-      throw number ? usedAlready(own) : new SheetFault(phrase('Row {{row}} has this farmer already. If they are two people, give each a number.', { row: own.row }));
+    const meant = types.flatMap((type) => [own!, ...held].find((record) => record?.milkType === type) ?? []);
+    const earlier = missing.length === 0 && meant.map(({ id }) => roll.rows.get(id));
+    if (earlier && earlier.every(Boolean)) {
+      const said = phrase('Row {{row}} has this farmer already. If they are two, give each a number of their own.', { row: earlier[0]! });
+      throw new SheetFault(said);
+    }
 
     const linked = own ?? (hasLinks && !paidWith ? undefined : linkFor(roll, person, types[0]!, paidWith));
     const added: Known[] = [];
@@ -135,10 +141,11 @@ export function planSuppliers<Key extends string>(
       });
     }
     const writes: PlannedWrite[] = added.map((record) => planned('addSupplier', record));
-    const shown = added[0] ?? own!;
+    const shown = added[0] ?? meant[0]!;
     const extra = more?.(cells, farmerIdOf(shown));
     const [namesake] = added.length > 0 && !linked ? roll.namesakes(person) : [];
-    for (const record of added) roll.add({ row, ...record });
+    for (const record of added) roll.add(record);
+    for (const { id } of [...meant, ...added]) roll.rows.set(id, row);
 
     const isOneFarmer = added.some((record) => record.paidWith);
     const notes = [
