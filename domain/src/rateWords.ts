@@ -35,3 +35,5 @@ export function chartText({ fat, snf, rates }: ChartBody): string {
   const rows = fat.map((step, row) => [step, ...rates[row]!.map((rate) => rate ?? '-')]);
   return [['Fat/SNF', ...snf], ...rows].map((cells) => cells.join('\t')).join('\n');
 }
+
+export * from './sheets';

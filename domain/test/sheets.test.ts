@@ -47,7 +47,15 @@ test('empty sheets are not offered', async () => {
 
 describe('refuses', () => {
   const bomb = () =>
-    Buffer.from(zipSync({ 'xl/sharedStrings.xml': new Uint8Array(21_000_000), ...unzipSync(workbook({ A: ROWS }), { filter: ({ name }) => name !== 'xl/sharedStrings.xml' }) }, { level: 1 }));
+    Buffer.from(
+      zipSync(
+        {
+          'xl/sharedStrings.xml': new Uint8Array(21_000_000),
+          ...unzipSync(workbook({ A: ROWS }), { filter: ({ name }) => name !== 'xl/sharedStrings.xml' }),
+        },
+        { level: 1 },
+      ),
+    );
   const lyingBomb = () => {
     const bytes = bomb();
     bytes.writeUInt32LE(100, 22);
@@ -82,7 +90,9 @@ test('a written table keeps text as text, and figures as figures', async () => {
 });
 
 test('any text comes back from CSV as it went', () => {
-  const cell = fc.string({ unit: fc.constantFrom(...'aक0=+,;|\t\n" '), minLength: 1 }).map((text) => text.trim() || 'x');
+  const cell = fc
+    .string({ unit: fc.constantFrom(...'aक0=+,;|\t\n" '), minLength: 1 })
+    .map((text) => text.trim() || 'x');
   fc.assert(
     fc.property(fc.array(fc.tuple(cell, cell), { minLength: 1 }), (rows) => {
       expect(readText(tableCsv(rows)).rows.slice(0, -1)).toEqual(rows);

@@ -1,7 +1,17 @@
 import fc from 'fast-check';
 import { v4 as uuid } from 'uuid';
 import { beforeEach, expect, test } from 'vitest';
-import { listRows, matchColumns, planSuppliers, readFile, readText, SUPPLIER_COLUMNS, supplierTable, tableCsv, tableXlsx } from '../src';
+import {
+  listRows,
+  matchColumns,
+  planSuppliers,
+  readFile,
+  readText,
+  SUPPLIER_COLUMNS,
+  supplierTable,
+  tableCsv,
+  tableXlsx,
+} from '../src';
 import { Dairy } from './dairy';
 
 let dairy: Dairy;
@@ -14,7 +24,8 @@ async function bring(list, into = dairy) {
   const sheet = typeof list === 'string' ? readText(list) : list;
   const rows = listRows(sheet, SUPPLIER_COLUMNS, matchColumns(sheet, SUPPLIER_COLUMNS));
   const fates = planSuppliers(rows, { suppliers: into.all('suppliers'), milkType: 'cow', newId: uuid });
-  for (const { mutation, body } of fates.flatMap(({ writes }) => writes)) await into.write(mutation, body, { stage: 'first' });
+  for (const { mutation, body } of fates.flatMap(({ writes }) => writes))
+    await into.write(mutation, body, { stage: 'first' });
   return fates.map(({ fate, note }) => (fate === 'bad' ? note : fate));
 }
 
@@ -23,7 +34,9 @@ const held = (of = dairy) =>
     .all('suppliers')
     .sort((a, b) => a.number - b.number)
     .map(({ number, name, phone, village, milkType, paidWith }) =>
-      [number, name, phone, village, milkType, paidWith && `with ${of.row('suppliers', paidWith).number}`].filter(Boolean).join(' '),
+      [number, name, phone, village, milkType, paidWith && `with ${of.row('suppliers', paidWith).number}`]
+        .filter(Boolean)
+        .join(' '),
     );
 
 test.each([
@@ -44,7 +57,9 @@ test('a serial number is not the farmer’s, and those without one take the next
 });
 
 test('one farmer’s cow and buffalo are linked, and namesakes are not', async () => {
-  await bring('Code,Name,Village,Milk,Phone\n1,Ram,Wadgaon,C\n1,ram,,B\n2,Sita,,Both\n3,Anil,,C\n4,Anil,,B\n5,Om,,C,91\n6,Om,,B,91');
+  await bring(
+    'Code,Name,Village,Milk,Phone\n1,Ram,Wadgaon,C\n1,ram,,B\n2,Sita,,Both\n3,Anil,,C\n4,Anil,,B\n5,Om,,C,91\n6,Om,,B,91',
+  );
   expect(held()).toEqual([
     '1 Ram Wadgaon cow',
     '2 Sita cow',
@@ -59,7 +74,18 @@ test('one farmer’s cow and buffalo are linked, and namesakes are not', async (
 
 test('a bad row is named with its cause, and holds up no other', async () => {
   await dairy.supplier({ number: 9 });
-  const rows = ['1,Ram,C', '1,Sita,B', '1,Ram,C', '9,Gita,C', 'A-2,Om,C', '3,,C', '4,Om,Goat', '5,Om,C,9.12346E+09', '6,????,C', '4,Mira,M'];
+  const rows = [
+    '1,Ram,C',
+    '1,Sita,B',
+    '1,Ram,C',
+    '9,Gita,C',
+    'A-2,Om,C',
+    '3,,C',
+    '4,Om,Goat',
+    '5,Om,C,9.12346E+09',
+    '6,????,C',
+    '4,Mira,M',
+  ];
   expect(await bring(`Code,Name,Milk,Phone\n${rows.join('\n')}`)).toEqual([
     'saved',
     'Row 2 has number 1 already, for Ram.',
@@ -88,14 +114,21 @@ test('the exported list imports again, here and in a new business', async () => 
 
 test('whatever the list, each farmer keeps its number and a second import adds nobody', async () => {
   const pick = (...cells) => fc.constantFrom(...cells);
-  const row = fc.tuple(pick('', '1', '2', '03', '99999'), pick('Ram', 'Sita'), pick('', 'X', 'Y'), pick('', 'C', 'B', 'both'), pick('', '91', '92'));
+  const row = fc.tuple(
+    pick('', '1', '2', '03', '99999'),
+    pick('Ram', 'Sita'),
+    pick('', 'X', 'Y'),
+    pick('', 'C', 'B', 'both'),
+    pick('', '91', '92'),
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(row, { maxLength: 6 }), async (rows) => {
       const [list, fresh] = [['Code,Name,Village,Milk,Phone', ...rows].join('\n'), new Dairy()];
       const fates = await bring(list, fresh);
       const before = held(fresh);
       for (const [index, [number, name]] of rows.entries())
-        if (number && fates[index] === 'saved') expect(before).toContainEqual(expect.stringMatching(`^${+number} ${name}`));
+        if (number && fates[index] === 'saved')
+          expect(before).toContainEqual(expect.stringMatching(`^${+number} ${name}`));
       await bring(list, fresh);
       expect(held(fresh)).toEqual(before);
     }),

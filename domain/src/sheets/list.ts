@@ -36,7 +36,8 @@ export interface RowPlan {
 
 export type RowFate = RowPlan & { row: number; fate: 'saved' | 'known' | 'remark' | 'bad' };
 
-const TOTAL = /^(?:(?:grand|sub) ?)?(?:totals?|count|कुल(?: योग)?|योग|एकूण)(?: (?:farmers|members|suppliers|customers|किसान|सदस्य|ग्राहक))?[\s:=\-\d]*$/i;
+const TOTAL =
+  /^(?:(?:grand|sub) ?)?(?:totals?|count|कुल(?: योग)?|योग|एकूण)(?: (?:farmers|members|suppliers|customers|किसान|सदस्य|ग्राहक))?[\s:=\-\d]*$/i;
 const NOTE = /^(?:[*#]|(?:notes?|source|generated|printed|prepared|exported|page|end of)\b|नोट)/i;
 
 /** The rows under the headings, less empty ones and the headings again at the top of a page. */
@@ -66,7 +67,9 @@ export function planned<M extends Mutation>(mutation: M, body: BodyOf<M>, target
 export function digitsCell(cell: string): string {
   if (/^\d(?:[.,]\d+)?e\+?\d+$/i.test(cell))
     throw new SheetFault(
-      phrase('The spreadsheet has rounded “{{cell}}”. Format its column as text and type it again.', { cell: excerpt(cell) }),
+      phrase('The spreadsheet has rounded “{{cell}}”. Format its column as text and type it again.', {
+        cell: excerpt(cell),
+      }),
     );
   return /^(?:[-–—]+|n\/?a|nil|null|none)$/i.test(cell) ? '' : readDigits(cell).replace(/^(\d+)[.,]0+$/, '$1');
 }

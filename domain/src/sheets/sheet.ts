@@ -14,13 +14,16 @@ export const MEGABYTE = 1_000_000;
 /** What is wrong with a file or with one of its rows. The message is in the language in use. */
 export class SheetFault extends Error {
   constructor(said: string | Phrase, at?: { row: number; column: number }) {
-    super(at ? t('Row {{row}}, column {{column}}: {{fault}}', { row: at.row, column: at.column, fault: t(said) }) : t(said));
+    super(
+      at ? t('Row {{row}}, column {{column}}: {{fault}}', { row: at.row, column: at.column, fault: t(said) }) : t(said),
+    );
   }
 }
 
 export function refuseLargeFile(bytes: number): void {
   const limit = SHEET_LIMITS.megabytes;
-  if (bytes > limit * MEGABYTE) throw new SheetFault(phrase('This is too large. The limit is {{limit}} MB.', { limit }));
+  if (bytes > limit * MEGABYTE)
+    throw new SheetFault(phrase('This is too large. The limit is {{limit}} MB.', { limit }));
 }
 
 /** `row` and `column` are those of a cell that is not blank, and count from 0. */

@@ -8,7 +8,8 @@ import { headings, nameColumn, NUMBER_WORD, PHONE_COLUMN, type ListColumns } fro
 import { excerpt, SheetFault } from './sheet';
 import type { TableRows } from './write';
 
-const FARMER = 'farmer|member|supplier|producer|pourer|party|किसान|कृषक|सदस्य|सभासद|(?:दूध|दुग्ध)?उत्पादक|पशुपालक|सप्लायर|आपूर्तिकर्ता';
+const FARMER =
+  'farmer|member|supplier|producer|pourer|party|किसान|कृषक|सदस्य|सभासद|(?:दूध|दुग्ध)?उत्पादक|पशुपालक|सप्लायर|आपूर्तिकर्ता';
 
 export type SupplierKey = 'number' | 'name' | 'phone' | 'village' | 'milkType' | 'paidWith';
 
@@ -27,7 +28,10 @@ export const SUPPLIER_COLUMNS: ListColumns<SupplierKey> = {
   phone: PHONE_COLUMN,
   village: {
     label: msg('Village'),
-    headings: headings('(?:village|vill|gaon|gram|गांव|गाव|ग्राम)(?:name|कानाम)?|nameofvillage', 'town|place|address|पता'),
+    headings: headings(
+      '(?:village|vill|gaon|gram|गांव|गाव|ग्राम)(?:name|कानाम)?|nameofvillage',
+      'town|place|address|पता',
+    ),
   },
   milkType: {
     label: msg('Milk type'),

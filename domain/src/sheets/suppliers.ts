@@ -122,7 +122,9 @@ export function planSuppliers<Key extends string>(
     const meant = types.flatMap((type) => [own!, ...held].find((record) => record?.milkType === type) ?? []);
     const earlier = missing.length === 0 && meant.map(({ id }) => roll.rows.get(id));
     if (earlier && earlier.every(Boolean)) {
-      const said = phrase('Row {{row}} has this farmer already. If they are two, give each a number of their own.', { row: earlier[0]! });
+      const said = phrase('Row {{row}} has this farmer already. If they are two, give each a number of their own.', {
+        row: earlier[0]!,
+      });
       throw new SheetFault(said);
     }
 
@@ -149,7 +151,8 @@ export function planSuppliers<Key extends string>(
 
     const isOneFarmer = added.some((record) => record.paidWith);
     const notes = [
-      isOneFarmer && t('One farmer, paid once: {{records}}', { records: roll.recordsOf(shown).map(showRecord).join(', ') }),
+      isOneFarmer &&
+        t('One farmer, paid once: {{records}}', { records: roll.recordsOf(shown).map(showRecord).join(', ') }),
       namesake && t('Number {{number}} has the same name and village.', { number: namesake.number }),
       extra?.note,
     ];

@@ -7,7 +7,8 @@ type Library = typeof import('@e965/xlsx');
 
 /** A piece unpacks to a thousand times its size at most. */
 const PIECE = 8192;
-const NEEDED_PARTS = /^(?:\[Content_Types\]\.xml|_rels\/\.rels|xl\/(?!media|drawings|printerSettings).*\.(?:xml|rels))$/i;
+const NEEDED_PARTS =
+  /^(?:\[Content_Types\]\.xml|_rels\/\.rels|xl\/(?!media|drawings|printerSettings).*\.(?:xml|rels))$/i;
 
 /** The workbook with nothing left to unpack. Bytes are counted as they come, since a zip can lie about its sizes. */
 export function unpacked(zip: Uint8Array): Uint8Array {

@@ -14,7 +14,8 @@ export function figure(whole: number, places: Places = 2): TableCell {
   return { fixed: toFixed(whole, places), places };
 }
 
-const shown = (cell: TableCell | undefined): string => (typeof cell === 'object' ? cell?.fixed : cell?.toString()) ?? '';
+const shown = (cell: TableCell | undefined): string =>
+  (typeof cell === 'object' ? cell?.fixed : cell?.toString()) ?? '';
 const widthOf = (rows: TableRows): number => rows.reduce((most, row) => Math.max(most, row.length), 0);
 
 /** Without it, Excel reads UTF-8 as the system's code page. */

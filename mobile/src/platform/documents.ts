@@ -12,7 +12,8 @@ export interface TextDocument {
 
 export type FileDocument = TextDocument | (Omit<TextDocument, 'text'> & { bytes: Uint8Array<ArrayBuffer> });
 
-export const contentOf = (file: FileDocument): string | Uint8Array<ArrayBuffer> => ('text' in file ? file.text : file.bytes);
+export const contentOf = (file: FileDocument): string | Uint8Array<ArrayBuffer> =>
+  'text' in file ? file.text : file.bytes;
 
 /** Names may hold a supplier's name, which must not become a path or outgrow a file system's 255 bytes. */
 export function safeFileName(name: string): string {

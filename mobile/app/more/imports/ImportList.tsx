@@ -41,7 +41,13 @@ interface ImportListProps<Key extends string> {
 }
 
 /** A screen that takes a list, shows what becomes of each row, and saves it in one step. */
-export function ImportList<Key extends string>({ title, help, columns, plan, fields }: ImportListProps<Key>): ReactNode {
+export function ImportList<Key extends string>({
+  title,
+  help,
+  columns,
+  plan,
+  fields,
+}: ImportListProps<Key>): ReactNode {
   const { local } = useWork();
   const hasSynced = useHasSynced();
   const input = useSheetInput();

@@ -23,7 +23,9 @@ export function ImportSuppliers(): ReactNode {
   return (
     <ImportList
       title={t('Import suppliers')}
-      help={t('Copy it from a spreadsheet, or pick an .xlsx, .xls or CSV file. It needs names, and may have numbers, phones, villages and milk types.')}
+      help={t(
+        'Copy it from a spreadsheet, or pick an .xlsx, .xls or CSV file. It needs names, and may have numbers, phones, villages and milk types.',
+      )}
       columns={SUPPLIER_COLUMNS}
       plan={plan}
       fields={(rows) =>

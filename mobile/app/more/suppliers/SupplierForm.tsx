@@ -57,14 +57,19 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
   async function isMeant(): Promise<boolean> {
     const key = personKey(form.values);
     const isNew = !params.fixId && !start.paidWith && (!saved || personKey(saved) !== key);
-    const namesake = isNew && suppliers.find((other) => personKey(other) === key && farmerIdOf(other) !== (saved && farmerIdOf(saved)));
+    const namesake =
+      isNew &&
+      suppliers.find((other) => personKey(other) === key && farmerIdOf(other) !== (saved && farmerIdOf(saved)));
     if (!namesake) return true;
     const named = { supplier: showSupplier(namesake) };
     return confirm({
       title: t('Is this another farmer?'),
       message: namesake.archived
         ? t('{{supplier}} is archived. If it is the same farmer, restore them from the list of suppliers.', named)
-        : t('{{supplier}} is here already. If it is the same farmer, add their other kind of milk on their page.', named),
+        : t(
+            '{{supplier}} is here already. If it is the same farmer, add their other kind of milk on their page.',
+            named,
+          ),
       confirmLabel: t('Yes, another farmer'),
       cancelLabel: t('Go back'),
     });
@@ -99,7 +104,8 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
       '{{supplier}} leaves the counter. A supplier who has any history is archived: they stay in reports and can be restored.',
       named,
     );
-    if (!(await confirm({ title: t('Delete this supplier?'), message, confirmLabel: t('Delete'), danger: true }))) return;
+    if (!(await confirm({ title: t('Delete this supplier?'), message, confirmLabel: t('Delete'), danger: true })))
+      return;
     const result = await write('deleteSupplier', { ifRev: supplier.rev }, { targetId });
     if (!result) return;
     toast(result.deleted ? t('{{supplier}} is deleted', named) : t('{{supplier}} is archived', named));

@@ -39,7 +39,9 @@ export function SupplierList(): ReactNode {
       subtitle={t('{{count}} suppliers', { count, one: '{{count}} supplier' })}
       actions={<SettingsButton />}
       above={
-        suppliers.length > 0 && <SearchField value={query} onChange={setQuery} placeholder={t('Number, name or village')} />
+        suppliers.length > 0 && (
+          <SearchField value={query} onChange={setQuery} placeholder={t('Number, name or village')} />
+        )
       }
       scroll={false}
       fab={{ label: t('Add supplier'), onPress: () => navigation.navigate('SupplierForm') }}
@@ -48,7 +50,9 @@ export function SupplierList(): ReactNode {
         data={lines}
         keyOf={(line) => (typeof line === 'string' ? line : line.id)}
         typeOf={(line) => typeof line}
-        renderRow={(line) => (typeof line === 'string' ? <Heading title={t(line)} /> : <ListedSupplier supplier={line} />)}
+        renderRow={(line) =>
+          typeof line === 'string' ? <Heading title={t(line)} /> : <ListedSupplier supplier={line} />
+        }
         onRefresh={syncNow}
         header={
           suppliers.length > 0 &&
@@ -61,7 +65,11 @@ export function SupplierList(): ReactNode {
         }
         empty={
           suppliers.length > 0 ? (
-            <Blank icon="magnify" title={t('Nobody matches')} message={t('Check the spelling, or try fewer letters.')} />
+            <Blank
+              icon="magnify"
+              title={t('Nobody matches')}
+              message={t('Check the spelling, or try fewer letters.')}
+            />
           ) : (
             <NoneYet
               icon="cow"
