@@ -112,7 +112,11 @@ test('the owner’s code lets a driver set a new password', async ({ phone, newP
   await owner.call('POST', '/auth/signin', { login, password: 'ghee-at-noon' });
 });
 
-test('Team says that it needs the network, and the last owner cannot leave', async ({ phone, owner }) => {
+test('Team says that it needs the network, and a business with records keeps its last owner', async ({
+  phone,
+  owner,
+}) => {
+  await owner.supplier('Ram');
   await phone.signIn(owner);
   await phone.setOffline(true);
   await phone.more('Team');
@@ -121,6 +125,75 @@ test('Team says that it needs the network, and the last owner cannot leave', asy
   await phone.press('Try again');
   await phone.press(/^Asha/);
   await phone.press('Leave this business');
-  await answer(phone, 'Leave');
-  await expect(phone.text('The last owner cannot be removed.')).toBeVisible();
+  await answer(phone, 'Give it up');
+  await expect(phone.text('This business has records, so it needs an owner.')).toBeVisible();
+});
+
+test('an invite’s link and one password lead to the counter, and the owner changes the role and cancels another', async ({
+  phone,
+  newPhone,
+  owner,
+}) => {
+  await village(owner);
+  await owner.call('POST', '/invites', { login: freshLogin(), name: 'Suresh', role: 'delivery' });
+  const shared = await watchShares(phone);
+  await phone.signIn(owner);
+  await phone.more('Team');
+  await phone.press('Invite a member');
+  await phone.fill({ Name: 'Meena', 'Phone or e-mail': freshLogin() });
+  await phone.press('Get a code');
+  await expect(phone.page.getByRole('img', { name: 'QR code of the invite' })).toBeVisible();
+  await phone.press('Share');
+  await expect.poll(() => shared).toHaveLength(1);
+  const [link, code] = /http\S+code=(\w+)/.exec(shared[0]!)!;
+
+  const hers = await newPhone();
+  const logged: string[] = [];
+  hers.page.on('request', (request) => logged.push(request.url(), request.headers().referer ?? ''));
+  await hers.page.goto(link);
+  await hers.fill({ Password: PASSWORD });
+  await hers.press('Join');
+  await expect(hers.button('Add collection')).toBeVisible();
+  expect([...logged, hers.page.url()].join()).not.toContain(code);
+  // She keeps using the link to open the app.
+  await hers.page.goto(link);
+  await hers.page.waitForURL('**/app/');
+  await expect(hers.button('Add collection')).toBeVisible();
+
+  await phone.press('Done');
+  await phone.press('Cancel the invite to Suresh');
+  await answer(phone, 'Cancel invite');
+  await expect(phone.text('Suresh')).toHaveCount(0);
+  await phone.press(/^Meena/);
+  await phone.choose('Delivery');
+  await phone.press('Change role');
+  await expect(phone.button(/^Meena/)).toContainText('Delivery');
+  await hers.reconnect();
+  await expect(hers.text('My route')).toBeVisible();
+});
+
+test('somebody who made a business by mistake renames it, then gives it up for the one that invited them', async ({
+  phone,
+  owner,
+  server,
+}) => {
+  const meena = await Account.owner(server.address, 'Mistake');
+  const { code } = await owner.call('POST', '/invites', { login: meena.login, name: 'Meena', role: 'operator' });
+  await phone.signIn(meena);
+  await openSettings(phone);
+  await phone.press(/^Business/);
+  await phone.fill({ 'Business name': 'Still wrong' });
+  await phone.press('Save');
+  await phone.press(/^Join another dairy/);
+  await expect(phone.text('Give up Still wrong?')).toBeVisible();
+  await answer(phone, 'Give it up');
+  await phone.press(/^Join with a code/);
+  await phone.fill({ Code: code });
+  await phone.press('Join');
+  await phone.press('Settings');
+  await phone.press(/^Meena/);
+  await phone.fill({ 'Your name': 'मीना' });
+  await phone.press('Save');
+  await expect(phone.button(/^मीना/)).toContainText('Operator');
+  await expect(phone.text('Gokul Dairy')).toBeVisible();
 });

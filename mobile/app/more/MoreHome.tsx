@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { MenuGroup, Page } from '@/components';
 import { useWork } from '@/src/hooks/useSession';
 
+// Not translated: the names of screens.
 const GROUPS = [
   {
     title: msg('People'),

@@ -38,7 +38,7 @@ export function keepInstalled(isAtRest: () => boolean): () => void {
     own ??= workers.controller;
     if (!mayRestart()) return;
     if (workers.controller !== own) location.reload();
-    else registration?.waiting?.postMessage('take over');
+    else registration?.waiting?.postMessage('takeOver');
   };
   workers.addEventListener('controllerchange', restartIfDue);
   const timer = setInterval(restartIfDue, RESTART_CHECK_MS);

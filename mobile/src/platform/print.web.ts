@@ -18,6 +18,7 @@ export async function printHtml({ html, fileName }: HtmlDocument): Promise<void>
 
   const page = frame.contentWindow!;
   const paper = page.document.createElement('style');
+  // Not translated: CSS.
   paper.textContent = '@page { size: A4 }';
   page.document.head.prepend(paper);
   // "Save as PDF" names its file after a title: the frame's in some browsers, the tab's in others.
