@@ -1,4 +1,4 @@
-import type { Role, Table } from './tables';
+import type { Role, Row, Table } from './tables';
 
 export const OWNER: readonly Role[] = ['owner'];
 export const COUNTER_STAFF: readonly Role[] = ['owner', 'operator'];
@@ -31,9 +31,15 @@ export function isCached(table: Table): boolean {
   return !SERVER_ONLY.includes(table);
 }
 
-/** An operator's phone also gets the team's names, to say who made a conflicting entry. */
+/** An operator's phone also gets the team's names, to say who made a conflicting entry, and the disputes over entries. */
+const ALSO_PULLED: readonly Table[] = ['members', 'disputes'];
+
 export function isPulled(role: Role, table: Table): boolean {
-  return isCached(table) && (mayRead(role, table) || (role === 'operator' && table === 'members'));
+  return isCached(table) && (mayRead(role, table) || (role === 'operator' && ALSO_PULLED.includes(table)));
+}
+
+export function isShownTo(role: Role, table: Table, row: Row): boolean {
+  return role !== 'operator' || table !== 'disputes' || (row as Row<'disputes'>).kind === 'entry';
 }
 
 export function hiddenColumns(role: Role, table: Table): readonly string[] {

@@ -5,6 +5,7 @@ export type { Column, Columns } from './columns';
 export * from './counter';
 export * from './customerStatement';
 export * from './dates';
+export * from './disputes';
 export { reportCsv } from './documents/csv';
 export { reportFileName, statementFileName } from './documents/heading';
 export * from './documents/printed';

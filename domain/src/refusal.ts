@@ -69,6 +69,7 @@ const NOUNS: Record<Table, string> = {
   movements: msg('stock movement'),
   income: msg('income entry'),
   alerts: msg('alert'),
+  disputes: msg('dispute'),
 };
 
 export function notFound(table: Table, field?: string): Refusal {

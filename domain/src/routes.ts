@@ -12,6 +12,7 @@ import { addDispatch, deleteDispatch, editDispatch } from './writes/dispatches';
 import { addIncome, deleteIncome, editIncome, takeBackPayment, takePayment } from './writes/income';
 import { setMeasuring } from './writes/measuring';
 import { addPerLitre, payBill, undoItemGroup } from './writes/itemGroups';
+import { disputeDelivery, disputeEntry, ruleOnDispute } from './writes/disputes';
 import { addOrder, editOrder } from './writes/orders';
 import { closeStop, correctStop } from './writes/outcomes';
 import { addPrice, addProduct, deleteProduct, editProduct } from './writes/products';
@@ -85,6 +86,9 @@ export const writeRoutes = {
   deleteIncome: route('DELETE', '/income/:id', deleteIncome),
   changeRole: route('POST', '/members/:id/role', changeRole),
   removeMember: route('POST', '/members/:id/remove', removeMember),
+  disputeEntry: route('POST', '/disputes', disputeEntry),
+  disputeDelivery: route('POST', '/assignments/:id/dispute', disputeDelivery),
+  ruleOnDispute: route('POST', '/disputes/:id/ruling', ruleOnDispute),
 };
 
 export type Mutation = keyof typeof writeRoutes;
@@ -120,4 +124,5 @@ export const listPaths: Record<Table, string> = {
   movements: '/stock/movements',
   income: '/income',
   alerts: '/alerts',
+  disputes: '/disputes',
 };

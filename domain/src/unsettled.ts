@@ -6,6 +6,7 @@ const AWAITING: readonly Order['status'][] = ['open', 'assigned', 'failed'];
 export const UNSETTLED: Partial<Record<Table, { field: string; values: readonly string[] }>> = {
   orders: { field: 'status', values: AWAITING },
   assignments: { field: 'outcome', values: ['pending'] },
+  disputes: { field: 'ruling', values: ['open'] },
 };
 
 export function isUnsettled(table: Table, row: Row): boolean {

@@ -130,7 +130,7 @@ export function storedEntry(values: Partial<Collection> = {}): Collection {
   const reading = { litres: 1000, fatPct: 45, snfPct: 85, clr: null, rate: 4200, amount: 42_000, rateOverride: null };
   const slot = { supplierId: 's1', date: TODAY, shift: 'morning', milkType: 'cow' } as const;
   const record = { deleted: false, rev: 1, enteredBy: 'm', changedBy: null, createdAt: 0, syncedLate: false };
-  return { id: uuid(), rateCardId: null, ...slot, ...reading, ...record, ...values };
+  return { id: uuid(), rateCardId: null, receivedOn: null, ...slot, ...reading, ...record, ...values };
 }
 
 export function storedSupplier(number: number, name: string, values: Partial<Supplier> = {}): Supplier {

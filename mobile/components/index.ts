@@ -8,6 +8,7 @@ export * from './Choice';
 export * from './Contact';
 export * from './DateField';
 export * from './DayBars';
+export * from './Disputed';
 export * from './Figure';
 export * from './FormPage';
 export * from './Gone';

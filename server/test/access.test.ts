@@ -119,6 +119,13 @@ const WRITES = {
     body: () => created({ date: TODAY, amount: '5', payMethod: 'cash' }),
   },
   'POST /income/{id}/take-back': { roles: OWNER, of: 'payment', body: () => ({}) },
+  'POST /disputes': {
+    roles: COUNTER,
+    links: true,
+    body: (ids) => entryFor(ids.suppliers, { entryId: ids.collections }),
+  },
+  'POST /assignments/{id}/dispute': { roles: ROUTE, of: 'assignments', body: () => created({ outcome: 'delivered' }) },
+  'POST /disputes/{id}/ruling': { roles: OWNER, of: 'disputes', body: () => ({ ruling: 'apply' }) },
   'POST /income': { roles: OWNER, body: () => created({ date: TODAY, amount: '5' }) },
   'PATCH /income/{id}': { roles: OWNER, of: 'income', body: () => ({ amount: '6' }) },
   'DELETE /income/{id}': { roles: OWNER, of: 'income' },

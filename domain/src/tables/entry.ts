@@ -29,6 +29,8 @@ export const entryTables = {
     changedBy: orNull(text),
     createdAt: instant,
     syncedLate: flag,
+    /** The day on which it reached the server, if that was after its own. */
+    receivedOn: { ...orNull(text), api: orNull(text).api.default(null) },
   },
   collectionChanges: {
     ...base,

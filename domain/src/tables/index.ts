@@ -1,5 +1,6 @@
 import type { ValuesOf } from '../columns';
 import type { MILK_TYPES, SHIFTS } from './common';
+import { disputeTables } from './dispute';
 import { entryTables } from './entry';
 import { payingTables } from './paying';
 import { salesTables } from './sales';
@@ -7,6 +8,7 @@ import { supplierTables } from './supplier';
 import { teamTables, type ROLES } from './team';
 
 export { MILK_TYPES, SHIFTS } from './common';
+export * from './dispute';
 export * from './entry';
 export * from './paying';
 export * from './sales';
@@ -20,6 +22,7 @@ export const tables = {
   ...entryTables,
   ...payingTables,
   ...salesTables,
+  ...disputeTables,
 };
 
 export type Table = keyof typeof tables;

@@ -49,6 +49,7 @@ export const addCollection = defineRule({
       changedBy: null,
       createdAt: context.madeAt,
       syncedLate: dayOf(context.now) > context.today,
+      receivedOn: dayOf(context.now) > date ? dayOf(context.now) : null,
       rev: 1,
       ...entry,
       ...(await price(context, entry, input.rateCardId)),

@@ -19,10 +19,11 @@ export function checkDate(context: Context, date: Day): void {
 export async function entryToChange(context: Context, rev: number | undefined): Promise<Collection> {
   const entry = await targetAt(context, 'collections', rev);
   checkDate(context, entry.date);
-  // Nothing proves when a change was made, so an operator's has until the end of the next day to arrive.
+  // Nothing proves when a change was made, so an operator's has until the end of the day after its entry arrived.
   // Only the server can judge that: a phone may be replaying a change that did arrive in time.
-  if (context.role !== 'owner' && context.stage === 'server' && dayOf(context.now) > addDays(entry.date, 1)) {
-    throw new Refusal(403, 'too_late', msg('This change reached the server too late. Ask the owner to make it.'));
+  const arrived = entry.receivedOn && entry.receivedOn > entry.date ? entry.receivedOn : entry.date;
+  if (context.role !== 'owner' && context.stage === 'server' && dayOf(context.now) > addDays(arrived, 1)) {
+    throw new Refusal(403, 'too_late', msg('This change reached the server too late. Only the owner can make it now.'));
   }
   return entry;
 }

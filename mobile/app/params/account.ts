@@ -14,4 +14,5 @@ export type AccountParams = {
   EditBusiness: undefined;
   Sync: undefined;
   LeftBehind: undefined;
+  Disputes: undefined;
 };

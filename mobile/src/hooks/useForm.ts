@@ -11,11 +11,13 @@ import {
   type Rule,
 } from '@dairy/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
 import { useContext, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { confirm } from '@/src/dialogs';
 import type { SaveOptions } from '@/src/offline/localStore';
 import { CallFailure } from '@/src/services/transport';
+import { useDateCorrection } from './useDateCheck';
 import { WorkContext } from './useSession';
 import { useUnsavedForm } from './useUnfinished';
 
@@ -57,6 +59,14 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
   }));
   // Enter and the button can both submit, in the same instant.
   const submitting = useRef(false);
+
+  // A form that opened while the clock was in doubt took another day for today.
+  useDateCorrection((from, to) =>
+    setState((state) => ({
+      ...state,
+      values: mapValues(state.values, (value) => (value === from ? to : value)) as Values,
+    })),
+  );
 
   const fieldOf = (path: string): string => path.split('.')[0]!;
   const setErrors = (next: Problems): void => setState((state) => ({ ...state, errors: next }));

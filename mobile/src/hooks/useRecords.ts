@@ -61,7 +61,7 @@ export function useCachedRange<T extends DatedTable>(table: T, range: DayRange, 
 }
 
 /** Open, assigned, failed and unpaid orders, or pending stops, of any age. */
-export function useUnsettled<T extends 'orders' | 'assignments'>(table: T): Row<T>[] {
+export function useUnsettled<T extends 'orders' | 'assignments' | 'disputes'>(table: T): Row<T>[] {
   const parts = useLocal(useShallow(({ records }) => records.unsettledParts(table)));
   return useMemo(() => liveRows<T>(parts), [parts]);
 }

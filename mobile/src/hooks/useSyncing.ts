@@ -1,5 +1,6 @@
 import debounce from 'lodash/debounce';
 import { useCallback, useEffect, useRef } from 'react';
+import { resolveRefusals } from '@/src/offline/conflicts';
 import type { LocalStore } from '@/src/offline/localStore';
 import { CACHE, QUEUE } from '@/src/offline/store/keys';
 import { scheduleSync, type SyncSchedule } from '@/src/offline/sync/schedule';
@@ -14,8 +15,13 @@ export function useSyncing(local: LocalStore, syncer: Syncer): () => Promise<boo
 
   useEffect(() => {
     let mounted = true;
+    async function sync(): Promise<boolean> {
+      const wentThrough = await syncer.sync();
+      if (wentThrough) await resolveRefusals(local);
+      return wentThrough;
+    }
     whenSoleSyncer(() => {
-      if (mounted) schedule.current = scheduleSync(local, syncer, { onWake, isForeground });
+      if (mounted) schedule.current = scheduleSync(local, { sync }, { onWake, isForeground });
     });
     const reload = debounce(() => local.load().catch(() => undefined), 50);
     const stopFollowing = onOtherTabWrite((key) => {

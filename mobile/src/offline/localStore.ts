@@ -1,4 +1,5 @@
 import {
+  msg,
   toApi,
   writeRoutes,
   type ApiRow,
@@ -35,6 +36,8 @@ export interface SaveOptions {
   replaces?: string;
   /** The user has both sides of the target's conflict in front of them. */
   settling?: boolean;
+  /** When the user made the write that this one restates. */
+  madeAt?: Instant;
 }
 
 type NotSaved = { ok: false } & Refused;
@@ -60,6 +63,11 @@ const NOT_STORED = notSaved(
   'not_stored',
   'Not saved: the phone’s storage is full or failing. Free some space, then save again.',
 );
+const CHECK_DATE = notSaved(
+  409,
+  'check_date',
+  msg('Not saved: the phone’s clock has jumped. Check the date, then save again.'),
+);
 const LOST_BASIS: Refused = {
   status: 424,
   error: { code: 'lost_basis', message: 'This builds on a change that was discarded.' },
@@ -80,6 +88,7 @@ export class LocalStore {
     readonly actor: Actor,
     readonly now: () => Instant,
     private readonly sync = async (): Promise<boolean> => false,
+    private readonly isDateInDoubt = (): boolean => false,
   ) {
     this.held = new QueueAndCache(store, scope, actor, now);
     this.state = this.held.state;
@@ -134,18 +143,20 @@ export class LocalStore {
     view: Replay,
     draft: Omit<NewWrite, 'format' | 'after'>,
   ): Promise<NotSaved | (Extract<Outcome, { ok: true }> & { write: NewWrite })> {
+    if (this.isDateInDoubt()) return CHECK_DATE;
     const { outcome, after } = await view.apply(draft, { ...this.actor, now: this.now(), stage: 'first' });
     if (!outcome.ok) return outcome;
     const rule: Rule = writeRoutes[draft.mutation].rule;
     const payload = { ...draft.payload, ...(rule.pin?.(outcome.result, draft.payload) as object) };
-    const outline = outlineOf(draft.mutation, payload, outcome.result, view.records);
+    const before = outcome.changes.find(({ row }) => row.id === draft.targetId)?.before;
+    const outline = outlineOf(draft.mutation, payload, outcome.result, view.records, before);
     return { write: { format: 1, ...draft, payload, after, outline }, ...outcome };
   }
 
   private async saveNow<M extends Mutation>(
     mutation: M,
     body: BodyOf<M>,
-    { replaces, targetId, basis, settling }: SaveOptions,
+    { replaces, targetId, basis, settling, madeAt }: SaveOptions,
   ): Promise<Saved<M>> {
     const { held } = this;
     const { records, overlays, writes } = this.state.getState();
@@ -158,7 +169,7 @@ export class LocalStore {
       write.refusal?.error.code === 'changed' &&
       Number(write.payload.ifRev) < Number(asked.ifRev);
     if (!old && !settling && writes.some(lostTheRace)) return IN_CONFLICT;
-    const now = this.now();
+    const now = madeAt ?? this.now();
     // A fixed entry still counts as made when it first was, so an operator can fix yesterday's.
     const createdAt =
       mutation === 'addCollection' && old && old.payload.date === asked.date ? Math.min(old.createdAt, now) : now;

@@ -5,6 +5,7 @@ import {
   hiddenColumns,
   isDated,
   isPulled,
+  isShownTo,
   LAST_DAY,
   packRows,
   pullQuery,
@@ -47,7 +48,8 @@ function pack(role: Role, ...parts: Rows[]): PullReply['tables'] {
   const packed: PullReply['tables'] = {};
   for (const table of TABLE_NAMES) {
     // A row can be both changed and in one of the older days.
-    const rows = new Map(parts.flatMap((part) => part[table] ?? []).map((row) => [row.id, row]));
+    const found = parts.flatMap((part) => part[table] ?? []).filter((row) => isShownTo(role, table, row));
+    const rows = new Map(found.map((row) => [row.id, row]));
     if (rows.size > 0) packed[table] = packRows(table, [...rows.values()], hiddenColumns(role, table));
   }
   return packed;
@@ -112,6 +114,9 @@ async function stopContents(scope: Scope, caller: Caller, held: Held | undefined
   const tables = pack(
     caller.role,
     Object.fromEntries(seen.map(([table, rows]) => [table, rows.map(({ row }) => row)])),
+    {
+      disputes: await readerOf(scope).find('disputes', { ruling: 'open', kind: 'delivery', memberId: caller.memberId }),
+    },
   );
   const holds = digestOf(JSON.stringify(tables));
   const replace = holds !== held?.holds;

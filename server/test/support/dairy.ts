@@ -105,6 +105,7 @@ export async function wholeBusiness(guest) {
     batches: batch.id,
     movements: movement.id,
     income: (await owner.create('/income', { date: TODAY, amount: '500' })).id,
+    disputes: (await operator.create('/disputes', { ...entryFor(supplier.id), entryId: entry.id })).id,
     alerts: (await owner.list('/alerts'))[0].id,
   };
   return { owner, operator, delivery, ids };

@@ -1,35 +1,28 @@
-import { countDays, showCount } from '@dairy/domain';
+import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Notice, PageBanner } from '@/components';
-import { useLocal, useSyncStatus } from '@/src/hooks/useRecords';
-import { useSession, useWork } from '@/src/hooks/useSession';
-import { CACHED_DAYS } from '@/src/offline/store/cache';
-import { countQueue } from '@/src/offline/store/queueAndCache';
-import { WRONG_CLOCK_MS } from '@/src/services/clock';
+import { useDownload, useMinutesSlow, useNeedAttention } from '@/src/hooks/useQueue';
+import { useSyncStatus } from '@/src/hooks/useRecords';
+import { useWork } from '@/src/hooks/useSession';
+import { DateQuestion } from './DateQuestion';
+import { DisputesNotice, useDisputeCount } from './Disputes';
 
-function showClockError(offsetMs: number): string | null {
-  if (Math.abs(offsetMs) <= WRONG_CLOCK_MS) return null;
-  const minutes = Math.round(Math.abs(offsetMs) / 60_000);
+function showGap(minutes: number): string {
   const hours = Math.round(minutes / 60);
-  const gap =
-    minutes < 60
-      ? showCount(minutes, 'minute')
-      : hours < 24
-        ? showCount(hours, 'hour')
-        : showCount(Math.round(hours / 24), 'day');
-  return `This phone’s clock is ${gap} ${offsetMs > 0 ? 'slow' : 'fast'}. Using server time.`;
+  if (minutes < 60) return t('{{count}} minutes', { count: minutes, one: '{{count}} minute' });
+  if (hours < 24) return t('{{count}} hours', { count: hours, one: '{{count}} hour' });
+  return t('{{count}} days', { count: Math.round(hours / 24), one: '{{count}} day' });
 }
 
-/** The days held so far while older ones are being fetched, and otherwise 0. */
-function useDaysDownloaded(): number {
-  const { local } = useWork();
-  const held = useLocal(({ cursor, floor }) =>
-    cursor && floor > local.cache.keepFrom(local.today) ? Math.max(1, countDays({ from: floor, to: local.today })) : 0,
-  );
-  return useSyncStatus(({ syncing, problem }) => (syncing && !problem ? held : 0));
+function ClockNotice({ minutesSlow, onSeen }: { minutesSlow: number; onSeen: () => void }): ReactNode {
+  const gap = showGap(Math.abs(minutesSlow));
+  const text =
+    minutesSlow > 0
+      ? t('This phone’s clock is {{gap}} slow. The app allows for that.', { gap })
+      : t('This phone’s clock is {{gap}} fast. The app allows for that.', { gap });
+  return <Notice icon="clock-alert-outline" text={text} action={{ label: t('OK'), onPress: onSeen }} />;
 }
 
 function AttentionNotice({ count }: { count: number }): ReactNode {
@@ -37,34 +30,47 @@ function AttentionNotice({ count }: { count: number }): ReactNode {
   return (
     <Notice
       danger
-      text={`${showCount(count, 'change needs', 'changes need')} attention`}
-      action={{ label: 'Review', onPress: () => navigation.navigate('Sync') }}
+      text={t('{{count}} changes need attention', { count, one: '{{count}} change needs attention' })}
+      action={{ label: t('Review'), onPress: () => navigation.navigate('Sync') }}
     />
   );
 }
 
+function ServerNotice({ id, text }: { id: string; text: string }): ReactNode {
+  const { status } = useWork().local;
+  return <Notice text={text} action={{ label: t('OK'), onPress: () => status.dismiss(id) }} />;
+}
+
+function DownloadNotice(days: { days: number; of: number }): ReactNode {
+  return <Notice icon="cloud-download-outline" text={t('Downloading: {{days}} of {{of}} days', { ...days })} />;
+}
+
 /** Gives every page the one most pressing notice. Each selector gives what is shown, so a save or a poll draws nothing. */
 export function Banners({ children }: { children: ReactNode }): ReactNode {
-  const { status } = useWork().local;
-  const refused = useLocal((state) => countQueue(state).needAttention);
+  const isOwner = useWork().role === 'owner';
+  const refused = useNeedAttention();
   const notice = useSyncStatus(useShallow(({ notices }) => notices[0]));
-  const clockError = useStore(useSession().clock.state, ({ offsetMs }) => showClockError(offsetMs));
-  const [seenClockError, setSeenClockError] = useState<string>();
-  const days = useDaysDownloaded();
+  const disputes = useDisputeCount();
+  const [seenDisputes, setSeenDisputes] = useState(0);
+  const minutesSlow = useMinutesSlow();
+  const [seenMinutes, setSeenMinutes] = useState(0);
+  const { days, of } = useDownload();
 
   const banner = useMemo(() => {
     if (refused) return <AttentionNotice count={refused} />;
-    if (notice) return <Notice text={notice.text} action={{ label: 'OK', onPress: () => status.dismiss(notice.id) }} />;
-    if (clockError && clockError !== seenClockError)
-      return (
-        <Notice
-          icon="clock-alert-outline"
-          text={clockError}
-          action={{ label: 'OK', onPress: () => setSeenClockError(clockError) }}
-        />
-      );
-    return days ? <Notice icon="cloud-download-outline" text={`Downloading: ${days} of ${CACHED_DAYS} days`} /> : null;
-  }, [refused, notice, status, clockError, seenClockError, days]);
+    if (notice) return <ServerNotice {...notice} />;
+    // The owner's stays until they have ruled. Staff need only know.
+    if (disputes && (isOwner || disputes !== seenDisputes))
+      return <DisputesNotice onSeen={() => setSeenDisputes(disputes)} />;
+    if (minutesSlow && minutesSlow !== seenMinutes)
+      return <ClockNotice minutesSlow={minutesSlow} onSeen={() => setSeenMinutes(minutesSlow)} />;
+    return days ? <DownloadNotice days={days} of={of} /> : null;
+  }, [refused, notice, isOwner, disputes, seenDisputes, minutesSlow, seenMinutes, days, of]);
 
-  return <PageBanner value={banner}>{children}</PageBanner>;
+  return (
+    <PageBanner value={banner}>
+      {children}
+      <DateQuestion />
+    </PageBanner>
+  );
 }

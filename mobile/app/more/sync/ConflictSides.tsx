@@ -2,31 +2,32 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Split, Txt } from '@/components';
 import { corner, space } from '@/constants/tokens';
-import type { Conflict } from '@/src/offline/conflicts';
 import { usePalette } from '@/src/theme';
 import type { Described } from './words';
 
+export interface Version {
+  heading: string;
+  facts: Described;
+  /** Stands in place of the facts, for a version that is deleted or was never there. */
+  gone?: string;
+}
+
 /** What both versions begin with, such as the supplier and the shift. The last two groups are always compared. */
-export function sharedParts(mine: Described, theirs: Described): Described {
-  const start = mine.slice(0, -2);
-  const firstDifference = start.findIndex((group, index) => String(group) !== String(theirs[index]));
+export function sharedFacts(mine: Version, theirs: Version): Described {
+  if (theirs.gone) return mine.facts.slice(0, -2);
+  const start = mine.facts.slice(0, -2);
+  const firstDifference = start.findIndex((group, index) => String(group) !== String(theirs.facts[index]));
   return firstDifference < 0 ? start : start.slice(0, firstDifference);
 }
 
-/** Both versions next to each other, with the differences in bold. */
-export function ConflictSides({ conflict, sides }: { conflict: Conflict; sides: [Described, Described] }): ReactNode {
-  const skip = sharedParts(...sides).length;
-  const theirs = sides[1].slice(skip).flat();
-  const mine = conflict.deletes ? ['Deleted'] : sides[0].slice(skip).flat();
+/** Both versions next to each other, less what they share, with the differences in bold. */
+export function ConflictSides({ mine, theirs }: { mine: Version; theirs: Version }): ReactNode {
+  const skip = sharedFacts(mine, theirs).length;
+  const linesOf = ({ facts, gone }: Version): string[] => (gone ? [gone] : facts.slice(skip).flat());
   return (
     <Split>
-      <Side testID="mine" heading="Yours" lines={mine} others={theirs} />
-      <Side
-        testID="theirs"
-        heading={conflict.author ? `By ${conflict.author}` : 'On the server'}
-        lines={theirs}
-        others={mine}
-      />
+      <Side testID="mine" heading={mine.heading} lines={linesOf(mine)} others={linesOf(theirs)} />
+      <Side testID="theirs" heading={theirs.heading} lines={linesOf(theirs)} others={linesOf(mine)} />
     </Split>
   );
 }

@@ -1,4 +1,4 @@
-import { showCount } from '@dairy/domain';
+import { reasonOf, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, IconButton, Notice, Page, RowList } from '@/components';
@@ -12,12 +12,19 @@ import { UnreadableCard, WriteCard } from './WriteCard';
 export function LeftBehindNotice({ left: { queue, failed } }: { left: Found }): ReactNode {
   const navigation = useNavigation();
   const count = queue.writes.length + queue.unreadable.length;
-  if (failed) return <Notice danger text="The phone’s storage could not be checked for unsent entries." />;
+  if (failed) return <Notice danger text={t('The phone’s storage could not be checked for unsent entries.')} />;
   return (
     <Notice
       icon="cloud-off-outline"
-      text={count ? `${showCount(count, 'change')} for your earlier dairy could not be sent.` : null}
-      action={{ label: 'Show', onPress: () => navigation.navigate('LeftBehind') }}
+      text={
+        count
+          ? t('{{count}} changes for your earlier dairy could not be sent.', {
+              count,
+              one: '{{count}} change for your earlier dairy could not be sent.',
+            })
+          : null
+      }
+      action={{ label: t('Show'), onPress: () => navigation.navigate('LeftBehind') }}
     />
   );
 }
@@ -28,21 +35,21 @@ export function LeftBehind(): ReactNode {
   const { queue, discard } = useLeftBehind();
 
   async function askToDiscard(): Promise<void> {
-    const message = 'They are only on this phone. Share them first if the owner still needs them.';
-    if (await confirm({ title: 'Discard all of these?', message, confirmLabel: 'Discard', danger: true }))
-      await discard().then(navigation.goBack, (failure: unknown) => toast(explainFailure(failure).message));
+    const message = t('They are only on this phone. Share them first if the owner still needs them.');
+    if (await confirm({ title: t('Discard all of these?'), message, confirmLabel: t('Discard'), danger: true }))
+      await discard().then(navigation.goBack, (failure: unknown) => toast(reasonOf(explainFailure(failure))));
   }
 
   return (
     <Page
-      title="Not sent"
-      subtitle="From your earlier dairy"
-      actions={<IconButton danger icon="delete-outline" label="Discard all" onPress={askToDiscard} />}
+      title={t('Not sent')}
+      subtitle={t('From your earlier dairy')}
+      actions={<IconButton danger icon="delete-outline" label={t('Discard all')} onPress={askToDiscard} />}
       scroll={false}
       footer={
         <Button
           icon="share-variant-outline"
-          label="Share as text"
+          label={t('Share as text')}
           onPress={() => offerText('List', queueAsText(queue))}
         />
       }
@@ -50,7 +57,7 @@ export function LeftBehind(): ReactNode {
       <RowList
         data={[...queue.writes, ...queue.unreadable]}
         keyOf={({ id }) => id}
-        header={<Notice text="Share these with that dairy’s owner, who can check and enter them." />}
+        header={<Notice text={t('Share these with that dairy’s owner, who can check and enter them.')} />}
         renderRow={(write) => ('text' in write ? <UnreadableCard write={write} /> : <WriteCard write={write} />)}
       />
     </Page>

@@ -1,96 +1,97 @@
+import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import debounce from 'lodash/debounce';
 import type { ReactNode } from 'react';
 import { Button, confirm, Split, toast } from '@/components';
-import { explainFailure } from '@/src/hooks/useForm';
+import type { Judged, Names, PendingWrite, Step, UnreadableWrite } from '@/src/hooks/queuedWrites';
+import { useRefusals } from '@/src/hooks/useQueue';
 import { useLocal } from '@/src/hooks/useRecords';
-import { useWork } from '@/src/hooks/useSession';
-import { findConflict, isLostInRestore, keepTheirs, maySendAgain, preferMine } from '@/src/offline/conflicts';
-import type { PendingWrite, UnreadableWrite } from '@/src/offline/store/queue';
-import { ConflictSides, sharedParts } from './ConflictSides';
+import { ConflictSides, sharedFacts, type Version } from './ConflictSides';
 import { asText, describeRow, describeWrite, WRITE_WORDS } from './words';
 import { UnreadableCard, WriteCard } from './WriteCard';
 
-export function toastFailure(failure: unknown): void {
-  toast(explainFailure(failure).message);
+function mayDiscard(values: string): Promise<boolean> {
+  const message = `${values}\n\n${t('It will not be sent, and cannot be brought back.')}`;
+  return confirm({ title: t('Discard your change?'), message, confirmLabel: t('Discard'), danger: true });
 }
 
-async function discardOnceSure(values: string, discard: () => Promise<void>): Promise<void> {
-  const message = `${values}\n\nIt will not be sent, and cannot be brought back.`;
-  if (await confirm({ title: 'Discard your change?', message, confirmLabel: 'Discard', danger: true }))
-    await discard().catch(toastFailure);
+function versionsOf({ chain, sides }: Judged, names: Names): { mine: Version; theirs: Version } | undefined {
+  if (!sides) return undefined;
+  const { table, mine, theirs, deletes } = sides;
+  const author = theirs && 'enteredBy' in theirs && names.get('members', theirs.changedBy ?? theirs.enteredBy);
+  return {
+    mine: {
+      heading: t('Yours'),
+      facts: mine ? describeRow(table, mine, names) : describeWrite(chain.at(-1)!),
+      gone: deletes ? t('Deleted') : undefined,
+    },
+    theirs: {
+      heading: author ? t('By {{name}}', { name: author.name }) : t('On the server'),
+      facts: theirs ? describeRow(table, theirs, names) : [],
+      gone: theirs ? undefined : t('Deleted'),
+    },
+  };
 }
 
-/** A settled conflict leaves at once, so the second half of a double tap would land on the next one. */
-const unlessDoubleTap = debounce((action: () => Promise<void>) => action(), 300, { leading: true, trailing: false });
+function noteOn({ automatic, useMine }: Judged): string | undefined {
+  if (automatic?.[0]?.mutation.startsWith('dispute')) return t('This goes to the owner at the next sync.');
+  return useMine && useMine.length > 1 ? t('“Use mine” also deletes the entry that you moved.') : undefined;
+}
 
 export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
   const navigation = useNavigation();
-  const { local } = useWork();
-  const state = useLocal((all) => all);
-  const conflict = findConflict(write, state);
+  const refusals = useRefusals();
+  const judged = refusals.judge(write);
+  const { chain, automatic, useMine, secondCan } = judged;
+  const versions = versionsOf(
+    judged,
+    useLocal(({ records }) => records),
+  );
   const form = WRITE_WORDS[write.mutation].fix;
 
-  if (conflict) {
-    const mine = describeWrite(conflict.last);
-    const theirs = describeRow(conflict.table, conflict.row, state.records);
-    const takeMine = async (): Promise<void> =>
-      toast((await preferMine(local, conflict))?.message ?? 'Yours will replace theirs.');
-    return (
-      <WriteCard write={write} values={asText(sharedParts(mine, theirs))} note={conflict.caution}>
-        <ConflictSides conflict={conflict} sides={[mine, theirs]} />
-        <Split minWidth={140}>
-          {conflict.mine && (
-            <Button
-              variant="outline"
-              label="Use mine"
-              onPress={() => unlessDoubleTap(() => takeMine().catch(toastFailure))}
-            />
-          )}
-          <Button
-            variant="outline"
-            label="Keep theirs"
-            onPress={() => discardOnceSure(asText(mine), () => keepTheirs(local, conflict))}
-          />
-        </Split>
-      </WriteCard>
-    );
+  const settling = (steps: Step[], done: string) => async (): Promise<void> => {
+    if (await refusals.settle(judged, steps)) toast(done);
+  };
+  async function discard(): Promise<void> {
+    if (await mayDiscard(asText(describeWrite(chain.at(-1)!)))) await refusals.settle(judged, []);
   }
+  const choices = useMine
+    ? [
+        { label: t('Use mine'), onPress: settling(useMine, t('Yours will replace theirs.')) },
+        { label: t('Keep theirs'), onPress: discard },
+        secondCan && { label: t('Add as a second can'), onPress: settling(secondCan, t('The two cans are added.')) },
+      ]
+    : [
+        form &&
+          !automatic && {
+            label: t('Fix'),
+            onPress: () => navigation.navigate(form as 'EntryForm', { fixId: write.id }),
+          },
+        refusals.maySendAgain(write) && { label: t('Send again'), onPress: () => refusals.sendAgain([write]) },
+        { label: t('Discard'), onPress: discard },
+      ];
+
   return (
-    <WriteCard write={write}>
+    <WriteCard
+      write={write}
+      note={noteOn(judged)}
+      {...(versions && { values: asText(sharedFacts(versions.mine, versions.theirs)) })}
+    >
+      {versions && <ConflictSides {...versions} />}
       <Split minWidth={140}>
-        {form && !isLostInRestore(write) && (
-          <Button
-            variant="outline"
-            label="Fix"
-            onPress={() => navigation.navigate(form as 'EntryForm', { fixId: write.id })}
-          />
-        )}
-        {maySendAgain(write) && (
-          <Button
-            variant="outline"
-            label="Send again"
-            onPress={() => local.sendAgain([write.id]).catch(toastFailure)}
-          />
-        )}
-        <Button
-          variant="outline"
-          label="Discard"
-          onPress={() => discardOnceSure(asText(describeWrite(write)), () => local.discard(write.id))}
-        />
+        {choices.map((choice) => choice && <Button key={choice.label} variant="outline" {...choice} />)}
       </Split>
     </WriteCard>
   );
 }
 
 export function UnreadableRow({ write }: { write: UnreadableWrite }): ReactNode {
-  const { local } = useWork();
+  const { discardUnreadable } = useRefusals();
   return (
     <UnreadableCard write={write}>
       <Button
         variant="outline"
-        label="Discard"
-        onPress={() => discardOnceSure('This change could not be read.', () => local.discard(write.id))}
+        label={t('Discard')}
+        onPress={async () => (await mayDiscard(t('This change could not be read.'))) && discardUnreadable(write)}
       />
     </UnreadableCard>
   );

@@ -1,4 +1,4 @@
-import { showInstant } from '@dairy/domain';
+import { showInstant, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Button, Notice } from '@/components';
 import { useLeftBehind } from '@/src/hooks/useLeftBehind';
@@ -11,10 +11,10 @@ import { LeftBehindNotice } from './LeftBehind';
 export function useQueueLine(): string {
   const { waiting, needAttention } = useQueueCounts();
   const parts = [
-    waiting && `${waiting} waiting`,
-    needAttention && `${needAttention} ${needAttention === 1 ? 'needs' : 'need'} attention`,
+    waiting && t('{{count}} waiting', { count: waiting, one: '{{count}} waiting' }),
+    needAttention && t('{{count}} need attention', { count: needAttention, one: '{{count}} needs attention' }),
   ];
-  return parts.filter(Boolean).join(' · ') || 'Nothing waiting';
+  return parts.filter(Boolean).join(' · ') || t('Nothing waiting');
 }
 
 /** How the last sync went. It has its own component so that a poll does not draw the list again. */
@@ -24,15 +24,17 @@ export function SyncState(): ReactNode {
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
   const problem = useSyncStatus((status) => status.problem);
   const left = useLeftBehind();
-  const last = lastSyncAt ? `Last synced ${showInstant(lastSyncAt)}.` : 'This phone has not synced yet.';
+  const last = lastSyncAt
+    ? t('Last synced {{time}}.', { time: showInstant(lastSyncAt) })
+    : t('This phone has not synced yet.');
   return (
     <>
       <Notice
         icon={problem ? 'cloud-off-outline' : 'cloud-check-outline'}
-        text={problem ? `${problem} The phone keeps trying.\n${last}` : last}
+        text={problem ? `${t(problem)} ${t('The phone keeps trying.')}\n${last}` : last}
       />
       {!!problem && !lastSyncAt && <PlainHttpNotice address={address} />}
-      <Button variant="outline" icon="refresh" label="Sync now" onPress={syncNow} />
+      <Button variant="outline" icon="refresh" label={t('Sync now')} onPress={syncNow} />
       <LeftBehindNotice left={left} />
     </>
   );

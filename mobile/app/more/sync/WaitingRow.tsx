@@ -1,9 +1,9 @@
-import { showCount } from '@dairy/domain';
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { confirm, IconButton } from '@/components';
 import { useLocal, useSyncStatus } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
-import type { PendingWrite } from '@/src/offline/store/queue';
+import type { PendingWrite } from '@/src/hooks/queuedWrites';
 import { useWork } from '@/src/hooks/useSession';
 import { asText, describeRow } from './words';
 import { WriteCard } from './WriteCard';
@@ -20,17 +20,22 @@ export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean
   /** The server may have the entry already, so it is deleted by a later write and never just dropped. */
   async function undo(): Promise<void> {
     if (!entry) return;
-    const message = `${asText(describeRow('collections', entry, local.state.getState().records))}\n\nIt leaves the totals now, and is deleted on the server at the next sync.`;
-    if (await confirm({ title: 'Undo this entry?', message, confirmLabel: 'Undo', danger: true }))
+    const message = `${asText(describeRow('collections', entry, local.state.getState().records))}\n\n${t('It leaves the totals now, and is deleted on the server at the next sync.')}`;
+    if (await confirm({ title: t('Undo this entry?'), message, confirmLabel: t('Undo'), danger: true }))
       await save('deleteCollection', { ifRev: entry.rev }, { targetId: entry.id });
   }
 
-  const progress = attempts > 0 ? showCount(attempts, 'attempt') : 'Not tried yet';
+  const progress =
+    attempts > 0 ? t('{{count}} attempts', { count: attempts, one: '{{count}} attempt' }) : t('Not tried yet');
   return (
     <WriteCard
       write={write}
-      note={held ? 'Waits for a change that needs attention' : entry?.deleted ? `Undone · ${progress}` : progress}
-      trailing={entry && !entry.deleted && <IconButton icon="undo-variant" label="Undo this entry" onPress={undo} />}
+      note={
+        held ? t('Waits for a change that needs attention') : entry?.deleted ? `${t('Undone')} · ${progress}` : progress
+      }
+      trailing={
+        entry && !entry.deleted && <IconButton icon="undo-variant" label={t('Undo this entry')} onPress={undo} />
+      }
     />
   );
 }

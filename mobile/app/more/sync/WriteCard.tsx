@@ -2,7 +2,7 @@ import { reasonOf, showInstant, t, writeRoutes } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Avatar, Column, Inline, Txt, type IconName } from '@/components';
 import { space } from '@/constants/tokens';
-import type { PendingWrite, UnreadableWrite } from '@/src/offline/store/queue';
+import type { PendingWrite, UnreadableWrite } from '@/src/hooks/queuedWrites';
 import { usePalette } from '@/src/theme';
 import { asText, describeWrite, iconOf, WRITE_WORDS } from './words';
 
@@ -18,7 +18,7 @@ interface CardProps {
   children?: ReactNode;
 }
 
-function Card({ icon, title, values, note, reason, trailing, children }: CardProps): ReactNode {
+export function Card({ icon, title, values, note, reason, trailing, children }: CardProps): ReactNode {
   const palette = usePalette();
   return (
     <Column gap={space.sm} style={{ paddingVertical: space.md, borderBottomWidth: 1, borderColor: palette.hairline }}>
@@ -53,7 +53,7 @@ export function WriteCard({ write, note, ...rest }: Partial<CardProps> & { write
       icon={iconOf(table)}
       title={t(WRITE_WORDS[write.mutation].title)}
       values={asText(describeWrite(write), table === 'collections' ? '\n' : undefined)}
-      note={[`Saved ${showInstant(write.createdAt)}`, note].filter(Boolean).join('\n')}
+      note={[t('Saved {{time}}', { time: showInstant(write.createdAt) }), note].filter(Boolean).join('\n')}
       reason={reasonOf(write.refusal?.error)}
       {...rest}
     />
@@ -64,9 +64,9 @@ export function UnreadableCard({ write, children }: { write: UnreadableWrite; ch
   return (
     <Card
       icon="file-question-outline"
-      title="Unreadable change"
+      title={t('Unreadable change')}
       values={write.text.slice(0, 1500)}
-      reason="This is damaged, or comes from a newer version of the app. Share it as text before you discard it."
+      reason={t('This is damaged, or comes from a newer version of the app. Share it as text before you discard it.')}
     >
       {children}
     </Card>

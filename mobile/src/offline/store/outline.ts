@@ -1,7 +1,9 @@
 // A queued write keeps what it came to on the phone, such as an entry's amount and the farmer's name. It can then be
 // put into words in any language, and with no cache.
 import { tables, writeRoutes, type Mutation, type Row, type Rule } from '@dairy/domain';
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
@@ -29,7 +31,7 @@ const ID_FIELDS: Record<string, NamedTable | undefined> = {
 };
 
 /** Left out, since thousands of entries may be waiting. */
-const BOOKKEEPING = ['enteredBy', 'changedBy', 'createdAt', 'receivedAt', 'rev'];
+const BOOKKEEPING = ['enteredBy', 'changedBy', 'createdAt', 'rev'];
 
 /** Finds the records that a row names: in the cache, or in a write's outline. */
 export interface Names {
@@ -42,6 +44,8 @@ export const outline = z.object({
   /** The rule's result, less what the request already says. Where the result is no row, its lists are only counted. */
   result: values,
   names: z.record(z.string(), values),
+  /** For an edit, what the fields that it changed held before. */
+  was: values.optional(),
 });
 
 export type Outline = z.infer<typeof outline>;
@@ -55,14 +59,22 @@ function addNames(names: Outline['names'], value: unknown, records: RecordSet): 
   }
 }
 
-export function outlineOf(mutation: Mutation, payload: Values, result: unknown, records: RecordSet): Outline {
+export function outlineOf(
+  mutation: Mutation,
+  payload: Values,
+  result: unknown,
+  records: RecordSet,
+  before?: Values,
+): Outline {
   const { table }: Rule = writeRoutes[mutation].rule;
   const all = mapValues(result as Values, (value) => (!table && Array.isArray(value) ? value.length : value));
   const isNews = (value: unknown, field: string): boolean =>
     !BOOKKEEPING.includes(field) && (field in payload ? value !== payload[field] : value !== null && value !== false);
   const names = {};
   addNames(names, all, records);
-  return { result: pickBy(all, isNews), names };
+  const was =
+    before && pickBy(omit(before, BOOKKEEPING), (old, field) => field in payload && !isEqual(old, all[field]));
+  return { result: pickBy(all, isNews), names, was };
 }
 
 /** The write's result again, and the names that it uses. */

@@ -3,6 +3,7 @@ import { showInstant, t, writeRoutes, type Mutation, type Row, type Rule, type T
 import compact from 'lodash/compact';
 import type { IconName } from '@/components';
 import { readOutline, type Names, type PendingWrite, type StoredQueue } from '@/src/hooks/queuedWrites';
+import { disputeRows, disputeWrites } from './disputes';
 import { entryRows, entryWrites } from './entries';
 import type { AreaRows, Facts, WriteWords } from './kinds';
 import { payingRows, payingWrites } from './paying';
@@ -16,14 +17,15 @@ export const WRITE_WORDS: Record<Mutation, WriteWords> = {
   ...payingWrites,
   ...salesWrites,
   ...teamWrites,
+  ...disputeWrites,
 };
 
-const ROW_WORDS: AreaRows = { ...entryRows, ...supplierRows, ...payingRows, ...salesRows, ...teamRows };
+const ROW_WORDS: AreaRows = { ...entryRows, ...supplierRows, ...payingRows, ...salesRows, ...teamRows, ...disputeRows };
 
 /** Groups of facts that belong together. */
 export type Described = string[][];
 
-function tidy(facts: Facts = []): Described {
+export function tidy(facts: Facts = []): Described {
   return facts.map((group) => compact([group].flat())).filter((group) => group.length > 0);
 }
 

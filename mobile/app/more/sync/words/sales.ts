@@ -48,7 +48,14 @@ export const salesWrites = {
 } satisfies AreaWrites;
 
 const PAYMENTS = { cash: msg('Cash'), upi: msg('UPI'), credit: msg('Credit') };
-const OUTCOMES = { delivered: msg('Delivered'), failed: msg('Failed') };
+export const STATUS_NAMES = {
+  open: msg('Open'),
+  assigned: msg('Assigned'),
+  pending: msg('Pending'),
+  delivered: msg('Delivered'),
+  failed: msg('Failed'),
+  cancelled: msg('Cancelled'),
+};
 
 export function orderFacts(order: Pick<Order, 'customerId' | 'date' | 'lines' | 'total'>, names: Names): Facts {
   return [
@@ -101,7 +108,10 @@ export const salesRows: AreaRows = {
   },
   orders: {
     icon: 'cart-outline',
-    facts: (order, names) => [...orderFacts(order, names), order.payMethod && t(PAYMENTS[order.payMethod])],
+    facts: (order, names) => [
+      ...orderFacts(order, names),
+      [t(STATUS_NAMES[order.status]), order.payMethod && t(PAYMENTS[order.payMethod])],
+    ],
   },
   assignments: {
     icon: 'truck-outline',
@@ -109,7 +119,7 @@ export const salesRows: AreaRows = {
       const order = names.get('orders', orderId);
       return [
         ...(order ? orderFacts(order, names) : []),
-        outcome === 'pending' ? names.get('members', memberId)?.name : t(OUTCOMES[outcome]),
+        outcome === 'pending' ? names.get('members', memberId)?.name : t(STATUS_NAMES[outcome]),
         reason,
       ];
     },
