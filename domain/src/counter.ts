@@ -1,8 +1,8 @@
 import { showDay } from './dates';
-import { findSuppliers } from './farmers';
+import { findSuppliers, otherRecords } from './farmers';
 import { msg, t } from './language/translate';
 import type { Can, Quality } from './measuring';
-import { readDigits, showMoney, showPercent, showQuantity, showTyped } from './numbers';
+import { readDigits, showPercent, showQuantity, showTyped } from './numbers';
 import { summariseEntries, type Summary } from './report';
 import { MILK_TYPES, type Collection, type MilkType, type Shift, type Supplier } from './tables';
 
@@ -36,14 +36,11 @@ export function typedNumber(typed: string): number | undefined {
   return /^\d+$/.test(digits) ? Number(digits) : undefined;
 }
 
-/** A slot holds one entry, so a farmer with both herds has a second record. This is it, or what it would start with. */
-export function secondRecord(
-  suppliers: readonly Supplier[],
-  { name, phone, village, milkType }: Supplier,
-): Pick<Supplier, 'name' | 'phone' | 'village' | 'milkType'> & Partial<Supplier> {
-  const isTwin = (other: Supplier): boolean =>
-    other.name === name && other.village === village && other.phone === phone && other.milkType !== milkType;
-  return suppliers.find(isTwin) ?? { name, phone, village, milkType: milkType === 'buffalo' ? 'cow' : 'buffalo' };
+/** What a record for the farmer's other herd would start with, unless they have one. */
+export function secondRecord(suppliers: readonly Supplier[], supplier: Supplier): Partial<Supplier> | undefined {
+  if (otherRecords(suppliers, supplier).length > 0) return undefined;
+  const { id, name, phone, village, milkType } = supplier;
+  return { name, phone, village, milkType: milkType === 'buffalo' ? 'cow' : 'buffalo', paidWith: id };
 }
 
 export type ShiftSlot = Pick<Collection, 'date' | 'shift'>;
@@ -86,18 +83,4 @@ export function shiftSummary(entries: readonly Collection[]): ShiftSummary {
     ...turnoutOf(entries.filter((entry) => entry.milkType === milkType)),
   }));
   return { ...turnoutOf(entries), byMilkType: byMilkType.filter((part) => part.entries > 0) };
-}
-
-/** The farmer's receipt, for a message. */
-export function slipText(business: { name: string }, supplier: SupplierLabel, entry: Collection): string {
-  return [
-    business.name,
-    showSupplier(supplier),
-    `${showDay(entry.date)}, ${SHIFT_NAMES[entry.shift]}`,
-    `${MILK_TYPE_NAMES[entry.milkType]} milk: ${showQuantity(entry.litres)}`,
-    `Fat: ${showPercent(entry.fatPct)}`,
-    `SNF: ${showPercent(entry.snfPct)}`,
-    `Rate: ${showMoney(entry.rate)} a litre`,
-    `Amount: ${showMoney(entry.amount)}`,
-  ].join('\n');
 }

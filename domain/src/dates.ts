@@ -74,6 +74,11 @@ const PAY_CYCLES = [
   { label: msg('16–end'), first: 16 },
 ];
 
+/** The 1st to the 10th, the 11th to the 20th, or the rest of the month. */
+export function payCycleOf(day: Day): DayRange {
+  return rangePresets(day).find(({ range: { from, to } }) => from !== to && from <= day && day <= to)!.range;
+}
+
 /** A pay cycle that has not begun this month is last month's: that is the one being paid. */
 export function rangePresets(today: Day): { label: string; range: DayRange }[] {
   const cycles = PAY_CYCLES.map(({ label, first, last }) => {

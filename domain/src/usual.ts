@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import { addDays, type Day, type DayRange } from './dates';
-import { showMoney, showQuantity, type Paise, type Quantity } from './numbers';
-import { byShiftSlot } from './report';
+import { t } from './language/translate';
+import { showMoney, showPercent, showQuantity, type Paise, type Percent, type Quantity } from './numbers';
 import type { Collection, Shift, Supplier } from './tables';
 
 const HABIT_DAYS = 7;
@@ -11,65 +11,104 @@ export function habitRange(day: Day): DayRange {
   return { from: addDays(day, -HABIT_DAYS), to: day };
 }
 
-export function latestEntry(entries: readonly Collection[], supplierId: string): Collection | undefined {
-  let latest: Collection | undefined;
-  for (const entry of entries)
-    if (entry.supplierId === supplierId && (!latest || byShiftSlot(entry, latest) > 0)) latest = entry;
-  return latest;
-}
+const ascending = (values: number[]): number[] => values.sort((a, b) => a - b);
 
 /** The median as real readings: both middle ones of an even count, so that one earlier slip cannot skew it. */
 function middleOf(values: number[]): number[] {
-  return values.sort((a, b) => a - b).slice((values.length - 1) >> 1, (values.length >> 1) + 1);
+  return ascending(values).slice((values.length - 1) >> 1, (values.length >> 1) + 1);
+}
+
+/** The lowest and the highest, without the twentieth at each end. */
+function spanOf(values: number[]): [number, number] {
+  const odd = Math.floor(values.length / 20);
+  return [ascending(values)[odd]!, values.at(-1 - odd)!];
 }
 
 // A slipped decimal point is ten times out. Yields swing far less, though more between shifts than between days.
-const TIMES_OUT = { sameShift: 4, otherShift: 6, rate: 2 };
+const TIMES_OUT = { sameShift: 4, otherShift: 6, centre: 4, rate: 2 };
 /** Half a litre one day and two the next is still ordinary. */
 const SMALL_GAP: Quantity = 150;
+/** No smaller can is questioned merely because the neighbours bring less. */
+const LARGE_CAN: Quantity = 2000;
+/** Fewer entries say nothing about a centre. */
+const FEWEST_OTHERS = 3;
 
 const isFar = (value: number, usual: number, times: number): boolean => value > usual * times || usual > value * times;
 
-export type TypedEntry = Pick<Collection, 'supplierId' | 'shift' | 'litres' | 'rateOverride'> & {
-  /** Of the entry being edited, which must not vouch for itself. */
-  id?: string;
-};
+/** Fat swings by about a point from day to day, and by more in rich milk. */
+const isFatFar = (fat: Percent, usual: Percent): boolean => Math.abs(fat - usual) > Math.max(18, usual * 0.3);
 
-function litresMissed({ supplierId, shift, litres }: TypedEntry, own: Collection[]): Quantity | undefined {
-  const sameShift = own.filter((entry) => entry.shift === shift);
-  const [sample, times] = sameShift.length ? [sameShift, TIMES_OUT.sameShift] : [own, TIMES_OUT.otherShift];
-  const latest = latestEntry(sample, supplierId);
-  if (!latest) return undefined;
-  // The latest counts too, so that a farmer with a larger herd is asked about once, not all week.
-  const usual = [...middleOf(sample.map((entry) => entry.litres)), latest.litres];
-  return usual.every((each) => isFar(litres, each, times) && Math.abs(litres - each) > SMALL_GAP)
-    ? usual[0]
-    : undefined;
+export type TypedEntry = Pick<Collection, 'shift' | 'milkType' | 'litres' | 'fatPct' | 'rateOverride'>;
+
+export interface Past {
+  /** The farmer's last few entries, newest first, without the one that is being edited. */
+  own: readonly Collection[];
+  /** Other farmers' latest entries. They are read only where the farmer's own say nothing. */
+  others(): readonly Collection[];
+  /** What the card gives for this reading. */
+  cardRate?: Paise;
 }
 
-function rateMissed(rate: Paise, own: Collection[], cardRate: Paise | undefined): Paise | undefined {
+/** The latest counts beside the median, so that a real change is asked about once, not all week. */
+function usualOf(own: readonly Collection[], figure: 'litres' | 'fatPct'): number[] {
+  return [...middleOf(own.map((entry) => entry[figure])), own[0]![figure]];
+}
+
+function litresMissed({ shift, litres }: TypedEntry, { own, others }: Past): Quantity | undefined {
+  if (own.length === 0) {
+    const theirs = litres > LARGE_CAN ? others().map((entry) => entry.litres) : [];
+    if (theirs.length < FEWEST_OTHERS) return undefined;
+    const usual = middleOf(theirs).at(-1)!;
+    return litres > usual * TIMES_OUT.centre && litres > spanOf(theirs)[1] * 1.5 ? usual : undefined;
+  }
+  const sameShift = own.filter((entry) => entry.shift === shift);
+  const [sample, times] = sameShift.length ? [sameShift, TIMES_OUT.sameShift] : [own, TIMES_OUT.otherShift];
+  const usual = usualOf(sample, 'litres');
+  const isOut = (each: Quantity): boolean => isFar(litres, each, times) && Math.abs(litres - each) > SMALL_GAP;
+  return usual.every(isOut) ? usual[0] : undefined;
+}
+
+function fatMissed({ milkType, fatPct }: TypedEntry, past: Past): Percent | undefined {
+  const isSameMilk = (entry: Collection): boolean => entry.milkType === milkType;
+  const own = past.own.filter(isSameMilk);
+  if (own.length > 0) {
+    const usual = usualOf(own, 'fatPct');
+    return usual.every((each) => isFatFar(fatPct, each)) ? usual[0] : undefined;
+  }
+  const theirs = past.others().flatMap((entry) => (isSameMilk(entry) ? entry.fatPct : []));
+  if (theirs.length < FEWEST_OTHERS) return undefined;
+  const [low, high] = spanOf(theirs);
+  return isFatFar(fatPct, Math.min(Math.max(fatPct, low), high)) ? middleOf(theirs)[0] : undefined;
+}
+
+function rateMissed({ rateOverride }: TypedEntry, { own, cardRate }: Past): Paise | undefined {
+  if (!rateOverride) return undefined;
   const usual = [...(cardRate ? [cardRate] : []), ...middleOf(own.map((entry) => entry.rate))];
-  return usual.every((each) => isFar(rate, each, TIMES_OUT.rate)) ? usual[0] : undefined;
+  return usual.every((each) => isFar(rateOverride, each, TIMES_OUT.rate)) ? usual[0] : undefined;
 }
 
 export interface Doubt {
-  /** The field to go back to. */
-  field: 'litres' | 'rateOverride';
+  field: 'litres' | 'fatPct' | 'rateOverride';
   question: string;
 }
 
-/** One question about a likely slip of the thumb, or null. `cardRate` is what the card gives for this reading. */
-export function unusualValues(typed: TypedEntry, recent: readonly Collection[], cardRate?: Paise): Doubt | null {
-  const own = recent.filter(({ id, supplierId }) => supplierId === typed.supplierId && id !== typed.id);
-  const litres = litresMissed(typed, own);
-  const rate = typed.rateOverride ? rateMissed(typed.rateOverride, own, cardRate) : undefined;
-  if (!litres && !rate) return null;
-  const show = (quantity: Quantity, price: Paise): string =>
-    [litres && showQuantity(quantity), rate && `${showMoney(price)} a litre`].filter(Boolean).join(' at ');
-  return {
-    field: litres ? 'litres' : 'rateOverride',
-    question: `Is ${show(typed.litres, typed.rateOverride ?? 0)} right? The usual is ${show(litres ?? 0, rate ?? 0)}.`,
-  };
+/** The figures that look like a slip of the thumb, in the form's order. */
+export function unusualValues(typed: TypedEntry, past: Past): Doubt[] {
+  const [litres, fat, rate] = [litresMissed(typed, past), fatMissed(typed, past), rateMissed(typed, past)];
+  const doubts: Doubt[] = [];
+  if (litres) {
+    const figures = { typed: showQuantity(typed.litres), usual: showQuantity(litres) };
+    doubts.push({ field: 'litres', question: t('Is {{typed}} right? The usual is {{usual}}.', figures) });
+  }
+  if (fat) {
+    const figures = { typed: showPercent(typed.fatPct), usual: showPercent(fat) };
+    doubts.push({ field: 'fatPct', question: t('Is fat {{typed}} right? The usual is {{usual}}.', figures) });
+  }
+  if (rate) {
+    const figures = { typed: showMoney(typed.rateOverride!), usual: showMoney(rate) };
+    doubts.push({ field: 'rateOverride', question: t('Is {{typed}} a litre right? The usual is {{usual}}.', figures) });
+  }
+  return doubts;
 }
 
 /**

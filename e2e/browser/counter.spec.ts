@@ -7,7 +7,7 @@ test('acceptance check 2: collection amount', async ({ owner, phone }) => {
   await phone.signIn(owner);
   const counter = await new Counter(phone).open();
   await phone.fill({ Supplier: '1', Litres: '10', 'Fat %': '4.5', 'SNF %': '8.5' });
-  await expect(phone.part('chosen-supplier')).toHaveText('Ram PatilNo. 1 · Vadod · Cow');
+  await expect(phone.part('chosen-supplier')).toHaveText('Ram PatilCow · No. 1 · Vadod');
   await expect(counter.working).toHaveText('10 L × ₹42.00₹420.00');
   await phone.press('Save');
   await expect(counter.lastSave).toContainText('10 L · ₹420.00');
@@ -21,10 +21,10 @@ test('acceptance check 3: duplicate entry', async ({ owner, phone }) => {
   const first = await owner.entry(ram);
   await phone.signIn(owner);
   const counter = await new Counter(phone).open();
-  await phone.page.keyboard.type('1');
+  await counter.type(1);
   await expect(counter.guard).toContainText('10 L · fat 4.5% · SNF 8.5% · ₹420.00');
 
-  await counter.type('', '12', '4.5', '8.5', '', '');
+  await counter.type('12', '4.5', '8.5', '', '');
   await expect(phone.text('Not saved: this supplier already has an entry.')).toBeVisible();
   await expect(counter.lastSave).toHaveCount(0);
   await expectEntries(owner, [{ id: first.id, litres: '10.00', rev: 1 }]);
@@ -112,7 +112,9 @@ test('numbers are read as people type them, and bad ones are named and kept', as
   ])
     await expect(phone.text(message)).toBeVisible();
   await expect(phone.field('Litres')).toHaveValue('1e3');
-  await expect(phone.field('Supplier')).toBeFocused();
+  await counter.type(2, '6', '4.2', '8.6');
+  await expect(phone.field('Supplier')).toHaveValue('77');
+  await phone.field('Supplier').click();
   await counter.record(3, '14');
 });
 
@@ -136,7 +138,7 @@ test('a supplier is found by name, or added without leaving the queue', async ({
   await phone.press('Add “Sita”');
   await expect(phone.field('Name')).toHaveValue('Sita');
   await phone.press('Save');
-  await expect(phone.part('chosen-supplier')).toContainText('SitaNo. 4');
+  await expect(phone.part('chosen-supplier')).toContainText('SitaCow · No. 4');
   await expect(phone.field('Litres')).toBeFocused();
   await counter.type('6', '4.5', '8.5');
   await expectEntries(owner, [{ supplierId: otherRam.id }, { litres: '6.00' }]);
@@ -148,17 +150,22 @@ test('the guard adds a second record for buffalo milk, which needs a typed rate'
   await phone.signIn(owner);
   const counter = await new Counter(phone).open();
   await counter.type(1);
-  await phone.press('Buffalo milk too? Add a second record');
+  await phone.press('Buffalo milk too? Add it');
   await expect(phone.field('Village')).toHaveValue('Vadod');
   await phone.press('Save');
-  await expect(phone.part('chosen-supplier')).toHaveText('Ram PatilNo. 4 · Vadod · Buffalo');
+  await expect(phone.part('chosen-supplier')).toHaveText('Ram PatilBuffalo · No. 4 · Vadod');
   await expect(phone.text(/No milk rate is set/)).toBeVisible();
   await counter.type('4', '6.5', '9');
-  await expect(phone.field('Rate override')).toBeFocused();
+  await expect(phone.button('Milk rates')).toBeVisible();
+  await phone.field('Rate override').click();
   await counter.type('55.25');
   await expectEntries(owner, [{ milkType: 'buffalo', rate: '55.25', amount: '221.00' }, { milkType: 'cow' }]);
   await counter.type(1);
-  await expect(phone.button('Buffalo milk? Use number 4')).toBeVisible();
+  await expect(phone.button('This is Buffalo milk')).toBeVisible();
+  await phone.press('Buffalo');
+  await phone.press('Add this can');
+  await counter.type('2', '7.1', '9');
+  await expectEntries(owner, [{ litres: '6.00', fatPct: '6.7', amount: '331.50' }, { milkType: 'cow' }]);
 });
 
 test('the last entry shows, and a slip of the thumb asks once', async ({ owner, phone }) => {
@@ -170,6 +177,7 @@ test('the last entry shows, and a slip of the thumb asks once', async ({ owner, 
   await expect(phone.part('previous-entry')).toContainText('Last: 5.5 L');
   await counter.type('55', '4.5', '8.5');
   await expect(phone.text('Is 55 L right? The usual is 5.5 L.')).toBeVisible();
+  await counter.type(3, '7', '4.2', '8.6');
   await phone.press('Correct it');
   await expect(phone.field('Litres')).toBeFocused();
   await counter.type('6', '', '');
@@ -205,4 +213,25 @@ test('the owner records for a past date, at that date’s rate', async ({ owner,
   await counter.record(2, '6');
   const past = { date: daysAgo(2), shift: 'evening', rate: '42.00' };
   await expectEntries(owner, [past, past]);
+});
+
+test('the form has just the fields that the centre measures', async ({ owner, phone }) => {
+  await village(owner);
+  await owner.create('/measuring', { reading: 'clr' });
+  await phone.signIn(owner);
+  const counter = await new Counter(phone).open();
+  await counter.type(1, '5', '4.5');
+  await phone.page.keyboard.type('28');
+  await expect(phone.part('worked-snf')).toHaveText('SNF 8.3%');
+  await counter.type('');
+
+  await owner.create('/measuring', { reading: 'none' });
+  await phone.reconnect();
+  await expect(phone.field('CLR')).toHaveCount(0);
+  await phone.field('Supplier').click();
+  await counter.type(2, '6', '4.5');
+  await expectEntries(owner, [
+    { clr: '28.0', snfPct: '8.3' },
+    { clr: null, snfPct: null, amount: '252.00' },
+  ]);
 });

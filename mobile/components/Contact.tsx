@@ -1,15 +1,13 @@
-import { readDigits, t, type Customer } from '@dairy/domain';
+import { t, type Customer } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { toast } from '@/src/dialogs';
+import { openCall } from '@/src/platform/telephone';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './Layout';
 import { Txt } from './Txt';
 
 function dial(phone: string): void {
-  Linking.openURL(`tel:${readDigits(phone).replace(/[^\d+]/g, '')}`).catch(() =>
-    toast(t('This device cannot make calls.')),
-  );
+  openCall(phone).catch(() => toast(t('This device cannot make calls.')));
 }
 
 /** A customer's address and phone, with a button that calls them. */

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenOverlay } from '@/src/hooks/useUnfinished';
 import { usePalette } from '@/src/theme';
+import { KeyboardRoom } from './KeyboardRoom';
 import { shieldTap, TapShield } from './TapShield';
 
 interface OverlayProps {
@@ -27,8 +28,9 @@ export function Overlay({ name, onDismiss, style, children }: OverlayProps): Rea
       animationType="fade"
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
-        <View style={[{ flex: 1, marginTop: insets.top }, style]}>
+      <KeyboardRoom style={{ flex: 1, backgroundColor: palette.scrim }}>
+        {/* Flattened away, it would leave the backdrop to sink under the scrim, where no tap reaches it. */}
+        <View collapsable={false} style={[{ flex: 1, marginTop: insets.top }, style]}>
           {children}
           {/* Last, so that a browser gives the first focus to the content. */}
           <Pressable
@@ -42,7 +44,7 @@ export function Overlay({ name, onDismiss, style, children }: OverlayProps): Rea
             style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
           />
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
       <TapShield />
     </Modal>
   );

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, corner, floatingButtonSize, space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
+import { KeyboardRoom } from './KeyboardRoom';
 import type { NextStep } from './Notice';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { Touch } from './Touch';
@@ -58,8 +59,7 @@ export function Page({
   };
 
   return (
-    // Android pads too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.page }]}>
+    <KeyboardRoom style={[styles.fill, { backgroundColor: palette.page }]}>
       <View style={[styles.fill, safeArea]}>
         <PageHeader {...header} />
         {banner || above ? (
@@ -88,7 +88,7 @@ export function Page({
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 
@@ -115,9 +115,10 @@ const styles = StyleSheet.create({
   body: { padding: space.page, gap: space.md },
   centred: { flexGrow: 1, justifyContent: 'center' },
   footer: { ...centredColumn, paddingHorizontal: space.page, paddingVertical: 10, gap: space.sm },
+  // In the middle, since a row has its number at the left and its amount at the right.
   fab: {
     position: 'absolute',
-    right: space.page,
+    alignSelf: 'center',
     bottom: space.page,
     width: floatingButtonSize,
     height: floatingButtonSize,

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useContext, type ReactElement, type ReactNode } from 'react';
 import { space } from '@/constants/tokens';
-import { usePainted } from '@/src/hooks/usePainted';
 import { Column } from './Layout';
 import { ListEndRoom } from './Page';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -15,8 +14,6 @@ interface RowListProps<Item> {
   /** Tells headings from rows, so that each is recycled as its own kind. */
   typeOf?: (item: Item) => string;
   header?: ReactNode;
-  /** How many rows the first frame needs at most. A header that fills the screen leaves room for few. */
-  firstRows?: number;
   footer?: ReactNode;
   empty?: ReactElement;
   onRefresh?: () => unknown;
@@ -30,7 +27,6 @@ export function RowList<Item>({
   renderRow,
   typeOf,
   header,
-  firstRows = 20,
   footer,
   empty,
   onRefresh,
@@ -38,8 +34,6 @@ export function RowList<Item>({
 }: RowListProps<Item>): ReactNode {
   const endRoom = useContext(ListEndRoom);
   const refreshControl = usePullToRefresh(onRefresh);
-  // The first frame lays out only the rows in sight. FlashList breaks under useDeferredValue.
-  const isPainted = usePainted();
   // A new function would draw every row again.
   const renderItem = useCallback(
     ({ item, index }: { item: Item; index: number }) => renderRow(item, index),
@@ -49,7 +43,7 @@ export function RowList<Item>({
     <WhileInSight>
       <FlashList
         testID={testID}
-        data={isPainted ? data : data.slice(0, firstRows)}
+        data={data}
         keyExtractor={keyOf}
         renderItem={renderItem}
         getItemType={typeOf}
@@ -60,7 +54,7 @@ export function RowList<Item>({
         ListEmptyComponent={empty}
         refreshControl={refreshControl}
         // As on phones. The web's default draws twice as many rows out of sight.
-        drawDistance={isPainted ? 250 : 0}
+        drawDistance={250}
         keyboardShouldPersistTaps="handled"
         // Left on, a row added at the top would arrive out of sight.
         maintainVisibleContentPosition={{ disabled: true }}

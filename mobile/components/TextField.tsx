@@ -7,13 +7,10 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { fieldBox, Labelled, type LabelledProps } from './Labelled';
 
-// react-native-web selects on a timer, which swallows a digit typed at once. There `onFocus` selects instead.
-const selectTextOnFocus = Platform.OS !== 'web';
-
 const inputKinds = {
   text: {},
-  decimal: { inputMode: 'decimal', selectTextOnFocus },
-  integer: { inputMode: 'numeric', selectTextOnFocus },
+  decimal: { inputMode: 'decimal' },
+  integer: { inputMode: 'numeric' },
   phone: { inputMode: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none' },
   url: { inputMode: 'url', autoCapitalize: 'none' },
@@ -28,6 +25,8 @@ export interface TextFieldProps extends LabelledProps, Omit<TextInputProps, 'onC
   onSubmit?: () => unknown;
   kind?: keyof typeof inputKinds;
   pill?: boolean;
+  /** For a figure that is read at arm's length. */
+  large?: boolean;
   icon?: IconName;
   /** An icon button inside the box, at the right. */
   trailing?: ReactNode;
@@ -43,6 +42,7 @@ export function TextField({
   onSubmit,
   kind = 'text',
   pill,
+  large,
   icon,
   trailing,
   onFocus,
@@ -53,6 +53,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const multiline = kind === 'multiline';
+  const isFigure = kind === 'decimal' || kind === 'integer';
   const locked = input.editable === false;
 
   return (
@@ -75,7 +76,7 @@ export function TextField({
           accessibilityHint={error ?? help}
           autoCorrect={false}
           autoComplete="off"
-          maxFontSizeMultiplier={maxFontScale}
+          maxFontSizeMultiplier={large ? 1.4 : maxFontScale}
           placeholderTextColor={palette.muted}
           cursorColor={palette.text}
           secureTextEntry={kind === 'password' && !revealed}
@@ -86,17 +87,19 @@ export function TextField({
           blurOnSubmit={!multiline && !onSubmit}
           onSubmitEditing={() => onSubmit?.()}
           onChangeText={onChange}
+          // Android selects again at the field's next layout, which the first digit causes, so the second would replace it.
+          selectTextOnFocus={Platform.OS !== 'web' && isFigure && !focused && input.value !== ''}
           onFocus={(event) => {
             setFocused(true);
-            if (!selectTextOnFocus && 'selectTextOnFocus' in inputKinds[kind])
-              (event.target as { select?: () => void }).select?.();
+            // react-native-web selects on a timer, which swallows a digit typed at once.
+            if (Platform.OS === 'web' && isFigure) (event.target as { select?: () => void }).select?.();
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, multiline && styles.multiline, { color: palette.text }]}
+          style={[styles.input, multiline && styles.multiline, large && styles.large, { color: palette.text }]}
           {...inputKinds[kind]}
           {...input}
         />
@@ -126,6 +129,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  large: { minHeight: 54, paddingHorizontal: 2, fontFamily: typeface.semibold, fontSize: 26, textAlign: 'center' },
   pill: { borderRadius: corner.pill, paddingHorizontal: 6 },
   icon: { marginLeft: space.md, marginRight: -space.xs },
   multiline: { minHeight: 88, paddingVertical: space.md },

@@ -4,7 +4,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
+import { impactAsync, notificationAsync } from 'expo-haptics';
+import { printAsync } from 'expo-print';
+import { Keyboard, Linking, Platform, TextInput } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { EntryForm } from '@/app/collection/form/EntryForm';
@@ -15,7 +17,14 @@ import { deviceStorage } from '@/src/platform/storage';
 import { Clock } from '@/src/services/clock';
 
 jest.useFakeTimers();
-jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
+jest.mock('expo-haptics', () => ({
+  impactAsync: jest.fn(async () => {}),
+  ImpactFeedbackStyle: {},
+  notificationAsync: jest.fn(async () => {}),
+  NotificationFeedbackType: {},
+}));
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
 const Stack = createNativeStackNavigator();
 const DAY = '2027-01-06';
@@ -37,13 +46,13 @@ async function newPhone() {
   const local = await start();
   await local.save('addRateCard', { id: uuid(), ...CARD });
   const ram = uuid();
-  await local.save('addSupplier', { id: ram, name: 'Ram', milkType: 'cow' });
+  await local.save('addSupplier', { id: ram, name: 'Ram', phone: '+91 91234-56789', milkType: 'cow' });
   await local.save('addSupplier', { id: uuid(), name: 'Sita', milkType: 'cow' });
 
   async function open({ on = local, role = 'owner', params = {} } = {}) {
     render(
       <SessionContext value={{ clock, state: createStore(() => ({})) }}>
-        <WorkContext value={{ local: on, role }}>
+        <WorkContext value={{ local: on, role, business: { name: 'Gokul Dairy' } }}>
           <QueryClientProvider client={new QueryClient()}>
             <NavigationContainer initialState={{ index: 1, routes: [{ name: 'Home' }, { name: 'EntryForm', params }] }}>
               <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -68,6 +77,7 @@ const entries = (local) => local.state.getState().records.all('collections');
 
 async function type(...texts) {
   for (const [index, text] of texts.entries()) {
+    fireEvent(screen.getByLabelText(FIELDS[index]), 'focus');
     fireEvent.changeText(screen.getByLabelText(FIELDS[index]), text);
     await act(async () => fireEvent(screen.getByLabelText(FIELDS[index]), 'submitEditing'));
   }
@@ -77,13 +87,14 @@ test('an entry that fails on a slow disk is set aside, and the next farmer’s d
   const { local, store, open } = await newPhone();
   await open();
   store.setItem.mockImplementationOnce(() => new Promise((_, reject) => setTimeout(reject, 200)));
-  impactAsync.mockClear();
+  jest.clearAllMocks();
   await type('1', '5', '4.5', '8.5');
   await type('2', '6');
   await wait(200);
   expect(screen.getByText(/Still to save: 1 · Ram, 5 L\. Not saved/)).toBeTruthy();
   expect(values()).toEqual(['2', '6', '', '']);
   expect(impactAsync).not.toHaveBeenCalled();
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
 
   await press('Bring back');
   expect(values()).toEqual(['1', '5', '4.5', '8.5']);
@@ -191,4 +202,51 @@ test('a refused entry whose slot is taken is fixed as an edit of the other', asy
   await press('Save');
   expect(entries(local)).toMatchObject([{ id, litres: 500, rev: 2 }]);
   expect(refusals(local)).toEqual([]);
+});
+
+test('the last entry’s slip is printed at 58 mm, or handed to the SMS app', async () => {
+  const { open } = await newPhone();
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await open();
+  await type('1', '5', '4.5', '8.5');
+  await press('Print slip');
+  expect(printAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ width: 164, html: expect.stringContaining('₹210') }),
+  );
+  await press('Send slip by SMS');
+  const [address, text] = openURL.mock.lastCall[0].split('body=');
+  expect(address).toBe(Platform.OS === 'ios' ? 'sms:+919123456789&' : 'sms:+919123456789?');
+  expect(decodeURIComponent(text)).toMatch(/^Gokul Dairy\n1 · Ram\n.*Total since 1 Jan 2027: 5 L · ₹210.00$/s);
+});
+
+test('the cursor is asked for only after the form is drawn', async () => {
+  const { open } = await newPhone();
+  TextInput.prototype.focus.mockClear();
+  await open();
+  expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  await wait(50);
+  expect(TextInput.prototype.focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Supplier']);
+});
+
+test('a field selects what it holds when the cursor comes, and never the first digit typed in it', async () => {
+  const { open } = await newPhone();
+  await open();
+  const field = () => screen.getByLabelText('Supplier');
+  const selects = [field().props.selectTextOnFocus];
+  for (const [event, value] of [['focus'], ['changeText', '1'], ['blur']]) {
+    fireEvent(field(), event, value);
+    selects.push(field().props.selectTextOnFocus);
+  }
+  expect(selects).toEqual([false, false, false, true]);
+});
+
+test('Save stays above a keyboard that was open before the form', async () => {
+  const spies = [
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true),
+    jest.spyOn(Keyboard, 'metrics').mockReturnValue({ screenY: 380 }),
+  ];
+  await (await newPhone()).open();
+  fireEvent(screen.getByTestId('keyboard-room'), 'layout', { nativeEvent: { layout: { y: 0, height: 640 } } });
+  expect(screen.getByTestId('keyboard-room')).toHaveStyle({ paddingBottom: 260 });
+  for (const spy of spies) spy.mockRestore();
 });

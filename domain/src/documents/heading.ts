@@ -13,7 +13,7 @@ export interface DocumentHeading {
 const NAME_CHARACTERS = 40;
 const UNSAFE_IN_A_PATH = /[^\w\u00a1-\u{10ffff}]|[\u2000-\u200b\u200e-\u206f]/gu;
 
-function titleOf(kind: string, name: string, { from, to }: DayRange): string {
+export function titleOf(kind: string, name: string, { from, to }: DayRange): string {
   const short = [...name].slice(0, NAME_CHARACTERS).join('').replace(UNSAFE_IN_A_PATH, ' ');
   return `${kind} ${short} ${from === to ? from : `${from} to ${to}`}`.replace(/ +/g, '-');
 }

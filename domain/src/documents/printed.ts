@@ -6,6 +6,8 @@ import type { Collection } from '../tables';
 import { reportTitle, statementTitle, type DocumentHeading } from './heading';
 import { pageHtml, type PrintedPage } from './page';
 
+export * from './slip';
+
 type Figures = Omit<Summary, 'entries'>;
 
 function figureColumns(...labels: string[]): PrintedPage['columns'] {

@@ -6,7 +6,8 @@ import {
   showQuantity,
   showSupplier,
   showShiftSlot,
-  slipText,
+  showTyped,
+  t,
   type Collection,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -23,7 +24,6 @@ import {
   Inline,
   Notice,
   Page,
-  Split,
   SyncBadge,
   Tag,
   Tiles,
@@ -33,23 +33,24 @@ import {
 import { aimAt } from '@/src/counter/start';
 import { useEntry, useEntryChanges } from '@/src/hooks/useEntry';
 import { useRow } from '@/src/hooks/useRecords';
+import { useSlip } from '@/src/hooks/useSlip';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { useWrite } from '@/src/hooks/useWrite';
-import { offerText } from '@/src/sharing';
 import { ChangeRow } from './ChangeRow';
 import { marksOf } from './EntryRow';
 
 export function EntryDetail({ route: { params } }: ScreenProps<'EntryDetail'>): ReactNode {
   const entry = useEntry(params.entryId, params.basis);
-  return entry ? <EntryFacts entry={entry} /> : <Gone title="Entry" />;
+  return entry ? <EntryFacts entry={entry} /> : <Gone title={t('Entry')} />;
 }
 
 function EntryFacts({ entry }: { entry: Collection }): ReactNode {
   const navigation = useNavigation();
-  const { local, business, role } = useWork();
+  const { local, role } = useWork();
   const write = useWrite();
+  const slip = useSlip();
   const today = useToday();
-  const supplier = useRow('suppliers', entry.supplierId) ?? { number: 0, name: 'Unknown supplier', village: null };
+  const supplier = useRow('suppliers', entry.supplierId) ?? { number: 0, name: t('Unknown supplier'), village: null };
   const enteredBy = useRow('members', entry.enteredBy);
   const isOwner = role === 'owner';
   const mayChange = isOwner || entry.date === today;
@@ -59,25 +60,29 @@ function EntryFacts({ entry }: { entry: Collection }): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    const message = `${showSupplier(supplier)}: ${showQuantity(entry.litres)}, ${showMoney(entry.amount)}. It leaves the totals and the report.`;
-    if (!(await confirm({ title: 'Delete this entry?', message, confirmLabel: 'Delete', danger: true }))) return;
+    const message = t('{{supplier}}: {{litres}}, {{amount}}. It leaves the totals and the report.', {
+      supplier: showSupplier(supplier),
+      litres: showQuantity(entry.litres),
+      amount: showMoney(entry.amount),
+    });
+    if (!(await confirm({ title: t('Delete this entry?'), message, confirmLabel: t('Delete'), danger: true }))) return;
     if (!(await write('deleteCollection', { ifRev: entry.rev }, aimAt(local, entry)))) return;
-    toast('Entry deleted');
+    toast(t('Entry deleted'));
     navigation.goBack();
   }
 
-  const share = (): Promise<void> => offerText('Slip', slipText(business, supplier, entry));
-
   return (
     <Page
-      title="Entry"
+      title={t('Entry')}
       subtitle={showShiftSlot(entry)}
-      actions={mayChange && <IconButton danger icon="delete-outline" label="Delete entry" onPress={remove} />}
+      actions={mayChange && <IconButton danger icon="delete-outline" label={t('Delete entry')} onPress={remove} />}
       footer={
-        <Split minWidth={140}>
-          <Button variant="outline" label="Share slip" onPress={share} />
-          {mayChange && <Button label="Edit" onPress={edit} />}
-        </Split>
+        <Inline>
+          <IconButton icon="printer-outline" label={t('Print slip')} onPress={() => slip.print(entry)} />
+          <IconButton icon="message-text-outline" label={t('Send slip by SMS')} onPress={() => slip.sms(entry)} />
+          <IconButton icon="share-variant-outline" label={t('Share slip')} onPress={() => slip.share(entry)} />
+          <Column grow>{mayChange && <Button label={t('Edit')} onPress={edit} />}</Column>
+        </Inline>
       }
     >
       <Column gap={0}>
@@ -91,18 +96,22 @@ function EntryFacts({ entry }: { entry: Collection }): ReactNode {
       </Column>
       <Tiles
         items={[
-          { label: `${MILK_TYPE_NAMES[entry.milkType]} milk`, value: showQuantity(entry.litres) },
-          { label: 'Amount', value: showMoney(entry.amount) },
+          {
+            label: t('{{milk, word}} milk', { milk: MILK_TYPE_NAMES[entry.milkType] }),
+            value: showQuantity(entry.litres),
+          },
+          { label: t('Amount'), value: showMoney(entry.amount) },
         ]}
       />
       <Column gap={0}>
-        <Figure label="Fat" value={showPercent(entry.fatPct)} />
-        <Figure label="SNF" value={showPercent(entry.snfPct)} />
-        <Figure label="Rate" value={`${showMoney(entry.rate)} a litre`} />
-        <Figure label="Entered by" value={enteredBy?.name ?? 'A former member'} />
-        <Figure label="Entered at" value={showInstant(entry.createdAt)} />
+        <Figure label={t('Fat')} value={showPercent(entry.fatPct)} />
+        {entry.clr !== null && <Figure label={t('CLR')} value={showTyped(entry.clr, 1)} />}
+        <Figure label={t('SNF')} value={showPercent(entry.snfPct)} />
+        <Figure label={t('Rate')} value={t('{{rate}} a litre', { rate: showMoney(entry.rate) })} />
+        <Figure label={t('Entered by')} value={enteredBy?.name ?? t('A former member')} />
+        <Figure label={t('Entered at')} value={showInstant(entry.createdAt)} />
       </Column>
-      {!mayChange && <Notice text="Only the owner can change another day’s entries." />}
+      {!mayChange && <Notice text={t('Only the owner can change another day’s entries.')} />}
       {isOwner && entry.changedBy !== null && <EntryHistory id={entry.id} />}
     </Page>
   );
@@ -112,8 +121,8 @@ function EntryHistory({ id }: { id: string }): ReactNode {
   const { changes, incomplete, retry } = useEntryChanges({ collectionId: id });
   return (
     <Column gap={4}>
-      <Heading title="Changes" />
-      <Notice text={incomplete} action={{ label: 'Try again', onPress: retry }} />
+      <Heading title={t('Changes')} />
+      <Notice text={incomplete} action={{ label: t('Try again'), onPress: retry }} />
       {changes.map((change) => (
         <ChangeRow key={change.id} change={change} />
       ))}

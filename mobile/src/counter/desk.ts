@@ -1,15 +1,22 @@
 import type { Instant, ShiftSlot } from '@dairy/domain';
 import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { blankEntry, hasReadings, isBlank, isOvertaken, turnAt, type Typed } from './typed';
+import type { Query } from './queries';
+import { blankEntry, hasReadings, isBlank, isOvertaken, shiftSlotAt, type Typed } from './typed';
 
 export interface DeskState {
   typed: Typed;
   /** By field. The key `''` holds a failure that belongs to none. */
   errors: Record<string, string>;
+  /** Something was refused or asked. Keys do nothing until the user touches the form. */
+  stopped: boolean;
+  /** What Save waits to hear. */
+  query: Query | null;
   /** Entries that were not saved, and could not go back in the form because the next farmer was in it. */
   aside: Typed[];
 }
+
+const CALM = { errors: {}, stopped: false, query: null };
 
 /** What is typed at the counter. It lives outside React, so that each key press sees the one before it. */
 export class Desk {
@@ -17,9 +24,9 @@ export class Desk {
 
   constructor(
     private readonly now: () => Instant,
-    typed: Typed = blankEntry(turnAt(now()), turnAt(now())),
+    typed: Typed = blankEntry(shiftSlotAt(now()), shiftSlotAt(now())),
   ) {
-    this.state = createStore<DeskState>(() => ({ typed, errors: {}, aside: [] }));
+    this.state = createStore<DeskState>(() => ({ typed, aside: [], ...CALM }));
   }
 
   get typed(): Typed {
@@ -27,13 +34,14 @@ export class Desk {
   }
 
   get clock(): ShiftSlot {
-    return turnAt(this.now());
+    return shiftSlotAt(this.now());
   }
 
   set(changes: Partial<Typed>): void {
     this.followClock();
     this.state.setState(({ typed, errors }) => ({
       typed: { ...typed, ...changes },
+      ...CALM,
       errors: omit(errors, ['', ...Object.keys(changes)]),
     }));
   }
@@ -62,13 +70,16 @@ export class Desk {
   /** Ready for the next farmer. */
   clear(): void {
     const { typed } = this;
-    this.state.setState({ typed: blankEntry(typed.editing ?? typed, typed.setIn), errors: {} });
+    this.state.setState({ typed: blankEntry(typed.editing ?? typed, typed.setIn), ...CALM });
     this.followClock();
   }
 
-  /** As a form opens: unless something is half typed, it starts from the clock. */
+  /** As a form opens. A shift that was chosen for today still holds, and a past date does not. */
   begin(): void {
-    if (!hasReadings(this.typed)) this.state.setState({ typed: blankEntry(this.clock, this.clock), errors: {} });
+    const { clock, typed } = this;
+    if (hasReadings(typed)) return;
+    const isCurrent = typed.setIn && !isOvertaken(typed, clock);
+    this.state.setState({ typed: blankEntry(isCurrent ? typed : clock, clock), ...CALM });
   }
 
   /** Makes room for another farmer without losing what is half typed. */
@@ -92,7 +103,7 @@ export class Desk {
     this.setAside();
     this.state.setState(({ typed, aside }) => ({
       typed: aside.find((other) => other.id === id) ?? typed,
-      errors: {},
+      ...CALM,
       aside: aside.filter((other) => other.id !== id),
     }));
   }

@@ -1,23 +1,27 @@
-import { dayField, rowSchemas, SHIFTS } from '@dairy/domain';
+import { dayField, MEASURED, MILK_TYPES, rowSchemas, SHIFTS, t } from '@dairy/domain';
 import debounce from 'lodash/debounce';
 import { z } from 'zod';
 import type { LocalStore } from '@/src/offline/localStore';
-import { parseStored, readKey } from '@/src/offline/store/keys';
-import { Desk } from './desk';
-import { hasReadings, type Typed } from './typed';
+import { parseStored, readKey } from '@/src/services/storage';
+import { Desk, type DeskState } from './desk';
+import { blankEntry, hasReadings, isBlank, isOvertaken, type Typed } from './typed';
 
-const turn = z.object({ date: dayField, shift: z.enum(SHIFTS) });
+const shiftSlot = z.object({ date: dayField, shift: z.enum(SHIFTS) });
 const storedDraft = z.array(
-  turn.extend({
+  shiftSlot.extend({
     id: z.string(),
     supplier: z.string(),
     supplierId: z.string().nullable(),
     litres: z.string(),
     fatPct: z.string(),
     snfPct: z.string(),
+    clr: z.string().default(''),
     rateOverride: z.string(),
-    setIn: turn.nullable(),
-    keptIn: turn.nullable(),
+    addsCan: z.boolean().optional(),
+    milkType: z.enum(MILK_TYPES).optional(),
+    measured: z.enum(MEASURED).optional(),
+    setIn: shiftSlot.nullable(),
+    keptIn: shiftSlot.nullable(),
     editing: rowSchemas.collections.nullable(),
   }),
 ) as unknown as z.ZodType<Typed[]>;
@@ -38,6 +42,13 @@ function wasSaved(local: LocalStore, { id, editing }: Typed): boolean {
   return !!entry && entry.rev > editing.rev && entry.changedBy === local.actor.memberId;
 }
 
+/** A shift that was chosen against the clock is kept too, as an entry with nothing typed. */
+function worthKeeping({ typed, aside }: DeskState): Typed[] {
+  if (hasReadings(typed)) return [typed, ...aside];
+  const isChosen = typed.setIn && typed.setIn.shift !== typed.shift;
+  return isChosen ? [{ ...blankEntry(typed, typed.setIn), id: '' }, ...aside] : aside;
+}
+
 function openCounter(local: LocalStore): Counter {
   const desk = new Desk(local.now);
   const key = `${local.scope}draft`;
@@ -45,8 +56,7 @@ function openCounter(local: LocalStore): Counter {
   let stored = nothing;
 
   const store = debounce(() => {
-    const { typed, aside } = desk.state.getState();
-    const text = JSON.stringify(z.encode(storedDraft, [typed, ...aside].filter(hasReadings)));
+    const text = JSON.stringify(z.encode(storedDraft, worthKeeping(desk.state.getState())));
     if (text === stored) return;
     stored = text;
     // A draft is a courtesy. A disk that fails is reported by the save itself.
@@ -57,8 +67,12 @@ function openCounter(local: LocalStore): Counter {
     .catch(() => null)
     .then((text) => {
       stored = text ?? nothing;
-      for (const typed of parseStored(storedDraft, text) ?? [])
-        if (!wasSaved(local, typed)) desk.giveBack({ ...typed, note: 'This was being typed when the app closed.' });
+      for (const typed of parseStored(storedDraft, text) ?? []) {
+        if (hasReadings(typed)) {
+          if (!wasSaved(local, typed))
+            desk.giveBack({ ...typed, note: t('This was being typed when the app closed.') });
+        } else if (isBlank(desk.typed) && !isOvertaken(typed, desk.clock)) desk.chooseShiftSlot({ shift: typed.shift });
+      }
       desk.state.subscribe(() => store());
       store();
     });

@@ -1,112 +1,170 @@
 import {
-  amountFor,
-  cardInEffect,
+  addCans,
+  cardForEntry,
+  entryBody,
+  entryFigures,
   entryInput,
   findSuppliers,
-  keptCardId,
+  firstProblem,
+  measure,
+  measuringInEffect,
+  priceEntry,
   problemsByField,
   quoteRate,
+  readTyped,
+  reasonOf,
+  Refusal,
   supplierCalled,
   t,
   typedNumber,
+  type Can,
   type Collection,
-  entryBody,
   type EntryBody,
+  type Measuring,
+  type MilkType,
   type Paise,
+  type Quality,
   type Quantity,
   type RateCard,
   type Supplier,
 } from '@dairy/domain';
-import isEqual from 'lodash/isEqual';
-import { readingsBody, type Typed } from './typed';
+import type { EntryField, Readings, Typed } from './typed';
 
 export interface Known {
   /** Archived ones too. */
   suppliers: readonly Supplier[];
+  active: readonly Supplier[];
   cards: readonly RateCard[];
-  /** The entries of the form's date. */
-  dayEntries: readonly Collection[];
+  settings: readonly Measuring[];
+  /** A supplier's entries on the form's date. */
+  entriesOf(supplierId: string): readonly Collection[];
   /** A refused entry is being fixed, so a taken slot means "change that one to mine". */
   fixing: boolean;
 }
 
+export type Entry = Pick<Collection, keyof EntryBody>;
+type Problems = Record<string, string>;
+
 /** All that follows from what is typed. The screen shows it, and Save sends the same. */
 export interface Review {
+  /** The fields that Enter goes through. The last one saves. */
+  fields: readonly EntryField[];
   supplier: Supplier | undefined;
+  milkType: MilkType | undefined;
   /** The entry that Save would change. */
   target: Collection | undefined;
   /** The other entry that holds this slot. */
   holder: Collection | undefined;
-  /** An edit that would change nothing. */
-  unchanged: boolean;
+  /** Of the can that is typed, with the SNF that a lactometer's reading gives. */
+  quality: Quality | undefined;
+  /** These two count both cans, when one is added. */
+  can: Can | undefined;
   litres: Quantity | undefined;
-  rateOverride: Paise | null;
   cardRate: Paise | undefined;
   rate: Paise | undefined;
   amount: Paise | undefined;
   /** Why a rate has to be typed. */
   noRate: string | undefined;
-  /** By field. Empty when the entry is fit to save. */
-  problems: Record<string, string>;
-  body: EntryBody;
+  /** By field. */
+  problems: Problems;
+  /** Set when there is no problem. */
+  entry: Entry | undefined;
 }
 
-export function activeOf(suppliers: readonly Supplier[]): Supplier[] {
-  return suppliers.filter(({ archived }) => !archived);
-}
+const FIELDS: Record<Measuring['reading'], readonly EntryField[]> = {
+  snf: ['supplier', 'litres', 'fatPct', 'snfPct'],
+  clr: ['supplier', 'litres', 'fatPct', 'clr'],
+  none: ['supplier', 'litres', 'fatPct'],
+};
 
-function whyNobody(suppliers: readonly Supplier[], text: string): string {
-  if (!text.trim()) return 'Type a supplier’s number, or find them by name.';
+function whyNobody({ suppliers, active }: Known, text: string): string {
+  if (!text.trim()) return t('Type a supplier’s number, or find them by name.');
   const number = typedNumber(text);
-  if (number === undefined)
-    return findSuppliers(activeOf(suppliers), text).length ? 'Choose one of these.' : 'No supplier has this name.';
-  return suppliers.some((supplier) => supplier.number === number)
-    ? `Number ${number} is archived. Restore it under Suppliers.`
-    : `No supplier has number ${number}.`;
+  if (number === undefined && findSuppliers(active, text).length > 0) return t('Choose one of these.');
+  if (supplierCalled(suppliers, text)) return t('This supplier is archived.');
+  return number === undefined ? t('No supplier has this name.') : t('No supplier has number {{number}}.', { number });
 }
 
-export function reviewEntry(typed: Typed, { suppliers, cards, dayEntries, fixing }: Known): Review {
+/** The figure in a field. If there is none, `problems` is told why. */
+function figureIn(typed: Readings, field: keyof Readings, problems: Problems): number | undefined {
+  const { data, error } = entryFigures[field].safeParse(readTyped(typed[field]));
+  if (error) problems[field] = firstProblem(error);
+  return data;
+}
+
+function qualityIn(
+  typed: Typed,
+  fields: Review['fields'],
+  measured: (given: Parameters<typeof measure>[1]) => Quality,
+  problems: Problems,
+): Quality | undefined {
+  const fatPct = figureIn(typed, 'fatPct', problems);
+  const second = fields[3] as 'snfPct' | 'clr' | undefined;
+  const reading = second && figureIn(typed, second, problems);
+  if (!fatPct || (second && !reading)) return undefined;
+  try {
+    return measured({ fatPct, ...(second && { [second]: reading }) });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    problems[second ?? 'fatPct'] = reasonOf(error.refused.error);
+    return undefined;
+  }
+}
+
+export function reviewEntry(typed: Typed, known: Known): Review {
   const { date, shift, editing } = typed;
+  const problems: Problems = {};
   const supplier = typed.supplierId
-    ? suppliers.find(({ id }) => id === typed.supplierId)
-    : supplierCalled(activeOf(suppliers), typed.supplier);
-  const inSlot = dayEntries.find(
-    (entry) => entry.supplierId === supplier?.id && entry.date === date && entry.shift === shift,
-  );
-  const target = editing ?? (fixing ? inSlot : undefined);
+    ? known.suppliers.find(({ id }) => id === typed.supplierId)
+    : supplierCalled(known.active, typed.supplier);
+  if (!supplier) problems.supplier = whyNobody(known, typed.supplier);
+  const inSlot = supplier && known.entriesOf(supplier.id).find((entry) => entry.shift === shift);
+  const target = editing ?? (known.fixing ? inSlot : undefined);
+  const firstCan = typed.addsCan ? target : undefined;
+
+  const fields = FIELDS[typed.measured ?? measuringInEffect(known.settings).reading];
+  const ownLitres = figureIn(typed, 'litres', problems);
+  const measured = (given: Parameters<typeof measure>[1]): Quality =>
+    measure(known.settings, given, firstCan ? undefined : (editing ?? undefined));
+  const quality = qualityIn(typed, fields, measured, problems);
+  const own = ownLitres && quality ? { litres: ownLitres, ...quality } : undefined;
+  const can = own && firstCan ? addCans(firstCan, own) : own;
+  const rateOverride = typed.rateOverride.trim() ? figureIn(typed, 'rateOverride', problems) : null;
 
   const before = target ?? typed.told;
-  const milkType = before && before.supplierId === supplier?.id ? before.milkType : supplier?.milkType;
-  const keptId = milkType && keptCardId(before, milkType, date);
-  const card = milkType && (cards.find(({ id }) => id === keptId) ?? cardInEffect(cards, milkType, { date, shift }));
-
-  const readings = readingsBody(typed);
-  const [litres, fat, snf, override] = (['litres', 'fatPct', 'snfPct', 'rateOverride'] as const).map(
-    (field) => entryInput.shape[field].safeParse(readings[field]).data ?? undefined,
-  );
-  const quote = supplier && (!card || (fat && snf)) ? quoteRate(card, { fatPct: fat ?? 0, snfPct: snf }) : undefined;
-  const rate = readings.rateOverride ? override : quote?.rate;
-  const noRate = readings.rateOverride ? undefined : quote?.problem && t(quote.problem);
-
-  const rateCardId = readings.rateOverride ? null : (card?.id ?? null);
-  const body = { supplierId: supplier?.id ?? '', date, shift, milkType, rateCardId, clr: null, ...readings };
-  const { data, error } = entryInput.safeParse(body);
-  const { supplierId: nobody, ...problems } = error ? problemsByField(error) : ({} as Record<string, string>);
-  if (nobody) problems.supplier = whyNobody(suppliers, typed.supplier);
+  const isOwn = before && before.supplierId === supplier?.id;
+  const milkType = isOwn ? (typed.milkType ?? before.milkType) : supplier?.milkType;
+  const card = milkType && cardForEntry(known.cards, { milkType, date, shift }, before);
+  const tested = can ?? (firstCan ? undefined : quality);
+  // That there is no card at all is known before any reading is.
+  const quote = supplier && (tested || !card) ? quoteRate(card, tested ?? { fatPct: 0 }) : undefined;
+  const noRate = rateOverride === null && quote?.problem ? t(quote.problem) : undefined;
   if (noRate) problems.rateOverride = noRate;
 
+  const priced = can && rateOverride !== undefined ? priceEntry(card, { ...can, rateOverride }) : undefined;
+  let entry: Entry | undefined;
+  if (supplier && milkType && can && priced?.rate !== undefined) {
+    const { rateCardId } = priced;
+    entry = { supplierId: supplier.id, date, shift, milkType, rateCardId, rateOverride: rateOverride ?? null, ...can };
+    // Two cans may come to more than an entry holds, and a date may be out of range.
+    const { error } = entryInput.safeParse(entryBody(entry));
+    if (error) entry = void Object.assign(problems, problemsByField(error));
+  }
+
   return {
+    fields,
     supplier,
+    milkType,
     target,
     holder: inSlot?.id === target?.id ? undefined : inSlot,
-    unchanged: !!target && isEqual(data, entryInput.parse(entryBody(target))),
-    litres,
-    rateOverride: override ?? null,
+    quality,
+    can,
+    litres: ownLitres && ownLitres + (firstCan?.litres ?? 0),
     cardRate: quote?.rate,
-    rate,
-    amount: litres && rate && amountFor(litres, rate),
+    rate: rateOverride === null ? quote?.rate : rateOverride,
+    amount: priced?.rate === undefined ? undefined : priced.amount,
     noRate,
     problems,
-    body,
+    entry,
   };
 }

@@ -1,8 +1,8 @@
-import { entryBody, fromApi, toApi, type ApiRow, type Collection } from '@dairy/domain';
+import { entryBody, fromApi, toApi, type ApiRow, type Collection, type EntryBody } from '@dairy/domain';
 import type { LocalStore, SaveOptions } from '@/src/offline/localStore';
 import type { PendingWrite } from '@/src/offline/store/queue';
 import { isNewerThanHeld } from '@/src/offline/replay/replay';
-import { blankEntry, readingsOf, type Typed } from './typed';
+import { blankEntry, measuredIn, readingsOf, type Typed } from './typed';
 
 /** Names an entry for a write. One that is older than the cache has to go along with it. */
 export function aimAt(local: LocalStore, entry: Collection): SaveOptions {
@@ -38,8 +38,8 @@ export function startFix(local: LocalStore, { payload, targetId, refusal, basis 
   const isGone = refusal?.error.code === 'not_found' && !refusal.error.field;
   const current = refusal?.current?.id === targetId ? (refusal?.current as ApiRow | undefined) : basis;
   const entry = targetId && !isGone ? newestOf(local, targetId, current) : undefined;
-  const body = { ...(entry && entryBody(entry)), ...payload } as ReturnType<typeof entryBody> & { id?: string };
-  const { supplierId, date, milkType, rateCardId = null } = body;
+  const body = { ...(entry && entryBody(entry)), ...payload } as EntryBody & { id?: string };
+  const { supplierId, date, shift, milkType, rateCardId = null } = body;
   const blank = blankEntry(body, null);
   return {
     ...blank,
@@ -48,8 +48,12 @@ export function startFix(local: LocalStore, { payload, targetId, refusal, basis 
     litres: body.litres,
     fatPct: body.fatPct,
     snfPct: body.snfPct ?? '',
+    clr: body.clr ?? '',
+    measured: measuredIn(body),
+    milkType,
     rateOverride: body.rateOverride ?? '',
     editing: entry ?? null,
-    told: milkType && refusal?.error.code !== 'wrong_card' ? { supplierId, date, milkType, rateCardId } : undefined,
+    told:
+      milkType && refusal?.error.code !== 'wrong_card' ? { supplierId, date, shift, milkType, rateCardId } : undefined,
   };
 }

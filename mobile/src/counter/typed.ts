@@ -1,16 +1,16 @@
 import {
   dayOf,
-  type entryBody,
-  readTyped,
   shiftAt,
   showTyped,
   type Collection,
   type Instant,
+  type Measuring,
+  type MilkType,
   type ShiftSlot,
 } from '@dairy/domain';
 import { nextId } from '@/src/services/ids';
 
-export const READING_FIELDS = ['litres', 'fatPct', 'snfPct', 'rateOverride'] as const;
+export const READING_FIELDS = ['litres', 'fatPct', 'snfPct', 'clr', 'rateOverride'] as const;
 export type Readings = Record<(typeof READING_FIELDS)[number], string>;
 export type EntryField = 'supplier' | keyof Readings;
 
@@ -28,22 +28,28 @@ export interface Typed extends ShiftSlot, Readings {
   keptIn: ShiftSlot | null;
   /** The entry being changed, as the user saw it. */
   editing: Collection | null;
+  /** The readings are those of a second can, to be added to `editing`. */
+  addsCan?: boolean;
+  /** Chosen in an edit, to move the entry to another milk's rate. */
+  milkType?: MilkType;
+  /** What this entry has beside fat, where that may not be what the centre measures now. */
+  measured?: Measuring['reading'];
   /** How a refused entry was priced when the farmer was told. */
-  told?: Pick<Collection, 'supplierId' | 'date' | 'milkType' | 'rateCardId'>;
+  told?: Pick<Collection, 'supplierId' | 'date' | 'shift' | 'milkType' | 'rateCardId'>;
   /** Why this is back in the form, or set aside. */
   note?: string;
 }
 
-export function turnAt(now: Instant): ShiftSlot {
+export function shiftSlotAt(now: Instant): ShiftSlot {
   return { date: dayOf(now), shift: shiftAt(now) };
 }
 
-function isSameShiftSlot(a: ShiftSlot, b: ShiftSlot): boolean {
+export function isSameShiftSlot(a: ShiftSlot, b: ShiftSlot): boolean {
   return a.date === b.date && a.shift === b.shift;
 }
 
 export function blankEntry({ date, shift }: ShiftSlot, setIn: ShiftSlot | null): Typed {
-  const fields = { supplier: '', litres: '', fatPct: '', snfPct: '', rateOverride: '' };
+  const fields = { supplier: '', litres: '', fatPct: '', snfPct: '', clr: '', rateOverride: '' };
   return { ...fields, id: nextId(), supplierId: null, date, shift, setIn, keptIn: null, editing: null };
 }
 
@@ -70,21 +76,19 @@ export function needsShiftSlot(typed: Typed, now: ShiftSlot): boolean {
   return isOvertaken(typed, now) && !isSettled;
 }
 
-export function readingsOf({ litres, fatPct, snfPct, rateOverride }: Collection): Readings {
+export function measuredIn({ snfPct, clr }: { snfPct?: unknown; clr?: unknown }): Measuring['reading'] {
+  return clr ? 'clr' : snfPct ? 'snf' : 'none';
+}
+
+/** An entry's figures as they go back in the fields. */
+export function readingsOf(entry: Collection): Readings & Pick<Typed, 'measured'> {
+  const { litres, fatPct, snfPct, clr, rateOverride } = entry;
   return {
     litres: showTyped(litres, 2),
     fatPct: showTyped(fatPct, 1),
     snfPct: snfPct === null ? '' : showTyped(snfPct, 1),
+    clr: clr === null ? '' : showTyped(clr, 1),
     rateOverride: rateOverride === null ? '' : showTyped(rateOverride, 2),
-  };
-}
-
-/** The readings as a request holds them. */
-export function readingsBody(typed: Readings): Pick<ReturnType<typeof entryBody>, keyof Readings> {
-  return {
-    litres: readTyped(typed.litres),
-    fatPct: readTyped(typed.fatPct),
-    snfPct: readTyped(typed.snfPct),
-    rateOverride: readTyped(typed.rateOverride) || null,
+    measured: measuredIn(entry),
   };
 }

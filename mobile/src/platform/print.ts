@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import mapValues from 'lodash/mapValues';
 import { withoutPdfEnding, type HtmlDocument } from './documents';
 
 /** In points. Without it expo-print uses US Letter. */
@@ -19,9 +20,18 @@ export async function sharePdf({ html, fileName }: HtmlDocument): Promise<void> 
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
-export async function printHtml({ html }: HtmlDocument): Promise<void> {
+/** In millimetres. */
+export type Paper = Record<'width' | 'height' | 'margin', number>;
+
+function inPoints(paper: Paper): typeof a4 {
+  const { width, height, margin } = mapValues(paper, (millimetres) => Math.round((millimetres * 72) / 25.4));
+  return { width, height, margins: { top: margin, right: margin, bottom: margin, left: margin } };
+}
+
+/** A browser takes the paper from the page's own styles. */
+export async function printHtml({ html }: HtmlDocument, paper?: Paper): Promise<void> {
   try {
-    await Print.printAsync({ html, ...a4 });
+    await Print.printAsync({ html, ...(paper ? inPoints(paper) : a4) });
   } catch (error) {
     // iOS reports closing the print sheet as an error.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;

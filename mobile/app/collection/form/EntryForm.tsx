@@ -1,14 +1,13 @@
-import { reasonOf } from '@dairy/domain';
+import { reasonOf, t } from '@dairy/domain';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'zustand';
 import type { ScreenProps } from '@/app/params';
 import { Gone, toast } from '@/components';
 import { Desk } from '@/src/counter/desk';
 import { counterOf } from '@/src/counter/draft';
 import { startEdit, startFix } from '@/src/counter/start';
-import { hasReadings, type Typed } from '@/src/counter/typed';
-import { useCounter } from '@/src/hooks/useCounter';
+import { hasReadings, isOvertaken, type Typed } from '@/src/counter/typed';
+import { CounterContext, useOpenForm } from '@/src/hooks/useCounter';
 import { useLeaveGuard } from '@/src/hooks/useForm';
 import { useWriteToFix } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
@@ -25,8 +24,7 @@ function Queue({ supplierId, shift }: Params): ReactNode {
   const { local } = useWork();
   const counter = counterOf(local);
   const { desk, flush } = counter;
-  const form = useCounter(counter, {});
-  const [choose] = useState(() => form.choose);
+  const open = useOpenForm(counter);
   useLeaveGuard(
     () => hasReadings(desk.typed),
     () => desk.clear(),
@@ -36,19 +34,25 @@ function Queue({ supplierId, shift }: Params): ReactNode {
     const supplier = supplierId && local.state.getState().records.get('suppliers', supplierId);
     if (supplier) desk.setAside();
     desk.begin();
-    if (supplier) {
-      if (shift) desk.chooseShiftSlot({ shift });
-      choose(supplier);
-    }
+    const before = desk.typed;
+    if (supplier && shift) desk.chooseShiftSlot({ shift });
+    if (supplier) open.form.choose(supplier);
+    else open.cursor.moveWhenDrawn('supplier');
     const appState = AppState.addEventListener('change', flush);
     return () => {
+      // A latecomer's shift was no choice for the farmers who follow.
+      if (supplier && !hasReadings(desk.typed) && !isOvertaken(before, desk.clock))
+        desk.chooseShiftSlot({ shift: before.shift });
       appState.remove();
       flush();
     };
-  }, [local, desk, flush, choose, supplierId, shift]);
+  }, [local, desk, flush, open, supplierId, shift]);
 
-  const title = form.typed.editing ? 'Edit entry' : form.typed.setIn ? 'Add milk' : 'Past date';
-  return <EntryPage title={title} desk={desk} form={form} inQueue />;
+  return (
+    <CounterContext value={open}>
+      <EntryPage />
+    </CounterContext>
+  );
 }
 
 /** Edits an entry or fixes a refused one, then goes back. */
@@ -57,17 +61,20 @@ function OneEntry({ entryId = '', basis, fixId }: Params): ReactNode {
   const refused = useWriteToFix(fixId);
   const [start] = useState(() => (refused ? startFix(local, refused) : startEdit(local, entryId, basis)));
   if (start) return <OneEntryPage start={start} fixId={fixId} reason={reasonOf(refused?.refusal?.error)} />;
-  return <Gone title="Edit entry" />;
+  return <Gone title={t('Edit entry')} />;
 }
 
 function OneEntryPage({ start, fixId, reason }: { start: Typed; fixId?: string; reason?: string }): ReactNode {
   const { local } = useWork();
   const [desk] = useState(() => new Desk(local.now, start));
-  const leave = useLeaveGuard(useStore(desk.state, ({ typed }) => typed !== start));
+  const leave = useLeaveGuard(() => desk.typed !== start);
   function onSaved(): void {
-    toast('Entry saved');
+    toast(t('Entry saved'));
     leave();
   }
-  const form = useCounter({ desk, flush: () => undefined }, { fixId, onSaved });
-  return <EntryPage title={fixId ? 'Fix entry' : 'Edit entry'} desk={desk} form={form} refusal={reason} />;
+  return (
+    <CounterContext value={useOpenForm({ desk, flush: () => undefined }, { fixId, onSaved })}>
+      <EntryPage refusal={reason} />
+    </CounterContext>
+  );
 }

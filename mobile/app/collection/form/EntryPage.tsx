@@ -1,84 +1,80 @@
-import { showDay, showMoney, showReading, showShiftSlot } from '@dairy/domain';
+import { dayOf, shiftAt, showDay, showMoney, showReading, showShiftSlot, t, type Day } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
-import { Column, Notice, Page, Split, Txt } from '@/components';
+import { memo, useEffect, type ReactNode } from 'react';
+import { Column, Notice, Page, Txt } from '@/components';
 import { space } from '@/constants/tokens';
-import type { Desk } from '@/src/counter/desk';
-import type { CounterForm } from '@/src/hooks/useCounter';
+import { useCounter, useFormView } from '@/src/hooks/useCounter';
 import { useNewSupplier } from '@/src/hooks/useNewSupplier';
-import { useToday, useWork } from '@/src/hooks/useSession';
-import { useSteady } from '@/src/hooks/useSteady';
-import { DayInput, EntryInput, ShiftInput, type Wiring } from './Inputs';
-import { EditNote, Guard, ShiftQuestion, Unsaved } from './Prompts';
+import { useRange } from '@/src/hooks/useRange';
+import { useLocal } from '@/src/hooks/useRecords';
+import { useClock, useWork } from '@/src/hooks/useSession';
+import { Guard } from './Guard';
+import { MilkTypeInput, Readings, ShiftInput, SmallInputs } from './Inputs';
+import { EditNote, ShiftQuestion, Unsaved } from './Prompts';
 import { SaveBar } from './SaveBar';
 import { SupplierField } from './SupplierField';
 
-interface EntryPageProps {
-  title: string;
-  desk: Desk;
-  form: CounterForm;
-  inQueue?: boolean;
-  /** Why the server turned this entry down. */
-  refusal?: string;
-}
-
-/** All that an ordinary entry needs stays in sight above the keyboard of a small phone. */
-export function EntryPage({ title, desk, form, inQueue, refusal }: EntryPageProps): ReactNode {
-  const { role } = useWork();
-  const navigation = useNavigation();
-  const today = useToday();
-  const { typed, errors, review, previous, inputs, focus } = form;
+/**
+ * All that an ordinary entry needs stays in sight above the keyboard of a small phone. Neither a key press nor a save
+ * draws the page again: each part reads its own values. `refusal` is why the server turned this entry down.
+ */
+export const EntryPage = memo(function EntryPage({ refusal }: { refusal?: string }): ReactNode {
+  const { form } = useCounter();
+  const { fixId, onSaved } = form.purpose;
+  const { date, isEdit, isPast } = useFormView(({ typed }) => ({
+    date: typed.date,
+    isEdit: !!typed.editing || !!onSaved,
+    isPast: !typed.setIn,
+  }));
+  const isOlder = useLocal(({ floor }) => date < floor);
   const addSupplier = useNewSupplier(form);
-  const next = useSteady(form.next);
-  const wiring = useMemo((): Wiring => ({ desk, next, inputs }), [desk, next, inputs]);
-  const shiftInput = useMemo(() => <ShiftInput desk={desk} />, [desk]);
+  const clock = useClock((now) => dayOf(now) + shiftAt(now));
+  useEffect(() => form.desk.followClock(), [form, clock]);
 
-  useEffect(() => {
-    if (focus.field) wiring.inputs.get(focus.field)?.focus();
-    else Keyboard.dismiss();
-  }, [focus, wiring]);
-
+  const title = fixId ? t('Fix entry') : isEdit ? t('Edit entry') : isPast ? t('Past date') : t('Add milk');
   return (
-    <Page title={title} subtitle={showDay(typed.date)} actions={shiftInput} footer={<SaveBar form={form} />}>
+    <Page title={title} subtitle={showDay(date)} actions={<ShiftInput />} footer={<SaveBar />}>
       <Column gap={space.sm} style={{ marginTop: -6 }}>
         <Notice danger text={refusal} />
-        <Unsaved desk={desk} form={form} />
-        <ShiftQuestion desk={desk} form={form} />
-        <SupplierField wiring={wiring} form={form} onAdd={addSupplier} />
-        <Guard form={form} onAdd={addSupplier} />
-        <Split minWidth={90}>
-          <EntryInput label="Litres" name="litres" wiring={wiring} error={errors.litres} />
-          <EntryInput label="Fat %" name="fatPct" wiring={wiring} error={errors.fatPct} />
-          <EntryInput label="SNF %" returnKeyType="done" name="snfPct" wiring={wiring} error={errors.snfPct} />
-        </Split>
-        <EditNote form={form} onCancel={inQueue ? form.clear : undefined} />
-        {previous && (
-          <Txt size={14} muted testID="previous-entry">
-            {`Last: ${showReading(previous)}\n${showShiftSlot(previous)} · ${showMoney(previous.amount)}`}
-          </Txt>
-        )}
-        {!errors.rateOverride && (
-          <Notice
-            text={review.noRate}
-            action={
-              role === 'owner' ? { label: 'Milk rates', onPress: () => navigation.navigate('MilkRates') } : undefined
-            }
-          />
-        )}
-        <Split minWidth={140}>
-          <EntryInput
-            label="Rate override"
-            placeholder={review.noRate ? '₹ a litre' : 'Optional'}
-            returnKeyType="done"
-            name="rateOverride"
-            wiring={wiring}
-            error={review.problems.rateOverride && errors.rateOverride}
-          />
-          {role === 'owner' && <DayInput desk={desk} today={today} error={review.problems.date} />}
-        </Split>
-        <Notice text={form.incomplete && `${form.incomplete} A second entry is caught when it syncs.`} />
+        <Unsaved />
+        <ShiftQuestion />
+        <SupplierField onAdd={addSupplier} />
+        <Guard onAdd={addSupplier} />
+        <Readings />
+        <EditNote />
+        <PreviousEntry />
+        <NoRate />
+        <MilkTypeInput />
+        <SmallInputs />
+        {isOlder && <OlderDay date={date} />}
       </Column>
     </Page>
   );
+});
+
+function PreviousEntry(): ReactNode {
+  const { previous } = useFormView(({ previous }) => ({ previous }));
+  if (!previous) return null;
+  const last = t('Last: {{reading}}', { reading: showReading(previous) });
+  return (
+    <Txt size={14} muted testID="previous-entry">
+      {`${last}\n${showShiftSlot(previous)} · ${showMoney(previous.amount)}`}
+    </Txt>
+  );
+}
+
+function NoRate(): ReactNode {
+  const navigation = useNavigation();
+  const isOwner = useWork().role === 'owner';
+  const [text, isRefused] = useFormView(({ noRate, errors }) => [noRate, !!errors.rateOverride] as const);
+  const toRates = { label: t('Milk rates'), onPress: () => navigation.navigate('MilkRates') };
+  return <Notice text={text} danger={isRefused} action={isOwner ? toRates : undefined} />;
+}
+
+/** The duplicate guard needs the day's entries, which only the server has. */
+function OlderDay({ date }: { date: Day }): ReactNode {
+  const { lookout } = useCounter().form;
+  const { rows, incomplete } = useRange('collections', { from: date, to: date });
+  useEffect(() => lookout.setOlderEntries(rows), [lookout, rows]);
+  return <Notice text={incomplete && `${incomplete} ${t('A second entry is caught when it syncs.')}`} />;
 }

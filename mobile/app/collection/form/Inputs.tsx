@@ -1,61 +1,119 @@
-import { SHIFT_NAMES, type Day } from '@dairy/domain';
-import { memo, useCallback, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
-import { useStore } from 'zustand';
-import { Choice, DateField, optionsOf, TextField, type TextFieldProps } from '@/components';
-import type { Desk } from '@/src/counter/desk';
+import { MILK_TYPE_NAMES, msg, SHIFT_NAMES, showPercent, t } from '@dairy/domain';
+import { useCallback, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
+import { Choice, DateField, optionsOf, Split, TextField, Txt, type TextFieldProps } from '@/components';
 import type { EntryField } from '@/src/counter/typed';
-import type { CounterForm } from '@/src/hooks/useCounter';
+import { useCounter, useFormView } from '@/src/hooks/useCounter';
+import { useToday, useWork } from '@/src/hooks/useSession';
 
-// Each of these reads its own value from the desk, so that a key press or a save draws only the fields that it changes.
+const LABELS: Record<EntryField, string> = {
+  supplier: msg('Supplier'),
+  litres: msg('Litres'),
+  fatPct: msg('Fat %'),
+  snfPct: msg('SNF %'),
+  clr: msg('CLR'),
+  rateOverride: msg('Rate override'),
+};
 
-/** What all the text fields of one form share. It stays the same object. */
-export type Wiring = Pick<CounterForm, 'inputs' | 'next'> & { desk: Desk };
+type EntryInputProps = { name: EntryField } & Partial<Omit<TextFieldProps, 'value' | 'onChange'>>;
 
-type EntryInputProps = { name: EntryField; wiring: Wiring } & Omit<TextFieldProps, 'value' | 'onChange'>;
-
-export const EntryInput = memo(function EntryInput({ name, wiring, ...field }: EntryInputProps): ReactNode {
-  const { desk, inputs, next } = wiring;
-  const register = useCallback((input: TextInput | null) => void inputs.set(name, input), [inputs, name]);
+export function EntryInput({ name, ...field }: EntryInputProps): ReactNode {
+  const { form, cursor } = useCounter();
+  const shown = useFormView(({ typed, errors }) => ({ value: typed[name], error: errors[name] }));
+  const register = useCallback((input: TextInput | null) => cursor.register(name, input), [cursor, name]);
   return (
     <TextField
       ref={register}
       kind="decimal"
-      value={useStore(desk.state, ({ typed }) => typed[name])}
-      onChange={(text) => desk.set({ [name]: text, ...(name === 'supplier' && { supplierId: null }) })}
-      onSubmit={() => next(name)}
+      label={t(LABELS[name])}
+      onFocus={() => form.touch()}
+      onChange={(text) => form.type(name, text)}
+      onSubmit={() => form.enter(name)}
+      {...shown}
       {...field}
     />
   );
-});
+}
 
-export function ShiftInput({ desk }: { desk: Desk }): ReactNode {
+/** The largest thing on the page, in just the fields that this centre measures. */
+export function Readings(): ReactNode {
+  const fields = useFormView((view) => view.fields);
+  return (
+    <>
+      <Split minWidth={90}>
+        {fields.slice(1).map((name) => (
+          <EntryInput key={name} large name={name} returnKeyType={name === fields.at(-1) ? 'done' : 'next'} />
+        ))}
+      </Split>
+      {fields.includes('clr') && <WorkedSnf />}
+    </>
+  );
+}
+
+function WorkedSnf(): ReactNode {
+  const snfPct = useFormView(({ quality }) => quality?.snfPct ?? null);
+  return (
+    <Txt semibold align="right" testID="worked-snf" aria-live="polite">
+      {t('SNF {{snf}}', { snf: showPercent(snfPct) })}
+    </Txt>
+  );
+}
+
+export function ShiftInput(): ReactNode {
+  const { form } = useCounter();
   return (
     <Choice
       hideLabel
-      label="Shift"
+      label={t('Shift')}
       options={optionsOf(SHIFT_NAMES)}
-      value={useStore(desk.state, ({ typed }) => typed.shift)}
-      onChange={(shift) => desk.chooseShiftSlot({ shift })}
+      value={useFormView(({ typed }) => typed.shift)}
+      onChange={(shift) => form.chooseShiftSlot({ shift })}
     />
   );
 }
 
-interface DayInputProps {
-  desk: Desk;
-  today: Day;
-  error?: string;
+/** An entry keeps its milk type when its supplier's is corrected, until it is moved here. */
+export function MilkTypeInput(): ReactNode {
+  const { desk } = useCounter().form;
+  const value = useFormView(({ target, supplier, typed, milkType }) =>
+    target && target.supplierId === supplier?.id && !typed.addsCan ? milkType : undefined,
+  );
+  if (!value) return null;
+  const options = optionsOf(MILK_TYPE_NAMES);
+  return (
+    <Choice label={t('Milk type')} options={options} value={value} onChange={(milkType) => desk.set({ milkType })} />
+  );
 }
 
-export const DayInput = memo(function DayInput({ desk, today, error }: DayInputProps): ReactNode {
-  const value = useStore(desk.state, ({ typed }) => typed.date);
+/** What the ordinary entry does without. */
+export function SmallInputs(): ReactNode {
+  const isOwner = useWork().role === 'owner';
+  const [needsRate, error] = useFormView(({ noRate, errors }) => [!!noRate, errors.rateOverride] as const);
+  return (
+    <Split minWidth={140}>
+      <EntryInput
+        name="rateOverride"
+        placeholder={needsRate ? t('₹ a litre') : t('Optional')}
+        returnKeyType="done"
+        // The notice above says why there is no rate, and keeps its link to Milk rates.
+        error={needsRate ? error && t('Type a rate.') : error}
+      />
+      {isOwner ? <DayInput /> : <View />}
+    </Split>
+  );
+}
+
+function DayInput(): ReactNode {
+  const { form } = useCounter();
+  const today = useToday();
+  const [value, error] = useFormView(({ typed, problems }) => [typed.date, problems.date] as const);
   return (
     <DateField
-      label="Date"
+      label={t('Date')}
       value={value}
       max={today}
-      error={value > today ? 'The date cannot be in the future.' : error}
-      onChange={(date) => desk.chooseShiftSlot({ date })}
+      error={value > today ? t('The date cannot be in the future.') : error}
+      onChange={(date) => form.chooseShiftSlot({ date })}
     />
   );
-});
+}

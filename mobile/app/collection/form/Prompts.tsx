@@ -1,13 +1,11 @@
-import { MILK_TYPE_NAMES, secondRecord, showMoney, showReading, showSupplier, showShiftSlot } from '@dairy/domain';
+import { dayOf, shiftAt, showMoney, showReading, showShiftSlot, showSupplier, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Column, Notice, Txt } from '@/components';
 import { corner, space } from '@/constants/tokens';
-import type { Desk } from '@/src/counter/desk';
-import { activeOf } from '@/src/counter/review';
-import type { CounterForm } from '@/src/hooks/useCounter';
-import type { AddSupplier } from '@/src/hooks/useNewSupplier';
-import { useWork } from '@/src/hooks/useSession';
+import { needsShiftSlot } from '@/src/counter/typed';
+import { useCounter, useFormView } from '@/src/hooks/useCounter';
+import { useClock, useWork } from '@/src/hooks/useSession';
 import { usePalette } from '@/src/theme';
 
 interface PromptProps {
@@ -18,7 +16,7 @@ interface PromptProps {
 }
 
 /** A question in the form itself. Save waits for its answer. */
-function Prompt({ testID, title, message, children }: PromptProps): ReactNode {
+export function Prompt({ testID, title, message, children }: PromptProps): ReactNode {
   const palette = usePalette();
   return (
     <View testID={testID} style={{ backgroundColor: palette.dangerTile, borderRadius: corner.md, padding: space.md }}>
@@ -37,95 +35,75 @@ function Prompt({ testID, title, message, children }: PromptProps): ReactNode {
   );
 }
 
-/** One entry for each supplier, date and shift. */
-export function Guard({ form, onAdd }: { form: CounterForm; onAdd: AddSupplier }): ReactNode {
-  const { holder, supplier, target } = form.review;
-  if (!holder || !supplier) return null;
-  const second = secondRecord(activeOf(form.suppliers), supplier);
-  const { id, number } = second;
-  const milk = `${MILK_TYPE_NAMES[second.milkType]} milk`;
-  return (
-    <Prompt
-      testID="duplicate-guard"
-      title={`Already has ${holder.shift === 'morning' ? 'a morning' : 'an evening'} entry`}
-      message={`${showReading(holder)} · ${showMoney(holder.amount)}`}
-    >
-      {!target && (
-        <>
-          <Button label="Edit existing entry" onPress={form.editHolder} />
-          {id && number ? (
-            <Button
-              variant="link"
-              label={`${milk}? Use number ${number}`}
-              onPress={() => form.choose({ id, number })}
-            />
-          ) : (
-            <Button variant="link" label={`${milk} too? Add a second record`} onPress={() => onAdd(second)} />
-          )}
-        </>
-      )}
-    </Prompt>
-  );
-}
-
 /** Noon or midnight passed while the entry was half typed. */
-export function ShiftQuestion({ desk, form: { typed, newShiftSlot } }: { desk: Desk; form: CounterForm }): ReactNode {
+export function ShiftQuestion(): ReactNode {
+  const { desk } = useCounter().form;
   const { role } = useWork();
-  if (!newShiftSlot) return null;
-  const sameDay = typed.date === newShiftSlot.date;
+  const now = { date: useClock(dayOf), shift: useClock(shiftAt) };
+  const begun = useFormView(
+    ({ typed }) => needsShiftSlot(typed, desk.clock) && { date: typed.date, shift: typed.shift },
+  );
+  if (!begun) return null;
+  const sameDay = begun.date === now.date;
   const mayKeep = sameDay || role === 'owner';
+  const [was, is] = [{ shift: showShiftSlot(begun) }, { shift: showShiftSlot(now) }];
   return (
     <Prompt
-      testID="turn-question"
-      title={sameDay ? 'The shift has changed' : 'The day has changed'}
+      testID="shift-question"
+      title={sameDay ? t('The shift has changed') : t('The day has changed')}
       message={
         mayKeep
-          ? 'Which shift is this entry for?'
-          : `This was begun for ${showShiftSlot(typed)}. Only the owner can record for that day now.`
+          ? t('Which shift is this entry for?')
+          : t('This was begun for {{shift}}. Only the owner can record for that day now.', was)
       }
     >
-      {mayKeep && (
-        <Button label={`Keep in ${showShiftSlot(typed)}`} onPress={() => desk.set({ keptIn: newShiftSlot })} />
-      )}
-      <Button
-        variant="outline"
-        label={`Move to ${showShiftSlot(newShiftSlot)}`}
-        onPress={() => desk.chooseShiftSlot(newShiftSlot)}
-      />
+      {mayKeep && <Button label={t('Keep in {{shift}}', was)} onPress={() => desk.set({ keptIn: now })} />}
+      <Button variant="outline" label={t('Move to {{shift}}', is)} onPress={() => desk.chooseShiftSlot(now)} />
     </Prompt>
   );
 }
 
-/** What Save would replace. */
-export function EditNote({ form, onCancel }: { form: CounterForm; onCancel?: () => void }): ReactNode {
-  const { target } = form.review;
+/** What Save would replace, or add to. */
+export function EditNote(): ReactNode {
+  const { form } = useCounter();
+  const { target, addsCan, sum } = useFormView(({ target, typed: { addsCan }, can }) => ({
+    target,
+    addsCan,
+    sum: addsCan && can && showReading(can),
+  }));
+  if (!target) return null;
+  const entry = `${showReading(target)} · ${showMoney(target.amount)}`;
+  const lines = addsCan
+    ? [t('This can is added to {{entry}}', { entry }), sum && t('Together: {{sum}}', { sum })]
+    : [t('This replaces {{entry}}', { entry })];
   return (
-    target && (
-      <Notice
-        icon="pencil-outline"
-        text={`This replaces ${showReading(target)} · ${showMoney(target.amount)}`}
-        action={onCancel && { label: 'Cancel', onPress: onCancel }}
-      />
-    )
+    <Notice
+      icon={addsCan ? 'plus' : 'pencil-outline'}
+      text={lines.filter(Boolean).join('\n')}
+      action={form.purpose.onSaved ? undefined : { label: t('Cancel'), onPress: () => form.clear() }}
+    />
   );
 }
 
 /** Entries that were typed and are not saved: the one in the form, and any set aside. */
-export function Unsaved({ desk, form }: { desk: Desk; form: CounterForm }): ReactNode {
+export function Unsaved(): ReactNode {
+  const { form } = useCounter();
+  const shown = useFormView(({ aside, typed }) => ({ aside, note: typed.note }));
   return (
     <>
-      {form.aside.map(({ id, supplier, supplierId, litres, note = '' }) => {
-        const known = form.suppliers.find((other) => other.id === supplierId);
+      {shown.aside.map(({ id, supplier, supplierId, litres, note = '' }) => {
+        const known = form.view.suppliers.find((other) => other.id === supplierId);
+        const entry = [known ? showSupplier(known) : supplier, litres && `${litres} ${t('L')}`].filter(Boolean);
         return (
           <Notice
             key={id}
             danger
-            text={`Still to save: ${known ? showSupplier(known) : supplier}${litres && `, ${litres} L`}. ${note}`}
-            action={{ label: 'Bring back', onPress: () => desk.bringBack(id) }}
+            text={`${t('Still to save: {{entry}}.', { entry: entry.join(', ') })} ${note}`}
+            action={{ label: t('Bring back'), onPress: () => form.desk.bringBack(id) }}
           />
         );
       })}
-      <Notice text={form.typed.note} action={{ label: 'Clear', onPress: form.clear }} />
+      <Notice text={shown.note} action={{ label: t('Clear'), onPress: () => form.clear() }} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import {
   findSuppliers,
   litresPerDay,
   planRepricing,
-  rangePresets,
+  payCycleOf,
   reportCsv,
   reportFileName,
   reportHtml,
@@ -13,15 +13,12 @@ import {
   summaryOf,
   type Collection,
   type CollectionReport,
-  type Day,
   type DayRange,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Blank, DayBars, Heading, ListRow, Notice, RangeField, RowList, SearchField } from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
-import { usePainted } from '@/src/hooks/usePainted';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { ExportButtons } from './ExportButtons';
@@ -32,12 +29,6 @@ import { SummaryTiles } from './SummaryTiles';
 
 /** Fewer suppliers than this are quicker to scroll through than to search. */
 const SEARCH_FROM = 10;
-/** About what the chart, the operators and the search take. */
-const DETAILS_HEIGHT = 320;
-
-function payCycleOf(today: Day): DayRange {
-  return rangePresets(today).find(({ range: { from, to } }) => from !== to && from <= today && today <= to)!.range;
-}
 
 /** Per-supplier totals for a range. The screen, the PDF and the CSV all show one result and its notes. */
 export function ReportView(): ReactNode {
@@ -65,7 +56,6 @@ export function ReportView(): ReactNode {
         />
       )}
       onRefresh={syncNow}
-      firstRows={1}
       header={
         <>
           <RangeField value={range} onChange={setRange} today={today} />
@@ -84,29 +74,22 @@ export function ReportView(): ReactNode {
               />
             </>
           )}
-          <AfterTotals room={hasMilk ? DETAILS_HEIGHT : 0}>
-            {hasMilk && days.length > 1 && (
-              <>
-                <Heading title="Litres per day" />
-                <DayBars label="Litres per day" days={days} format={showQuantity} />
-              </>
-            )}
-            {role === 'owner' && <OperatorPhones range={range} />}
-            {hasMilk && <Heading title="By supplier" trailing={showCount(suppliers.length, 'supplier')} />}
-            {(suppliers.length >= SEARCH_FROM || query !== '') && (
-              <SearchField label="Find a supplier" value={query} onChange={setQuery} />
-            )}
-          </AfterTotals>
+          {hasMilk && days.length > 1 && (
+            <>
+              <Heading title="Litres per day" />
+              <DayBars label="Litres per day" days={days} format={showQuantity} />
+            </>
+          )}
+          {role === 'owner' && <OperatorPhones range={range} />}
+          {hasMilk && <Heading title="By supplier" trailing={showCount(suppliers.length, 'supplier')} />}
+          {(suppliers.length >= SEARCH_FROM || query !== '') && (
+            <SearchField label="Find a supplier" value={query} onChange={setQuery} />
+          )}
         </>
       }
       empty={hasMilk ? <Blank icon="magnify" title="No supplier matches" /> : <NoEntries notes={notes} />}
     />
   );
-}
-
-/** What lies under the totals is mostly out of sight, so it follows them by a frame. */
-function AfterTotals({ room, children }: { room: number; children: ReactNode }): ReactNode {
-  return usePainted() ? children : <View style={{ height: room }} />;
 }
 
 interface SupplierLineProps {

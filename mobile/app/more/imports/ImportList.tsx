@@ -102,7 +102,6 @@ export function ImportList<Key extends string>({
     >
       <RowList
         data={lines}
-        firstRows={6}
         keyOf={(line) => ('heading' in line ? line.heading : String(line.row))}
         typeOf={(line) => ('heading' in line ? 'heading' : 'row')}
         renderRow={renderLine}
