@@ -17,15 +17,22 @@ export interface RunningServer {
 interface ServeOptions {
   dataDir?: string;
   port?: number;
+  /** A PostgreSQL database to use in place of SQLite. */
+  url?: string;
   /** Node's arguments for the `dairy` command. By default, the built one. */
   command?: string[];
 }
 
 /** Starts `dairy serve` on loopback. */
-export async function serve({ dataDir, port = 0, command = [COMMAND] }: ServeOptions = {}): Promise<RunningServer> {
+export async function serve({
+  dataDir,
+  port = 0,
+  url,
+  command = [COMMAND],
+}: ServeOptions = {}): Promise<RunningServer> {
   const folder = dataDir ?? mkdtempSync(join(tmpdir(), 'dairy-'));
   const child = spawn(process.execPath, [...command, 'serve', '--port', String(port), '--data', folder], {
-    env: { ...process.env, DATABASE_URL: undefined },
+    env: { ...process.env, DATABASE_URL: url },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -154,6 +154,7 @@ const OTHERS = {
   'GET /reports/milk': { roles: OWNER },
   'GET /finance': { roles: OWNER },
   'GET /dashboard': { roles: OWNER },
+  'GET /backups': { roles: OWNER },
   'GET /sync/pull': { roles: ROLES },
   'POST /sync/push': { roles: ROLES, body: () => ({ writes: [] }) },
   'PATCH /me': { roles: ROLES, body: named },
