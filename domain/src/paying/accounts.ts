@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import { farmerIdOf } from '../farmers';
 import { sumOf } from '../figures';
 import type { Paise } from '../numbers';
 import type { Row, Supplier } from '../tables';
@@ -25,7 +26,7 @@ export async function hasMoneyRecords(read: Reader, supplierId: string): Promise
 
 /** Gives the id of the first record of whichever farmer a record belongs to. */
 export function farmerFinder(suppliers: readonly Supplier[]): (supplierId: string) => string {
-  const links = new Map(suppliers.map(({ id, paidWith }) => [id, paidWith]));
+  const links = new Map(suppliers.map((supplier) => [supplier.id, farmerIdOf(supplier)]));
   return (supplierId) => links.get(supplierId) ?? supplierId;
 }
 

@@ -1,7 +1,13 @@
 export * from './accounts';
 export * from './bill';
 export * from './billedDays';
+export * from './cycle';
+export * from './ledger';
+export * from './opening';
+export * from './statements';
 export * from './words';
+export * from '../documents/billStatements';
+export * from '../documents/payout';
 export { openingInput } from '../writes/accountItems';
 export { bankInput } from '../writes/bankDetails';
 export { perLitreField, type ItemGroup } from '../writes/itemGroups';

@@ -17,6 +17,18 @@ export const PAYOUT_METHOD_NAMES: Record<PayoutMethod, string> = {
   bank: msg('Bank'),
 };
 
+export const FIGURE_NAMES = {
+  milk: msg('Milk'),
+  corrections: msg('Corrections'),
+  bonus: msg('Bonus'),
+  deductions: msg('Deductions'),
+  broughtForward: msg('Brought forward'),
+  recovered: msg('Advance recovered'),
+  net: msg('Net'),
+  payable: msg('Payable'),
+  advanceLeft: msg('Advance left'),
+};
+
 /** What there is to say of an item beside its kind, date and amount. */
 export function itemDetails({ note, litres, perLitre, instalment, method }: AccountItem): string {
   return [

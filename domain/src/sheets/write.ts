@@ -38,14 +38,25 @@ function workbookCell(cell: TableCell): CellObject | null {
   return { t: 'n', v: Number(shown(cell)), z: typeof cell === 'number' ? '0' : (0).toFixed(cell.places) };
 }
 
-/** `name` is the sheet's: 31 characters at most, and none of `\ / ? * [ ] :`. */
-export async function tableXlsx(rows: TableRows, name: string): Promise<Uint8Array<ArrayBuffer>> {
+/** `name`, and each key of `further`, is a sheet's: 31 characters at most, and none of `\ / ? * [ ] :`. */
+export async function tableXlsx(
+  rows: TableRows,
+  name: string,
+  further: Record<string, TableRows> = {},
+): Promise<Uint8Array<ArrayBuffer>> {
   const { utils, write } = await import('@e965/xlsx');
-  const sheet = utils.aoa_to_sheet(rows.map((row) => row.map(workbookCell)));
+  const book = utils.book_new();
+  for (const [title, table] of Object.entries({ [name]: rows, ...further })) {
+    const sheet = utils.aoa_to_sheet(table.map((row) => row.map(workbookCell)));
+    utils.book_append_sheet(book, Object.assign(sheet, { '!cols': columnWidths(table) }), title);
+  }
+  return new Uint8Array(write(book, { type: 'array', bookSST: true, compression: true }));
+}
+
+function columnWidths(rows: TableRows): { wch: number }[] {
   // A title, alone in its row, runs over the columns beside it.
   const lengthIn = (row: TableRows[number], column: number): number => (row.length > 1 ? shown(row[column]).length : 0);
-  sheet['!cols'] = Array.from({ length: widthOf(rows) }, (_, column) => ({
+  return Array.from({ length: widthOf(rows) }, (_, column) => ({
     wch: Math.min(40, 2 + rows.reduce((most, row) => Math.max(most, lengthIn(row, column)), 6)),
   }));
-  return new Uint8Array(write(utils.book_new(sheet, name), { type: 'array', bookSST: true, compression: true }));
 }

@@ -96,7 +96,7 @@ export const payingTables = {
     closedAt: instant,
   },
   /** One row, which is all that a phone keeps of the bills. */
-  latestBill: { ...base, billId: orNull(text) },
+  latestBill: { ...base, billId: orNull(text), range: orNull(objectOf({ from: text, to: text })) },
   billLines: {
     ...base,
     billId: text,

@@ -5,14 +5,16 @@ import { msg, phrase } from '../language/translate';
 import { showMoney } from '../numbers';
 import { Postings } from '../paying/accounts';
 import { billView, digestOfLines, planBill, refuseBilledDays } from '../paying/bill';
+import type { Bill } from '../paying/billedDays';
 import { brokenRule, Refusal } from '../refusal';
 import { defineRule, derivedId, type Context } from '../write';
 import { refuseOlderBill, totalField } from './accountSteps';
 
-async function makeLatest(context: Context, billId: string | null): Promise<void> {
+async function makeLatest(context: Context, bill: Bill | undefined): Promise<void> {
+  const values = { billId: bill?.id ?? null, range: bill ? { from: bill.from, to: bill.to } : null };
   const [latest] = await context.read.find('latestBill', {}, 1);
-  if (latest) context.update('latestBill', latest, { billId });
-  else context.insert('latestBill', { id: derivedId('first', billId!), billId });
+  if (latest) context.update('latestBill', latest, values);
+  else context.insert('latestBill', { id: derivedId('first', bill!.id), ...values });
 }
 
 /** `net` and `digest` are those of the preview that the owner saw. */
@@ -42,7 +44,7 @@ export const closeBill = defineRule({
     }
 
     const number = (last?.number ?? 0) + 1;
-    context.insert('bills', {
+    const bill = context.insert('bills', {
       id: billId,
       number,
       from,
@@ -54,7 +56,7 @@ export const closeBill = defineRule({
       closedBy: context.memberId,
       closedAt: context.now,
     });
-    await makeLatest(context, billId);
+    await makeLatest(context, bill);
     for (const day of plan.days)
       context.insert('billedDays', { id: derivedId(billId, day.date), billId, billNumber: number, ...day });
     for (const item of plan.items) context.update('accountItems', item, { billId });
@@ -103,7 +105,7 @@ export const reopenBill = defineRule({
       postings.addAdvances(line.recoveries);
     }
     postings.save(context);
-    await makeLatest(context, bill.previousId);
+    await makeLatest(context, bill.previousId ? await context.need('bills', bill.previousId) : undefined);
     return context.update('bills', bill, { deleted: true });
   },
 });

@@ -1,11 +1,12 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { AccountParams } from './account';
 import type { CollectionParams } from './collection';
+import type { PayingParams } from './paying';
 import type { SalesParams } from './sales';
 import type { SupplierParams } from './supplier';
 
 /** Every screen, with what it takes. */
-export type ScreenParams = AccountParams & CollectionParams & SalesParams & SupplierParams;
+export type ScreenParams = AccountParams & CollectionParams & PayingParams & SalesParams & SupplierParams;
 
 export type ScreenName = keyof ScreenParams;
 

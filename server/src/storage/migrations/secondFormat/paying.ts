@@ -27,7 +27,7 @@ export const paying: Step[] = [
   ),
   `create unique index "oneBillANumber" on bills ("businessId", number) where deleted = 0`,
 
-  ...records('latestBill', `"billId" text`),
+  ...records('latestBill', `"billId" text, "range" text`),
 
   ...records(
     'billLines',

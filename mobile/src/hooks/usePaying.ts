@@ -1,0 +1,147 @@
+import {
+  balancesOf,
+  billView,
+  findSuppliers,
+  ledgerOf,
+  reasonOf,
+  sumOf,
+  tables,
+  type Balance,
+  type Bill,
+  type BillDetails,
+  type BillView,
+  type DayRange,
+  type LedgerRow,
+  type Paise,
+  type Supplier,
+} from '@dairy/domain';
+import { useQuery } from '@tanstack/react-query';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import { useMemo } from 'react';
+import { z } from 'zod';
+import type { ServerClient } from '@/src/services/client';
+import { explainFailure } from './useForm';
+import { fetchList, useOlderDays } from './useRange';
+import { useCachedRange, useLocal, useRows } from './useRecords';
+import { useRemembered } from './useRemembered';
+import { useSessionState } from './useSession';
+
+export type Farmer = Supplier & Balance & { linked: string[] };
+
+/** Every farmer under their first record, by number, with their balances. It works offline. */
+export function useFarmers(): Farmer[] {
+  const [suppliers, accounts] = [useRows('suppliers'), useRows('accounts')];
+  return useMemo(() => {
+    const balances = new Map(balancesOf(accounts, suppliers).map((balance) => [balance.supplierId, balance]));
+    const linked = groupBy(suppliers, 'paidWith');
+    return findSuppliers(suppliers, '')
+      .filter(({ paidWith }) => !paidWith)
+      .map((supplier) => ({
+        linked: (linked[supplier.id] ?? []).map(({ id }) => id),
+        ...supplier,
+        ...(balances.get(supplier.id) ?? { supplierId: supplier.id, due: 0, advanceLeft: 0 }),
+      }));
+  }, [suppliers, accounts]);
+}
+
+/** The farmer whom a record belongs to. */
+export function useFarmer(supplierId: string | undefined): Farmer | undefined {
+  return useFarmers().find(({ id, linked }) => id === supplierId || linked.includes(supplierId!));
+}
+
+export function useLatestBill(): (DayRange & { id: string }) | undefined {
+  const [latest] = useRows('latestBill');
+  return latest?.billId && latest.range ? { id: latest.billId, ...latest.range } : undefined;
+}
+
+const rounding = z.int().positive();
+
+/** What sums are rounded down to. The sheets and the payment share it, so that they agree. */
+export function useRounding(): [Paise, (roundTo: Paise) => void] {
+  const [roundTo, remember] = useRemembered('rounding', rounding);
+  return [roundTo ?? 1, remember];
+}
+
+export interface Fetched<Data> {
+  data: Data | undefined;
+  /** Why there is no data, once asking has failed. */
+  problem: string | undefined;
+  retry(): void;
+}
+
+/** Something that only the server has. Unless it is `fixed`, it is asked for again whenever the business changes. */
+function useFetched<Data>(name: string, fetch: (client: ServerClient) => Promise<Data>, fixed = false): Fetched<Data> {
+  const client = useSessionState((state) => state.client);
+  const cursor = useLocal((state) => (fixed ? null : state.cursor));
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: [name, cursor],
+    queryFn: () => fetch(client),
+    placeholderData: (last, lastQuery) => (lastQuery?.queryKey[0] === name ? last : undefined),
+    staleTime: fixed ? Infinity : 0,
+    // Comparing thousands of lines with the last reply takes longer than drawing the few in sight.
+    structuralSharing: false,
+  });
+  const problem = error && !isFetching ? reasonOf(explainFailure(error)) : undefined;
+  return { data, problem, retry: () => void refetch() };
+}
+
+const previewReply = z.intersection(billView.api, z.object({ digest: z.string() }));
+
+export function useBillPreview(range: DayRange): Fetched<BillView & { digest: string }> {
+  return useFetched(`preview ${range.from} ${range.to}`, (client) =>
+    client.call('GET', '/bills/preview', previewReply, { query: { ...range } }),
+  );
+}
+
+export function useBill(billId: string): Fetched<BillView> {
+  return useFetched(`bill ${billId}`, (client) => client.call('GET', `/bills/${billId}`, billView.api), true);
+}
+
+export function useBills(): Fetched<Bill[]> {
+  return useFetched('bills', async (client) => sortBy(await fetchList(client, 'bills', {}), 'number').reverse());
+}
+
+export function useBillDetails(billId: string): Fetched<BillDetails> {
+  const fetch = async (client: ServerClient): Promise<BillDetails> => {
+    const [days, items] = await Promise.all([
+      fetchList(client, 'billedDays', { billId }),
+      fetchList(client, 'accountItems', { billId }),
+    ]);
+    return { days, items };
+  };
+  return useFetched(`details ${billId}`, fetch, true);
+}
+
+const paymentsReply = z.object({ paid: tables.accounts.due.api });
+
+/** The phone adds up the days that it holds, and the server the older ones. Without those there is no sum. */
+export function usePaidInRange(range: DayRange): { sum: Paise | undefined; loading: boolean } {
+  const { cached, data, incomplete, loading } = useOlderDays('payments', range, (client, older) =>
+    client.call('GET', '/reports/payments', paymentsReply, { query: { ...older } }),
+  );
+  const held = useCachedRange('accountItems', cached).filter((item) => item.kind === 'payment' && !item.takenBackOn);
+  return { sum: incomplete ? undefined : sumOf(held, 'amount') + (data?.paid ?? 0), loading };
+}
+
+/** A farmer's whole account. Without the server's part, `rows` has the recent items only, and its balances mean nothing. */
+export function useLedger(recordIds: readonly string[]): Fetched<unknown> & { rows: LedgerRow[] } {
+  const ids = recordIds.join();
+  const fetched = useFetched(`ledger ${ids}`, async (client) => {
+    const [lines, items] = await Promise.all([
+      Promise.all(recordIds.map((supplierId) => fetchList(client, 'billLines', { supplierId }))),
+      Promise.all(recordIds.map((supplierId) => fetchList(client, 'accountItems', { supplierId }))),
+    ]);
+    return { lines: lines.flat(), items: items.flat() };
+  });
+  const { data } = fetched;
+  const held = useRows('accountItems');
+  const overlays = useLocal((state) => state.overlays);
+  const floor = useLocal((state) => state.floor);
+  const rows = useMemo(() => {
+    const recent = held.filter(({ supplierId }) => ids.includes(supplierId));
+    const older = data?.items.filter(({ id, date }) => date < floor && !overlays.has(id)) ?? [];
+    return ledgerOf(data?.lines ?? [], [...older, ...recent]);
+  }, [data, held, overlays, floor, ids]);
+  return { ...fetched, rows };
+}
