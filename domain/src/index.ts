@@ -24,6 +24,7 @@ export * from './rates';
 export * from './rateWords';
 export * from './refusal';
 export * from './report';
+export * from './restore';
 export * from './revenue';
 export * from './round';
 export * from './routes';

@@ -1,22 +1,43 @@
 import { z } from 'zod';
 import type { Instant } from './dates';
 import { dayField, LIMITS } from './fields';
+import { msg } from './language/translate';
 import type { Packed } from './pack';
+import { Refusal } from './refusal';
 import { writeRoutes, type Mutation } from './routes';
 import { ROLES, type Table } from './tables';
 import type { ApiRow } from './wire';
 
 /** Goes up when a release changes the tables, the writes or the sync calls. The first release, 1, sent no number. */
 export const PROTOCOL = 2;
+/** The app names its protocol in every call. A server with another refuses the call, and records nothing. */
+export const PROTOCOL_HEADER = 'dairy-protocol';
+
+export function updateNeeded(older: 'app' | 'server'): Refusal {
+  return older === 'app'
+    ? new Refusal(
+        426,
+        'update_app',
+        msg('This app is older than the server. Update the app. Nothing you record is lost.'),
+      )
+    : new Refusal(
+        426,
+        'update_server',
+        msg('The server is older than this app. Ask the owner to update the server. Nothing you record is lost.'),
+      );
+}
 
 /** A phone names the business that its queue and cache belong to. Any other gets 403 `not_a_member`. */
 export const BUSINESS_HEADER = 'business-id';
 
 /**
- * A point in one business's history, from a push's reply. The phone sends it back until it has pulled. A server that
- * was restored to before that point answers 409 `history_changed`, and the phone sends those writes again.
+ * A point in one business's history, from a push's reply. A server that was restored to before that point answers 409
+ * `history_changed`, and does nothing else.
  */
-const mark = z.string().max(100).optional();
+const mark = z.string().max(200).optional();
+
+/** The app sends the mark of its sent log and the cursor of its cache. */
+export const phoneMarks = z.object({ sent: mark, cursor: mark });
 
 export const pushInput = z.object({
   writes: z
@@ -28,10 +49,12 @@ export const pushInput = z.object({
         body: z.unknown().optional(),
         madeAt: z.string().optional(),
         after: z.array(z.string()).max(LIMITS.writesInPush).optional(),
+        /** Unless the key has an answer already, it gets 409 `withdrawn`, so that the write can never run. */
+        withdrawn: z.boolean().optional(),
       }),
     )
     .max(LIMITS.writesInPush),
-  mark,
+  mark: z.union([mark, phoneMarks]).optional(),
 });
 
 export const errorReply = z.object({
@@ -51,6 +74,8 @@ export const pushReply = z.object({
       status: z.int(),
       /** What the write's own route would have answered. Only for a write that needs the network. */
       reply: z.unknown().optional(),
+      /** For the app's sent log. */
+      receipt: z.string().optional(),
     }),
   ),
   mark: z.string(),
@@ -64,6 +89,14 @@ export const pullQuery = z.object({
   /** The oldest day that the phone wants. By default, all of history. */
   keep: dayField.optional(),
   mark,
+});
+
+export const restoreNotice = z.object({
+  id: z.string(),
+  /** The time of the backup's last change, if that is known. */
+  backupAt: z.number().nullable(),
+  /** Writes that phones have sent again, and that are waiting or refused. */
+  notBack: z.int(),
 });
 
 /**
@@ -80,6 +113,10 @@ export const pullReply = z.object({
   replace: z.boolean(),
   /** The cursor is not in the server's history, so the phone may hold what the server has lost. Implies `replace`. */
   restored: z.boolean(),
+  /** The business's latest restore, while it matters. */
+  restore: restoreNotice.optional(),
+  /** The first release sent none. */
+  protocol: z.int().optional(),
   role: z.enum(ROLES),
   now: z.number(),
   /** Only tables that have rows. */
@@ -89,6 +126,8 @@ export const pullReply = z.object({
 });
 
 export type PushedWrite = z.infer<typeof pushInput>['writes'][number];
+export type PhoneMarks = z.infer<typeof phoneMarks>;
+export type RestoreNotice = z.infer<typeof restoreNotice>;
 export type PushReply = z.infer<typeof pushReply>;
 export type PullReply = z.infer<typeof pullReply>;
 

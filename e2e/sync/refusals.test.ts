@@ -1,4 +1,4 @@
-import { addDays } from '@dairy/domain';
+import { t, addDays } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { losingReplies } from './support/network';
@@ -153,7 +153,9 @@ describe('what the server does differently', () => {
     await phone.sync();
     await phone.start();
     expect(phone.state.records.get('suppliers', id)).toMatchObject({ number: 7 });
-    expect(phone.status.notices).toMatchObject([{ text: expect.stringMatching(/^Number 6 .* now .*7.*Ramesh/) }]);
+    expect(phone.status.notices.map((notice) => t(notice))).toEqual([
+      expect.stringMatching(/^Number 6 .* now .*7.*Ramesh/),
+    ]);
     expect(await dairy.rows('collections')).toMatchObject([{ supplierId: id }]);
   });
 

@@ -13,11 +13,13 @@ import { handleBodies } from './http/bodies';
 import { noSuchRoute, sendError } from './http/errors';
 import { addHealthRoutes } from './http/health';
 import { addOpenApi } from './http/openapi';
+import { refuseOtherProtocol } from './http/protocol';
 import { addWebBuild } from './http/web';
 import { addListRoutes } from './reads/listRoutes';
 import { addPayingRoutes } from './reads/paying';
 import { addPullRoute } from './reads/pull';
 import { addReportRoutes } from './reads/reportRoutes';
+import { addRestoreRoutes } from './restore/routes';
 import type { Services } from './services';
 import type { Database } from './storage/schema';
 import { addWriteRoutes } from './writes/routes';
@@ -83,6 +85,7 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
   });
   // Any origin may call: a token is the only credential, and a browser never sends one by itself.
   await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  app.addHook('onRequest', refuseOtherProtocol);
   await handleBodies(app);
   await addOpenApi(app);
 
@@ -96,6 +99,7 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
     addPayingRoutes,
     addReportRoutes,
     addPullRoute,
+    addRestoreRoutes,
   ]) {
     add(app, services);
   }

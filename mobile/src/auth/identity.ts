@@ -1,6 +1,6 @@
 import { meReply, tokensReply, type Tokens } from '@dairy/domain';
 import { z } from 'zod';
-import { parseStored, readKey, type KeyValueStore } from '@/src/offline/store/keys';
+import { parseStored, readKey, type KeyValueStore } from '@/src/services/storage';
 
 export interface SecretStore {
   get(key: string): Promise<string | null>;

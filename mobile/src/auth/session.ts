@@ -1,10 +1,12 @@
 import { meReply, signedInReply, createMutex, type Instant, type Me, type Tokens } from '@dairy/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { claimScope, resendFormerLogs } from '@/src/offline/formerWork';
 import { LocalStore } from '@/src/offline/localStore';
-import { clearCaches, scopeOf, type KeyValueStore } from '@/src/offline/store/keys';
+import { clearCaches, scopeOf } from '@/src/offline/store/keys';
 import { Syncer } from '@/src/offline/sync/syncer';
 import { ServerClient } from '@/src/services/client';
 import { Clock } from '@/src/services/clock';
+import type { KeyValueStore } from '@/src/services/storage';
 import { CallFailure, type Transport } from '@/src/services/transport';
 import { readIdentity, tokenSlot, writeIdentity, type Identity, type SecretStore } from './identity';
 import { keepSignOut, sendSignOuts } from './signOuts';
@@ -78,6 +80,7 @@ export class Session {
       await this.become({ address, me });
     });
     void this.finishSignOuts();
+    void this.resendFormerLogs();
   }
 
   /** Creates a business, or joins one with a code. */
@@ -104,9 +107,16 @@ export class Session {
     if (!me) return;
     try {
       await this.adopt(client, await client.call('GET', '/me', meReply, { anyBusiness: true }));
+      await this.resendFormerLogs();
     } catch {
       // The next sync asks again.
     }
+  }
+
+  /** With no answer, the next start tries again. */
+  private async resendFormerLogs(): Promise<void> {
+    const { client, me } = this.state.getState();
+    if (me) await resendFormerLogs(this.device.store, client, me.user.id, me.business?.id).catch(() => undefined);
   }
 
   /** Unsent writes stay on the phone for this user's next sign-in. The cache goes. */
@@ -199,14 +209,17 @@ export class Session {
     const client: ServerClient = new ServerClient(transport, identity.address, credentials);
     let work: SessionState['work'] = null;
     if (user && member && business) {
+      const scope = scopeOf(user.id, business.id);
+      await claimScope(this.device.store, scope, { login: user.login, businessId: business.id });
       const local: LocalStore = new LocalStore(
         this.device.store,
-        scopeOf(user.id, business.id),
+        scope,
         { memberId: member.id, role: member.role },
         this.clock.now,
         () => syncer.sync(),
+        this.clock.askIfJumped,
       );
-      const syncer = new Syncer(local, client, this.clock, () => void this.refresh());
+      const syncer = new Syncer(local, client, this.clock, business.id, () => void this.refresh());
       await local.load();
       work = { local, syncer };
     }

@@ -51,17 +51,17 @@ const notSaved = (status: number, code: string, message: string): NotSaved => ({
   status,
   error: { code, message },
 });
-const SAVED_ALREADY = notSaved(409, 'already_saved', 'This is already saved.');
+const SAVED_ALREADY = notSaved(409, 'already_saved', msg('This is already saved.'));
 const IN_CONFLICT = notSaved(
   409,
   'in_conflict',
-  'Not saved: somebody else changed this too. Settle that under “Needs attention” first.',
+  msg('Not saved: somebody else changed this too. Settle that under “Needs attention” first.'),
 );
-const TOO_LARGE = notSaved(413, 'too_large', 'Not saved: this is too large to store on the phone.');
+const TOO_LARGE = notSaved(413, 'too_large', msg('Not saved: this is too large to store on the phone.'));
 const NOT_STORED = notSaved(
   507,
   'not_stored',
-  'Not saved: the phone’s storage is full or failing. Free some space, then save again.',
+  msg('Not saved: the phone’s storage is full or failing. Free some space, then save again.'),
 );
 const CHECK_DATE = notSaved(
   409,
@@ -70,7 +70,7 @@ const CHECK_DATE = notSaved(
 );
 const LOST_BASIS: Refused = {
   status: 424,
-  error: { code: 'lost_basis', message: 'This builds on a change that was discarded.' },
+  error: { code: 'lost_basis', message: msg('This builds on a change that was discarded.') },
 };
 
 /** One user's records for one business on this phone, and what that user can do to them. */
@@ -193,26 +193,28 @@ export class LocalStore {
     return { ok: true, result: outcome.result as ResultOf<M> };
   }
 
-  /** Queues refused writes again as they are, rescued ones first since the rest may build on them. */
+  /** Queues refused writes again as they are. */
   sendAgain(ids: readonly string[]): Promise<void> {
     return this.held.exclusively(() => {
       const chosen = new Set(ids);
       const refused = this.state.getState().writes.filter(({ id, refusal }) => refusal && chosen.has(id));
-      refused.sort((a, b) => Number(b.rescued ?? false) - Number(a.rescued ?? false));
-      return this.held.putAll(this.held.stamp(refused.map((write) => ({ ...write, refusal: undefined }))));
+      return this.held.putAll(
+        this.held.stamp(refused.map((write) => ({ ...write, refusal: undefined, withdrawn: undefined }))),
+      );
     });
   }
 
   /**
-   * Drops a refused or unreadable write, and hands those that waited for it to the user. A waiting write cannot be
-   * dropped, since the server may have it already: it is undone by a later write.
+   * Drops a refused or unreadable write, and hands those that waited for it to the user. A write that the server
+   * keeps putting off is withdrawn, and leaves at the next sync. Any other may be on the server already, and stays.
    */
   discard(id: string): Promise<void> {
     return this.held.exclusively(async () => {
-      const { writes } = this.state.getState();
+      const { writes, putOff } = this.state.getState();
       const isRefused = writes.some((write) => write.id === id && write.refusal);
       const waiting = writes.filter(({ refusal }) => !refusal);
-      if (waiting.some((write) => write.id === id)) return;
+      const unanswered = waiting.find((write) => write.id === id);
+      if (unanswered) return this.held.putAll(putOff.has(id) ? [{ ...unanswered, withdrawn: true }] : []);
       // Those that build on an unreadable write were never held back, so the server may have them too.
       const heldBack = isRefused ? waiting.filter(({ after }) => after.includes(id)) : [];
       await this.held.putAll(heldBack.map((write) => ({ ...write, refusal: LOST_BASIS })));

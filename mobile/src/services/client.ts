@@ -1,4 +1,4 @@
-import { BUSINESS_HEADER, errorReply, tokensReply, type Tokens } from '@dairy/domain';
+import { BUSINESS_HEADER, errorReply, PROTOCOL, PROTOCOL_HEADER, tokensReply, type Tokens } from '@dairy/domain';
 import { z } from 'zod';
 import { CallFailure, TIMEOUT_MS, type HttpRequest, type Transport } from './transport';
 
@@ -69,7 +69,8 @@ export class ServerClient {
     { body, query = {}, timeoutMs = TIMEOUT_MS, anyBusiness }: CallOptions,
     tokens?: Tokens,
   ): Promise<Reply> {
-    const headers: HttpRequest['headers'] = tokens ? { authorization: `Bearer ${tokens.accessToken}` } : {};
+    const headers: HttpRequest['headers'] = { [PROTOCOL_HEADER]: String(PROTOCOL) };
+    if (tokens) headers.authorization = `Bearer ${tokens.accessToken}`;
     if (this.credentials?.businessId && !anyBusiness) headers[BUSINESS_HEADER] = this.credentials.businessId;
     const search = String(
       new URLSearchParams(Object.entries(query).filter((pair): pair is [string, string] => pair[1] !== undefined)),

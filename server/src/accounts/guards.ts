@@ -27,7 +27,7 @@ export function signedOut(): Refusal {
   return new Refusal(401, 'signed_out', msg('Your session has ended. Sign in again.'));
 }
 
-function notAMember(): Refusal {
+export function notAMember(): Refusal {
   return new Refusal(403, 'not_a_member', msg('You are not a member of this business.'));
 }
 
@@ -68,7 +68,7 @@ export function memberGuard(services: Services, roles?: readonly Role[]): Guard 
 
 /** One write transaction. The member is read again under the lock, since they may have been removed while it waited. */
 export function writeAs<Result>(
-  { database }: Services,
+  { database, now }: Services,
   { businessId, memberId }: Caller,
   work: (business: BusinessTx, member: Member) => Promise<Result>,
 ): Promise<{ result: Result; point: Point }> {
@@ -77,5 +77,5 @@ export function writeAs<Result>(
     if (!member?.active) throw notAMember();
     return work(business, member);
   };
-  return database.write((tx) => withBusinessTx({ tx, businessId }, asMember), businessId);
+  return database.write((tx) => withBusinessTx({ tx, businessId }, asMember, now()), businessId);
 }

@@ -1,9 +1,11 @@
-import { FIRST_DAY, type DatedTable, type Day } from '@dairy/domain';
+import { addDays, FIRST_DAY, type DatedTable, type Day } from '@dairy/domain';
 import { sql } from 'kysely';
 import { liveRows, type Scope } from '../storage/records';
 import { runCached } from '../storage/statements';
 
 const ROWS_OF_OLDER_DAYS = 7000;
+/** A pay cycle. A new phone has these days before it waits for any older one. */
+const FIRST_DAYS = 10;
 
 /** The date of each of the `count` newest rows before a day, newest first. */
 async function datesBefore(scope: Scope, tables: DatedTable[], day: Day, count: number): Promise<Day[]> {
@@ -18,9 +20,11 @@ async function datesBefore(scope: Scope, tables: DatedTable[], day: Day, count: 
 }
 
 /** The oldest of the whole days below `floor` that the next page brings. */
-export async function nextFloor(scope: Scope, tables: DatedTable[], floor: Day, keep: Day): Promise<Day> {
+export async function nextFloor(scope: Scope, tables: DatedTable[], floor: Day, keep: Day, today: Day): Promise<Day> {
   const edge = (await datesBefore(scope, tables, floor, ROWS_OF_OLDER_DAYS))[ROWS_OF_OLDER_DAYS - 1];
-  return edge && edge > keep ? edge : keep;
+  if (!edge || edge <= keep) return keep;
+  const cycleStart = addDays(today, 1 - FIRST_DAYS);
+  return edge < cycleStart && cycleStart < floor ? cycleStart : edge;
 }
 
 /** Lowers a floor through days that have no rows, which saves the phone from asking for them. */

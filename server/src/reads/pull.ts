@@ -8,6 +8,7 @@ import {
   isShownTo,
   LAST_DAY,
   packRows,
+  PROTOCOL,
   pullQuery,
   pullReply,
   addDays,
@@ -23,6 +24,7 @@ import type { z } from 'zod';
 import { memberGuard, type Caller } from '../accounts/guards';
 import { digestOf } from '../accounts/secrets';
 import { describe } from '../http/openapi';
+import { restoreNotice } from '../restore/restores';
 import type { App, Services } from '../services';
 import { cursorOf, isInHistory, latestPoint, readCursor, refuseLostMark } from '../storage/history';
 import { everyRow, fetchRows, readerOf, type Scope } from '../storage/records';
@@ -98,7 +100,7 @@ async function businessContents(
   let floor = today;
   const parts: Rows[] = [];
   if (changes) {
-    floor = heldFloor > keep ? await nextFloor(scope, dated, heldFloor, keep) : heldFloor;
+    floor = heldFloor > keep ? await nextFloor(scope, dated, heldFloor, keep, today) : heldFloor;
     if (floor < heldFloor) parts.push(await wholeDays(scope, tables, { from: floor, to: addDays(heldFloor, -1) }));
     parts.push(changes);
   } else {
@@ -135,7 +137,8 @@ async function pullPage(scope: Scope, caller: Caller, query: PullQuery, now: num
   const { holds, ...contents } = await (role === 'delivery'
     ? stopContents(scope, caller, held, now)
     : businessContents(scope, role, query, held, { seq: latest.seq, today: dayOf(now) }));
-  return { cursor: cursorOf(latest, role, holds), restored: Boolean(query.since) && !isKnown, role, now, ...contents };
+  const news = { restored: Boolean(query.since) && !isKnown, restore: await restoreNotice(scope, now) };
+  return { cursor: cursorOf(latest, role, holds), protocol: PROTOCOL, role, now, ...news, ...contents };
 }
 
 export function addPullRoute(app: App, services: Services): void {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type Change, type Reader } from '@dairy/domain';
+import { msg, Refusal, type Change, type Instant, type PhoneMarks, type Reader } from '@dairy/domain';
 import { sql } from 'kysely';
 import { readerOf, storeChanges, type Scope } from './records';
 import { remembering } from './remembering';
@@ -48,13 +48,21 @@ export async function isInHistory({ tx, businessId }: Scope, point: Point | unde
   return known?.stamp === point.stamp;
 }
 
-export async function refuseLostMark(scope: Scope, mark: string | undefined): Promise<void> {
-  if (!mark || (await isInHistory(scope, readCursor(mark)))) return;
-  throw new Refusal(409, 'history_changed', 'The server was restored from a backup, and has lost some changes.');
+export async function hasLostAny(scope: Scope, marks: PhoneMarks | string = {}): Promise<boolean> {
+  for (const mark of typeof marks === 'string' ? [marks] : Object.values(marks))
+    if (mark && !(await isInHistory(scope, readCursor(mark)))) return true;
+  return false;
+}
+
+export async function refuseLostMark(scope: Scope, marks: PhoneMarks | string | undefined): Promise<void> {
+  if (!(await hasLostAny(scope, marks))) return;
+  throw new Refusal(409, 'history_changed', msg('The server was restored from a backup, and has lost some changes.'));
 }
 
 /** A business that nobody else can write to until the transaction ends. */
 export interface BusinessTx extends Scope {
+  /** The number of this commit. */
+  seq: number;
   read: Reader;
   store(changes: readonly Change[]): Promise<void>;
 }
@@ -74,6 +82,7 @@ async function moveCounter({ tx, businessId }: Scope, by: number): Promise<numbe
 export async function withBusinessTx<Result>(
   scope: Scope,
   work: (business: BusinessTx) => Promise<Result>,
+  at: Instant | null = null,
 ): Promise<{ result: Result; point: Point }> {
   const { tx, businessId } = scope;
   const seq = await moveCounter(scope, 1);
@@ -82,6 +91,7 @@ export async function withBusinessTx<Result>(
   const result = await work({
     tx,
     businessId,
+    seq,
     read,
     async store(changes) {
       for (const { table } of changes) read.forget(table);
@@ -95,8 +105,10 @@ export async function withBusinessTx<Result>(
     return { result, point: await latestPoint(scope) };
   }
   const stamp = randomUUID().slice(-12);
-  await runCached(tx, 'add point', [businessId, seq, stamp], () =>
-    tx.insertInto('history').values({ businessId, seq, stamp }),
+  await runCached(tx, 'add point', [businessId, seq, stamp, at], () =>
+    tx.insertInto('history').values({ businessId, seq, stamp, at }),
   );
+  // A point that no cursor ever shows. Receipts are signed with it.
+  if (seq === 1) await tx.insertInto('history').values({ businessId, seq: 0, stamp: randomUUID(), at }).execute();
   return { result, point: { seq, stamp } };
 }

@@ -12,8 +12,27 @@ export interface Schema {
   sessions: { refreshHash: string; userId: string; expiresAt: number };
   accessTokens: { hash: string; refreshHash: string; userId: string; expiresAt: number };
   businesses: { id: string; name: string; city: string; milkUnit: string; createdAt: number; seq: number };
-  history: { businessId: string; seq: number; stamp: string };
-  answers: { businessId: string; key: string; fingerprint: string; status: number; body: string };
+  history: { businessId: string; seq: number; stamp: string; at: number | null };
+  answers: {
+    businessId: string;
+    key: string;
+    fingerprint: string;
+    status: number;
+    body: string;
+    receipt: string | null;
+  };
+  lastWrites: { businessId: string; topic: string; phone: string; key: string; at: number };
+  /** Each business's latest. `returned` has the ids of the members whose phones have sent their logs. */
+  restores: {
+    businessId: string;
+    id: string;
+    noticedAt: number;
+    backupAt: number | null;
+    stoppedWaiting: number;
+    returned: string;
+  };
+  /** The last three are JSON. */
+  resent: { businessId: string; key: string; authorId: string; sent: string; refusal: string; memberBefore: string };
   invites: {
     businessId: string;
     login: string;

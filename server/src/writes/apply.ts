@@ -1,42 +1,39 @@
 import {
   brokenRule,
+  msg,
   Refusal,
   roleFor,
   runRule,
+  type Change,
   type Member,
-  type Occasion,
   type Refused,
+  type Role,
   type Row,
+  type Rule,
 } from '@dairy/domain';
 import { noSuchRoute } from '../http/errors';
 import { present } from '../http/records';
+import { watch } from '../restore/footprints';
+import type { PhonePush } from '../restore/phonePush';
 import type { BusinessTx } from '../storage/history';
-import { findAnswer, hasSucceeded, keepAnswer } from './idempotency';
-import { keyField, readKey, readMadeAt, resolveWrite, type AskedWrite, type ResolvedWrite } from './request';
+import { findAnswer, hasSucceeded, keepAnswer, type KeptAnswer } from './idempotency';
+import { keyField, readKey, readMadeAt, resolveWrite, type AskedWrite } from './request';
 
-export interface Answer {
-  status: number;
-  /** JSON. */
-  body: string;
-}
+export type Answer = Omit<KeptAnswer, 'fingerprint'>;
 
-function refusedAnswer({ status, error, current }: Refused, businessId: string): Answer {
+export function refusedAnswer({ status, error, current }: Refused, businessId: string): Answer {
   const shown = current && !current.deleted ? { ...current, businessId } : current;
   return { status, body: JSON.stringify({ error, current: shown }) };
 }
 
-async function carryOut(
+export async function storeOutcome(
   business: BusinessTx,
-  occasion: Occasion,
-  { rule, targetId, body }: ResolvedWrite,
+  rule: Rule,
+  role: Role,
+  { result, changes }: { result: unknown; changes: readonly Change[] },
 ): Promise<Answer> {
-  const { businessId } = business;
-  if (!rule) return refusedAnswer(noSuchRoute().refused, businessId);
-  const outcome = await runRule(rule, business.read, occasion, targetId, body);
-  if (!outcome.ok) return refusedAnswer(outcome, businessId);
-  await business.store(outcome.changes);
-  const viewer = { businessId, role: occasion.role };
-  const reply = rule.table ? present(viewer, rule.table, outcome.result as Row) : outcome.result;
+  await business.store(changes);
+  const reply = rule.table ? present({ businessId: business.businessId, role }, rule.table, result as Row) : result;
   return { status: rule.creates ? 201 : 200, body: JSON.stringify(reply) };
 }
 
@@ -49,22 +46,37 @@ export async function applyWrite(
   member: Member,
   write: AskedWrite,
   now: number,
+  phone?: PhonePush,
 ): Promise<Answer> {
   const key = readKey(write.key);
-  const resolved = resolveWrite(write, member.id);
-  const { fingerprint } = resolved;
+  const { rule, targetId, body, fingerprint } = resolveWrite(write, member.id);
   const earlier = await findAnswer(business, key);
   if (earlier?.fingerprint === fingerprint) return earlier;
-  if (earlier) throw brokenRule('key_reused', 'This idempotency key was already used for another request.', 'key');
+  if (earlier) throw brokenRule('key_reused', msg('This idempotency key was already used for another request.'), 'key');
 
+  const keep = async (answer: Answer): Promise<Answer> => {
+    await keepAnswer(business, key, { fingerprint, ...answer });
+    return answer;
+  };
+  const refuse = (refused: Refused): Promise<Answer> => keep(refusedAnswer(refused, business.businessId));
+  if (write.withdrawn) return refuse(new Refusal(409, 'withdrawn', msg('You discarded this.')).refused);
   const madeAt = readMadeAt(write.madeAt, now);
   for (const needed of new Set(write.after)) {
     if (keyField.safeParse(needed).success && (await hasSucceeded(business, needed.toLowerCase()))) continue;
-    throw new Refusal(424, 'waiting', 'This builds on a write that has not succeeded.');
+    throw new Refusal(424, 'waiting', msg('This builds on a write that has not succeeded.'));
   }
-  const role = resolved.rule ? roleFor(member, resolved.rule, madeAt, now) : member.role;
+  if (!rule) return refuse(noSuchRoute().refused);
+
+  const role = roleFor(member, rule, madeAt, now);
   const occasion = { memberId: member.id, role, madeAt, now, stage: 'server' } as const;
-  const answer = await carryOut(business, occasion, resolved);
-  await keepAnswer(business, key, { fingerprint, ...answer });
-  return answer;
+  const watched = phone && watch(business.read);
+  const outcome = await runRule(rule, watched?.read ?? business.read, occasion, targetId, body);
+  if (!outcome.ok) {
+    await phone?.waitIfEarly(outcome, watched!, body, now);
+    return refuse(outcome);
+  }
+  const answer = await storeOutcome(business, rule, role, outcome);
+  if (!phone) return keep(answer);
+  const footprint = watched!.footprint(outcome.changes);
+  return phone.giveReceipt({ key, fingerprint }, occasion, footprint, (receipt) => keep({ ...answer, receipt }));
 }

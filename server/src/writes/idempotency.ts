@@ -7,13 +7,15 @@ export interface KeptAnswer {
   status: number;
   /** JSON. */
   body: string;
+  /** For a write that was accepted from the app. */
+  receipt?: string | null;
 }
 
 async function lookUp({ tx, businessId }: Scope, key: string): Promise<KeptAnswer | undefined> {
   const [kept] = await runCached(tx, 'find answer', [businessId, key], () =>
     tx
       .selectFrom('answers')
-      .select(['fingerprint', 'status', 'body'])
+      .select(['fingerprint', 'status', 'body', 'receipt'])
       .where('businessId', '=', businessId)
       .where('key', '=', key),
   );
@@ -32,11 +34,11 @@ export async function hasSucceeded(scope: Scope, key: string): Promise<boolean> 
 
 /** The first answer under a key stands. */
 export async function keepAnswer({ tx, businessId }: Scope, key: string, answer: KeptAnswer): Promise<void> {
-  const { fingerprint, status, body } = answer;
-  await runCached(tx, 'keep answer', [businessId, key, fingerprint, status, body], () =>
+  const { fingerprint, status, body, receipt = null } = answer;
+  await runCached(tx, 'keep answer', [businessId, key, fingerprint, status, body, receipt], () =>
     tx
       .insertInto('answers')
-      .values({ businessId, key, fingerprint, status, body })
+      .values({ businessId, key, fingerprint, status, body, receipt })
       .onConflict((clash) => clash.doNothing()),
   );
 }

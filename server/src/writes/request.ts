@@ -5,6 +5,7 @@ import {
   startOfDay,
   writeRoutes,
   type Instant,
+  type Mutation,
   type PushedWrite,
   type Rule,
 } from '@dairy/domain';
@@ -15,7 +16,8 @@ import { asId } from '../http/records';
 /** A write from a push, or from its own route, where the key is a header that may be missing. */
 export type AskedWrite = Omit<PushedWrite, 'key'> & { key?: string };
 
-const PATTERNS = Object.values(writeRoutes).map(({ method, path, rule }) => ({
+const PATTERNS = Object.entries(writeRoutes).map(([mutation, { method, path, rule }]) => ({
+  mutation: mutation as Mutation,
   method,
   rule: rule as Rule,
   pattern: new RegExp(`^${path.replace(':id', '([^/]+)')}$`),

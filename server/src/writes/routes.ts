@@ -2,14 +2,18 @@ import { LIMITS, pushInput, pushReply, Refusal, writeRoutes, type PushReply, typ
 import type { FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { memberGuard, writeAs } from '../accounts/guards';
+import { digestOf } from '../accounts/secrets';
 import { SERVER_FAULT } from '../http/errors';
 import { describe, recordReply, removedReply } from '../http/openapi';
 import { idParams } from '../http/records';
+import { isFromApp } from '../http/protocol';
+import { PhonePush } from '../restore/phonePush';
+import { putBack } from '../restore/putBack';
 import type { App, Services } from '../services';
 import { markOf, refuseLostMark } from '../storage/history';
 import { isolated } from '../storage/statements';
-import { applyWrite } from './apply';
-import { keyField, routeOf } from './request';
+import { applyWrite, type Answer } from './apply';
+import { keyField, routeOf, type AskedWrite } from './request';
 
 const writeHeaders = z.object({ 'idempotency-key': keyField, 'made-at': z.string().optional() });
 const deleteQuery = z.object({ ifRev: z.int().optional() });
@@ -25,6 +29,11 @@ function describeWrite(name: string, { method, path, rule }: WriteRoute): Fastif
     ...(method === 'DELETE' ? { querystring: deleteQuery } : { body: rule.input }),
     replies: { [rule.creates ? 201 : 200]: method === 'DELETE' ? z.union([record, removedReply]) : record },
   };
+}
+
+function pushResult(write: AskedWrite, { status, body, receipt }: Answer): PushReply['results'][number] {
+  if (status >= 300) return { status, ...JSON.parse(body) };
+  return { status, ...(receipt && { receipt }), ...(routeOf(write)?.rule.needsNetwork && { reply: JSON.parse(body) }) };
 }
 
 export function addWriteRoutes(app: App, services: Services): void {
@@ -60,17 +69,18 @@ export function addWriteRoutes(app: App, services: Services): void {
         }
       },
     },
-    async ({ caller, body, log }): Promise<PushReply> => {
+    async (request): Promise<PushReply> => {
+      const { caller, body, log, session } = request;
       const pushed = writeAs(services, caller, async (business, member) => {
         await refuseLostMark(business, body.mark);
+        const phone = isFromApp(request)
+          ? new PhonePush(business, digestOf(session.refreshHash).slice(0, 8))
+          : undefined;
         const results: PushReply['results'] = [];
         for (const write of body.writes) {
-          const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now()));
+          const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now(), phone));
           if (outcome.status === 'fulfilled') {
-            const { status } = outcome.value;
-            if (status >= 300) results.push({ status, ...JSON.parse(outcome.value.body) });
-            else if (routeOf(write)?.rule.needsNetwork) results.push({ status, reply: JSON.parse(outcome.value.body) });
-            else results.push({ status });
+            results.push(pushResult(write, outcome.value));
           } else if (outcome.reason instanceof Refusal) {
             results.push(outcome.reason.refused);
           } else {
@@ -78,10 +88,11 @@ export function addWriteRoutes(app: App, services: Services): void {
             results.push(SERVER_FAULT);
           }
         }
-        return results;
+        return { results, wasAwaited: await phone?.finish() };
       });
       const [{ result, point }] = await Promise.all([pushed, lastSyncs.note(caller)]);
-      return { results: result, mark: markOf(point), now: now() };
+      if (result.wasAwaited) await putBack(services, caller.businessId);
+      return { results: result.results, mark: markOf(point), now: now() };
     },
   );
 }

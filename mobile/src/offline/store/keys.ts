@@ -16,8 +16,10 @@ export function scopeOf(userId: string, businessId: string): string {
 
 export const QUEUE = 'queue/';
 export const CACHE = 'cache/';
+export const SENT = 'sent/';
+export const SENT_HEAD = 'sentHead';
 
-/** Clears every cache on the phone but that of `keptScope`. Queues are never touched. */
+/** Clears every cache on the phone but that of `keptScope`. Queues and sent logs are never touched. */
 export async function clearCaches(store: KeyValueStore, keptScope?: string): Promise<void> {
   await store.multiRemove(
     await keysWhere(store, (key) => key.includes(`/${CACHE}`) && !(keptScope && key.startsWith(keptScope))),

@@ -27,8 +27,8 @@ const pendingWrite = z.object({
   failuresBefore: z.int(),
   /** With a refusal, the write needs attention and is neither sent nor counted. */
   refusal: errorReply.extend({ status: z.int() }).optional(),
-  /** Taken from the cache because a restored server lacks it. */
-  rescued: z.boolean().optional(),
+  /** The user has discarded it while it was waiting. It leaves once the server has promised not to run it. */
+  withdrawn: z.boolean().optional(),
 });
 
 export type PendingWrite = z.infer<typeof pendingWrite>;

@@ -1,10 +1,11 @@
-import { dayOf, createMutex, type Day, type Instant } from '@dairy/domain';
+import { dayOf, createMutex, type Day, type Instant, type Refused } from '@dairy/domain';
 import { v4 as uuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Cache } from './cache';
 import type { KeyValueStore } from '@/src/services/storage';
 import type { RecordSet } from './recordSet';
 import { readQueue, removeWrites, storeWrite, type NewWrite, type PendingWrite, type StoredQueue } from './queue';
+import { SentLog } from './sentLog';
 import { NO_SNAPSHOT, type Snapshot } from './snapshot';
 import { Status } from './status';
 import { Overlays } from '../replay/overlays';
@@ -16,6 +17,8 @@ export interface LocalState extends StoredQueue, Snapshot {
   overlays: Overlays;
   /** Writes that the server has accepted. They stay queued and replayed until a pull brings them into the cache. */
   accepted: ReadonlySet<string>;
+  /** Writes that the server neither accepted nor refused at the last try, with its reason. */
+  putOff: ReadonlyMap<string, Refused>;
 }
 
 export function countQueue({ writes, unreadable, accepted }: LocalState): { waiting: number; needAttention: number } {
@@ -26,6 +29,17 @@ export function countQueue({ writes, unreadable, accepted }: LocalState): { wait
 /** In characters. A queue of this size may be what has filled the phone. */
 const LARGE_QUEUE = 1_000_000;
 
+/** Tries again for as long as `makeRoom` frees something. */
+async function withRoom(write: () => Promise<void>, makeRoom: () => Promise<boolean>): Promise<void> {
+  for (;;) {
+    try {
+      return await write();
+    } catch (error) {
+      if (!(await makeRoom())) throw error;
+    }
+  }
+}
+
 /** Keeps the stored queue, the stored cache and the state that screens see in step. Change them only `exclusively`. */
 export class QueueAndCache {
   readonly state: StoreApi<LocalState> = createStore<LocalState>(() => ({
@@ -34,9 +48,11 @@ export class QueueAndCache {
     unreadable: [],
     overlays: new Overlays(),
     accepted: new Set(),
+    putOff: new Map(),
   }));
   readonly status: Status;
   readonly cache: Cache;
+  readonly sentLog: SentLog;
   /** The server's answers to writes that need the network, by write id, until their screens take them. */
   readonly replies = new Map<string, unknown>();
   private readonly turns = createMutex();
@@ -49,6 +65,7 @@ export class QueueAndCache {
     readonly now: () => Instant,
   ) {
     this.status = new Status(store, scope);
+    this.sentLog = new SentLog(store, scope);
     this.cache = new Cache(store, scope, () => this.showSoon());
   }
 
@@ -82,16 +99,26 @@ export class QueueAndCache {
     return writes.map((write, index) => ({ ...write, key: uuid(), order: last + 1 + index, failuresBefore }));
   }
 
-  /** Stores a write without showing it. When storage is full, the cache gives way to the queue. */
+  /** Stores a write without showing it. When storage is full, the cache gives way to the queue, and then the sent log. */
   async put(write: PendingWrite): Promise<void> {
-    for (;;) {
-      try {
-        return await storeWrite(this.store, this.scope, write);
-      } catch (error) {
-        if (!(await this.cache.makeRoom(this.today))) throw error;
-        this.showSoon();
-      }
-    }
+    await withRoom(
+      () => storeWrite(this.store, this.scope, write),
+      async () => (await this.shrinkCache()) || this.sentLog.makeRoom(),
+    );
+  }
+
+  /** Syncing goes on if the log cannot be stored. It then stays in memory until there is room. */
+  async saveSentLog(): Promise<void> {
+    await withRoom(
+      () => this.sentLog.save(this.today),
+      () => this.shrinkCache(),
+    ).catch(() => undefined);
+  }
+
+  private async shrinkCache(): Promise<boolean> {
+    const shrank = await this.cache.makeRoom(this.today);
+    if (shrank) this.showSoon();
+    return shrank;
   }
 
   /** Stores writes, and shows as many as were stored. */
@@ -121,20 +148,25 @@ export class QueueAndCache {
     const done = [...accepted];
     // The last commit's writes leave storage before the manifest forgets that it includes them.
     await removeWrites(store, scope, cache.included);
+    let mayDropDone = true;
+    const makeRoom = async (): Promise<boolean> => {
+      if (!mayDropDone || JSON.stringify(writes.filter(({ id }) => accepted.has(id))).length < LARGE_QUEUE)
+        return this.sentLog.makeRoom();
+      // A queue that has filled the phone would otherwise never leave. The server has these writes.
+      mayDropDone = false;
+      await removeWrites(store, scope, done);
+      cache.forgetShortage();
+      return true;
+    };
     try {
-      await cache.commit(next, done, this.today).catch(async (error: unknown) => {
-        if (JSON.stringify(writes.filter(({ id }) => accepted.has(id))).length < LARGE_QUEUE) throw error;
-        // A queue that has filled the phone would otherwise never leave. The server has these writes.
-        await removeWrites(store, scope, done);
-        cache.forgetShortage();
-        await cache.commit(next, done, this.today);
-      });
+      await withRoom(() => cache.commit(next, done, this.today), makeRoom);
     } catch (error) {
       await this.show();
       throw error;
     }
     await this.show({ writes: writes.filter(({ id }) => !accepted.has(id)), accepted: new Set() });
     await removeWrites(store, scope, done);
+    await this.saveSentLog();
   }
 
   /** The queue, with these writes added or replaced. */

@@ -1,48 +1,37 @@
-import {
-  FIRST_DAY,
-  LAST_DAY,
-  pullReply,
-  pushReply,
-  pushedWrite,
-  type Day,
-  type PullReply,
-  type PushedWrite,
-  type Refused,
-} from '@dairy/domain';
+// One sync is a push and then a pull, repeated while either has more to do. It never pulls while a sent write is
+// unanswered, so every page is known to include exactly the accepted writes. That keeps totals from dipping or doubling.
+// If either call shows that the server was restored, the sent log goes first.
+import { FIRST_DAY, LAST_DAY, msg, pullReply, restoreInWords, type PullReply } from '@dairy/domain';
 import type { ServerClient } from '@/src/services/client';
 import type { Clock } from '@/src/services/clock';
 import { CallFailure, TIMEOUT_MS } from '@/src/services/transport';
 import type { LocalStore } from '../localStore';
-import { sendable, type PendingWrite } from '../store/queue';
-import { wasRescuedAlready } from './restoreRecovery';
-import { NO_SNAPSHOT, SCHEMA, withPage, type Snapshot } from '../store/snapshot';
+import { marksOf } from '../store/sentLog';
+import { SCHEMA } from '../store/snapshot';
+import type { SyncStatus } from '../store/status';
+import { pushQueue, serverTooOld, type Link } from './push';
+import { resendLog } from './resend';
 
-const FULL_BATCH = 500;
+const FULL_SPEED = { batchSize: 500, timeoutMs: TIMEOUT_MS };
 const LONGEST_TIMEOUT_MS = 120_000;
-const FINAL_REFUSALS = [400, 403, 404, 409, 413, 422];
+const OUTDATED: Record<string, SyncStatus['outdated']> = { update_app: 'app', update_server: 'server' };
 
-const codeOf = (error: unknown): string | undefined =>
-  error instanceof CallFailure ? error.refused?.error.code : undefined;
+const codeOf = (error: unknown): string => (error instanceof CallFailure && error.refused?.error.code) || '';
 
-/**
- * Pushes the queue, then pulls. It never pulls while a sent write is unanswered, so every page is known to include
- * exactly the accepted writes. That is what keeps totals from dipping or doubling.
- */
 export class Syncer {
-  private batchSize = FULL_BATCH;
-  private timeoutMs = TIMEOUT_MS;
-  /** The server's history as of the last push, until a pull has caught up with it. */
-  private mark: string | undefined;
+  private readonly link: Link;
   private running: Promise<boolean> | undefined;
   private askedAgain = false;
-  private stopped = false;
 
   constructor(
     private readonly local: LocalStore,
-    private readonly client: ServerClient,
-    private readonly clock: Clock,
+    client: ServerClient,
+    clock: Clock,
+    private readonly businessId: string,
     private readonly onMembershipChanged: () => void,
-  ) {}
+  ) {
+    this.link = { local, client, clock, stopped: false, ...FULL_SPEED };
+  }
 
   /** True if it went through. A call during a sync makes that one go round again. It never throws. */
   sync(): Promise<boolean> {
@@ -52,144 +41,85 @@ export class Syncer {
   }
 
   stop(): void {
-    this.stopped = true;
+    this.link.stopped = true;
   }
 
   private async run(): Promise<boolean> {
-    const { status } = this.local;
+    const { status, state } = this.local;
     status.state.setState({ syncing: true });
     const failure = await this.exchange().then(
       () => undefined,
       (error: unknown) => this.adaptTo(error),
     );
     this.running = undefined;
-    if (this.stopped) return false;
-    const outcome = failure
-      ? { problem: failure, failures: status.state.getState().failures + 1 }
-      : { problem: null, lastSyncAt: this.clock.now() };
-    await status.change({ ...outcome, syncing: false });
+    if (this.link.stopped) return false;
+    const fault = [...state.getState().putOff.values()].find((reason) => reason.status >= 500);
+    const outcome = failure ?? { problem: fault?.error.message ?? null, outdated: null, lastSyncAt: this.local.now() };
+    const failures = status.state.getState().failures + Number(!!outcome.problem);
+    await status.change({ ...outcome, failures, syncing: false });
     return !failure;
   }
 
   private async exchange(): Promise<void> {
-    while (this.askedAgain && !this.stopped) {
+    while (this.askedAgain && !this.link.stopped) {
       this.askedAgain = false;
       try {
-        await this.push();
+        await pushQueue(this.link);
         // Pushing goes on between pages, so that a first download holds up no entry.
-        if (!this.stopped && (await this.pull())) this.askedAgain = true;
+        if (!this.link.stopped && (await this.pull())) this.askedAgain = true;
       } catch (error) {
-        if (!this.mark || codeOf(error) !== 'history_changed') throw error;
-        this.mark = undefined;
-        this.local.remote.forgetAccepted();
+        if (codeOf(error) !== 'history_changed' || !(await this.resend())) throw error;
         this.askedAgain = true;
       }
     }
-    this.batchSize = FULL_BATCH;
-    this.timeoutMs = TIMEOUT_MS;
+    Object.assign(this.link, FULL_SPEED);
   }
 
   /** Gets ready for the next try, and says what went wrong. */
-  private adaptTo(error: unknown): string {
-    if (!(error instanceof CallFailure)) return 'The phone’s storage is full or failing. Free some space.';
-    if (error.kind === 'timeout') this.timeoutMs = Math.min(this.timeoutMs * 2, LONGEST_TIMEOUT_MS);
+  private adaptTo(error: unknown): Partial<SyncStatus> {
+    if (!(error instanceof CallFailure))
+      return { problem: msg('The phone’s storage is full or failing. Free some space.') };
+    if (error.kind === 'timeout') this.link.timeoutMs = Math.min(this.link.timeoutMs * 2, LONGEST_TIMEOUT_MS);
     if (codeOf(error) === 'not_a_member') this.onMembershipChanged();
-    return error.message;
+    const outdated = OUTDATED[codeOf(error)];
+    return { problem: error.message, ...(outdated && { outdated }) };
   }
 
-  /** Resolves only once every write that can go is accepted or refused. */
-  private async push(): Promise<void> {
-    /** Writes that the server left for later. They do not hold up the rest. */
-    const putOff = new Set<string>();
-    while (!this.stopped) {
-      const { writes, accepted } = this.local.state.getState();
-      const unanswered = writes.filter(({ id }) => !accepted.has(id));
-      const due = sendable(unanswered);
-      const batch = due.filter(({ key }) => !putOff.has(key)).slice(0, this.batchSize);
-      if (due.length === 0) return;
-      if (batch.length === 0) throw new CallFailure('busy');
-      try {
-        const keys = new Map(unanswered.map(({ id, key }) => [id, key]));
-        for (const { key } of await this.pushBatch(batch, keys)) putOff.add(key);
-      } catch (error) {
-        if (!(error instanceof CallFailure)) throw error;
-        if (error.status === 413 || error.kind === 'timeout') this.batchSize = Math.ceil(batch.length / 2);
-        if (error.status !== 413) throw error;
-        if (batch.length > 1) continue;
-        if (!error.refused) throw error;
-        await this.local.remote.takeAnswers([], [{ ...batch[0]!, refusal: error.refused }]);
-      }
-    }
-  }
-
-  /** Gives the writes that the server left for later. */
-  private async pushBatch(batch: PendingWrite[], keys: Map<string, string>): Promise<PendingWrite[]> {
-    const writes = batch.map(({ key, mutation, targetId = '', payload, createdAt, after }): PushedWrite => {
-      const afterKeys = after.flatMap((id) => keys.get(id) ?? []);
-      return {
-        ...pushedWrite(key, mutation, payload, createdAt, targetId),
-        after: afterKeys.length ? afterKeys : undefined,
-      };
-    });
-    const reply = await this.client.call('POST', '/sync/push', pushReply, {
-      body: { writes, mark: this.mark },
-      timeoutMs: this.timeoutMs,
-    });
-    if (reply.results.length !== batch.length) throw new CallFailure('garbled');
-    this.mark = reply.mark;
-    await this.clock.setFromServer(reply.now);
-
-    const accepted: string[] = [];
-    const refused: PendingWrite[] = [];
-    const left: PendingWrite[] = [];
-    reply.results.forEach(({ status, error, current, reply }, index) => {
-      const write = batch[index]!;
-      if (reply) this.local.remote.takeReply(write.id, reply);
-      const refusal: Refused | undefined =
-        error && FINAL_REFUSALS.includes(status) ? { status, error, current } : undefined;
-      if ((status >= 200 && status < 300) || (refusal && wasRescuedAlready(write, refusal))) accepted.push(write.id);
-      else if (refusal) refused.push({ ...write, refusal });
-      // What it waited for may count as accepted now, and then it can go at once.
-      else if (status !== 424 || !write.after.some((id) => accepted.includes(id))) left.push(write);
-    });
-    await this.local.remote.takeAnswers(accepted, refused);
-    return left;
+  private resend(): Promise<boolean> {
+    const { remote, status } = this.local;
+    const seen = { cursor: remote.snapshot.cursor ?? undefined, lastSyncAt: status.state.getState().lastSyncAt };
+    return resendLog(this.link.client, remote.sentLog, { businessId: this.businessId, ...seen });
   }
 
   /** Pulls one page. True if there is more to pull. */
   private async pull(): Promise<boolean> {
-    const { remote, actor, state } = this.local;
+    const { client, clock, timeoutMs } = this.link;
+    const { remote, actor } = this.local;
     const { snapshot, keepFrom } = remote;
-    const page = await this.fetchPage(snapshot, keepFrom);
-    if (page.role !== actor.role) this.onMembershipChanged();
-    // The page may have set a wrong clock back, and then other days are wanted.
-    let more = remote.keepFrom < keepFrom;
-    if (!page.restored) more = !(await remote.takePage(snapshot, page)) || page.more || more;
-    else if (remote.roomForRescues > 0) await remote.takeRestored(await this.fetchAll(page, snapshot.floor));
-    if (state.getState().accepted.size === 0) this.mark = undefined;
-    return more;
-  }
-
-  /** All that a restored server has for the days that the cache holds. */
-  private async fetchAll(first: PullReply, keep: Day): Promise<Snapshot> {
-    let snapshot = withPage(NO_SNAPSHOT, first);
-    for (let more = snapshot.floor > keep; more;) {
-      const page = await this.fetchPage(snapshot, keep);
-      snapshot = withPage(snapshot, page);
-      more = page.more;
-    }
-    return snapshot;
-  }
-
-  private async fetchPage({ cursor, floor, schema }: Snapshot, keep: Day): Promise<PullReply> {
-    // A phone with a wild clock must still get an answer, since that is what corrects it.
+    const head = await remote.sentLog.head();
+    const { sent, cursor } = marksOf(head, snapshot.cursor);
     const query = {
-      ...(cursor && schema === SCHEMA && { since: cursor, floor }),
-      keep: [FIRST_DAY, keep, LAST_DAY].sort()[1],
-      mark: this.mark,
+      ...(cursor && snapshot.schema === SCHEMA && { since: cursor, floor: snapshot.floor }),
+      // A phone with a wild clock must still get an answer, since that is what corrects it.
+      keep: [FIRST_DAY, keepFrom, LAST_DAY].sort()[1],
+      mark: sent,
     };
-    const page = await this.client.call('GET', '/sync/pull', pullReply, { query, timeoutMs: this.timeoutMs });
-    await this.clock.setFromServer(page.now);
-    return page;
+    const page = await client.call('GET', '/sync/pull', pullReply, { query, timeoutMs });
+    if (!page.protocol) throw serverTooOld();
+    await clock.setFromServer(page.now);
+    if (page.role !== actor.role) this.onMembershipChanged();
+    const isNewRestore = page.restored || (page.restore && page.restore.id !== head.restoreId);
+    if (isNewRestore && (await this.resend())) return true;
+    await this.tellOfRestore(page);
+    // The page may have set a wrong clock back, and then other days are wanted.
+    const wantsOtherDays = remote.keepFrom < keepFrom;
+    return !(await remote.takePage(snapshot, page)) || page.more || wantsOtherDays;
+  }
+
+  private async tellOfRestore({ restore }: PullReply): Promise<void> {
+    const { status } = this.local;
+    const isNews = restore && restore.id !== status.state.getState().restore?.id;
+    status.state.setState({ restore: restore ?? null });
+    if (isNews) await status.notify('restore', restoreInWords(restore));
   }
 }
