@@ -20,6 +20,14 @@ export async function answer(phone: Phone, name: string) {
   await phone.page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
 }
 
+/** Answers the question that follows a jump of the clock. */
+export async function giveDate(phone: Phone, date: string) {
+  const sheet = phone.page.getByRole('dialog', { name: 'What is today’s date?' });
+  await sheet.getByLabel('Today’s date', { exact: true }).fill(date);
+  await sheet.getByRole('radio', { name: 'Morning' }).click();
+  await answer(phone, 'Use this date');
+}
+
 /** Signs in, and waits until the phone could work without a network. */
 export async function startShift(phone: Phone, account: Account) {
   await phone.signIn(account);

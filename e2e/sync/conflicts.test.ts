@@ -1,10 +1,9 @@
 import { isDisputed } from '@dairy/domain';
 import fc from 'fast-check';
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { judge, resolveRefusals, settle } from '@/src/offline/conflicts';
 import { Phone } from './support/phone';
-import { openScene, openShop, saved } from './support/scene';
+import { litresIn, openScene, openShop, saved } from './support/scene';
 import { DAY } from './support/server';
 
 /** As the app does: it syncs, deals with what needs no choice, and sends that. */
@@ -32,15 +31,17 @@ async function choose(phone: Phone, choice: 'useMine' | 'secondCan') {
   expect(phone.state.writes).toEqual([]);
 }
 
-/** The owner's phone takes the only dispute's side, with no signal, and then syncs. */
+/** The owner takes the only dispute's side with no signal, and then syncs. */
 async function uphold(dairy) {
   const phone = await Phone.of(dairy, dairy.owner);
   expect(phone.rows('disputes')).toMatchObject([{ ruling: 'open' }]);
-  await saved(phone, 'ruleOnDispute', { ruling: 'apply' }, { targetId: phone.rows('disputes')[0]!.id });
-  const shown = [phone.rows('collections'), phone.rows('products')].flat().length;
+  const [{ id: targetId, kind }] = phone.rows('disputes');
+  const seen = await dairy.rows(kind === 'entry' ? 'collections' : 'orders');
+  await saved(phone, 'ruleOnDispute', { ruling: 'apply', seen }, { targetId });
+  const figures = () => [litresIn(phone.state.records), phone.rows('products').map(({ onHand }) => onHand)];
+  const shownOffline = figures();
   await meet(phone);
-  expect(phone.state.writes).toEqual([]);
-  expect([phone.rows('collections'), phone.rows('products')].flat()).toHaveLength(shown);
+  expect([phone.state.writes, figures()]).toEqual([[], shownOffline]);
 }
 
 async function scene() {
@@ -249,7 +250,7 @@ describe('a delivery that cannot be applied', () => {
     await saved(phone, 'correctStop', { outcome: 'delivered', lines: [{ productId, qty: '1.5' }] }, { targetId });
     await dairy.create('/stock/adjust', { productId, change: '-9', reason: 'Spilt' });
     await meet(phone);
-    await dairy.create('/stock/adjust', { id: randomUUID(), productId, change: '1', reason: 'Counted' });
+    await dairy.create('/stock/adjust', { productId, change: '1', reason: 'Counted' });
     await uphold(dairy);
     expect(await dairy.rows('orders')).toMatchObject([{ status: 'delivered', total: 9000 }]);
   });

@@ -54,18 +54,20 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
   async function discard(): Promise<void> {
     if (await mayDiscard(asText(describeWrite(chain.at(-1)!)))) await refusals.settle(judged, []);
   }
+  const fix = form && {
+    label: t('Fix'),
+    onPress: () => navigation.navigate(form as 'EntryForm', { fixId: write.id }),
+  };
   const choices = useMine
     ? [
         { label: t('Use mine'), onPress: settling(useMine, t('Yours will replace theirs.')) },
         { label: t('Keep theirs'), onPress: discard },
         secondCan && { label: t('Add as a second can'), onPress: settling(secondCan, t('The two cans are added.')) },
+        // A taken slot is often a wrong number.
+        write.mutation === 'addCollection' && chain.length === 1 && fix,
       ]
     : [
-        form &&
-          !automatic && {
-            label: t('Fix'),
-            onPress: () => navigation.navigate(form as 'EntryForm', { fixId: write.id }),
-          },
+        !automatic && fix,
         refusals.maySendAgain(write) && { label: t('Send again'), onPress: () => refusals.sendAgain([write]) },
         { label: t('Discard'), onPress: discard },
       ];
