@@ -61,7 +61,14 @@ describe('a first page', () => {
 
   it('gives an operator the counter’s tables and the team’s names', async () => {
     const page = await pull((await wholeBusiness(guest)).operator);
-    expect(Object.keys(page.tables)).toEqual(['members', 'suppliers', 'rateCards', 'collections', 'measuring', 'disputes']);
+    expect(Object.keys(page.tables)).toEqual([
+      'members',
+      'suppliers',
+      'rateCards',
+      'collections',
+      'measuring',
+      'disputes',
+    ]);
     expect(page.tables.members.columns).not.toHaveProperty('userId');
   });
 
