@@ -42,8 +42,9 @@ export const MONEY_COLUMNS: ListColumns<MoneyKey> = {
   },
 };
 
+/** `₹5,000`, `Rs. 5000/-`, or nothing for a blank or a dash. */
 const rupeesIn = (cell: string): string | undefined =>
-  readTyped(digitsCell(cell).replace(/₹|rs\.?|\/-$|\s/gi, '')) || undefined;
+  readTyped(cell.replace(/₹|rs\.?|\/-$|\s|^[-–—]+$|^nil$/gi, '')) || undefined;
 
 interface Known {
   accounts: readonly Account[];
