@@ -11,7 +11,7 @@ import { serve } from '../support/serve';
 import { answer, recordAll } from '../support/sync';
 
 const ROOT = join(__dirname, '../..');
-const isInstalled = (phone) => phone.page.waitForFunction('navigator.serviceWorker.controller');
+const isInstalled = (phone) => phone.page.waitForFunction(() => navigator.serviceWorker.controller);
 
 let folder;
 const endings: (() => unknown)[] = [];
@@ -137,7 +137,7 @@ test('the browser’s Back closes a sheet, goes back a screen, and asks about wh
   owner,
 }) => {
   const back = async () => {
-    await phone.page.waitForFunction('history.state === "app"');
+    await phone.page.waitForFunction(() => history.state === 'app');
     await phone.page.goBack();
   };
   await phone.signIn(owner);

@@ -1,4 +1,17 @@
+import { t } from '@dairy/domain';
 import { contentOf, safeFileName, type FileDocument } from './documents';
+
+/** Browsers keep both the share sheet and `navigator.clipboard` for HTTPS. */
+function copyOverPlainHttp(text: string): void {
+  const fill = (event: ClipboardEvent): void => {
+    event.clipboardData!.setData('text/plain', text);
+    event.preventDefault();
+  };
+  document.addEventListener('copy', fill);
+  const isCopied = document.execCommand('copy');
+  document.removeEventListener('copy', fill);
+  if (!isCopied) throw new Error(t('This browser can share or copy only from an https:// address.'));
+}
 
 export async function shareText(text: string): Promise<'shared' | 'copied'> {
   if (navigator.share) {
@@ -8,8 +21,8 @@ export async function shareText(text: string): Promise<'shared' | 'copied'> {
     });
     return 'shared';
   }
-  if (!navigator.clipboard) throw new Error('This browser can share or copy only from an https:// address.');
-  await navigator.clipboard.writeText(text);
+  if (navigator.clipboard) await navigator.clipboard.writeText(text);
+  else copyOverPlainHttp(text);
   return 'copied';
 }
 
