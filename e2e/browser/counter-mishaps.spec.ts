@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { daysAgo } from '../support/api';
 import { Counter, expectEntries, village } from '../support/counter';
 import { expect, test } from '../support/fixtures';
+import { giveDate } from '../support/sync';
 
 const HOUR = 3_600_000;
 
@@ -113,6 +114,7 @@ test('noon and midnight move an untouched form, and ask about a half-typed one',
   };
 
   await setClock(first, 11.9);
+  await giveDate(phone, first);
   await expect(phone.text(showDay(first))).toBeVisible();
   await setClock(first, 12.1);
   await expect(page.getByRole('radio', { name: 'Evening' })).toBeChecked();

@@ -210,6 +210,17 @@ export class CounterForm {
     this.controls.focusWhenDrawn('supplier');
   }
 
+  /** The phone's clock has jumped, and the user is being asked what day it is. */
+  stopForDate(): void {
+    this.stop({ '': t('Nothing can be saved until you give today’s date.') });
+  }
+
+  /** An untouched form moves to the true day, and a half-typed one asks. */
+  resumeWithDate(): void {
+    this.desk.set({});
+    if (isBlank(this.desk.typed)) this.controls.focusWhenDrawn('supplier');
+  }
+
   private stop(errors: DeskState['errors'], query: DeskState['query'] = null): void {
     this.leaving = undefined;
     this.desk.state.setState({ errors, query, stopped: true });

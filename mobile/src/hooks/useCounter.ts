@@ -8,6 +8,7 @@ import type { EntryField } from '@/src/counter/typed';
 import { toast } from '@/src/dialogs';
 import { Cursor } from '@/src/platform/cursor';
 import { alarm, tick } from '@/src/platform/haptics';
+import { useAskForDate, useDateCorrection } from './useDateCheck';
 import { useWork } from './useSession';
 
 /** The same object for as long as the form is open. */
@@ -36,6 +37,8 @@ export function useOpenForm(counter: Counter, purpose?: Purpose): OpenForm {
   });
   useLayoutEffect(() => open.form.open(), [open]);
   useLayoutEffect(() => open.cursor.watch(), [open]);
+  useAskForDate(() => open.form.stopForDate());
+  useDateCorrection(() => open.form.resumeWithDate());
   return open;
 }
 

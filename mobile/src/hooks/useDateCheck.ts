@@ -1,5 +1,4 @@
-import type { Day, ShiftSlot } from '@dairy/domain';
-import { dayOf, shiftAt } from '@dairy/domain';
+import { dayOf, shiftAt, type Day, type ShiftSlot } from '@dairy/domain';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useClock, useSession } from './useSession';
@@ -35,10 +34,13 @@ export function useDateQuestion(): DateQuestion | undefined {
 }
 
 /** For a form that is typed blind: it asks as soon as the clock has jumped, and does not wait for Save. */
-export function useAskForDate(): void {
+export function useAskForDate(onAsked: () => void): void {
   const { clock } = useSession();
+  const asked = useSteady(onAsked);
   const hasJumped = useClock(() => Number(clock.hasJumped));
-  useEffect(() => void clock.askIfJumped(), [clock, hasJumped]);
+  useEffect(() => {
+    if (hasJumped && clock.askIfJumped()) asked();
+  }, [clock, hasJumped, asked]);
 }
 
 /** Calls back when the day that a form took for today turns out to be another. */
