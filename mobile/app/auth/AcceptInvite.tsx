@@ -33,7 +33,8 @@ function Invited({ invite }: { invite: InviteLink }): ReactNode {
   const form = useCallForm({ password: '' }, me ? z.object({}) : withPassword, async (typed) => {
     if (!me) {
       await session.setAddress(address);
-      await session.enter('/auth/signup', { name, login, ...typed });
+      // They may have an account already.
+      await session.enter('/auth/signup', { name, login, ...typed }, true);
     }
     const signedIn = session.state.getState().me;
     if (isAccepted(invite, signedIn)) return;

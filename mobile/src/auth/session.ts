@@ -11,7 +11,7 @@ import { CallFailure, type Transport } from '@/src/services/transport';
 import { readIdentity, tokenSlot, writeIdentity, type Identity, type SecretStore } from './identity';
 import { keepSignOut, sendSignOuts } from './signOuts';
 
-/** What a sign-up or a reset answers when an earlier try went through with its reply lost. Its password then signs in. */
+/** What a sign-up or a reset answers when it has been done already. Its password may then sign in. */
 const ALREADY_DONE: unknown[] = ['login_taken', 'wrong_code'];
 
 /** All that the app's logic needs of a phone. */
@@ -39,6 +39,8 @@ export class Session {
   readonly state: StoreApi<SessionState>;
   readonly clock: Clock;
   private readonly exclusively = createMutex();
+  /** A try at `enter` got no answer, so it may have gone through. */
+  private wasUnanswered = false;
 
   constructor(readonly device: Device) {
     const address = device.defaultAddress;
@@ -67,14 +69,20 @@ export class Session {
   }
 
   /** Signs in by any call that answers with tokens. Like all account calls, it throws a `CallFailure`. */
-  async enter(path: '/auth/signin' | '/auth/signup' | '/auth/reset', body: object): Promise<void> {
+  async enter(
+    path: '/auth/signin' | '/auth/signup' | '/auth/reset',
+    body: object,
+    mayBeDone = this.wasUnanswered,
+  ): Promise<void> {
     const { transport, secrets } = this.device;
     const { address } = this.state.getState();
     const guest = new ServerClient(transport, address);
     const { me, ...tokens } = await guest.call('POST', path, signedInReply, { body }).catch((error: CallFailure) => {
-      if (!ALREADY_DONE.includes(error.refused?.error.code)) throw error;
+      this.wasUnanswered ||= !error.refused;
+      if (!mayBeDone || !ALREADY_DONE.includes(error.refused?.error.code)) throw error;
       return guest.call('POST', '/auth/signin', signedInReply, { body }).catch(() => Promise.reject(error));
     });
+    this.wasUnanswered = false;
     await this.exclusively(async () => {
       await tokenSlot(secrets, me.user.id).write(tokens);
       await this.become({ address, me });

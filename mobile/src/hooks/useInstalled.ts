@@ -48,5 +48,8 @@ export function useInstalled(navigation: Navigation, local: LocalStore | undefin
   useEffect(() => {
     if (!local) return;
     keepStorage();
+    return local.status.state.subscribe(({ outdated, syncing }, before) => {
+      if (outdated === 'app' && before.syncing && !syncing) lookForUpdate();
+    });
   }, [local]);
 }
