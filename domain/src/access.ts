@@ -14,7 +14,7 @@ const READABLE: Record<Exclude<Role, 'owner'>, readonly Table[]> = {
 };
 
 const HIDDEN: Record<Role, Partial<Record<Table, readonly string[]>>> = {
-  owner: {},
+  owner: { bills: ['unsettledDays'] },
   operator: { members: ['userId'] },
   delivery: {
     customers: ['standingOrder', 'driverId', 'pausedFrom', 'pausedTo', 'openingBalance', 'balance'],

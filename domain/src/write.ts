@@ -17,6 +17,8 @@ export interface Reader {
   highest<T extends Table>(table: T, field: keyof Row<T> & string): Promise<number>;
   /** The days whose entries may have changed since a bill was closed. Only the server can tell. */
   daysTouchedSince?(billId: string): Promise<Day[]>;
+  /** Rows that first reached the server after a time, tombstones too. It reads the whole table. */
+  arrivedAfter?<T extends 'collections' | 'collectionChanges'>(table: T, at: Instant): Promise<readonly Row<T>[]>;
 }
 
 export interface Occasion {
@@ -32,7 +34,7 @@ export interface Occasion {
 }
 
 /** With `before`, storage can leave alone the fields that stay as they were. */
-export type Change = { [T in Table]: { table: T; row: Row<T>; isNew: boolean; before?: Row<T> } }[Table];
+export type Change = { [T in Table]: { table: T; row: Row<T>; isNew: boolean; before?: Row<T>; at?: Instant } }[Table];
 
 /** `need` sees this write's own changes, and `read` does not. Several changes to one row add up to one. */
 export interface Context extends Occasion {
@@ -87,7 +89,7 @@ export async function runRule(
     changes.get(table + id)?.row as Row<T> | undefined;
   const record = <T extends Table>(table: T, row: Row<T>, old?: Row<T>): Row<T> => {
     const { before } = changes.get(table + row.id) ?? { before: old };
-    changes.set(table + row.id, { table, row, isNew: !before, before } as unknown as Change);
+    changes.set(table + row.id, { table, row, isNew: !before, before, at: occasion.now } as unknown as Change);
     return row;
   };
   // Spreads come last on this path. V8 takes thirty times as long over an object that starts with one and adds fields.

@@ -27,6 +27,8 @@ function anyValue(schema: any): fc.Arbitrary<unknown> {
     boolean: () => fc.boolean(),
     enum: () => fc.constantFrom(...schema.options),
     nullable: () => fc.option(anyValue(def.innerType)),
+    optional: () => anyValue(def.innerType),
+    default: () => anyValue(def.innerType),
     array: () => fc.array(anyValue(def.element), { maxLength: 3 }),
     object: () => anyObject(def.shape),
   };

@@ -10,7 +10,7 @@ afterAll(cleanUpAll);
 // These servers run on the real clock.
 const LONG_AGO = '2024-01-01';
 
-it('two servers that start together on one database keep one entry a slot and stock above zero', async () => {
+it('two servers that start together on one database keep one entry a slot, one bill, one payment, and stock above zero', async () => {
   const database = await freshDatabase();
   const servers = await Promise.all([serveDairy(database), serveDairy(database)]);
   const owner = await servers[0].guest.startBusiness();
@@ -25,6 +25,25 @@ it('two servers that start together on one database keep one entry a slot and st
   expect(statusesOf(await twenty((user) => user.send('POST', '/collections', entry, keyed)))).toEqual(
     Array(20).fill(201),
   );
+
+  const closings = await twenty((user) =>
+    user.send('POST', '/bills', { id: randomUUID(), from: LONG_AGO, to: LONG_AGO, net: '840' }),
+  );
+  expect(statusesOf(closings).sort()).toEqual([201, ...Array(19).fill(409)]);
+  const [bill] = await owner.list('/bills');
+  const paid = { date: LONG_AGO, method: 'cash' };
+  await twenty((user, index) =>
+    index % 4 < 2
+      ? user.send('POST', `/bills/${bill.id}/pay`, { id: randomUUID(), ...paid, total: '840' })
+      : user.send('POST', '/account-items', {
+          id: randomUUID(),
+          ...paid,
+          supplierId: id,
+          kind: 'payment',
+          amount: '840',
+        }),
+  );
+  expect(await owner.list('/account-items')).toMatchObject([{ amount: '840.00' }]);
 
   const shop = await openShop(owner, '5');
   const stops = await twenty(() => shop.stop(owner));

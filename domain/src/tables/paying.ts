@@ -90,7 +90,7 @@ export const payingTables = {
     start: text,
     previousId: orNull(text),
     /** Days that had changed again by the time that a restored server rebuilt this bill. */
-    unsettledDays: listOf(text),
+    unsettledDays: { ...listOf(text), api: listOf(text).api.default([]) },
     totals: objectOf(billFigures),
     closedBy: text,
     closedAt: instant,

@@ -4,8 +4,9 @@ import { dayField, ownId, textField } from '../fields';
 import { msg, phrase } from '../language/translate';
 import { showMoney } from '../numbers';
 import { Postings } from '../paying/accounts';
-import { billView, digestOfLines, planBill, refuseBilledDays } from '../paying/bill';
+import { billView, digestOfLines, planBill, refuseBilledDays, type BillPlan } from '../paying/bill';
 import type { Bill } from '../paying/billedDays';
+import { rewind } from '../paying/rewind';
 import { brokenRule, Refusal } from '../refusal';
 import { defineRule, derivedId, type Context } from '../write';
 import { refuseOlderBill, totalField } from './accountSteps';
@@ -33,10 +34,14 @@ export const closeBill = defineRule({
     const { read } = context;
     if (await read.get('bills', billId))
       throw new Refusal(409, 'already_exists', msg('The server already has this record.'));
-    const plan = await planBill(read, asked, context.now);
+    const isAsSeen = ({ lines, totals, from }: BillPlan): boolean =>
+      totals.net === net && (asked.from ?? from) === from && (!digest || digest === digestOfLines(lines));
+    const current = await planBill(read, asked, context.now);
+    const earlier = context.resent && !isAsSeen(current) ? await rewind(read, context.now) : undefined;
+    const plan = earlier ? await planBill(earlier.read, asked, context.now) : current;
     const { from, to, last, lines, totals } = plan;
     if (last && asked.from && asked.from <= last.to) refuseBilledDays(last);
-    if (totals.net !== net || (asked.from ?? from) !== from || (digest && digest !== digestOfLines(lines))) {
+    if (!isAsSeen(plan)) {
       const said = phrase('The bill changed after you looked, and now comes to {{net}}. Review it again.', {
         net: showMoney(totals.net),
       });
@@ -51,7 +56,7 @@ export const closeBill = defineRule({
       to,
       start: last?.start ?? from,
       previousId: last?.id ?? null,
-      unsettledDays: [],
+      unsettledDays: earlier?.days ?? [],
       totals,
       closedBy: context.memberId,
       closedAt: context.now,

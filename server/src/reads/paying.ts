@@ -12,6 +12,7 @@ import {
   type Row,
 } from '@dairy/domain';
 import { sql } from 'kysely';
+import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { memberGuard } from '../accounts/guards';
 import { describe } from '../http/openapi';
@@ -30,7 +31,7 @@ const accountsReply = z.object({
 const paymentsReply = z.object({ paid: rupees });
 
 async function linesOf(scope: Scope, billId: string): Promise<Row<'billLines'>[]> {
-  return [...(await readerOf(scope).find('billLines', { billId }))].sort((a, b) => (a.id < b.id ? -1 : 1));
+  return sortBy(await readerOf(scope).find('billLines', { billId }), 'id');
 }
 
 export function addPayingRoutes(app: App, services: Services): void {
@@ -75,7 +76,10 @@ export function addPayingRoutes(app: App, services: Services): void {
     ({ caller: { businessId } }) =>
       database.read(async (tx) => {
         const read = readerOf({ tx, businessId });
-        const suppliers = balancesOf(await read.find('accounts', {}), await read.find('suppliers', {}));
+        const suppliers = sortBy(
+          balancesOf(await read.find('accounts', {}), await read.find('suppliers', {})),
+          'supplierId',
+        );
         const owed = suppliers.filter(({ due }) => due > 0);
         const totals = { due: sumOf(owed, 'due'), advanceLeft: sumOf(suppliers, 'advanceLeft') };
         return accountsReply.encode({ suppliers, totals });

@@ -109,6 +109,7 @@ export function readerOf(scope: Scope): Reader {
         liveRows(scope, table).where('date', '>=', from).where('date', '<=', to),
       ),
     daysTouchedSince: (billId) => daysTouchedSince(scope, billId),
+    arrivedAfter: (table, at) => fetchRows(table, everyRow(scope, table).where('arrivedAt', '>', at)),
     async highest(table, field) {
       const [top] = await runCached(scope.tx, `${table} highest ${field}`, [scope.businessId], () =>
         liveRows(scope, table).select(sql<number | null>`max(${sql.ref(field)})`.as('value')),
@@ -120,14 +121,19 @@ export function readerOf(scope: Scope): Reader {
 
 const ROWS_A_STATEMENT = 100;
 
+/** These also store when each row first reached the server. Phones are not told, which keeps their pages small. */
+const TIMED: readonly Table[] = ['collections', 'collectionChanges'];
+
 const valueIn = (row: Row, name: string): unknown => row[name as keyof Row];
 
 async function putRows({ tx, businessId }: Scope, seq: number, changes: Change[]): Promise<void> {
   const { table, isNew } = changes[0]!;
   const columns = COLUMNS[table];
-  const rows = changes.map(({ row }) => [
+  const isTimed = TIMED.includes(table);
+  const rows = changes.map(({ row, at = null }) => [
     businessId,
     seq,
+    ...(isTimed ? [at] : []),
     ...columns.map(([name, column]) => toStored(column, valueIn(row, name))),
   ]);
   // SQLite rewrites every index over a column that is set, even to the value that it had.
@@ -135,7 +141,7 @@ async function putRows({ tx, businessId }: Scope, seq: number, changes: Change[]
     changes.some(({ row, before }) => !before || valueIn(before, name) !== valueIn(row, name));
   const edited = isNew ? [] : ['seq', ...columns.filter(isEdited).map(([name]) => name)];
   await runCached(tx, `${table} put ${rows.length} ${edited}`, ([] as Stored[]).concat(...rows), (): Compilable => {
-    const names = ['businessId', 'seq', ...columns.map(([name]) => name)];
+    const names = ['businessId', 'seq', ...(isTimed ? ['arrivedAt'] : []), ...columns.map(([name]) => name)];
     const insert = anyRecords(tx)
       .insertInto(table as 'records')
       .values(rows.map((values) => Object.fromEntries(names.map((name, index) => [name, values[index]!]))));

@@ -11,6 +11,7 @@ export function remembering(reader: Reader): Reader & { forget(table: Table): vo
     between: reader.between,
     highest: reader.highest,
     daysTouchedSince: reader.daysTouchedSince,
+    arrivedAfter: reader.arrivedAfter,
     get<T extends Table>(table: T, id: string) {
       const rows = known.get(table) ?? known.set(table, new Map()).get(table)!;
       if (!rows.has(id)) rows.set(id, reader.get(table, id));

@@ -1,6 +1,9 @@
 import { records, type Step } from '../steps';
 
 export const paying: Step[] = [
+  `alter table collections add column "arrivedAt" bigint`,
+  `alter table "collectionChanges" add column "arrivedAt" bigint`,
+
   ...records(
     'accounts',
     `"supplierId" text not null, due bigint not null, advances text not null, opened smallint not null`,
