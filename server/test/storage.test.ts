@@ -3,11 +3,13 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { listPaths, TABLE_NAMES, tables } from '@dairy/domain';
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { afterAll, expect, it } from 'vitest';
 import { openDatabase } from '../src';
 import { withBusinessTx } from '../src/storage/history';
 import { firstFormat } from '../src/storage/migrations/firstFormat';
+import { databaseFile, using } from '../src/storage/sqliteFiles';
 import { keepAnswer } from '../src/writes/idempotency';
 import stored from './fixtures/format-1.json';
 import { Client } from './support/client';
@@ -60,8 +62,8 @@ it('refuses a database from a newer version, untouched', async () => {
   const source = await freshDatabase();
   const database = await openDatabase(source);
   await database.write((tx) => tx.insertInto('schemaVersion').values({ version: 999 }).execute());
-  if (!onPostgres) await sql`pragma journal_mode = delete`.execute(database.peek);
   await database.close();
+  if (!onPostgres) using(new Sqlite(databaseFile(source.dataDir)), (file) => file.pragma('journal_mode = delete'));
   const bytes = () => source.dataDir && readFileSync(join(source.dataDir, 'dairy.sqlite'), 'base64');
   const before = bytes();
   await expect(openDatabase(source)).rejects.toThrow('newer version');
@@ -101,9 +103,21 @@ it('lets a write commit during a scan, which goes on seeing its own moment', asy
   });
 });
 
+it('answers a read in the middle of a long write, and shows it none of that write', async () => {
+  const database = await open();
+  const fillers = (tx) => tx.selectFrom('roomTest').selectAll().execute();
+  let seen;
+  await database.write(async (tx) => {
+    await tx.insertInto('roomTest').values({ filler: 'milk' }).execute();
+    setImmediate(async () => (seen = await database.read(fillers)));
+    for (let statements = 0; !seen && statements < 100_000; statements++) await fillers(tx);
+    expect(seen).toEqual([]);
+  });
+});
+
 it.skipIf(onPostgres)('syncs SQLite’s log to disk at every commit', async () => {
-  const { peek } = await open();
-  const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(peek);
+  const { write } = await open();
+  const { rows } = await write((tx) => sql`select * from pragma_journal_mode, pragma_synchronous`.execute(tx));
   expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
 });
 
@@ -118,13 +132,14 @@ it.skipIf(onPostgres)(
           await keepAnswer({ tx, businessId: key }, `${part}`, { fingerprint, status: 200, body: '' });
       });
     const { rows } = await sql`pragma page_count`.execute(database.peek);
-    await sql.raw(`pragma max_page_count = ${rows[0].page_count + 25}`).execute(database.peek);
+    const allowPages = (count) => database.write((tx) => sql.raw(`pragma max_page_count = ${count}`).execute(tx));
+    await allowPages(rows[0].page_count + 25);
     await keep('before');
     const keys = ['a', 'b', 'c', 'd'];
     const outcomes = await Promise.allSettled(keys.map(keep));
     expect(outcomes.at(-1).reason.code).toBe('SQLITE_FULL');
 
-    await sql`pragma max_page_count = 100000`.execute(database.peek);
+    await allowPages(100_000);
     await keep('later');
     const acknowledged = ['before', 'later', ...keys.filter((_, index) => outcomes[index].status === 'fulfilled')];
     const kept = await database.peek.selectFrom('answers').select('businessId').execute();

@@ -21,7 +21,7 @@ export function trackLastSyncs(database: Database, now: () => Instant, log: Fast
       const known = seen.get(memberId);
       if (known && at - known.storedAt < STORE_EVERY_MS) return void (known.at = at);
       seen.set(memberId, { at, storedAt: at });
-      await database
+      const stored = database
         .write((tx) =>
           tx
             .insertInto('lastSyncs')
@@ -31,6 +31,8 @@ export function trackLastSyncs(database: Database, now: () => Instant, log: Fast
         )
         // Phones can still read from a server whose disk is full.
         .catch((error) => log.error(error));
+      // Once the member has a row, a poll need not wait its turn among other businesses' writes.
+      if (!known) await stored;
     },
     async ofBusiness({ tx, businessId }) {
       const stored = await tx.selectFrom('lastSyncs').selectAll().where('businessId', '=', businessId).execute();

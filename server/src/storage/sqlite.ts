@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, type AccessMode, type Driver, type SqliteDatabase } from 'kysely';
+import { CompiledQuery, Kysely, SqliteDialect, type Driver, type SqliteDatabase } from 'kysely';
+import { givingWay } from './givingWay';
 import { groupCommits } from './groupCommit';
 import { migrate } from './migrate';
 import type { Database, Tx } from './schema';
 import { createPrivately, isBusy } from './sqliteFiles';
 
-const BEGIN_READING = CompiledQuery.raw('begin');
 const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
 const ROLL_BACK = CompiledQuery.raw('rollback');
 
@@ -35,8 +35,8 @@ class WritingDialect extends SqliteDialect {
   override createDriver(): Driver {
     const driver = super.createDriver();
     // A write takes its lock at the start. Taken later, it would fail at once if another process had written meanwhile.
-    driver.beginTransaction = async (connection, { accessMode }) => {
-      await connection.executeQuery(accessMode === 'read only' ? BEGIN_READING : BEGIN_WRITING);
+    driver.beginTransaction = async (connection) => {
+      await connection.executeQuery(BEGIN_WRITING);
     };
     // On a full disk SQLite has rolled back already, and a second try would hide the cause.
     driver.rollbackTransaction = async (connection) => {
@@ -57,11 +57,10 @@ async function switchToWal(connection: Sqlite.Database, triesLeft = 50): Promise
   }
 }
 
-function openScanner(file: string): Tx {
+function openReader(file: string): Tx {
   const database = async (): Promise<SqliteDatabase> => {
     const connection = new Sqlite(file, { fileMustExist: true });
     connection.pragma('query_only = ON');
-    connection.pragma('cache_size = -4000');
     return keepingStatements(connection);
   };
   return new Kysely({ dialect: new SqliteDialect({ database }) });
@@ -77,7 +76,8 @@ export async function openSqlite(file?: string): Promise<Database> {
     connection.pragma('synchronous = FULL');
     connection.pragma('fullfsync = ON');
     connection.pragma('temp_store = MEMORY');
-    connection.pragma('cache_size = -8000');
+    // 64 MB. Random ids spread a push over thousands of index pages.
+    connection.pragma('cache_size = -64000');
     // Writes change the same index pages again and again, so a longer log means fewer pages to copy back.
     connection.pragma('wal_autocheckpoint = 4000');
     // Before the switch, so that a newer version's file is left as it was.
@@ -89,22 +89,18 @@ export async function openSqlite(file?: string): Promise<Database> {
     connection.close();
     throw error;
   }
-  // Only a scan gives way to other requests midway. Other reads share the writer's connection, whose cache stays warm.
-  const scanner = file ? openScanner(file) : writer;
-  const transactions =
-    (mode: AccessMode): Database['read'] =>
-    (work) =>
-      writer.transaction().setAccessMode(mode).execute(work);
-  const commit = groupCommits(transactions('read write'));
+  // Reads have connections of their own, so that they are answered in the pauses of a long write or scan.
+  const [reader, scanner] = file ? [openReader(file), openReader(file)] : [writer, writer];
+  const commit = groupCommits((work) => (file ? writer.withPlugin(givingWay()) : writer).transaction().execute(work));
   return {
     kind: 'sqlite',
     // SQLite has one writer, so everything shares a lane.
     write: (work) => commit(work, ''),
-    peek: writer,
-    read: transactions('read only'),
+    peek: reader,
+    read: (work) => reader.transaction().execute(work),
     scan: (work) => scanner.transaction().execute(work),
     async close() {
-      for (const db of new Set([scanner, writer])) await db.destroy();
+      for (const db of new Set([reader, scanner, writer])) await db.destroy();
     },
   };
 }
