@@ -1,9 +1,8 @@
-import memoize from 'lodash/memoize';
 import type { Day } from './dates';
 import { msg, phrase, type Phrase } from './language/translate';
-import { amountFor, scale, showMoney, showPercent, showTyped, type Paise, type Percent } from './numbers';
-import { inEffect } from './schedule';
-import type { Collection, MilkType, RateCard, RateChart } from './tables';
+import { scale, showMoney, showPercent, showTyped, type Paise, type Percent } from './numbers';
+import { byPrecedence, hasStarted, inEffect } from './schedule';
+import type { Collection, MilkType, RateCard, RateChart, Shift } from './tables';
 
 export const HIGHEST_RATE: Paise = 99_999;
 
@@ -86,32 +85,36 @@ export function keptCardId(
   return before?.milkType === milkType && before.date === day ? before.rateCardId : null;
 }
 
-export interface Repricing {
-  changes: { entry: Collection; rateCardId: string; rate: Paise; amount: Paise }[];
-  /** The card now in effect has no rate for these, so they stay as they are. */
-  unpriced: Collection[];
-  difference: Paise;
+/** On the day of an evening start, two cards are current. */
+export function standingOf(card: RateCard, cards: readonly RateCard[], today: Day): 'replaced' | 'upcoming' | 'current' | 'past' {
+  const holds = (date: Day, shift: Shift): boolean => cardInEffect(cards, card.milkType, { date, shift }) === card;
+  if (!holds(card.effectiveFrom, card.effectiveShift)) return 'replaced';
+  if (card.effectiveFrom > today) return 'upcoming';
+  return holds(today, 'morning') || holds(today, 'evening') ? 'current' : 'past';
 }
 
-/** The entries priced by a card that is no longer in effect for their date. Typed rates are left alone. */
-export function planRepricing(entries: readonly Collection[], cards: readonly RateCard[]): Repricing {
-  const plan: Repricing = { changes: [], unpriced: [], difference: 0 };
-  // Cards are kept for good, so the search through them grows with the years.
-  const cardFor = memoize(
-    (entry: Collection) => cardInEffect(cards, entry.milkType, entry),
-    ({ milkType, date, shift }) => milkType + date + shift,
+/** The card that will take over from one that starts then. */
+export function nextCard(cards: readonly RateCard[], card: Pick<RateCard, 'milkType' | 'effectiveFrom' | 'effectiveShift'>): RateCard | undefined {
+  const later = cards.filter(
+    (other) => other.milkType === card.milkType && !hasStarted(other, card.effectiveFrom, card.effectiveShift),
   );
-  for (const entry of entries) {
-    const card = entry.rateCardId && cardFor(entry);
-    if (!card || card.id === entry.rateCardId) continue;
-    const { rate } = quoteRate(card, entry);
-    if (rate === undefined) {
-      plan.unpriced.push(entry);
-      continue;
-    }
-    const amount = amountFor(entry.litres, rate);
-    plan.changes.push({ entry, rateCardId: card.id, rate, amount });
-    plan.difference += amount - entry.amount;
+  const first = later.sort(byPrecedence).at(-1);
+  return first && inEffect(later, first.effectiveFrom, first.effectiveShift);
+}
+
+/** `amount` is in hundredths, of a rupee or of one per cent. */
+export function raisedTerms(terms: RateTerms, amount: number, unit: 'rupees' | 'percent'): RateTerms {
+  const grown = (rate: Paise): Paise => (unit === 'percent' ? scale(rate, 10_000 + amount, 10_000) : rate);
+  const raised = (rate: Paise): Paise => (unit === 'percent' ? grown(rate) : rate + amount);
+  const { chart, baseRate, perFatPoint, perSnfPoint } = terms;
+  if (chart) {
+    const rates = chart.rates.map((row) => row.map((rate) => rate && raised(rate)));
+    return { ...terms, chart: { ...chart, rates } };
   }
-  return plan;
+  return {
+    ...terms,
+    baseRate: raised(baseRate!),
+    perFatPoint: grown(perFatPoint!),
+    perSnfPoint: perSnfPoint && grown(perSnfPoint),
+  };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { entryBody, planRepricing, quoteRate, writeRoutes } from '../src';
+import { entryBody, nextCard, planRepricing, quoteRate, raisedTerms, repricingDays, repricingSteps, writeRoutes } from '../src';
 import { Dairy, milkFrom, smallChart as chart, TODAY } from './dairy';
 
 let dairy: Dairy;
@@ -171,6 +171,25 @@ describe('which card prices an entry', () => {
   });
 });
 
+test.each([
+  [{}, 150, 'rupees', 4350],
+  [{}, 500, 'percent', 4410],
+  [{ chart: { fat: ['4', '5'], rates: [['38.67'], [null]] } }, 150, 'rupees', 4017],
+  [{ chart: { fat: ['4', '5'], rates: [['38.67'], [null]] } }, 250, 'percent', 3964],
+])('every rate can be raised (%#)', async (terms, amount, unit: any, rate) => {
+  const raised = raisedTerms(await dairy.card(terms), amount, unit);
+  expect(quoteRate(raised, { fatPct: 45 }).rate).toBe(rate);
+  expect(raised.chart?.rates[1]).toEqual(raised.chart ? [null] : undefined);
+});
+
+test('a card ends where the next of its milk type starts', async () => {
+  await dairy.card({ effectiveFrom: '2027-01-02', milkType: 'buffalo' });
+  await dairy.card({ effectiveFrom: '2027-01-09' });
+  await dairy.card({ effectiveFrom: '2027-01-04' });
+  const [next, first] = [await dairy.card({ effectiveFrom: '2027-01-04' }), await dairy.card()];
+  expect(nextCard(dairy.all('rateCards'), first)).toBe(next);
+});
+
 describe('re-pricing', () => {
   const range = { from: '2027-01-10', to: TODAY };
   beforeEach(async () => {
@@ -189,6 +208,19 @@ describe('re-pricing', () => {
     await confirm('15');
     expect(amounts()).toEqual([43_500, 45_000, 42_000]);
     expect(dairy.all('collectionChanges')).toMatchObject([{ kind: 'reprice', before: { amount: 42_000 } }]);
+  });
+
+  test('of 72 days goes in steps that miss no day', async () => {
+    await dairy.card({ effectiveFrom: '2026-10-01' });
+    for (const date of ['2026-11-01', '2026-11-10', '2027-01-01']) await add({ date });
+    for (const effectiveFrom of ['2026-11-01', '2027-01-01']) await dairy.card({ baseRate: '41', effectiveFrom });
+    const days = () => repricingDays(planRepricing(dairy.all('collections'), dairy.all('rateCards')));
+    expect(repricingSteps(days())).toEqual([
+      { from: '2026-11-01', to: '2027-01-01', entries: 3, difference: '30.00' },
+      { from: '2027-01-09', to: TODAY, entries: 2, difference: '20.00' },
+    ]);
+    for (const step of repricingSteps(days())) await dairy.write('repriceCollections', step);
+    expect(days()).toEqual([]);
   });
 
   test('leaves entries for which the new card has no rate', async () => {

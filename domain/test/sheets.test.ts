@@ -65,7 +65,7 @@ describe('refuses', () => {
     ['a large file', () => new Uint8Array(5_000_001), 'The limit is 5 MB'],
     ['a small file that unpacks to much', bomb, 'unpacks to more than 20 MB'],
     ['one that lies about its size', lyingBomb, 'unpacks to more than 20 MB'],
-    ['too many rows', () => strToU8('a,b\n'.repeat(5001)), 'at most 5000 rows'],
+    ['too many rows', () => strToU8('a,b\n'.repeat(25_001)), 'at most 25,000 rows'],
     ['too many columns', () => workbook({ A: [Array(201).fill('x')] }), '200 columns'],
     ['a workbook cut short', () => workbook({ A: ROWS }).subarray(0, 900), 'cannot be read'],
     ['another kind of zip', () => zipSync({ 'word/document.xml': strToU8('<a/>') }), 'cannot be read'],

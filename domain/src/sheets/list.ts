@@ -2,11 +2,11 @@
 import mapValues from 'lodash/mapValues';
 import { msg, phrase } from '../language/translate';
 import { readDigits } from '../numbers';
-import { parseInput, reasonOf, Refusal } from '../refusal';
+import { parseInput } from '../refusal';
 import { writeRoutes, type BodyOf, type Mutation } from '../routes';
 import type { Rule } from '../write';
 import type { ColumnMatch, ListColumns } from './columns';
-import { excerpt, SheetFault, type Sheet } from './sheet';
+import { excerpt, faultText, SheetFault, type Sheet } from './sheet';
 
 export interface ListRow<Key extends string> {
   /** As the user's sheet counts it. */
@@ -33,6 +33,9 @@ export interface RowPlan {
   note?: string;
   writes: PlannedWrite[];
 }
+
+/** More would fill the storage of a phone that is offline. */
+export const MOST_LIST_ROWS = 5000;
 
 export type RowFate = RowPlan & { row: number; fate: 'saved' | 'known' | 'remark' | 'bad' };
 
@@ -90,9 +93,7 @@ export function planRows<Key extends string>(
       const made = plan(cells, row);
       return { row, fate: made.writes.length > 0 ? 'saved' : 'known', ...made };
     } catch (error) {
-      if (!(error instanceof SheetFault || error instanceof Refusal)) throw error;
-      const note = error instanceof Refusal ? reasonOf(error.refused.error) : error.message;
-      return { row, fate: 'bad', title: text, note, writes: [] };
+      return { row, fate: 'bad', title: text, note: faultText(error), writes: [] };
     }
   });
 }

@@ -1,4 +1,5 @@
 import { phrase, t, type Phrase } from '../language/translate';
+import { reasonOf, Refusal } from '../refusal';
 
 /** Cells as trimmed text, in the places that they have in the user's sheet. Rows may be short or empty. */
 export interface Sheet {
@@ -8,7 +9,7 @@ export interface Sheet {
   separator?: string;
 }
 
-export const SHEET_LIMITS = { megabytes: 5, unpackedMegabytes: 20, rows: 5000, columns: 200, sheets: 50 };
+export const SHEET_LIMITS = { megabytes: 5, unpackedMegabytes: 20, rows: 25_000, columns: 200, sheets: 50 };
 export const MEGABYTE = 1_000_000;
 
 /** What is wrong with a file or with one of its rows. The message is in the language in use. */
@@ -18,6 +19,13 @@ export class SheetFault extends Error {
       at ? t('Row {{row}}, column {{column}}: {{fault}}', { row: at.row, column: at.column, fault: t(said) }) : t(said),
     );
   }
+}
+
+/** The words of a fault or a broken rule. Any other error is thrown on. */
+export function faultText(error: unknown): string {
+  if (error instanceof Refusal) return reasonOf(error.refused.error);
+  if (error instanceof SheetFault) return error.message;
+  throw error;
 }
 
 export function refuseLargeFile(bytes: number): void {
@@ -31,7 +39,7 @@ export function refuseFarCell(row: number, column: number): void {
   const { rows, columns } = SHEET_LIMITS;
   if (row >= rows || column >= columns)
     throw new SheetFault(
-      phrase('A sheet can have at most {{rows}} rows and {{columns}} columns. Bring it in parts.', { rows, columns }),
+      phrase('A sheet can have at most {{rows}} rows and {{columns}} columns. Remove the rest, or bring it in parts.', { rows: rows.toLocaleString('en-IN'), columns }),
     );
 }
 

@@ -1,11 +1,13 @@
+import pick from 'lodash/pick';
 import { z } from 'zod';
 import { OWNER } from '../access';
+import { showFields, type Columns } from '../columns';
 import { choiceField, dayField, decimalField, fieldError, LIMITS, ownId } from '../fields';
 import { msg, phrase } from '../language/translate';
 import { formulaRate, HIGHEST_RATE, type RateTerms } from '../rates';
 import { brokenRule, type Refusal } from '../refusal';
 import { nextRank } from '../schedule';
-import { MILK_TYPES, SHIFTS, type RateCard, type RateChart } from '../tables';
+import { MILK_TYPES, SHIFTS, tables, type RateCard, type RateChart } from '../tables';
 import { defineRule } from '../write';
 
 export const cardPercent = (label: string): z.ZodType<number, string> => decimalField(label, 1, 0, 1000);
@@ -58,6 +60,12 @@ export const rateTermsInput = z.object({
   chart: chartInput.nullable().default(null),
 });
 
+/** Terms as a request holds them. */
+export function termsBody(terms: Partial<RateTerms>): z.input<typeof rateTermsInput> {
+  const given = Object.keys(rateTermsInput.shape).filter((field) => terms[field as keyof RateTerms] != null);
+  return showFields(pick(tables.rateCards, given) as Columns, terms);
+}
+
 const FORMULA_LABELS = {
   baseRate: msg('Base rate'),
   baseFat: msg('Base fat'),
@@ -67,7 +75,7 @@ const FORMULA_LABELS = {
 };
 const FORMULA_FIELDS = Object.keys(FORMULA_LABELS) as (keyof typeof FORMULA_LABELS)[];
 
-function checkChart({ fat, snf, clr, rates }: RateChart): void {
+export function checkChart({ fat, snf, clr, rates }: RateChart): void {
   const refuse = (field: string, said: string): Refusal => brokenRule('bad_value', said, `chart.${field}`);
   if (!reaches(fat, 'fat')) throw refuse('fat', msg('No entry would have a rate: its fat is between 2 and 10.'));
   if (snf && !reaches(snf, 'snf'))

@@ -4,7 +4,7 @@ import { countDays } from '../dates';
 import { dayField, decimalField, LIMITS } from '../fields';
 import { msg, phrase } from '../language/translate';
 import { toFixed } from '../numbers';
-import { planRepricing } from '../rates';
+import { planRepricing } from '../repricing';
 import { brokenRule, Refusal } from '../refusal';
 import { defineRule } from '../write';
 import { changeEntry } from './entryHistory';

@@ -1,6 +1,7 @@
 import {
   listRows,
   matchColumns,
+  MOST_LIST_ROWS,
   msg,
   reasonOf,
   t,
@@ -61,7 +62,8 @@ export function ImportList<Key extends string>({
     const lacks = (key: Key): boolean => !!columns[key].needed && match?.places[key] === undefined;
     return sheet && match && !(Object.keys(columns) as Key[]).some(lacks) ? listRows(sheet, columns, match) : [];
   }, [sheet, columns, match]);
-  const fates = useMemo(() => plan(rows), [plan, rows]);
+  const isTooLong = rows.length > MOST_LIST_ROWS;
+  const fates = useMemo(() => (isTooLong ? [] : plan(rows)), [plan, rows, isTooLong]);
   const lines = useMemo(
     () =>
       Object.entries(FATES).flatMap(([kind, heading]): Line[] => {
@@ -107,7 +109,7 @@ export function ImportList<Key extends string>({
         renderRow={renderLine}
         header={
           <>
-            <SheetSource input={input} label={t('Paste the list')} help={help} />
+            <SheetSource input={input} label={t('Paste the list')} help={help} error={isTooLong ? t('A list can have at most {{rows}} rows. Bring it in parts.', { rows: MOST_LIST_ROWS }) : undefined} />
             {sheet && match && (
               <ColumnFields
                 key={`${input.file} ${sheet.name}`}

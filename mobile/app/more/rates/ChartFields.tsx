@@ -1,48 +1,57 @@
+import { msg, showChartCell, t, type OddCell, type RateChart } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { Button, Notice, Split, TextField } from '@/components';
-import type { Form } from '@/src/hooks/useForm';
-import { pickFile } from '@/src/platform/files';
-import type { CardValues } from './cardValues';
+import { SheetSource } from '@/app/more/imports/SheetSource';
+import { Choice, Notice, optionsOf, Toggle } from '@/components';
+import type { ChartInput } from '@/src/hooks/useChartInput';
 
-/** A phone's text box crawls with more than this. */
-const EDITABLE_CHARACTERS = 12_000;
+const WAYS = { down: msg('Down the side'), across: msg('Across the top') };
+const ODD_CELLS_SHOWN = 6;
 
-/** `problem` is what is wrong with the text as it stands. */
-export function ChartFields({ form, problem }: { form: Form<CardValues>; problem: string | undefined }): ReactNode {
-  const { value, onChange, error = value ? problem : undefined } = form.field('chart');
+export function showOddCells(chart: RateChart, odd: OddCell[]): string {
+  const count = odd.length;
+  return [
+    t('{{count}} rates are far from their neighbours:', { count, one: '{{count}} rate is far from its neighbours:' }),
+    ...odd.slice(0, ODD_CELLS_SHOWN).map(({ row, column }) => showChartCell(chart, row, column)),
+    ...(count > ODD_CELLS_SHOWN ? ['…'] : []),
+  ].join('\n');
+}
 
-  async function pick(): Promise<void> {
-    try {
-      const file = await pickFile();
-      if (file) onChange(new TextDecoder().decode(file.bytes));
-    } catch (failure) {
-      form.setErrors({ chart: (failure as Error).message });
-    }
-  }
-
+/** Takes a chart, asks what it leaves open, and says what was changed or looks wrong. */
+export function ChartFields({ input, reading, answers, answer, odd }: ChartInput & { odd: OddCell[] }): ReactNode {
   return (
     <>
-      {value.length > EDITABLE_CHARACTERS ? (
-        <>
-          <Notice text="This chart is too long to edit here. To change it, clear it and paste again, or pick a file." />
-          <Notice danger text={error} />
-        </>
-      ) : (
-        <TextField
-          kind="multiline"
-          numberOfLines={4}
-          label="Paste the chart"
-          help="Copy it from a spreadsheet, with fat down the side and SNF across the top."
-          autoCapitalize="none"
-          value={value}
-          onChange={onChange}
-          error={error}
+      <SheetSource
+        input={input}
+        label={t('Paste the chart')}
+        help={t('Copy it from a spreadsheet, or pick an .xlsx, .xls or CSV file. A table or a list will do.')}
+        error={reading?.problem}
+      />
+      {reading?.questions.includes('way') && (
+        <Choice
+          label={t('Which way does fat run in your chart?')}
+          help={t('Its figures would fit either way.')}
+          options={optionsOf(WAYS)}
+          value={answers.way}
+          onChange={(way) => answer({ way })}
         />
       )}
-      <Split minWidth={140}>
-        <Button variant="outline" label="Pick a CSV file" onPress={pick} />
-        {value !== '' && <Button variant="outline" label="Clear" onPress={() => onChange('')} />}
-      </Split>
+      {reading?.questions.includes('asClr') && (
+        <Toggle
+          label={t('These are lactometer readings')}
+          help={t('The headings are too high for SNF, which is between 7 and 10.')}
+          value={!!answers.asClr}
+          onChange={(asClr) => answer({ asClr })}
+        />
+      )}
+      {reading?.chart && reading.rounded > 0 && (
+        <Notice
+          text={t('{{count}} cells were rounded: rates to the paisa, and readings to 0.1.', {
+            count: reading.rounded,
+            one: '{{count}} cell was rounded: rates to the paisa, and readings to 0.1.',
+          })}
+        />
+      )}
+      {reading?.chart && odd.length > 0 && <Notice danger text={showOddCells(reading.chart, odd)} />}
     </>
   );
 }

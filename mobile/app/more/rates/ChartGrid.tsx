@@ -1,4 +1,4 @@
-import { showGrouped, toFixed, type RateChart } from '@dairy/domain';
+import { READING_NAMES, showChartCell, showGrouped, t, toFixed, type RateChart } from '@dairy/domain';
 import span from 'lodash/range';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -17,21 +17,25 @@ function inView(first: number, showing: number, count: number): number[] {
   return span(Math.max(0, start - SPARE_CELLS), Math.min(count, start + Math.ceil(showing) + SPARE_CELLS));
 }
 
-/** Fat down and SNF across, with both headings held in place. Only the cells in view are drawn, out of up to 20,000. */
-export function ChartGrid({ chart: { fat, snf = [0], rates } }: { chart: RateChart }): ReactNode {
+/** Fat down and the second reading across, with both headings held in place. Only the cells in view are drawn, out of up to 20,000. */
+export function ChartGrid({ chart }: { chart: RateChart }): ReactNode {
+  const { fat, rates } = chart;
+  const second = chart.snf ?? chart.clr;
+  const secondName = t(READING_NAMES[chart.clr ? 'clr' : 'snf']);
+  const count = second?.length ?? 1;
   const palette = usePalette();
   const screen = useWindowDimensions();
   const zoom = Math.min(screen.fontScale, maxFontScale);
   const [room, setRoom] = useState(0);
   const [firstRow, setFirstRow] = useState(0);
   const [firstColumn, setFirstColumn] = useState(0);
-  const snfHeadings = useRef<ScrollView>(null);
+  const headings = useRef<ScrollView>(null);
 
   const height = 34 * zoom;
   const side = { width: 76 * zoom, backgroundColor: palette.tile };
-  const width = Math.max(68 * zoom, Math.floor(room / snf.length));
+  const width = Math.max(68 * zoom, Math.floor(room / count));
   const rows = inView(firstRow, ROWS_IN_VIEW, fat.length);
-  const columns = inView(firstColumn, screen.width / width, snf.length);
+  const columns = inView(firstColumn, screen.width / width, count);
   const cell = (row: number, column: number, text: string, label: string, isHeading = false): ReactNode => (
     <Txt
       key={`${row} ${column}`}
@@ -50,20 +54,20 @@ export function ChartGrid({ chart: { fat, snf = [0], rates } }: { chart: RateCha
       <View style={[styles.line, { height, backgroundColor: palette.tile }]}>
         <View style={[side, styles.centred]}>
           <Txt size={14} muted>
-            Fat\SNF
+            {second ? `${t('Fat')}\\${secondName}` : t('Fat')}
           </Txt>
         </View>
         <ScrollView
-          ref={snfHeadings}
+          ref={headings}
           horizontal
           scrollEnabled={false}
           showsHorizontalScrollIndicator={false}
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
         >
-          <View style={{ width: width * snf.length }}>
+          <View style={{ width: width * count }}>
             {columns.map((column) => {
-              const step = toFixed(snf[column]!, 1);
-              return cell(0, column, step, `SNF ${step}`, true);
+              const step = second ? toFixed(second[column]!, 1) : t('Rate');
+              return cell(0, column, step, second ? `${secondName} ${step}` : step, true);
             })}
           </View>
         </ScrollView>
@@ -90,17 +94,15 @@ export function ChartGrid({ chart: { fat, snf = [0], rates } }: { chart: RateCha
           horizontal
           scrollEventThrottle={16}
           onScroll={({ nativeEvent: { contentOffset } }) => {
-            snfHeadings.current?.scrollTo({ x: contentOffset.x, animated: false });
+            headings.current?.scrollTo({ x: contentOffset.x, animated: false });
             setFirstColumn(Math.floor(contentOffset.x / width));
           }}
         >
-          <View style={{ width: width * snf.length }}>
+          <View style={{ width: width * count }}>
             {rows.flatMap((row) =>
               columns.map((column) => {
                 const rate = rates[row]![column];
-                const place = `Fat ${toFixed(fat[row]!, 1)}, SNF ${toFixed(snf[column]!, 1)}`;
-                const text = rate ? showGrouped(rate) : '—';
-                return cell(row, column, text, `${place}: ${rate ? `₹${text}` : 'no rate'}`);
+                return cell(row, column, rate ? showGrouped(rate) : '—', showChartCell(chart, row, column));
               }),
             )}
           </View>

@@ -1,4 +1,4 @@
-import { rateTermsInput, readTyped, showTenthStep } from '@dairy/domain';
+import { msg, rateTermsInput, readTyped, showTenthStep, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Split, TextField, Toggle } from '@/components';
 import type { Form } from '@/src/hooks/useForm';
@@ -7,8 +7,9 @@ import type { CardValues } from './cardValues';
 /** Many dairies say "point" for 0.1%, so the unit is named and the small step is worked out beside it. */
 function stepHelp(typed: string, of: string): string {
   const perPoint = rateTermsInput.shape.perFatPoint.safeParse(readTyped(typed)).data;
-  const unit = `A point is 1% ${of}`;
-  return typeof perPoint === 'number' ? `${unit}: ${showTenthStep(perPoint)} for each 0.1%.` : `${unit}, not 0.1%.`;
+  return typeof perPoint === 'number'
+    ? t('A point is 1% {{of, word}}: {{step}} for each 0.1%.', { of, step: showTenthStep(perPoint) })
+    : t('A point is 1% {{of, word}}, not 0.1%.', { of });
 }
 
 export function FormulaFields({ form }: { form: Form<CardValues> }): ReactNode {
@@ -16,23 +17,23 @@ export function FormulaFields({ form }: { form: Form<CardValues> }): ReactNode {
   return (
     <>
       <Split>
-        <TextField kind="decimal" label="Base rate" help="₹ a litre" {...form.field('baseRate')} />
-        <TextField kind="decimal" label="Base fat %" help="Earns the base rate" {...form.field('baseFat')} />
+        <TextField kind="decimal" label={t('Base rate')} help={t('₹ a litre')} {...form.field('baseRate')} />
+        <TextField kind="decimal" label={t('Base fat %')} help={t('Earns the base rate')} {...form.field('baseFat')} />
       </Split>
       <TextField
         kind="decimal"
-        label="Rate per fat point"
-        help={stepHelp(perFatPoint, 'fat')}
+        label={t('Rate per fat point')}
+        help={stepHelp(perFatPoint, msg('fat'))}
         {...form.field('perFatPoint')}
       />
-      <Toggle label="Pay for SNF too" {...form.field('withSnf')} />
+      <Toggle label={t('Pay for SNF too')} {...form.field('withSnf')} />
       {withSnf && (
         <>
-          <TextField kind="decimal" label="Base SNF %" {...form.field('baseSnf')} />
+          <TextField kind="decimal" label={t('Base SNF %')} {...form.field('baseSnf')} />
           <TextField
             kind="decimal"
-            label="Rate per SNF point"
-            help={stepHelp(perSnfPoint, 'SNF')}
+            label={t('Rate per SNF point')}
+            help={stepHelp(perSnfPoint, msg('SNF'))}
             {...form.field('perSnfPoint')}
           />
         </>

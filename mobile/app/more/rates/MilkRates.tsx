@@ -1,18 +1,21 @@
 import {
   byPrecedence,
-  inEffect,
   MILK_TYPE_NAMES,
   MILK_TYPES,
-  showDay,
+  showStart,
   showTerms,
+  standingOf,
+  t,
   type MilkType,
   type RateCard,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
+import differenceBy from 'lodash/differenceBy';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Blank, Button, Choice, Heading, ListRow, optionsOf, Page, RowList, Split, SyncBadge, Tag } from '@/components';
 import { useHasSynced, useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
+import { MeasuringSetting } from './MeasuringSetting';
 
 /** Each milk type's cards: the one in effect, those to come, and the history. */
 export function MilkRates(): ReactNode {
@@ -22,15 +25,21 @@ export function MilkRates(): ReactNode {
   const hasSynced = useHasSynced();
   const allCards = useRows('rateCards');
   const [chosen, setChosen] = useState<MilkType>();
+  // The list turns to a card that has just been saved, whichever tab the form was opened from.
+  const [seen, setSeen] = useState(allCards);
+  if (seen !== allCards) {
+    setSeen(allCards);
+    const added = differenceBy(allCards, seen, 'id');
+    if (seen.length > 0 || added.length === 1) setChosen(added.at(-1)?.milkType ?? chosen);
+  }
   const milkType = chosen ?? MILK_TYPES.find((type) => allCards.some((card) => card.milkType === type)) ?? 'cow';
   const cards = allCards.filter((card) => card.milkType === milkType).sort(byPrecedence);
-  const current = inEffect(cards, today);
-  const groups = {
-    'In effect': cards.filter((card) => card === current),
-    Upcoming: cards.filter(({ effectiveFrom }) => effectiveFrom > today).reverse(),
-    History: cards.filter((card) => card !== current && card.effectiveFrom <= today),
+  const standings = new Map(cards.map((card) => [card, standingOf(card, cards, today)]));
+  const under = (title: string, ...kinds: string[]): (string | RateCard)[] => {
+    const own = cards.filter((card) => kinds.includes(standings.get(card)!));
+    return own.length > 0 ? [title, ...(kinds.includes('upcoming') ? own.reverse() : own)] : [];
   };
-  const items = Object.entries(groups).flatMap(([title, group]) => (group.length ? [title, ...group] : []));
+  const items = [...under(t('In effect'), 'current'), ...under(t('Upcoming'), 'upcoming'), ...under(t('History'), 'past', 'replaced')];
   const isOwner = role === 'owner';
 
   const renderCard = (card: RateCard): ReactElement => (
@@ -38,11 +47,11 @@ export function MilkRates(): ReactNode {
       testID="rate-card"
       avatar={{ icon: card.chart ? 'table' : 'calculator-variant-outline' }}
       {...showTerms(card)}
-      note={`From ${showDay(card.effectiveFrom)}`}
+      note={showStart(card)}
       tags={
         <>
           <SyncBadge id={card.id} />
-          {inEffect(cards, card.effectiveFrom) !== card && <Tag label="replaced" />}
+          {standings.get(card) === 'replaced' && <Tag label={t('replaced')} />}
         </>
       }
       onPress={() => navigation.navigate('RateCardDetail', { cardId: card.id })}
@@ -51,13 +60,13 @@ export function MilkRates(): ReactNode {
 
   return (
     <Page
-      title="Milk rates"
-      subtitle="What suppliers are paid"
+      title={t('Milk rates')}
+      subtitle={t('What suppliers are paid')}
       scroll={false}
       above={
         <Choice
           variant="tabs"
-          label="Milk type"
+          label={t('Milk type')}
           options={optionsOf(MILK_TYPE_NAMES)}
           value={milkType}
           onChange={setChosen}
@@ -67,9 +76,9 @@ export function MilkRates(): ReactNode {
         isOwner && (
           <Split>
             {allCards.length > 1 && (
-              <Button variant="outline" label="Re-price" onPress={() => navigation.navigate('Reprice')} />
+              <Button variant="outline" label={t('Re-price')} onPress={() => navigation.navigate('Reprice')} />
             )}
-            <Button label="Set a rate" onPress={() => navigation.navigate('RateCardForm', { milkType })} />
+            <Button label={t('Set a rate')} onPress={() => navigation.navigate('RateCardForm', { milkType })} />
           </Split>
         )
       }
@@ -80,15 +89,16 @@ export function MilkRates(): ReactNode {
         typeOf={(item) => typeof item}
         renderRow={(item) => (typeof item === 'string' ? <Heading title={item} /> : renderCard(item))}
         onRefresh={syncNow}
+        footer={hasSynced && <MeasuringSetting />}
         empty={
           hasSynced ? (
             <Blank
               icon="currency-inr"
-              title={`No rate for ${milkType} milk`}
-              message={`Until ${isOwner ? 'you set' : 'the owner sets'} one, each entry needs a typed rate.`}
+              title={t('{{milk, word}} milk has no rate', { milk: MILK_TYPE_NAMES[milkType] })}
+              message={isOwner ? t('Until you set one, each entry needs a typed rate.') : t('Until the owner sets one, each entry needs a typed rate.')}
             />
           ) : (
-            <Blank loading title="Loading rates" />
+            <Blank loading title={t('Loading rates')} />
           )
         }
       />

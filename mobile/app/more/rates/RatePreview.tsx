@@ -1,16 +1,4 @@
-import {
-  firstProblem,
-  entryInput,
-  quoteRate,
-  readTyped,
-  showChartSpan,
-  showMoney,
-  showPercent,
-  type MilkType,
-  type Percent,
-  type RateChart,
-  type RateTerms,
-} from '@dairy/domain';
+import { entryFigures, firstProblem, msg, quoteRate, readTyped, secondReading, showChartSpan, showMoney, showPercent, t, type MilkType, type Percent, type Quote, type RateChart, type RateTerms } from '@dairy/domain';
 import { useState, type ReactNode } from 'react';
 import { Column, Figure, Heading, Split, TextField, Txt, Working } from '@/components';
 import { ChartGrid } from './ChartGrid';
@@ -23,6 +11,8 @@ const SAMPLE_FATS: Record<MilkType, Percent[]> = {
 };
 const SAMPLE_SNFS: Percent[] = [80, 85, 90];
 
+const showQuote = ({ rate }: Quote): string => (rate === undefined ? t('No rate') : showMoney(rate));
+
 function sampleChart(terms: RateTerms, fat: Percent[]): RateChart {
   const rates = fat.map((row) =>
     SAMPLE_SNFS.map((column) => quoteRate(terms, { fatPct: row, snfPct: column }).rate ?? null),
@@ -33,52 +23,60 @@ function sampleChart(terms: RateTerms, fat: Percent[]): RateChart {
 /** What a card pays, to hold against the centre's own chart. */
 export function RatePreview({ terms, milkType }: { terms: RateTerms; milkType: MilkType }): ReactNode {
   const fats = SAMPLE_FATS[milkType];
-  const usesSnf = !!terms.chart || terms.baseSnf !== null;
+  const { chart } = terms;
   return (
     <>
-      <Heading title="Rate a litre" trailing={terms.chart ? showChartSpan(terms.chart) : undefined} />
-      {usesSnf ? (
-        <ChartGrid chart={terms.chart ?? sampleChart(terms, fats)} />
+      <Heading title={t('Rate a litre')} trailing={chart ? showChartSpan(chart) : undefined} />
+      {chart || terms.perSnfPoint ? (
+        <ChartGrid chart={chart ?? sampleChart(terms, fats)} />
       ) : (
         <Column gap={0}>
-          {fats.map((fat) => {
-            const { rate } = quoteRate(terms, { fatPct: fat });
-            const value = rate === undefined ? 'No rate' : showMoney(rate);
-            return <Figure key={fat} testID="sample-rate" label={`Fat ${showPercent(fat)}`} value={value} />;
-          })}
+          {fats.map((fatPct) => (
+            <Figure
+              key={fatPct}
+              testID="sample-rate"
+              label={t('Fat {{fat}}', { fat: showPercent(fatPct) })}
+              value={showQuote(quoteRate(terms, { fatPct }))}
+            />
+          ))}
         </Column>
       )}
-      {terms.chart && (
+      {chart && (
         <Txt size={14} muted>
-          Fat runs down and SNF across. A reading takes the row and column at or just below it.
+          {t('A reading takes the row and column at or just below it.')}
         </Txt>
       )}
-      <TrialReading terms={terms} usesSnf={usesSnf} />
+      <TrialReading terms={terms} />
     </>
   );
 }
 
-function TrialReading({ terms, usesSnf }: { terms: RateTerms; usesSnf: boolean }): ReactNode {
+const TRIALS = {
+  snf: { label: msg('Trial SNF %'), field: 'snfPct' },
+  clr: { label: msg('Trial CLR'), field: 'clr' },
+  none: undefined,
+} as const;
+
+function TrialReading({ terms }: { terms: RateTerms }): ReactNode {
   const [fatText, setFatText] = useState('');
-  const [snfText, setSnfText] = useState('');
-  const fat = entryInput.shape.fatPct.safeParse(readTyped(fatText));
-  const snf = entryInput.shape.snfPct.safeParse(readTyped(snfText));
-  const quote =
-    fat.success && (snf.success || !usesSnf) ? quoteRate(terms, { fatPct: fat.data, snfPct: snf.data }) : undefined;
-  const problem =
-    (fatText && fat.error && firstProblem(fat.error)) || (usesSnf && snfText && snf.error && firstProblem(snf.error));
+  const [secondText, setSecondText] = useState('');
+  const trial = TRIALS[secondReading(terms)];
+  const fat = entryFigures.fatPct.safeParse(readTyped(fatText));
+  const second = trial && entryFigures[trial.field].safeParse(readTyped(secondText));
+  const quote = fat.success && !second?.error && quoteRate(terms, { fatPct: fat.data, ...(trial && { [trial.field]: second?.data }) });
+  const error = (fatText && fat.error) || (secondText && second?.error);
   return (
     <>
-      <Heading title="Try a reading" />
+      <Heading title={t('Try a reading')} />
       <Split>
-        <TextField kind="decimal" label="Trial fat %" value={fatText} onChange={setFatText} />
-        {usesSnf && <TextField kind="decimal" label="Trial SNF %" value={snfText} onChange={setSnfText} />}
+        <TextField kind="decimal" label={t('Trial fat %')} value={fatText} onChange={setFatText} />
+        {trial && <TextField kind="decimal" label={t(trial.label)} value={secondText} onChange={setSecondText} />}
       </Split>
       <Working
         testID="trial-rate"
-        label="Rate a litre"
-        value={quote ? (quote.rate === undefined ? 'No rate' : showMoney(quote.rate)) : '—'}
-        detail={problem || undefined}
+        label={t('Rate a litre')}
+        value={quote ? showQuote(quote) : '—'}
+        detail={error ? firstProblem(error) : undefined}
       />
     </>
   );

@@ -1,18 +1,14 @@
 import {
-  reasonOf,
   byShiftSlot,
-  countDays,
-  LIMITS,
   monthOf,
-  planRepricing,
-  addDays,
-  showCount,
+  reasonOf,
   showMoney,
-  showPercent,
+  showQuality,
   showQuantity,
   showRange,
   showShiftSlot,
-  toFixed,
+  t,
+  toApi,
   type Collection,
   type DayRange,
   type Paise,
@@ -22,24 +18,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { RangeNotes } from '@/app/collection/report/RangeNotes';
 import type { ScreenProps } from '@/app/params';
-import {
-  Blank,
-  Button,
-  confirm,
-  Heading,
-  ListRow,
-  Notice,
-  Page,
-  RangeField,
-  RowList,
-  toast,
-  Working,
-} from '@/components';
-import { useRange } from '@/src/hooks/useRange';
+import { Blank, Button, confirm, Heading, ListRow, Notice, Page, RangeField, RowList, toast, Working } from '@/components';
 import { useRangeNotes } from '@/src/hooks/useRangeNotes';
-import { useRows, useRowsById, useWriteToFix } from '@/src/hooks/useRecords';
+import { useRowsById, useWriteToFix } from '@/src/hooks/useRecords';
+import { useRepricing, useSaveRepricing } from '@/src/hooks/useRepricing';
 import { useToday, useWork } from '@/src/hooks/useSession';
-import { useWrite } from '@/src/hooks/useWrite';
+import { showUnpriced } from './RepriceOffer';
 
 /** Without a rate, the card now in effect cannot price the entry. */
 interface Repriced {
@@ -49,103 +33,107 @@ interface Repriced {
 }
 
 const showDifference = (paise: Paise): string => `${paise > 0 ? '+' : ''}${showMoney(paise)}`;
-const showEntries = (count: number): string => showCount(count, 'entry', 'entries');
 
-/** Entries priced by a card that is no longer in effect for their date, and the one step that re-prices them. */
+function showEffect(range: DayRange, difference: Paise): string {
+  const params = { range: showRange(range), amount: showMoney(Math.abs(difference)) };
+  if (difference > 0) return t('For {{range}}, suppliers will be owed {{amount}} more.', params);
+  if (difference < 0) return t('For {{range}}, suppliers will be owed {{amount}} less.', params);
+  return t('For {{range}}, suppliers will be owed the same in all.', params);
+}
+
+/** Entries priced by a card that is no longer in effect for their shift, and the one step that re-prices them. */
 export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
   const { fixId, range: offered } = route.params ?? {};
   const navigation = useNavigation();
   const { syncNow } = useWork();
-  const write = useWrite();
   const today = useToday();
   const refused = useWriteToFix(fixId);
-  const [chosen, setChosen] = useState<DayRange>(() => {
+  const [range, setRange] = useState<DayRange>(() => {
     const { from, to } = (refused?.payload as DayRange | undefined) ?? offered ?? monthOf(today);
     return { from, to };
   });
-  const isTooLong = countDays(chosen) > LIMITS.repriceDays;
-  const range = isTooLong ? { from: addDays(chosen.to, 1 - LIMITS.repriceDays), to: chosen.to } : chosen;
-
-  const { rows, ...olderDays } = useRange('collections', range);
-  const notes = useRangeNotes({ range }, olderDays);
-  const cards = useRows('rateCards');
+  const repricing = useRepricing(range);
+  const save = useSaveRepricing();
+  const { days, entries: count, unpriced, difference, listed } = repricing;
+  const notes = useRangeNotes({ range, summed: true }, repricing);
   const suppliers = useRowsById('suppliers');
-  const { changes, unpriced, difference } = useMemo(() => {
-    const numberOf = ({ supplierId }: Collection): number => suppliers.get(supplierId)?.number ?? 0;
-    return planRepricing(
-      [...rows].sort((a, b) => byShiftSlot(a, b) || numberOf(a) - numberOf(b)),
-      cards,
-    );
-  }, [rows, cards, suppliers]);
-  const items = useMemo<(string | Repriced)[]>(
-    () => [
-      ...(unpriced.length ? ['No new rate: these stay as they are', ...unpriced.map((entry) => ({ entry }))] : []),
-      ...(changes.length ? ['To re-price', ...changes] : []),
-    ],
-    [changes, unpriced],
-  );
+  const lines = useMemo(() => {
+    const numberOf = ({ entry }: Repriced): number => suppliers.get(entry.supplierId)?.number ?? 0;
+    const under = (title: string, own: Repriced[]): (string | Repriced)[] =>
+      own.length > 0 ? [title, ...[...own].sort((a, b) => byShiftSlot(a.entry, b.entry) || numberOf(a) - numberOf(b))] : [];
+    return [
+      ...under(t('No new rate: these stay as they are'), listed.unpriced.map((entry) => ({ entry }))),
+      ...under(t('To re-price'), listed.changes),
+    ];
+  }, [listed, suppliers]);
+  const unlisted = count + unpriced - listed.changes.length - listed.unpriced.length;
   const isWhole = !notes.some(({ kind }) => kind === 'loading' || kind === 'short');
 
   async function reprice(): Promise<void> {
-    const entries = showEntries(changes.length);
-    const effect = difference
-      ? `${showMoney(Math.abs(difference))} ${difference > 0 ? 'more' : 'less'}`
-      : 'the same in all';
-    const message = `For ${showRange(range)}, suppliers will be owed ${effect}. Each entry keeps its old values in its history.`;
-    if (!(await confirm({ title: `Re-price ${entries}?`, message, confirmLabel: 'Re-price' }))) return;
-    const body = { ...range, entries: changes.length, difference: toFixed(difference, 2) };
-    if (!(await write('repriceCollections', body, { replaces: fixId }))) return;
-    toast(`${entries} re-priced`);
+    const isSure = await confirm({
+      title: t('Re-price {{count}} entries?', { count, one: 'Re-price {{count}} entry?' }),
+      message: [
+        showEffect(range, difference),
+        unpriced > 0 && showUnpriced(unpriced),
+        t('Each entry keeps its old values in its history.'),
+      ]
+        .filter(Boolean)
+        .join(' '),
+      confirmLabel: t('Re-price'),
+    });
+    if (!isSure || !(await save(range, days))) return;
+    toast(t('{{count}} entries re-priced', { count, one: '{{count}} entry re-priced' }));
     navigation.goBack();
   }
 
   return (
     <Page
-      title="Re-price entries"
-      subtitle="Typed rates are left alone"
+      title={t('Re-price entries')}
+      subtitle={t('Typed rates are left alone')}
       scroll={false}
       footer={
         isWhole &&
-        changes.length > 0 && (
+        count > 0 && (
           <>
-            <Working testID="difference" label="Difference" value={showDifference(difference)} />
-            <Button label={`Re-price ${showEntries(changes.length)}`} onPress={reprice} />
+            <Working testID="difference" label={t('Difference')} value={showDifference(difference)} />
+            <Button label={t('Re-price {{count}} entries', { count, one: 'Re-price {{count}} entry' })} onPress={reprice} />
           </>
         )
       }
     >
       <RowList
-        data={isWhole ? items : []}
-        keyOf={(item) => (typeof item === 'string' ? item : item.entry.id)}
-        typeOf={(item) => typeof item}
-        renderRow={(item) =>
-          typeof item === 'string' ? (
-            <Heading title={item} />
+        data={isWhole ? lines : []}
+        keyOf={(line) => (typeof line === 'string' ? line : line.entry.id)}
+        typeOf={(line) => typeof line}
+        renderRow={(line) =>
+          typeof line === 'string' ? (
+            <Heading title={line} />
           ) : (
-            <RepricedLine {...item} supplier={suppliers.get(item.entry.supplierId)} />
+            <RepricedLine {...line} supplier={suppliers.get(line.entry.supplierId)} />
           )
         }
         onRefresh={syncNow}
         header={
           <>
-            <RangeField value={chosen} onChange={setChosen} today={today} />
+            <RangeField value={range} onChange={setRange} today={today} />
             <Notice danger text={reasonOf(refused?.refusal?.error)} />
-            {isTooLong && (
-              <Notice text={`One step covers ${LIMITS.repriceDays} days at most, so this is ${showRange(range)}.`} />
-            )}
             {/* The write that is being fixed would be reported as left out. */}
             <RangeNotes notes={notes.filter(({ kind }) => kind !== 'attention' || !refused)} />
+            {isWhole && unlisted > 0 && (
+              <Notice
+                text={t('{{count}} older entries are counted but not listed. Choose fewer days to see them.', {
+                  count: unlisted,
+                  one: '{{count}} older entry is counted but not listed. Choose fewer days to see it.',
+                })}
+              />
+            )}
           </>
         }
         empty={
           isWhole ? (
-            <Blank icon="check" title="Nothing to re-price" message="No entry of these days has a replaced rate." />
+            <Blank icon="check" title={t('Nothing to re-price')} message={t('No entry of these days has a replaced rate.')} />
           ) : (
-            <Blank
-              loading={olderDays.loading}
-              icon="cloud-off-outline"
-              title="Re-pricing needs every entry of these days"
-            />
+            <Blank loading={repricing.loading} icon="cloud-off-outline" title={t('Re-pricing needs every entry of these days')} />
           )
         }
       />
@@ -154,18 +142,20 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
 }
 
 function RepricedLine({ entry, rate, amount, supplier }: Repriced & { supplier?: Supplier }): ReactNode {
+  const navigation = useNavigation();
   const working =
     rate === undefined
-      ? `Fat ${showPercent(entry.fatPct)} · SNF ${showPercent(entry.snfPct)} · stays ${showMoney(entry.amount)}`
-      : `${showQuantity(entry.litres)} at ${showMoney(rate)}, was ${showMoney(entry.rate)}`;
+      ? `${showQuality(entry)} · ${t('stays {{amount}}', { amount: showMoney(entry.amount) })}`
+      : t('{{litres}} at {{rate}}, was {{old}}', { litres: showQuantity(entry.litres), rate: showMoney(rate), old: showMoney(entry.rate) });
   return (
     <ListRow
       testID="repriced-line"
       avatar={{ text: supplier?.number ?? '?' }}
-      title={supplier?.name ?? 'Unknown supplier'}
+      title={supplier?.name ?? t('Unknown supplier')}
       value={amount === undefined ? undefined : showDifference(amount - entry.amount)}
       detail={[supplier?.village, showShiftSlot(entry)].filter(Boolean).join(' · ')}
       note={working}
+      onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id, basis: toApi('collections', entry) })}
     />
   );
 }

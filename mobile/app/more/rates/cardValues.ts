@@ -1,15 +1,18 @@
 import {
   chartText,
+  decimalField,
+  HIGHEST_RATE,
+  msg,
+  rateTermsInput,
   readTyped,
-  toApi,
-  type BodyOf,
-  type ChartBody,
+  termsBody,
   type Day,
   type MilkType,
   type RateCard,
+  type Shift,
 } from '@dairy/domain';
 
-/** A card's terms as the form holds them. `chart` is the pasted text. */
+/** A card's terms as the form holds them. */
 export interface TermValues {
   kind: 'formula' | 'chart';
   baseRate: string;
@@ -18,27 +21,39 @@ export interface TermValues {
   withSnf: boolean;
   baseSnf: string;
   perSnfPoint: string;
-  chart: string;
+  /** The chart that the form started from, as text. */
+  firstChart: string;
 }
 
-export type CardValues = TermValues & { milkType: MilkType; effectiveFrom: Day };
-export type TermsBody = Omit<BodyOf<'addRateCard'>, 'id' | 'milkType' | 'effectiveFrom'>;
+export interface CardValues extends TermValues {
+  milkType: MilkType;
+  effectiveFrom: Day;
+  effectiveShift: Shift;
+  raise: string;
+  raiseUnit: 'rupees' | 'percent';
+}
 
-export function valuesOfBody({ baseRate, baseFat, perFatPoint, baseSnf, perSnfPoint, chart }: TermsBody): TermValues {
+type TermsBody = ReturnType<typeof termsBody>;
+
+export const raiseField = decimalField(msg('Raise'), 2, -HIGHEST_RATE, HIGHEST_RATE);
+
+export function valuesOfBody(body: TermsBody): TermValues {
+  const { baseRate, baseFat, perFatPoint, baseSnf, perSnfPoint } = body;
+  const chart = rateTermsInput.shape.chart.safeParse(body.chart).data;
   return {
-    kind: chart ? 'chart' : 'formula',
+    kind: body.chart ? 'chart' : 'formula',
     baseRate: baseRate ?? '',
     baseFat: baseFat ?? '',
     perFatPoint: perFatPoint ?? '',
     withSnf: !!baseSnf,
     baseSnf: baseSnf ?? '',
     perSnfPoint: perSnfPoint ?? '',
-    chart: chart ? chartText(chart as ChartBody) : '',
+    firstChart: chart ? chartText(chart) : '',
   };
 }
 
 export function valuesOfCard(card: RateCard | undefined): TermValues {
-  return valuesOfBody(card ? (toApi('rateCards', card) as TermsBody) : {});
+  return valuesOfBody(termsBody(card ?? {}));
 }
 
 export function formulaBody(values: TermValues): TermsBody {
