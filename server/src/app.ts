@@ -19,6 +19,7 @@ import { addListRoutes } from './reads/listRoutes';
 import { addPayingRoutes } from './reads/paying';
 import { addPullRoute } from './reads/pull';
 import { addReportRoutes } from './reads/reportRoutes';
+import { addRepricingRoute } from './reads/repricing';
 import { addRestoreRoutes } from './restore/routes';
 import type { Services } from './services';
 import type { Database } from './storage/schema';
@@ -98,6 +99,7 @@ export async function buildApp(database: Database, options: AppOptions = {}): Pr
     addListRoutes,
     addPayingRoutes,
     addReportRoutes,
+    addRepricingRoute,
     addPullRoute,
     addRestoreRoutes,
   ]) {

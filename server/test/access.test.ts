@@ -151,6 +151,7 @@ const OTHERS = {
   'GET /bills/preview': { roles: OWNER, query: `?from=${TODAY}&to=${TODAY}` },
   'GET /reports/accounts': { roles: OWNER },
   'GET /reports/payments': { roles: OWNER },
+  'GET /reports/repricing': { roles: OWNER },
   'GET /reports/milk': { roles: OWNER },
   'GET /finance': { roles: OWNER },
   'GET /dashboard': { roles: OWNER },

@@ -6,7 +6,7 @@ export type SupplierParams = {
   /** `start` is what a new supplier begins with. By its id the caller knows the supplier afterwards. */
   SupplierForm: (Fixing & { supplierId?: string; start?: Partial<Supplier> }) | undefined;
   ImportSuppliers: undefined;
-  MilkRates: { milkType: MilkType } | undefined;
+  MilkRates: undefined;
   RateCardForm: (Fixing & { milkType?: MilkType }) | undefined;
   RateCardDetail: { cardId: string };
   Reprice: (Fixing & { range?: DayRange }) | undefined;

@@ -6,7 +6,7 @@ import { liveRows, type RecordQuery, type Scope } from '../storage/records';
 /** SQLite blocks the event loop, so a long range is added up in steps of about this many entries. */
 const ENTRIES_A_STEP = 3000;
 
-function entriesIn(scope: Scope, { from, to }: DayRange): RecordQuery {
+export function entriesIn(scope: Scope, { from, to }: DayRange): RecordQuery {
   return liveRows(scope, 'collections').where('date', '>=', from).where('date', '<=', to);
 }
 
@@ -32,9 +32,8 @@ function sumBy(scope: Scope, range: DayRange, column: 'supplierId' | 'date'): Pr
     .execute();
 }
 
-/** Run it in a scan, so that every step sees the same entries while writes go on in between. */
-export async function tallyRange(scope: Scope, { from, to }: DayRange): Promise<Tallies> {
-  const tallies = noTallies();
+/** A range in pieces, with a pause between them. Use it in a scan, so that every step sees the same entries. */
+export async function* stepsThrough(scope: Scope, { from, to }: DayRange): AsyncGenerator<DayRange> {
   for (;;) {
     const edge = await entriesIn(scope, { from, to })
       .select('date')
@@ -43,13 +42,21 @@ export async function tallyRange(scope: Scope, { from, to }: DayRange): Promise<
       .offset(ENTRIES_A_STEP)
       .executeTakeFirst();
     const step = { from, to: (edge?.date as Day | undefined) ?? to };
+    yield step;
+    if (step.to === to) return;
+    from = addDays(step.to, 1);
+    await nextTurn();
+  }
+}
+
+export async function tallyRange(scope: Scope, range: DayRange): Promise<Tallies> {
+  const tallies = noTallies();
+  for await (const step of stepsThrough(scope, range)) {
     for (const sums of await sumBy(scope, step, 'supplierId')) addToGroup(tallies.bySupplier, sums.key, sums);
     for (const sums of await sumBy(scope, step, 'date')) {
       addToGroup(tallies.byDay, sums.key, sums);
       addToGroup(tallies.byMilkType, sums.milkType, sums);
     }
-    if (step.to === to) return tallies;
-    from = addDays(step.to, 1);
-    await nextTurn();
   }
+  return tallies;
 }

@@ -3,6 +3,7 @@ import {
   msg,
   showMoney,
   showRange,
+  showStart,
   showSupplier,
   showTerms,
   t,
@@ -41,7 +42,7 @@ export const supplierRows: AreaRows = {
     icon: 'tag-outline',
     facts: (card) => [
       t(MILK_TYPE_NAMES[card.milkType]),
-      t('From {{date, day}}', { date: card.effectiveFrom }),
+      showStart(card),
       ...Object.values(showTerms(card)),
     ],
   },
