@@ -53,3 +53,7 @@ export function chartText({ fat, snf, clr, rates }: RateChart): string {
   const rows = fat.map((step, row) => [toFixed(step, 1), ...rates[row]!.map((rate) => (rate ? toFixed(rate, 2) : '-'))]);
   return [header, ...rows].map((cells) => cells.join('\t')).join('\n');
 }
+
+export * from './repricing';
+export * from './sheets';
+export { termsBody } from './writes/rateCards';
