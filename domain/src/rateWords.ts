@@ -31,16 +31,28 @@ export function showChartCell(chart: RateChart, row: number, column: number): st
 /** A card in two short lines. */
 export function showTerms(terms: RateTerms): { title: string; detail: string } {
   if (terms.chart) return { title: t('Rate chart'), detail: showChartSpan(terms.chart) };
-  const base = { rate: showMoney(terms.baseRate ?? 0), fat: showPercent(terms.baseFat), snf: showPercent(terms.baseSnf) };
+  const base = {
+    rate: showMoney(terms.baseRate ?? 0),
+    fat: showPercent(terms.baseFat),
+    snf: showPercent(terms.baseSnf),
+  };
   const steps = { fat: showMoney(terms.perFatPoint ?? 0), snf: showMoney(terms.perSnfPoint ?? 0) };
   return terms.baseSnf === null
     ? { title: t('{{rate}} at fat {{fat}}', base), detail: t('{{fat}} per 1% fat', steps) }
-    : { title: t('{{rate}} at fat {{fat}}, SNF {{snf}}', base), detail: t('{{fat}} per 1% fat, {{snf}} per 1% SNF', steps) };
+    : {
+        title: t('{{rate}} at fat {{fat}}, SNF {{snf}}', base),
+        detail: t('{{fat}} per 1% fat, {{snf}} per 1% SNF', steps),
+      };
 }
 
 /** `From 6 Jan 2027`, or from its evening. */
-export function showStart({ effectiveFrom: date, effectiveShift }: Pick<RateCard, 'effectiveFrom' | 'effectiveShift'>): string {
-  return effectiveShift === 'evening' ? t('From the evening of {{date, day}}', { date }) : t('From {{date, day}}', { date });
+export function showStart({
+  effectiveFrom: date,
+  effectiveShift,
+}: Pick<RateCard, 'effectiveFrom' | 'effectiveShift'>): string {
+  return effectiveShift === 'evening'
+    ? t('From the evening of {{date, day}}', { date })
+    : t('From {{date, day}}', { date });
 }
 
 // Not translated: these are the labels that `readChart` looks for.
@@ -50,7 +62,10 @@ const CORNERS = { snf: 'Fat↓ SNF→', clr: 'Fat↓ CLR→', none: ['Fat', 'Rat
 export function chartText({ fat, snf, clr, rates }: RateChart): string {
   const second = (snf ?? clr)?.map((step) => toFixed(step, 1));
   const header = second ? [snf ? CORNERS.snf : CORNERS.clr, ...second] : CORNERS.none;
-  const rows = fat.map((step, row) => [toFixed(step, 1), ...rates[row]!.map((rate) => (rate ? toFixed(rate, 2) : '-'))]);
+  const rows = fat.map((step, row) => [
+    toFixed(step, 1),
+    ...rates[row]!.map((rate) => (rate ? toFixed(rate, 2) : '-')),
+  ]);
   return [header, ...rows].map((cells) => cells.join('\t')).join('\n');
 }
 

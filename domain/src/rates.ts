@@ -76,17 +76,12 @@ export function cardInEffect(
   return inEffect(own, date, shift);
 }
 
-/** An edited entry keeps its card, unless it moves to another date or milk type. */
-export function keptCardId(
-  before: Pick<Collection, 'date' | 'milkType' | 'rateCardId'> | undefined,
-  milkType: MilkType,
-  day: Day,
-): string | null {
-  return before?.milkType === milkType && before.date === day ? before.rateCardId : null;
-}
-
 /** On the day of an evening start, two cards are current. */
-export function standingOf(card: RateCard, cards: readonly RateCard[], today: Day): 'replaced' | 'upcoming' | 'current' | 'past' {
+export function cardStanding(
+  card: RateCard,
+  cards: readonly RateCard[],
+  today: Day,
+): 'replaced' | 'upcoming' | 'current' | 'past' {
   const holds = (date: Day, shift: Shift): boolean => cardInEffect(cards, card.milkType, { date, shift }) === card;
   if (!holds(card.effectiveFrom, card.effectiveShift)) return 'replaced';
   if (card.effectiveFrom > today) return 'upcoming';
@@ -94,7 +89,10 @@ export function standingOf(card: RateCard, cards: readonly RateCard[], today: Da
 }
 
 /** The card that will take over from one that starts then. */
-export function nextCard(cards: readonly RateCard[], card: Pick<RateCard, 'milkType' | 'effectiveFrom' | 'effectiveShift'>): RateCard | undefined {
+export function nextCard(
+  cards: readonly RateCard[],
+  card: Pick<RateCard, 'milkType' | 'effectiveFrom' | 'effectiveShift'>,
+): RateCard | undefined {
   const later = cards.filter(
     (other) => other.milkType === card.milkType && !hasStarted(other, card.effectiveFrom, card.effectiveShift),
   );

@@ -1,6 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { chartText, oddCells, quoteRate, rateTermsInput, readChart as readSheet, readFile, readText, SheetFault, termsBody, toFixed } from '../src';
+import {
+  chartText,
+  oddCells,
+  quoteRate,
+  rateTermsInput,
+  readChart as readSheet,
+  readFile,
+  readText,
+  SheetFault,
+  termsBody,
+  toFixed,
+} from '../src';
 import { smallChart as chart } from './dairy';
 import { workbook } from './workbook';
 
@@ -51,10 +62,10 @@ test.each([
 });
 
 test('reads a chart whose fat falls from above 20', () => {
-  expect(readChart(',8.5\n21.0,99\n15.0,80').chart).toEqual({
-    fat: ['15.0', '21.0'],
+  expect(readChart(',8.5\n21.0,99\n15.0,80\n9,60').chart).toEqual({
+    fat: ['9.0', '15.0', '21.0'],
     snf: ['8.5'],
-    rates: [['80.00'], ['99.00']],
+    rates: [['60.00'], ['80.00'], ['99.00']],
   });
 });
 
@@ -158,7 +169,10 @@ test('lactometer readings are taken by their label, and otherwise offered', () =
 });
 
 test('a workbook’s formulas are rounded to the paisa, and counted', async () => {
-  const sheet = (rate) => [['Fat/SNF', 7.699999999999999], [4, { t: 'n', f: 'B1*5', v: rate }]];
+  const sheet = (rate) => [
+    ['Fat/SNF', 7.699999999999999],
+    [4, { t: 'n', f: 'B1*5', v: rate }],
+  ];
   const sheets = await readFile(workbook({ Cow: sheet(38.6666), Buffalo: sheet(48.664999999999996) }));
   expect(sheets.map((each) => readSheet(each, { milkType: 'cow' }))).toMatchObject([
     { chart: { snf: [77], rates: [[3867]] }, rounded: 2 },

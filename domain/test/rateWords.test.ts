@@ -12,7 +12,7 @@ test.each([
 
 test('the bars have a zero for a day without milk, stop at today, and cover a year at most', () => {
   const sums = { entries: 1, litres: 500, amount: 0, fatLitres: 0, snfLitres: 0 };
-  const report = buildReport({ bySupplier: {}, byDay: { '2027-01-02': sums } }, []);
+  const report = buildReport({ bySupplier: {}, byMilkType: {}, byDay: { '2027-01-02': sums } }, []);
   const bars = (from, to) => litresPerDay(report, { from, to }, '2027-01-03');
   expect(bars('2027-01-01', '2027-01-10')).toEqual([
     { day: '2027-01-01', value: 0 },

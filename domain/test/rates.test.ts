@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { entryBody, nextCard, planRepricing, quoteRate, raisedTerms, repricingDays, repricingSteps, writeRoutes } from '../src';
+import {
+  entryBody,
+  nextCard,
+  planRepricing,
+  quoteRate,
+  raisedTerms,
+  repricingDays,
+  repricingSteps,
+  writeRoutes,
+} from '../src';
 import { Dairy, milkFrom, smallChart as chart, TODAY } from './dairy';
 
 let dairy: Dairy;

@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { Counter, village } from '../support/counter';
+import { pickFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
 test('a supplier is added with the next free number, found and edited', async ({ owner, phone }) => {
@@ -60,4 +62,56 @@ test('deleting archives a supplier who has entries, and they can be restored', a
     [1, false],
     [3, false],
   ]);
+});
+
+test('a list is previewed, corrected and saved offline, and its export adds nobody', async ({ owner, phone }) => {
+  await phone.signIn(owner);
+  await phone.more('Suppliers');
+  await phone.press('Import a list');
+  await phone.setOffline(true);
+  const list =
+    'Members\nSr\tCode\tनाम\tWadi\tMilk\n1\t007\tRam\tMogri\tC\n2\t7\tRam\tMogri\tBuff\n3\t7\tSita\t\tC\n\t\tTotal\t3';
+  await phone.fill({ 'Paste the list': list });
+  await expect(phone.part('row-bad')).toContainText('Row 3 has number 7 already');
+  await phone.press(/Change the columns/);
+  await phone.press('Village');
+  await phone.press(/^Wadi/);
+  await phone.press('Save 2 rows');
+  await expect(phone.part('supplier')).toContainText([/7RamMogri · Cow.*waiting to sync/, /8RamMogri · Buffalo/]);
+  await phone.setOffline(false);
+  await expect
+    .poll(async () => (await owner.list('/suppliers')).map(({ paidWith }) => !!paidWith).sort())
+    .toEqual([false, true]);
+
+  const downloading = phone.page.waitForEvent('download');
+  await phone.press('Export the list');
+  const exported = readFileSync(await (await downloading).path());
+  await phone.press('Import a list');
+  await pickFile(phone, exported);
+  await expect(phone.part('row-known')).toHaveCount(2);
+  await expect(phone.button(/^Save/)).toHaveCount(0);
+});
+
+test('a namesake is questioned, and two records are linked and unlinked', async ({ owner, phone }) => {
+  const ram = await owner.supplier('Ram Patil', { village: 'Mogri' });
+  const links = async () =>
+    (await owner.list('/suppliers')).flatMap(({ number, paidWith }) => (paidWith === ram.id ? number : []));
+  await phone.signIn(owner);
+  await phone.more('Suppliers');
+  await phone.press('Add supplier');
+  await phone.fill({ Name: 'ram  patil', Village: 'Mogri' });
+  await phone.choose('Buffalo');
+  await phone.press('Save');
+  await expect(phone.text('1 · Ram Patil · Mogri is here already')).toBeVisible();
+  await phone.press('Yes, another farmer');
+
+  await phone.press(/Mogri · Cow/);
+  await phone.press('Link a record that exists');
+  await phone.page.getByRole('dialog').getByText('Mogri · Buffalo').click();
+  await phone.press('Link');
+  await expect.poll(links).toEqual([2]);
+  await phone.press('Unlink');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Unlink' }).click();
+  await phone.press('Also brings buffalo milk');
+  await expect.poll(links).toEqual([3]);
 });

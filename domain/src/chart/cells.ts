@@ -72,7 +72,8 @@ export function linesOf(rows: readonly string[][]): ChartLine[] {
   });
 }
 
-export const isFigure = (cell: ChartCell | undefined): cell is ChartCell & { number: number } => cell?.number !== undefined;
+export const isFigure = (cell: ChartCell | undefined): cell is ChartCell & { number: number } =>
+  cell?.number !== undefined;
 export const isTotal = ({ cells }: ChartLine): boolean => /^(?:grand )?(?:total|average|avg|कुल)/i.test(cells[0].text);
 
 /** `said` is a `msg` text that quotes the cell as `{{cell}}`. */
@@ -105,7 +106,8 @@ export class Figures {
       rate = scale(Number(cell.number.toPrecision(15)), 100, 1);
       this.rounded++;
     }
-    if (rate < 0 || rate > HIGHEST_RATE) throw faultIn(cell, msg('“{{cell}}” is no rate: one is between 0 and 999.99.'));
+    if (rate < 0 || rate > HIGHEST_RATE)
+      throw faultIn(cell, msg('“{{cell}}” is no rate: one is between 0 and 999.99.'));
     return rate || null;
   }
 
@@ -113,13 +115,16 @@ export class Figures {
   step(cell: ChartCell, end?: ChartCell): Step {
     for (const each of end ? [cell, end] : [cell]) if (!isFigure(each)) throw faultIn(each, NOT_A_NUMBER);
     const [start, stop] = [cell.number!, end?.number ?? cell.upTo];
-    if (start < 0 || (stop ?? start) > 100) throw faultIn(cell, msg('“{{cell}}” is no reading: one is between 0 and 100.'));
+    if (start < 0 || (stop ?? start) > 100)
+      throw faultIn(cell, msg('“{{cell}}” is no reading: one is between 0 and 100.'));
     // Entries are in tenths, so a band of 3.01 to 3.49 holds 3.1 to 3.4.
     const [from, to] = [Math.ceil(start * 10 - DRIFT) || 0, Math.floor((stop ?? start) * 10 + DRIFT)];
     if (from > to)
       throw faultIn(
         cell,
-        stop === undefined ? msg('“{{cell}}” is too fine: a reading has at most 1 decimal.') : msg('The band from “{{cell}}” ends before it starts.'),
+        stop === undefined
+          ? msg('“{{cell}}” is too fine: a reading has at most 1 decimal.')
+          : msg('The band from “{{cell}}” ends before it starts.'),
       );
     if (stop === undefined && from / 10 !== start) this.rounded++;
     return { from, to: stop === undefined ? undefined : to, cell };

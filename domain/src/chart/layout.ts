@@ -71,7 +71,8 @@ export function findLayout(allLines: ChartLine[]): ChartLayout | undefined {
     if (isStep(side) && side.column < column) return layoutAt(index, 0, side.column, true);
     const isOneShort = next.width === line.width + 1 || (next.width === line.width && widest === lastColumn(line) + 1);
     // A header with no corner looks much like a row of rates, so it must be readings alone, and of one kind.
-    const isOneKind = new Set(line.cells.map(({ number }) => Number(number) > 20)).size === 1 || line.cells[0].number! >= 15;
+    const isOneKind =
+      new Set(line.cells.map(({ number }) => Number(number) > 20)).size === 1 || line.cells[0].number! >= 15;
     if (isStep(side) && side.column === column && isOneShort && line.cells.every(isStep) && isOneKind)
       return layoutAt(index, 1, column, true);
     if (column > 1 && steps.length > (likeliest?.steps.length ?? 0)) likeliest = { index, steps };

@@ -6,7 +6,17 @@ import { folded } from '../search';
 import { SheetFault } from '../sheets/sheet';
 import { milkTypesIn } from '../sheets/supplierCells';
 import type { MilkType } from '../tables';
-import { faultIn, isFigure, isTotal, readingsIn, type ChartCell, type ChartLine, type Figures, type Reading, type Step } from './cells';
+import {
+  faultIn,
+  isFigure,
+  isTotal,
+  readingsIn,
+  type ChartCell,
+  type ChartLine,
+  type Figures,
+  type Reading,
+  type Step,
+} from './cells';
 import { CUT_AT_COMMA } from './grid';
 import { isStep } from './layout';
 import { refuseHugeTable, type RateTable } from './table';
@@ -56,7 +66,8 @@ function groupsIn({ cells }: ChartLine, milkType: MilkType): Columns[] {
     const role = roleOf(cell.text);
     if (!role || (role !== 'milk' && isForOtherMilk(cell, milkType))) continue;
     if (role === 'fat' && groups.at(-1)!.fat && groups.at(-1)!.rate) groups.push({});
-    if (groups.at(-1)![role]) throw faultIn(cell, msg('“{{cell}}” is a second column of its kind. Remove one of the two.'));
+    if (groups.at(-1)![role])
+      throw faultIn(cell, msg('“{{cell}}” is a second column of its kind. Remove one of the two.'));
     groups.at(-1)![role] = placeOf(cell);
   }
   return groups.filter(({ fat, rate }) => fat && rate);
@@ -95,7 +106,9 @@ export function unheadedList(lines: readonly ChartLine[]): RateList | undefined 
   const repeats = (place: 0 | 1): boolean => new Set(pairs.map((pair) => pair[place])).size < pairs.length;
   if (!repeats(0) || !repeats(1)) return undefined;
   const lowest = (place: 0 | 1): number => Math.min(...pairs.map((pair) => pair[place]));
-  return lowest(0) < 6.5 && lowest(1) >= 6.5 ? { groups: [{ fat, second: middle, rate: columns[2] }], body } : undefined;
+  return lowest(0) < 6.5 && lowest(1) >= 6.5
+    ? { groups: [{ fat, second: middle, rate: columns[2] }], body }
+    : undefined;
 }
 
 interface Point {
@@ -133,15 +146,24 @@ export function readList({ groups, label, body, width }: RateList, milkType: Mil
   );
   if (points.length === 0) throw new SheetFault(msg('This list has no rates for the milk type chosen above.'));
 
-  const fat = uniqBy(points.map((point) => point.fat), keyOf);
-  const second = uniqBy(points.map((point) => point.second), keyOf);
+  const fat = uniqBy(
+    points.map((point) => point.fat),
+    keyOf,
+  );
+  const second = uniqBy(
+    points.map((point) => point.second),
+    keyOf,
+  );
   refuseHugeTable(fat.length, second.length);
   const held = new Map<string, Point>();
   for (const point of points) {
     const key = `${keyOf(point.fat)} ${keyOf(point.second)}`;
     const earlier = held.get(key);
     if (earlier && earlier.rate !== point.rate)
-      throw new SheetFault(phrase('Row {{row}} gives another rate for this reading.', { row: earlier.fat.cell.row }), point.fat.cell);
+      throw new SheetFault(
+        phrase('Row {{row}} gives another rate for this reading.', { row: earlier.fat.cell.row }),
+        point.fat.cell,
+      );
     held.set(key, point);
   }
   const rates = fat.map((row) => second.map((column) => held.get(`${keyOf(row)} ${keyOf(column)}`)?.rate ?? null));

@@ -37,8 +37,7 @@ function wayOf(cell: ChartCell, { header, sideColumn, offset }: ChartLayout): Wa
   return cell.row > header.row ? 'down' : undefined;
 }
 
-const rangeOf = (steps: Step[]): Percent[] =>
-  steps.flatMap(({ from, to }) => [from, to ?? from]).sort((a, b) => a - b);
+const rangeOf = (steps: Step[]): Percent[] => steps.flatMap(({ from, to }) => [from, to ?? from]).sort((a, b) => a - b);
 
 /** No dairy's chart has its SNF start this low and its fat a whole point higher. */
 const LOW_FOR_SNF: Percent = 65;

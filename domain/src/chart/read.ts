@@ -51,7 +51,12 @@ function lyingList(lines: readonly ChartLine[], milkType: MilkType): RateList | 
   return headedList(turned, milkType);
 }
 
-function tableIn(sheet: Sheet, answers: ChartAnswers, figures: Figures, ask: (question: 'way') => void): RateTable | undefined {
+function tableIn(
+  sheet: Sheet,
+  answers: ChartAnswers,
+  figures: Figures,
+  ask: (question: 'way') => void,
+): RateTable | undefined {
   // Text copied from a PDF or a chat has only spaces between its figures.
   const isSpaced = sheet.separator && sheet.rows.every((row) => row.length < 2);
   const lines = linesOf(isSpaced ? sheet.rows.map(([text = '']) => text.split(/\s+/)) : sheet.rows);
@@ -74,16 +79,26 @@ function tableIn(sheet: Sheet, answers: ChartAnswers, figures: Figures, ask: (qu
   return chosen && { fat: grid.top, second: grid.side, rates: unzip(grid.rates), label };
 }
 
-function chartFrom(sheet: Sheet, answers: ChartAnswers, figures: Figures, questions: ChartReading['questions']): RateChart | undefined {
+function chartFrom(
+  sheet: Sheet,
+  answers: ChartAnswers,
+  figures: Figures,
+  questions: ChartReading['questions'],
+): RateChart | undefined {
   const table = tableIn(sheet, answers, figures, (question) => questions.push(question));
   if (!table) return undefined;
   const rows = risingSteps(table.fat, LIMITS.chartRows);
   const columns = table.second && risingSteps(table.second, LIMITS.chartColumns);
   const rates = rows.places.map((row) => (columns?.places ?? [0]).map((column) => table.rates[row]?.[column] ?? null));
-  const mayBeClr = !!columns && table.label !== 'clr' && !reaches(columns.steps, 'snf') && reaches(columns.steps, 'clr');
+  const mayBeClr =
+    !!columns && table.label !== 'clr' && !reaches(columns.steps, 'snf') && reaches(columns.steps, 'clr');
   if (mayBeClr) questions.push('asClr');
   if (mayBeClr && !answers.asClr) return undefined;
-  const chart = { fat: rows.steps, ...(columns && { [mayBeClr || table.label === 'clr' ? 'clr' : 'snf']: columns.steps }), rates };
+  const chart = {
+    fat: rows.steps,
+    ...(columns && { [mayBeClr || table.label === 'clr' ? 'clr' : 'snf']: columns.steps }),
+    rates,
+  };
   checkChart(chart);
   return chart;
 }

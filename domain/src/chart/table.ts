@@ -21,7 +21,8 @@ export function risingSteps(steps: readonly Step[], most: number): { steps: Perc
     const next = inOrder[index + 1];
     if (next && (next.from === from || next.from < (to ?? 0))) {
       const reading = showTyped(next.from, 1);
-      const said = to === undefined ? phrase('{{reading}} appears twice.', { reading }) : msg('This band overlaps another.');
+      const said =
+        to === undefined ? phrase('{{reading}} appears twice.', { reading }) : msg('This band overlaps another.');
       throw new SheetFault(said, next.cell);
     }
     const own = [{ step: from, place }];

@@ -39,7 +39,10 @@ export function refuseFarCell(row: number, column: number): void {
   const { rows, columns } = SHEET_LIMITS;
   if (row >= rows || column >= columns)
     throw new SheetFault(
-      phrase('A sheet can have at most {{rows}} rows and {{columns}} columns. Remove the rest, or bring it in parts.', { rows: rows.toLocaleString('en-IN'), columns }),
+      phrase('A sheet can have at most {{rows}} rows and {{columns}} columns. Remove the rest, or bring it in parts.', {
+        rows: rows.toLocaleString('en-IN'),
+        columns,
+      }),
     );
 }
 

@@ -28,7 +28,11 @@ export function FirstSteps(): ReactNode {
           onPress={isDone ? undefined : () => navigation.navigate(screen)}
         />
       ))}
-      <Button variant="link" label={t('Import suppliers from a list')} onPress={() => navigation.navigate('ImportSuppliers')} />
+      <Button
+        variant="link"
+        label={t('Import suppliers from a list')}
+        onPress={() => navigation.navigate('ImportSuppliers')}
+      />
     </Column>
   );
 }

@@ -62,7 +62,11 @@ export function useRepricing(range: DayRange): RangeRepricing {
       difference,
       entries: sumBy(days, 'entries'),
       unpriced: sumBy(days, 'unpriced'),
-      listed: { difference, changes: [...theirs.changes, ...own.changes], unpriced: [...theirs.unpriced, ...own.unpriced] },
+      listed: {
+        difference,
+        changes: [...theirs.changes, ...own.changes],
+        unpriced: [...theirs.unpriced, ...own.unpriced],
+      },
     };
   }, [data, held, cards]);
   const waiting = isBehind ? t('Incomplete: older days can be counted once your changes have synced.') : null;

@@ -42,7 +42,10 @@ export function addRepricingRoute(app: App, services: Services): void {
     '/reports/repricing',
     {
       onRequest: memberGuard(services, OWNER),
-      schema: { ...describe('Entries priced by a rate that has been replaced', repricingReply), querystring: rangeQuery },
+      schema: {
+        ...describe('Entries priced by a rate that has been replaced', repricingReply),
+        querystring: rangeQuery,
+      },
     },
     ({ caller, query }) =>
       services.database.scan(async (tx) => {

@@ -109,7 +109,16 @@ export function ImportList<Key extends string>({
         renderRow={renderLine}
         header={
           <>
-            <SheetSource input={input} label={t('Paste the list')} help={help} error={isTooLong ? t('A list can have at most {{rows}} rows. Bring it in parts.', { rows: MOST_LIST_ROWS }) : undefined} />
+            <SheetSource
+              input={input}
+              label={t('Paste the list')}
+              help={help}
+              error={
+                isTooLong
+                  ? t('A list can have at most {{rows}} rows. Bring it in parts.', { rows: MOST_LIST_ROWS })
+                  : undefined
+              }
+            />
             {sheet && match && (
               <ColumnFields
                 key={`${input.file} ${sheet.name}`}

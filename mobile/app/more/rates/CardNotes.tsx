@@ -26,7 +26,9 @@ function showEnd({ effectiveFrom: date, effectiveShift }: RateCard): string {
 
 const NOT_TAKEN = {
   snf: msg('This rate needs SNF, and the centre measures only fat. Every entry would need a typed rate.'),
-  clr: msg('This rate needs a lactometer reading, which the centre does not take. Every entry would need a typed rate.'),
+  clr: msg(
+    'This rate needs a lactometer reading, which the centre does not take. Every entry would need a typed rate.',
+  ),
 };
 
 /** Why these terms could price nothing, with what the centre measures. */

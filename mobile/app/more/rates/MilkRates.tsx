@@ -4,7 +4,7 @@ import {
   MILK_TYPES,
   showStart,
   showTerms,
-  standingOf,
+  cardStanding,
   t,
   type MilkType,
   type RateCard,
@@ -34,12 +34,16 @@ export function MilkRates(): ReactNode {
   }
   const milkType = chosen ?? MILK_TYPES.find((type) => allCards.some((card) => card.milkType === type)) ?? 'cow';
   const cards = allCards.filter((card) => card.milkType === milkType).sort(byPrecedence);
-  const standings = new Map(cards.map((card) => [card, standingOf(card, cards, today)]));
+  const standings = new Map(cards.map((card) => [card, cardStanding(card, cards, today)]));
   const under = (title: string, ...kinds: string[]): (string | RateCard)[] => {
     const own = cards.filter((card) => kinds.includes(standings.get(card)!));
     return own.length > 0 ? [title, ...(kinds.includes('upcoming') ? own.reverse() : own)] : [];
   };
-  const items = [...under(t('In effect'), 'current'), ...under(t('Upcoming'), 'upcoming'), ...under(t('History'), 'past', 'replaced')];
+  const items = [
+    ...under(t('In effect'), 'current'),
+    ...under(t('Upcoming'), 'upcoming'),
+    ...under(t('History'), 'past', 'replaced'),
+  ];
   const isOwner = role === 'owner';
 
   const renderCard = (card: RateCard): ReactElement => (
@@ -95,7 +99,11 @@ export function MilkRates(): ReactNode {
             <Blank
               icon="currency-inr"
               title={t('{{milk, word}} milk has no rate', { milk: MILK_TYPE_NAMES[milkType] })}
-              message={isOwner ? t('Until you set one, each entry needs a typed rate.') : t('Until the owner sets one, each entry needs a typed rate.')}
+              message={
+                isOwner
+                  ? t('Until you set one, each entry needs a typed rate.')
+                  : t('Until the owner sets one, each entry needs a typed rate.')
+              }
             />
           ) : (
             <Blank loading title={t('Loading rates')} />

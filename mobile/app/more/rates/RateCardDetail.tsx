@@ -1,4 +1,14 @@
-import { MILK_TYPE_NAMES, msg, showMoney, showPercent, showStart, showTenthStep, standingOf, t, type Paise } from '@dairy/domain';
+import {
+  MILK_TYPE_NAMES,
+  msg,
+  showMoney,
+  showPercent,
+  showStart,
+  showTenthStep,
+  cardStanding,
+  t,
+  type Paise,
+} from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Column, Figure, Gone, Notice, Page, SyncBadge } from '@/components';
@@ -21,8 +31,8 @@ export function RateCardDetail({ route }: ScreenProps<'RateCardDetail'>): ReactN
   if (!card) return <Gone title={t('Milk rate')} />;
   return (
     <Page title={t('{{milk, word}} milk rate', { milk: MILK_TYPE_NAMES[card.milkType] })} subtitle={showStart(card)}>
-      <Notice icon="calendar-outline" text={t(STANDING_NOTES[standingOf(card, cards, today)])} />
-      {standingOf(card, cards, today) !== 'replaced' && <EndNotice card={card} />}
+      <Notice icon="calendar-outline" text={t(STANDING_NOTES[cardStanding(card, cards, today)])} />
+      {cardStanding(card, cards, today) !== 'replaced' && <EndNotice card={card} />}
       <SyncBadge id={card.id} />
       {!card.chart && (
         <Column gap={0}>
@@ -39,5 +49,7 @@ export function RateCardDetail({ route }: ScreenProps<'RateCardDetail'>): ReactN
 }
 
 function PerPoint({ label, rate }: { label: string; rate: Paise }): ReactNode {
-  return <Figure label={label} note={t('{{step}} for each 0.1%', { step: showTenthStep(rate) })} value={showMoney(rate)} />;
+  return (
+    <Figure label={label} note={t('{{step}} for each 0.1%', { step: showTenthStep(rate) })} value={showMoney(rate)} />
+  );
 }

@@ -84,7 +84,10 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
   const chart = kind === 'chart' ? reading?.chart : undefined;
   const odd = useMemo(() => (chart ? oddCells(chart) : []), [chart]);
   const raise = raiseField.safeParse(readTyped(form.values.raise) || '0');
-  const plain = kind === 'chart' ? chart && { ...rateTermsInput.parse({}), chart } : rateTermsInput.safeParse(formulaBody(form.values)).data;
+  const plain =
+    kind === 'chart'
+      ? chart && { ...rateTermsInput.parse({}), chart }
+      : rateTermsInput.safeParse(formulaBody(form.values)).data;
   const terms = plain && raise.data ? raisedTerms(plain, raise.data, raiseUnit) : plain;
   const unmeasured = useUnmeasured(terms);
 
@@ -98,12 +101,24 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
   async function save(): Promise<void> {
     if (raise.error) return form.setErrors({ raise: firstProblem(raise.error) });
     if (kind === 'chart' && !chart) {
-      const missing = input.sheets.length > 0 ? t('Answer the question above first.') : t('Paste a chart, or pick a file.');
+      const missing =
+        input.sheets.length > 0 ? t('Answer the question above first.') : t('Paste a chart, or pick a file.');
       return form.setErrors({ chart: input.problem ?? reading?.problem ?? missing });
     }
-    const question = { title: t('Are these rates right?'), confirmLabel: t('Yes, save them'), cancelLabel: t('Go back') };
-    if (chart && odd.length > 0 && !(await confirm({ ...question, message: showOddCells(chart, odd), danger: true }))) return;
-    const body = { id, milkType, effectiveFrom, effectiveShift, ...(terms ? termsBody(terms) : formulaBody(form.values)) };
+    const question = {
+      title: t('Are these rates right?'),
+      confirmLabel: t('Yes, save them'),
+      cancelLabel: t('Go back'),
+    };
+    if (chart && odd.length > 0 && !(await confirm({ ...question, message: showOddCells(chart, odd), danger: true })))
+      return;
+    const body = {
+      id,
+      milkType,
+      effectiveFrom,
+      effectiveShift,
+      ...(terms ? termsBody(terms) : formulaBody(form.values)),
+    };
     const card = await form.save('addRateCard', body, { replaces: refused?.id });
     if (!card) return;
     toast(t('{{milk, word}} rate saved', { milk: MILK_TYPE_NAMES[milkType] }));
@@ -116,7 +131,15 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
     const next = input.sheets[index];
     if (!next) return false;
     const title = t('Read the sheet “{{name}}” too?', { name: next.name });
-    if (!(await confirm({ title, confirmLabel: t('Read it'), cancelLabel: t('Not now') }))) return false;
+    if (
+      !(await confirm({
+        title,
+        message: t('You will see its rates before they are saved.'),
+        confirmLabel: t('Read it'),
+        cancelLabel: t('Not now'),
+      }))
+    )
+      return false;
     setSaved(done);
     setId(nextId());
     input.choose(index);
@@ -162,7 +185,12 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
       {unmeasured && !isFirst && <MeasuringSetting />}
       {!isFirst && (
         <Split minWidth={140}>
-          <TextField kind="decimal" label={t('Raise every rate by')} placeholder={t('Optional')} {...form.field('raise')} />
+          <TextField
+            kind="decimal"
+            label={t('Raise every rate by')}
+            placeholder={t('Optional')}
+            {...form.field('raise')}
+          />
           <Choice label={t('Raise in')} options={optionsOf(RAISE_UNITS)} {...form.field('raiseUnit')} />
         </Split>
       )}

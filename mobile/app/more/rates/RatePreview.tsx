@@ -1,4 +1,20 @@
-import { entryFigures, firstProblem, msg, quoteRate, readTyped, secondReading, showChartSpan, showMoney, showPercent, t, type MilkType, type Percent, type Quote, type RateChart, type RateTerms } from '@dairy/domain';
+import {
+  entryFigures,
+  firstProblem,
+  msg,
+  quoteRate,
+  readTyped,
+  secondReading,
+  showChartSpan,
+  showMoney,
+  showPercent,
+  t,
+  type MilkType,
+  type Percent,
+  type Quote,
+  type RateChart,
+  type RateTerms,
+} from '@dairy/domain';
 import { useState, type ReactNode } from 'react';
 import { Column, Figure, Heading, Split, TextField, Txt, Working } from '@/components';
 import { ChartGrid } from './ChartGrid';
@@ -63,7 +79,10 @@ function TrialReading({ terms }: { terms: RateTerms }): ReactNode {
   const trial = TRIALS[secondReading(terms)];
   const fat = entryFigures.fatPct.safeParse(readTyped(fatText));
   const second = trial && entryFigures[trial.field].safeParse(readTyped(secondText));
-  const quote = fat.success && !second?.error && quoteRate(terms, { fatPct: fat.data, ...(trial && { [trial.field]: second?.data }) });
+  const quote =
+    fat.success &&
+    !second?.error &&
+    quoteRate(terms, { fatPct: fat.data, ...(trial && { [trial.field]: second?.data }) });
   const error = (fatText && fat.error) || (secondText && second?.error);
   return (
     <>

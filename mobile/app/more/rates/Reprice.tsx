@@ -18,7 +18,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { RangeNotes } from '@/app/collection/report/RangeNotes';
 import type { ScreenProps } from '@/app/params';
-import { Blank, Button, confirm, Heading, ListRow, Notice, Page, RangeField, RowList, toast, Working } from '@/components';
+import {
+  Blank,
+  Button,
+  confirm,
+  Heading,
+  ListRow,
+  Notice,
+  Page,
+  RangeField,
+  RowList,
+  toast,
+  Working,
+} from '@/components';
 import { useRangeNotes } from '@/src/hooks/useRangeNotes';
 import { useRowsById, useWriteToFix } from '@/src/hooks/useRecords';
 import { useRepricing, useSaveRepricing } from '@/src/hooks/useRepricing';
@@ -60,9 +72,14 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
   const lines = useMemo(() => {
     const numberOf = ({ entry }: Repriced): number => suppliers.get(entry.supplierId)?.number ?? 0;
     const under = (title: string, own: Repriced[]): (string | Repriced)[] =>
-      own.length > 0 ? [title, ...[...own].sort((a, b) => byShiftSlot(a.entry, b.entry) || numberOf(a) - numberOf(b))] : [];
+      own.length > 0
+        ? [title, ...[...own].sort((a, b) => byShiftSlot(a.entry, b.entry) || numberOf(a) - numberOf(b))]
+        : [];
     return [
-      ...under(t('No new rate: these stay as they are'), listed.unpriced.map((entry) => ({ entry }))),
+      ...under(
+        t('No new rate: these stay as they are'),
+        listed.unpriced.map((entry) => ({ entry })),
+      ),
       ...under(t('To re-price'), listed.changes),
     ];
   }, [listed, suppliers]);
@@ -96,7 +113,10 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
         count > 0 && (
           <>
             <Working testID="difference" label={t('Difference')} value={showDifference(difference)} />
-            <Button label={t('Re-price {{count}} entries', { count, one: 'Re-price {{count}} entry' })} onPress={reprice} />
+            <Button
+              label={t('Re-price {{count}} entries', { count, one: 'Re-price {{count}} entry' })}
+              onPress={reprice}
+            />
           </>
         )
       }
@@ -131,9 +151,17 @@ export function Reprice({ route }: ScreenProps<'Reprice'>): ReactNode {
         }
         empty={
           isWhole ? (
-            <Blank icon="check" title={t('Nothing to re-price')} message={t('No entry of these days has a replaced rate.')} />
+            <Blank
+              icon="check"
+              title={t('Nothing to re-price')}
+              message={t('No entry of these days has a replaced rate.')}
+            />
           ) : (
-            <Blank loading={repricing.loading} icon="cloud-off-outline" title={t('Re-pricing needs every entry of these days')} />
+            <Blank
+              loading={repricing.loading}
+              icon="cloud-off-outline"
+              title={t('Re-pricing needs every entry of these days')}
+            />
           )
         }
       />
@@ -146,7 +174,11 @@ function RepricedLine({ entry, rate, amount, supplier }: Repriced & { supplier?:
   const working =
     rate === undefined
       ? `${showQuality(entry)} · ${t('stays {{amount}}', { amount: showMoney(entry.amount) })}`
-      : t('{{litres}} at {{rate}}, was {{old}}', { litres: showQuantity(entry.litres), rate: showMoney(rate), old: showMoney(entry.rate) });
+      : t('{{litres}} at {{rate}}, was {{old}}', {
+          litres: showQuantity(entry.litres),
+          rate: showMoney(rate),
+          old: showMoney(entry.rate),
+        });
   return (
     <ListRow
       testID="repriced-line"

@@ -40,10 +40,6 @@ export const supplierRows: AreaRows = {
   },
   rateCards: {
     icon: 'tag-outline',
-    facts: (card) => [
-      t(MILK_TYPE_NAMES[card.milkType]),
-      showStart(card),
-      ...Object.values(showTerms(card)),
-    ],
+    facts: (card) => [t(MILK_TYPE_NAMES[card.milkType]), showStart(card), ...Object.values(showTerms(card))],
   },
 };
