@@ -1,10 +1,18 @@
 import type { Day } from './dates';
 import { quantityField } from './fields';
 import type { Goods } from './figures';
-import { msg } from './language/translate';
-import { amountFor, readTyped, showTyped, type Paise } from './numbers';
+import { msg, t } from './language/translate';
+import { amountFor, readTyped, showMoney, showTyped, type Paise } from './numbers';
 import { inEffect } from './schedule';
-import type { Order, Price } from './tables';
+import type { Order, Price, Product } from './tables';
+
+export const UNIT_NAMES = { litre: msg('Litre'), kg: msg('Kg'), piece: msg('Piece') };
+
+const PER_UNIT = { litre: msg('{{price}} per litre'), kg: msg('{{price}} per kg'), piece: msg('{{price}} per piece') };
+
+export function showPrice(price: Paise, unit: Product['unit'] = 'litre'): string {
+  return t(PER_UNIT[unit], { price: showMoney(price) });
+}
 
 /** A line of an order or standing order, as a form holds it. */
 export interface TypedLine {

@@ -1,4 +1,4 @@
-import type { Customer, Product } from '@dairy/domain';
+import { showMoney, t, type Customer, type Product } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { confirm, toast } from '@/src/dialogs';
@@ -7,8 +7,17 @@ import { Button } from './Button';
 
 type ArchiveButtonProps = { kind: 'Customer'; record: Customer } | { kind: 'Product'; record: Product };
 
+function warningFor(record: Customer | Product): string {
+  if (!('balance' in record)) return t('A product with records is archived instead, and can be restored.');
+  const params = { name: record.name, amount: showMoney(Math.abs(record.balance)) };
+  if (record.balance > 0) return t('{{name}} still owes {{amount}}. They will be archived, and the debt stays in Finance.', params);
+  if (record.balance < 0) return t('{{name}} has paid {{amount}} ahead. They will be archived, and keep that credit.', params);
+  return t('A customer with records is archived instead, and can be restored.');
+}
+
 /** Deletes a record, which archives it if it has a history, or restores an archived one. */
-export function ArchiveButton({ kind, record: { id, name, rev, archived } }: ArchiveButtonProps): ReactNode {
+export function ArchiveButton({ kind, record }: ArchiveButtonProps): ReactNode {
+  const { id, name, rev, archived } = record;
   const navigation = useNavigation();
   const write = useWrite();
 
@@ -17,17 +26,17 @@ export function ArchiveButton({ kind, record: { id, name, rev, archived } }: Arc
   }
 
   async function remove(): Promise<void> {
-    const message = `A ${kind.toLowerCase()} with records is archived instead, and can be restored.`;
-    if (!(await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', danger: true }))) return;
+    const question = { title: t('Delete {{name}}?', { name }), message: warningFor(record), confirmLabel: t('Delete') };
+    if (!(await confirm({ danger: true, ...question }))) return;
     const removed = await write(`delete${kind}`, { ifRev: rev }, { targetId: id });
     if (!removed) return;
-    toast(removed.deleted ? 'Deleted' : 'Archived');
+    toast(removed.deleted ? t('Deleted') : t('Archived'));
     navigation.goBack();
   }
 
   return archived ? (
-    <Button variant="outline" label="Restore" onPress={restore} />
+    <Button variant="outline" label={t('Restore')} onPress={restore} />
   ) : (
-    <Button variant="link" label="Delete or archive" onPress={remove} />
+    <Button variant="link" label={t('Delete or archive')} onPress={remove} />
   );
 }

@@ -1,4 +1,4 @@
-import type { TypedLine } from '@dairy/domain';
+import { t, UNIT_NAMES, type TypedLine } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { space } from '@/constants/tokens';
 import { useRowsById } from '@/src/hooks/useRecords';
@@ -38,7 +38,7 @@ export function LinesField({ name, value: lines, onChange, errors, under }: Line
                 <ProductField
                   onSaleOnly
                   hideLabel
-                  label={`Product ${index + 1}`}
+                  label={t('Product {{line}}', { line: index + 1 })}
                   value={line.productId}
                   onChange={(productId) => change({ productId })}
                   error={errorOf('productId') ?? errorOf('priceId')}
@@ -48,8 +48,8 @@ export function LinesField({ name, value: lines, onChange, errors, under }: Line
                 <TextField
                   hideLabel
                   kind="decimal"
-                  label={`Quantity ${index + 1}`}
-                  placeholder={unit ?? 'Qty'}
+                  label={t('Quantity {{line}}', { line: index + 1 })}
+                  placeholder={unit ? t(UNIT_NAMES[unit]) : t('Qty')}
                   value={line.qty}
                   onChange={(qty) => change({ qty })}
                   error={errorOf('qty')}
@@ -57,7 +57,7 @@ export function LinesField({ name, value: lines, onChange, errors, under }: Line
               </Column>
               <IconButton
                 icon="close"
-                label={`Remove line ${index + 1}`}
+                label={t('Remove line {{line}}', { line: index + 1 })}
                 onPress={() => onChange(lines.filter((each) => each !== line))}
               />
             </Inline>
@@ -69,7 +69,7 @@ export function LinesField({ name, value: lines, onChange, errors, under }: Line
       <Button
         variant="outline"
         icon="plus"
-        label="Add a line"
+        label={t('Add a line')}
         onPress={() => onChange([...lines, { ...BLANK_LINE }])}
       />
     </Column>

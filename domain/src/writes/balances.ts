@@ -14,7 +14,7 @@ export function owedOn(order: Order): Paise {
 const isOnAccount = (order: Order): boolean => isSold(order) && !isPaidDirectly(order);
 
 /** What is still to pay on each of a customer's orders that is on account, by id. */
-export function duesOf(balance: Paise, orders: readonly Order[], dispatches: readonly Dispatch[]): Map<string, Paise> {
+function duesOf(balance: Paise, orders: readonly Order[], dispatches: readonly Dispatch[]): Map<string, Paise> {
   // Money for a failed order waits for that order, and settles no other.
   let left =
     balance +
@@ -39,14 +39,20 @@ async function openOrders({ read }: Context, customerId: string): Promise<Order[
   ];
 }
 
-/** What paying this order now would bring in: less than its total if payments on account have covered some of it. */
-export async function dueOn(context: Context, order: Order): Promise<Paise> {
+/** What paying an order now would bring in: less than its total if payments on account have covered some of it. */
+export function dueOn(order: Order, balance: Paise, orders: readonly Order[], dispatches: readonly Dispatch[]): Paise {
+  if (order.paid || !isSold(order)) return order.paid ? 0 : order.total;
+  const isOwn = ({ id, customerId }: Order | Dispatch): boolean => customerId === order.customerId && id !== order.id;
+  const open = orders.filter((other) => isOwn(other) && (!other.paid || other.status === 'failed'));
+  return duesOf(balance, [order, ...open], dispatches.filter(isOwn)).get(order.id)!;
+}
+
+export async function readDue(context: Context, order: Order): Promise<Paise> {
   const { customerId } = order;
-  if (order.paid) return 0;
-  if (!customerId || !isSold(order)) return order.total;
+  if (!customerId || order.paid || !isSold(order)) return dueOn(order, 0, [], []);
   const { balance } = await context.need('customers', customerId);
   const dispatches = await context.read.find('dispatches', { customerId });
-  return duesOf(balance, await openOrders(context, customerId), dispatches).get(order.id)!;
+  return dueOn(order, balance, await openOrders(context, customerId), dispatches);
 }
 
 /** The only way that a balance changes. `cause` is the order or dispatch behind it, as this write leaves it. */

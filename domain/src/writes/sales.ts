@@ -7,7 +7,7 @@ import { brokenRule } from '../refusal';
 import { PAY_METHODS, type Order } from '../tables';
 import { awaitsDelivery } from '../unsettled';
 import { defineRule, targetAt, type Context } from '../write';
-import { dueOn } from './balances';
+import { readDue } from './balances';
 import { changeOrder, nextIdFor, wrongStatus } from './changeOrder';
 import { refuseFuture } from './collections';
 import { withdrawStop } from './deliveries';
@@ -44,7 +44,7 @@ export const recordSale = defineRule({
   async run(context, { payMethod, handedOver, saw, ifRev: rev }): Promise<Seeing<Order>> {
     const order = await targetAt(context, 'orders', rev);
     if (order.status === 'cancelled') throw wrongStatus(order);
-    const due = await dueOn(context, order);
+    const due = await readDue(context, order);
     const isPaid = order.paid || (due === 0 && order.total > 0);
     if (isPaid && !handedOver) throw brokenRule('already_paid', msg('This order is already paid.'));
     if (handedOver && order.status !== 'open' && order.status !== 'failed') throw wrongStatus(order, 'handedOver');

@@ -1,4 +1,4 @@
-import { showInstant } from '@dairy/domain';
+import { showInstant, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -26,13 +26,13 @@ export function Alerts(): ReactNode {
 
   return (
     <Page
-      title="Alerts"
+      title={t('Alerts')}
       scroll={false}
       above={
         !permitted && (
           <Notice
             icon="bell-off-outline"
-            text="Notifications are off, so alerts show only here."
+            text={t('Notifications are off, so alerts show only here.')}
             action={{ label: 'ShiftSlot on', onPress: turnOn }}
           />
         )
@@ -59,8 +59,8 @@ export function Alerts(): ReactNode {
           <NoneYet
             icon="bell-outline"
             unless={recent.incomplete}
-            title="No alerts"
-            message="One appears here when a product falls to its low-stock threshold."
+            title={t('No alerts')}
+            message={t('One appears here when a product falls to its low-stock threshold.')}
           />
         }
       />

@@ -1,9 +1,10 @@
-import { SHIFT_NAMES, showCount, showDay, showMoney, showPercent, showQuantity } from '@dairy/domain';
+import { debtors, SHIFT_NAMES, showMoney, showPercent, showQuantity, sumOf, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { Button, Column, Figure, Heading, IconButton, Notice, Page, Tiles, Txt } from '@/components';
-import { useDashboardPoll, useDayFigures, useSetupStep } from '@/src/hooks/useDashboard';
+import { useDayFigures, useSetupStep } from '@/src/hooks/useDashboard';
+import { useRows, useUnsettled } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { BackupFailure } from '../more/settings/Backups';
 
@@ -14,11 +15,29 @@ const LOW_STOCK_SHOWN = 10;
 function NextSetupStep(): ReactNode {
   const navigation = useNavigation();
   const step = useSetupStep();
-  if (step === 'loading') return <Notice icon="cloud-download-outline" text="Fetching your records…" />;
+  if (step === 'loading') return <Notice icon="cloud-download-outline" text={t('Fetching your records…')} />;
   if (step === 'supplier')
-    return <Button icon="cow" label="Add your first supplier" onPress={() => navigation.navigate('SupplierForm')} />;
+    return <Button icon="cow" label={t('Add your first supplier')} onPress={() => navigation.navigate('SupplierForm')} />;
   return (
-    step && <Button icon="tag-outline" label="Set a milk rate" onPress={() => navigation.navigate('RateCardForm')} />
+    step && <Button icon="tag-outline" label={t('Set a milk rate')} onPress={() => navigation.navigate('RateCardForm')} />
+  );
+}
+
+function ToDo(): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const stops = useUnsettled('orders').filter(({ date }) => date <= today).length;
+  const owed = sumOf(debtors(useRows('customers')), 'balance');
+  if (!stops && !owed) return null;
+  return (
+    <Column gap={0}>
+      {stops > 0 && (
+        <Figure strong testID="stops-left" label={t('Stops not yet delivered')} value={String(stops)} onPress={() => navigation.navigate('Deliveries')} />
+      )}
+      {owed > 0 && (
+        <Figure strong testID="money-owed" label={t('Owed to you')} value={showMoney(owed)} onPress={() => navigation.navigate('Finance')} />
+      )}
+    </Column>
   );
 }
 
@@ -28,44 +47,44 @@ export function DashboardHome(): ReactNode {
   const today = useToday();
   const { litres, sales, activeItems, utilisation, lowStock, shifts } = useDayFigures(today);
   const overUsed = utilisation !== null && utilisation > ALL_USED;
-  useDashboardPoll();
 
   return (
     <Page
       title={business.name}
-      subtitle={`Today, ${showDay(today)}`}
-      actions={<IconButton icon="bell-outline" label="Alerts" onPress={() => navigation.navigate('Alerts')} />}
+      subtitle={t('Today, {{today, day}}', { today })}
+      actions={<IconButton icon="bell-outline" label={t('Alerts')} onPress={() => navigation.navigate('Alerts')} />}
       onRefresh={syncNow}
-      fab={{ label: 'Add collection', onPress: () => navigation.navigate('EntryForm') }}
+      fab={{ label: t('Add collection'), onPress: () => navigation.navigate('EntryForm') }}
     >
       <BackupFailure />
       <Tiles
         items={[
-          { label: 'Milk collected', value: showQuantity(litres), testID: 'milk-collected' },
-          { label: 'Sales', value: showMoney(sales), testID: 'sales-total' },
-          { label: 'Inventory', value: showCount(activeItems, 'item'), testID: 'active-items' },
+          { label: t('Milk collected'), value: showQuantity(litres), testID: 'milk-collected' },
+          { label: t('Sales'), value: showMoney(sales), testID: 'sales-total' },
+          { label: t('Inventory'), value: t('{{count}} items', { count: activeItems, one: '{{count}} item' }), testID: 'active-items' },
           {
-            label: 'Utilisation',
+            label: t('Utilisation'),
             value: utilisation === null ? '—' : showPercent(utilisation),
-            note: overUsed ? 'More than was collected' : undefined,
+            note: overUsed ? t('More than was collected') : undefined,
             danger: overUsed,
             testID: 'utilisation',
           },
         ]}
       />
       <NextSetupStep />
+      <ToDo />
       <Column gap={0}>
-        <Heading title="By shift" />
+        <Heading title={t('By shift')} />
         {shifts.map((summary) => (
           <Figure
             key={summary.shift}
-            label={`${SHIFT_NAMES[summary.shift]} · ${showCount(summary.entries, 'entry', 'entries')}`}
+            label={`${t(SHIFT_NAMES[summary.shift])} · ${t('{{count}} entries', { count: summary.entries, one: '{{count}} entry' })}`}
             value={showQuantity(summary.litres)}
           />
         ))}
       </Column>
       <Column gap={lowStock.length > 0 ? 0 : undefined}>
-        <Heading title="Low stock" />
+        <Heading title={t('Low stock')} />
         {sortBy(lowStock, 'onHand', 'name')
           .slice(0, LOW_STOCK_SHOWN)
           .map(({ id, name, onHand, lowStockThreshold, unit }) => (
@@ -74,7 +93,7 @@ export function DashboardHome(): ReactNode {
               danger
               testID="low-stock"
               label={name}
-              note={`Low at ${showQuantity(lowStockThreshold, unit)}`}
+              note={t('Low at {{quantity}}', { quantity: showQuantity(lowStockThreshold, unit) })}
               value={showQuantity(onHand, unit)}
               onPress={() => navigation.navigate('ProductDetail', { productId: id })}
             />
@@ -82,13 +101,13 @@ export function DashboardHome(): ReactNode {
         {lowStock.length > LOW_STOCK_SHOWN && (
           <Button
             variant="link"
-            label={`See all ${lowStock.length}`}
+            label={t('See all {{total}}', { total: lowStock.length })}
             onPress={() => navigation.navigate('StockHome', { lowOnly: true })}
           />
         )}
         {lowStock.length === 0 && (
           <Txt size={14} muted>
-            Nothing is running low.
+            {t('Nothing is running low.')}
           </Txt>
         )}
       </Column>

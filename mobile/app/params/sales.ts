@@ -1,4 +1,5 @@
 import type { ApiRow } from '@dairy/domain';
+import type { StopOnRoute } from '@/src/hooks/useMarkStop';
 import type { Fixing, FormTarget } from '@/src/hooks/useWriteForm';
 
 export type SalesParams = {
@@ -9,6 +10,7 @@ export type SalesParams = {
   /** `basis` is the order itself, where it is older than the cache. */
   OrderDetail: { orderId: string; basis?: ApiRow };
   SaleForm: FormTarget;
+  CounterSale: Fixing | undefined;
   StandingOrders: Fixing | undefined;
   StockHome: { lowOnly?: boolean } | undefined;
   ProductDetail: { productId: string };
@@ -19,11 +21,17 @@ export type SalesParams = {
   CustomerForm: (FormTarget & { name?: string }) | undefined;
   Deliveries: undefined;
   MyRoute: undefined;
-  FailedStopForm: FormTarget;
+  FailedStopForm: StopOnRoute;
+  HandedOverForm: StopOnRoute;
+  Dispatches: undefined;
+  DispatchForm: FormTarget | undefined;
   Production: undefined;
   BatchForm: FormTarget | undefined;
   Finance: undefined;
-  Owed: { customerId: string };
+  CustomerAccount: { customerId: string };
+  CustomerStatements: undefined;
+  /** The target is the customer. */
+  PaymentForm: FormTarget;
   IncomeForm: FormTarget | undefined;
   Prices: undefined;
   PriceForm: (Fixing & { productId?: string; from?: string }) | undefined;

@@ -1,100 +1,55 @@
-import { awaitsDelivery, fromApi, isLocked, showDay, showMoney, type Order } from '@dairy/domain';
+import { fromApi, isLocked, mayCancel, paymentSeen, showMoney, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { AssignSheet } from '@/app/more/deliveries/AssignSheet';
-import { StopButtons } from '@/app/more/deliveries/StopButtons';
+import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import {
-  Button,
-  Column,
-  confirm,
-  Contact,
-  Figure,
-  Gone,
-  Heading,
-  IconButton,
-  Inline,
-  Page,
-  toast,
-  Txt,
-} from '@/components';
+import { Button, Column, confirm, Contact, Figure, Gone, IconButton, Inline, Page, toast } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
 import { useLocal, useRow } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
+import { OrderDelivery } from './OrderDelivery';
 import { OrderTags } from './OrderRow';
 
-function Delivery({ order }: { order: Order }): ReactNode {
-  const names = useNames();
-  const stop = useRow('assignments', order.assignmentId);
-  const [assigning, setAssigning] = useState(false);
-  const shown = stop && !stop.withdrawn ? stop : undefined;
-  if (!shown && !awaitsDelivery(order)) return null;
-  return (
-    <>
-      <Heading title="Delivery" />
-      <Inline>
-        <Column grow>
-          <Txt>{shown ? [names.member(shown.memberId), shown.reason].filter(Boolean).join(': ') : 'Not assigned'}</Txt>
-        </Column>
-        {awaitsDelivery(order) && (
-          <Button variant="link" label={shown ? 'Reassign' : 'Assign'} onPress={() => setAssigning(true)} />
-        )}
-      </Inline>
-      {shown?.outcome === 'pending' && <StopButtons quiet stop={shown} order={order} />}
-      {assigning && <AssignSheet orderId={order.id} onClose={() => setAssigning(false)} />}
-    </>
-  );
-}
-
-export function OrderDetail({
-  route: {
-    params: { orderId, basis },
-  },
-}: ScreenProps<'OrderDetail'>): ReactNode {
+export function OrderDetail({ route: { params } }: ScreenProps<'OrderDetail'>): ReactNode {
   const navigation = useNavigation();
   const write = useWrite();
   const names = useNames();
-  const isOlder = useLocal(({ floor }) => String(basis?.date) < floor);
-  const order = useRow('orders', orderId) ?? (basis && isOlder ? fromApi('orders', basis) : undefined);
+  const held = useRow('orders', params.orderId);
+  const isOlder = useLocal(({ floor }) => String(params.basis?.date) < floor);
+  const basis = !held && isOlder ? params.basis : undefined;
+  const order = held ?? (basis && fromApi('orders', basis));
   const customer = useRow('customers', order?.customerId);
-  if (!order) return <Gone title="Order" />;
-  const target = { targetId: orderId };
+  if (!order) return <Gone title={t('Order')} />;
+  const target = { targetId: order.id, basis };
+  const { status, paid, payMethod, received } = order;
 
   const cancel = async (): Promise<void> => {
-    const message = order.paid
-      ? `A refund of ${showMoney(order.total)} will be entered for today.`
-      : 'This cannot be undone.';
     const question = {
-      title: 'Cancel this order?',
-      message,
-      confirmLabel: 'Yes, cancel',
-      cancelLabel: 'Keep it',
+      title: t('Cancel this order?'),
+      message: received
+        ? t('A refund of {{amount}} will be entered for today.', { amount: showMoney(received) })
+        : t('This cannot be undone.'),
+      confirmLabel: t('Yes, cancel'),
+      cancelLabel: t('Keep it'),
       danger: true,
     };
-    if ((await confirm(question)) && (await write('cancelOrder', {}, target))) toast('Order cancelled');
+    if ((await confirm(question)) && (await write('cancelOrder', { saw: paymentSeen(order) }, target))) toast(t('Order cancelled'));
   };
+  const handOver = (): unknown =>
+    write('recordSale', { payMethod: payMethod ?? 'credit', handedOver: true, saw: paymentSeen(order) }, target);
 
   return (
     <Page
       title={names.customer(order.customerId)}
-      subtitle={`Order for ${showDay(order.date)}`}
+      subtitle={t('Order for {{date, day}}', { date: order.date })}
       actions={
-        !isLocked(order) && (
-          <IconButton
-            icon="pencil-outline"
-            label="Edit order"
-            onPress={() => navigation.navigate('OrderForm', target)}
-          />
-        )
+        !isLocked(order) && <IconButton icon="pencil-outline" label={t('Edit order')} onPress={() => navigation.navigate('OrderForm', target)} />
       }
       footer={
-        !order.paid &&
-        order.status !== 'cancelled' && (
-          <Button
-            label={order.payMethod ? 'Record payment' : 'Record sale'}
-            onPress={() => navigation.navigate('SaleForm', target)}
-          />
-        )
+        paid
+          ? (status === 'open' || status === 'failed') && <Button label={t('Handed over now')} onPress={handOver} />
+          : status !== 'cancelled' && (
+              <Button label={payMethod ? t('Record payment') : t('Record sale')} onPress={() => navigation.navigate('SaleForm', target)} />
+            )
       }
     >
       <Inline wrap>
@@ -110,10 +65,11 @@ export function OrderDetail({
             value={showMoney(line.amount)}
           />
         ))}
-        <Figure strong testID="total" label="Total" value={showMoney(order.total)} />
+        <Figure strong testID="total" label={t('Total')} value={showMoney(order.total)} />
+        {received > 0 && received !== order.total && <Figure label={t('Paid on this order')} value={showMoney(received)} />}
       </Column>
-      <Delivery order={order} />
-      {awaitsDelivery(order) && <Button variant="link" label="Cancel order" onPress={cancel} />}
+      <OrderDelivery order={order} names={names} />
+      {mayCancel(order) && <Button variant="link" label={t('Cancel order')} onPress={cancel} />}
     </Page>
   );
 }

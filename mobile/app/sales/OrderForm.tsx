@@ -1,17 +1,16 @@
-import { linesToType, quoteLines, readTypedLines, showMoney, sumOf, type TypedLine } from '@dairy/domain';
+import { linesToType, quoteLines, readTypedLines, showMoney, showPrice, sumOf, t, type TypedLine } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import omitBy from 'lodash/omitBy';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
+import { CustomerField } from '@/app/more/customers/CustomerField';
 import type { ScreenProps } from '@/app/params';
 import {
   BLANK_LINE,
   DateField,
   FormPage,
   Heading,
-  inNameOrder,
   LinesField,
   Notice,
-  PickerField,
   Txt,
   Working,
 } from '@/components';
@@ -34,20 +33,12 @@ export function OrderForm({ route: { params = {} } }: ScreenProps<'OrderForm'>):
   const unpriced = lines.flatMap(({ productId }, index) =>
     productId && !quotes[index]!.unitPrice ? `lines.${index}.productId` : [],
   );
-  const customers = useRows('customers');
-  const customerOptions = useMemo(
-    () =>
-      inNameOrder(customers)
-        .filter(({ id, archived }) => !archived || id === customerId)
-        .map(({ id, name, address }) => ({ value: id, title: name, detail: address })),
-    [customers, customerId],
-  );
 
   function save(): Promise<boolean> {
     const details = { customerId, date, lines: readTypedLines(lines) };
     return form.targetId
-      ? form.finish('editOrder', { ...details, ifRev: form.target?.rev }, 'Order saved')
-      : form.finish('addOrder', { ...details, id: form.newId }, 'Order added');
+      ? form.finish('editOrder', { ...details, ifRev: form.target?.rev }, t('Order saved'))
+      : form.finish('addOrder', { ...details, id: form.newId }, t('Order added'));
   }
 
   function priceOf({ productId }: TypedLine, index: number): ReactNode {
@@ -57,38 +48,33 @@ export function OrderForm({ route: { params = {} } }: ScreenProps<'OrderForm'>):
         form.setErrors({});
         navigation.navigate('PriceForm', { productId, from: date < today ? date : today });
       };
-      return <Notice danger text="Set a price first" action={{ label: 'Set price', onPress: setPrice }} />;
+      return <Notice danger text={t('Set a price first')} action={{ label: t('Set price'), onPress: setPrice }} />;
     }
     return (
       <Txt size={14} muted>
-        {showMoney(unitPrice)} per {products.get(productId)?.unit} · {showMoney(amount)}
+        {showPrice(unitPrice, products.get(productId)?.unit)} · {showMoney(amount)}
       </Txt>
     );
   }
 
   return (
     <FormPage
-      title={form.targetId ? 'Edit order' : 'New order'}
+      title={form.targetId ? t('Edit order') : t('New order')}
       form={form}
-      save={{ label: 'Save', onPress: save }}
+      save={{ label: t('Save'), onPress: save }}
       working={
         <Working
           testID="order-total"
-          label="Total"
+          label={t('Total')}
           value={showMoney(sumOf(quotes, 'amount'))}
           danger={unpriced.length > 0}
-          detail={unpriced.length > 0 ? 'A product has no price.' : undefined}
+          detail={unpriced.length > 0 ? t('A product has no price.') : undefined}
         />
       }
     >
-      <PickerField
-        label="Customer"
-        options={customerOptions}
-        onAdd={(name) => navigation.navigate('CustomerForm', { name })}
-        {...form.field('customerId')}
-      />
-      <DateField label="Date" {...form.field('date')} />
-      <Heading title="Products" />
+      <CustomerField {...form.field('customerId')} />
+      <DateField label={t('Date')} {...form.field('date')} />
+      <Heading title={t('Products')} />
       <LinesField
         name="lines"
         value={lines}

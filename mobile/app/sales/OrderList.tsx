@@ -1,36 +1,34 @@
-import { ORDER_STATUSES } from '@dairy/domain';
+import { msg, search, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
-import upperFirst from 'lodash/upperFirst';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Button, Choice, NoneYet, RowList, ShowEarlier } from '@/components';
+import { Button, Choice, NoneYet, optionsOf, RowList, SearchField, ShowEarlier, Split } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
 import { useRecent } from '@/src/hooks/useRecent';
 import { useRows, useUnsettled } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
-import { OrderRow } from './OrderRow';
+import { customerTexts } from '../more/customers/CustomerField';
+import { OrderRow, STATUS_NAMES } from './OrderRow';
 
-const STATUS_OPTIONS = ['all', ...ORDER_STATUSES].map((value) => ({ value, label: upperFirst(value) }));
+const FILTERS = { all: msg('All'), ...STATUS_NAMES };
 
-/** Recent orders, and unsettled ones of any age. */
+/** Recent orders, and those of any age that are still to deliver. */
 export function OrderList(): ReactNode {
   const navigation = useNavigation();
   const { syncNow } = useWork();
   const names = useNames();
   const [status, setStatus] = useState('all');
-  const recent = useRecent('orders');
-  const unsettled = useUnsettled('orders');
-  const hasStanding = useRows('customers').some(({ archived, standingOrder }) => !archived && standingOrder.length > 0);
-  const orders = useMemo(
-    () =>
-      orderBy(
-        unionBy(unsettled, recent.rows, 'id').filter((order) => status === 'all' || order.status === status),
-        ['date', 'createdAt', 'id'],
-        ['desc', 'desc'],
-      ),
-    [recent.rows, unsettled, status],
+  const [typed, setTyped] = useState('');
+  const [recent, unsettled, customers] = [useRecent('orders'), useUnsettled('orders'), useRows('customers')];
+  const hasStanding = customers.some(({ archived, standingOrder }) => !archived && standingOrder.length > 0);
+  const all = useMemo(
+    () => orderBy(unionBy(unsettled, recent.rows, 'id'), ['date', 'createdAt', 'id'], ['desc', 'desc']),
+    [recent.rows, unsettled],
   );
+  const isSearching = typed.trim() !== '';
+  const found = new Set<string | null>(isSearching ? search(customers, typed, customerTexts).map(({ id }) => id) : []);
+  const orders = all.filter((order) => (status === 'all' || order.status === status) && (!isSearching || found.has(order.customerId)));
   return (
     <RowList
       data={orders}
@@ -39,15 +37,11 @@ export function OrderList(): ReactNode {
       renderRow={(order) => <OrderRow order={order} names={names} />}
       header={
         <>
-          <Choice variant="chips" label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-          {hasStanding && (
-            <Button
-              variant="outline"
-              icon="repeat"
-              label="Create this day's orders"
-              onPress={() => navigation.navigate('StandingOrders')}
-            />
-          )}
+          {hasStanding && <Button variant="outline" icon="repeat" label={t("Create this day's orders")} onPress={() => navigation.navigate('StandingOrders')} />}
+          <Split minWidth={140}>
+          <SearchField value={typed} onChange={setTyped} />
+<Button variant="outline" label={t('Counter sale')} onPress={() => navigation.navigate('CounterSale')} /></Split>
+          <Choice variant="chips" label={t('Status')} options={optionsOf(FILTERS)} value={status} onChange={setStatus} />
         </>
       }
       footer={<ShowEarlier of={recent} />}
@@ -55,8 +49,8 @@ export function OrderList(): ReactNode {
         <NoneYet
           icon="cart-outline"
           unless={recent.incomplete}
-          title={status === 'all' ? 'No orders' : `No ${status} orders`}
-          message="Tap + to take an order."
+          title={all.length > 0 ? t('Nothing matches') : t('No orders')}
+          message={t('Tap + to take an order.')}
         />
       }
     />

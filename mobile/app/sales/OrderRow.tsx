@@ -1,25 +1,41 @@
-import { showDay, showMoney, toApi, type Order } from '@dairy/domain';
+import { isPaidDirectly, isSold, msg, showDay, showMoney, t, toApi, type Order } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { ListRow, SyncBadge, Tag, type ListRowProps } from '@/components';
 import type { Names } from '@/src/hooks/useNames';
 
-export const PAY_METHOD_NAMES = { cash: 'Cash', upi: 'UPI', credit: 'Credit' };
+export const PAID_BY_NAMES = { cash: msg('Cash'), upi: msg('UPI') };
+export const PAY_METHOD_NAMES = { ...PAID_BY_NAMES, credit: msg('Credit') };
+export const STATUS_NAMES = {
+  open: msg('Open'),
+  assigned: msg('Assigned'),
+  delivered: msg('Delivered'),
+  failed: msg('Failed'),
+  cancelled: msg('Cancelled'),
+};
 
-function paymentWords({ status, paid, payMethod }: Order): string | null {
-  if (status === 'cancelled') return paid ? 'Refunded' : null;
-  if (payMethod) return paid ? `Paid · ${PAY_METHOD_NAMES[payMethod]}` : 'On credit';
-  return status === 'delivered' ? 'Unpaid' : null;
+export const countOrders = (count: number): string => t('{{count}} orders', { count, one: '{{count}} order' });
+
+function PaymentTag({ order }: { order: Order }): ReactNode {
+  const { status, paid, payMethod } = order;
+  if (!paid) return isSold(order) && <Tag filled label={payMethod ? t('On credit') : t('Unpaid')} />;
+  if (status === 'cancelled') return <Tag label={t('Refunded')} />;
+  return <Tag label={isPaidDirectly(order) ? `${t('Paid')} · ${t(PAY_METHOD_NAMES[payMethod!])}` : t('Paid')} />;
 }
 
+/** What waits for the owner is filled, and what is done is grey. */
 export function OrderTags({ order }: { order: Order }): ReactNode {
-  const payment = paymentWords(order);
+  const { id, status } = order;
   return (
     <>
-      <Tag label={upperFirst(order.status)} danger={order.status === 'failed'} filled={order.status === 'open'} />
-      {payment && <Tag label={payment} />}
-      <SyncBadge id={order.id} />
+      <Tag
+        label={t(STATUS_NAMES[status])}
+        icon={status === 'delivered' ? 'check' : undefined}
+        danger={status === 'failed'}
+        filled={status === 'open'}
+      />
+      <PaymentTag order={order} />
+      <SyncBadge id={id} />
     </>
   );
 }

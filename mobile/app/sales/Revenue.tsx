@@ -1,53 +1,53 @@
 import {
   monthOf,
+  msg,
   revenueBreakdown,
-  showCount,
   showDay,
   showMoney,
+  showQuantity,
+  t,
   type Paise,
   type RevenueBreakdown,
 } from '@dairy/domain';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Choice, Figure, Incomplete, NoneYet, RangeField, RowList, Tiles } from '@/components';
+import { Choice, Figure, Incomplete, NoneYet, optionsOf, RangeField, RowList, Tiles } from '@/components';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRange } from '@/src/hooks/useRange';
 import { useToday, useWork } from '@/src/hooks/useSession';
+import { countOrders } from './OrderRow';
 
 type Share = { key: string; label: string; note: string; amount: Paise };
 
-const breakdowns = {
-  Day: ({ byDay }) =>
-    byDay.map(({ date, orders, amount }) => ({
-      key: date,
-      label: showDay(date),
-      note: showCount(orders, 'order'),
-      amount,
-    })),
-  Product: ({ byProduct }, names) =>
-    byProduct.map((line) => ({
+const BREAKDOWNS = { day: msg('Day'), product: msg('Product'), customer: msg('Customer') };
+type Breakdown = keyof typeof BREAKDOWNS;
+
+const breakdowns: Record<Breakdown, (revenue: RevenueBreakdown, names: Names) => Share[]> = {
+  day: ({ byDay }) =>
+    byDay.map(({ date, orders, amount }) => ({ key: date, label: showDay(date), note: countOrders(orders), amount })),
+  product: ({ byProduct, dispatched: { litres, amount } }, names) => [
+    ...(amount ? [{ key: 'bulk', label: t('Milk dispatched'), note: showQuantity(litres), amount }] : []),
+    ...byProduct.map((line) => ({
       key: line.productId,
       label: names.product(line.productId),
       note: names.quantity(line),
       amount: line.amount,
     })),
-  Customer: ({ byCustomer }, names) =>
+  ],
+  customer: ({ byCustomer }, names) =>
     byCustomer.map(({ customerId, orders, amount }) => ({
-      key: customerId,
-      label: names.customer(customerId),
-      note: showCount(orders, 'order'),
+      key: customerId || 'counter',
+      label: names.customer(customerId || null),
+      note: countOrders(orders),
       amount,
     })),
-} satisfies Record<string, (revenue: RevenueBreakdown, names: Names) => Share[]>;
-
-type Breakdown = keyof typeof breakdowns;
-const BREAKDOWN_OPTIONS = (Object.keys(breakdowns) as Breakdown[]).map((value) => ({ value, label: value }));
+};
 
 export function Revenue(): ReactNode {
   const { syncNow } = useWork();
   const names = useNames();
   const today = useToday();
   const [range, setRange] = useState(() => monthOf(today));
-  const [by, setBy] = useState<Breakdown>('Day');
+  const [by, setBy] = useState<Breakdown>('day');
   const orders = useRange('orders', range);
   const dispatches = useRange('dispatches', range);
   const revenue = useMemo(() => revenueBreakdown(orders.rows, dispatches.rows), [orders.rows, dispatches.rows]);
@@ -62,22 +62,22 @@ export function Revenue(): ReactNode {
       header={
         <>
           <RangeField value={range} onChange={setRange} today={today} />
-          <Incomplete of={orders} />
+          <Incomplete of={orders.incomplete ? orders : dispatches} />
           <Tiles
             items={[
-              { label: 'Revenue', value: showMoney(revenue.total), testID: 'revenue' },
-              { label: 'Orders sold', value: String(revenue.orders) },
+              { label: t('Revenue'), value: showMoney(revenue.total), testID: 'revenue' },
+              { label: t('Orders sold'), value: String(revenue.orders) },
             ]}
           />
-          <Choice hideLabel label="Break down by" options={BREAKDOWN_OPTIONS} value={by} onChange={setBy} />
+          <Choice hideLabel label={t('Break down by')} options={optionsOf(BREAKDOWNS)} value={by} onChange={setBy} />
         </>
       }
       empty={
         <NoneYet
           icon="cash"
           unless={orders.incomplete}
-          title="No sales in these days"
-          message="An order counts once it is delivered or its sale is recorded."
+          title={t('No sales in these days')}
+          message={t('An order counts once it is delivered or its sale is recorded.')}
         />
       }
     />

@@ -1,10 +1,11 @@
-import { showMoney, type BodyOf } from '@dairy/domain';
-import type { ReactNode } from 'react';
+import { dueOn, paymentSeen, showMoney, t, type BodyOf } from '@dairy/domain';
+import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Choice, FormPage, Gone, Notice, optionsOf, Toggle, Txt, Working } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
+import { useRow, useRows } from '@/src/hooks/useRecords';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
-import { PAY_METHOD_NAMES } from './OrderRow';
+import { PAID_BY_NAMES, PAY_METHOD_NAMES } from './OrderRow';
 
 export function SaleForm({ route: { params } }: ScreenProps<'SaleForm'>): ReactNode {
   const names = useNames();
@@ -13,38 +14,41 @@ export function SaleForm({ route: { params } }: ScreenProps<'SaleForm'>): ReactN
     handedOver: false,
   }));
   const { target: order, values } = form;
-  if (!order) return <Gone title="Record sale" />;
-  const isOpenOrder = order.status === 'open';
+  const [customer, orders, dispatches] = [useRow('customers', order?.customerId), useRows('orders'), useRows('dispatches')];
+  // As it was when the form opened, like the order itself.
+  const [due] = useState(() => (order ? dueOn(order, customer?.balance ?? 0, orders, dispatches) : 0));
+  if (!order) return <Gone title={t('Record sale')} />;
+  const canHandOver = order.status === 'open' || order.status === 'failed';
   const onCredit = order.payMethod === 'credit';
-  const methods = optionsOf(PAY_METHOD_NAMES).filter(
-    // An open credit order can still be handed over on credit.
-    ({ value }) => value !== 'credit' || !onCredit || isOpenOrder,
-  );
+  const sale = { payMethod: values.payMethod, handedOver: canHandOver && values.handedOver };
   const save = (): Promise<boolean> =>
-    form.finish(
-      'recordSale',
-      { payMethod: values.payMethod, handedOver: isOpenOrder && values.handedOver, ifRev: order.rev },
-      'Sale recorded',
-    );
+    form.finish('recordSale', { saw: paymentSeen(order, due), ifRev: undefined, ...sale }, t('Sale recorded'));
+  const covered = showMoney(order.total - due);
   return (
     <FormPage
-      title={onCredit ? 'Record payment' : 'Record sale'}
+      title={onCredit ? t('Record payment') : t('Record sale')}
       subtitle={names.customer(order.customerId)}
       form={form}
-      save={{ label: 'Save', onPress: save }}
+      save={{ label: t('Save'), onPress: save }}
       working={
         <Working
-          label={values.payMethod === 'credit' ? 'To be paid later' : 'Received today'}
-          value={showMoney(order.total)}
+          label={values.payMethod === 'credit' ? t('To be paid later') : t('Received today')}
+          value={showMoney(due)}
+          detail={due < order.total ? t('{{amount}} of it is already paid.', { amount: covered }) : undefined}
         />
       }
     >
       <Txt>{names.lines(order.lines)}</Txt>
-      <Choice label="Payment" options={methods} {...form.field('payMethod')} />
-      {isOpenOrder && (
+      <Choice
+        label={t('Payment')}
+        // A credit order can still be handed over on credit.
+        options={optionsOf(onCredit && !canHandOver ? PAID_BY_NAMES : PAY_METHOD_NAMES)}
+        {...form.field('payMethod')}
+      />
+      {canHandOver && (
         <Toggle
-          label="Handed over now"
-          help="Marks it delivered and takes it from stock."
+          label={t('Handed over now')}
+          help={t('Marks it delivered and takes it from stock.')}
           value={values.handedOver}
           onChange={(handedOver) => form.set({ handedOver })}
         />

@@ -1,73 +1,126 @@
-import { reasonOf, showCount, type StandingOrdersMade } from '@dairy/domain';
+import {
+  ALREADY_ORDERED, firstProblem, milkFor, msg, quantityField, readTyped, reasonOf, shortages, showQuantity, showTyped, t, toFixed, totalGoods, type Round,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import { useState, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
 import type { ScreenProps } from '@/app/params';
-import { Button, DateField, Heading, inNameOrder, ListRow, Notice, Page, RowList } from '@/components';
+import { Button, Column, DateField, Heading, ListRow, Notice, Page, RowList, TextField } from '@/components';
 import { useForm } from '@/src/hooks/useForm';
 import { useNames } from '@/src/hooks/useNames';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
+import { useRound } from '@/src/hooks/useRound';
 import { useToday } from '@/src/hooks/useSession';
+import { countOrders } from './OrderRow';
+
+/** This many orders of a few lines each stay well within what one queued write may hold. */
+const ORDERS_A_WRITE = 400;
+const milkUsed = quantityField(msg('Milk used'));
 
 export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProps<'StandingOrders'>): ReactNode {
   const navigation = useNavigation();
   const names = useNames();
   const today = useToday();
   const fix = useWriteToFix(fixId);
-  const form = useForm({ date: String(fix?.payload.date ?? today) });
-  const [made, setMade] = useState<StandingOrdersMade>();
-  const customers = useRows('customers');
-  const rows = useMemo(() => {
-    const reasons = new Map(made?.skipped.map(({ customerId, reason }) => [customerId, reason]));
-    return inNameOrder(customers)
-      .filter(({ id, archived, standingOrder }) => (made ? reasons.has(id) : !archived && standingOrder.length > 0))
-      .map(({ id, name, standingOrder }) => ({ id, name, detail: reasons.get(id) ?? names.lines(standingOrder) }));
-  }, [customers, made, names]);
+  const form = useForm({ date: String(fix?.payload.date ?? today), milk: {} as Record<string, string> });
+  const { date, milk } = form.values;
+  const { plan, waiting } = useRound(date);
+  const [made, setMade] = useState<Round>();
+  const { skipped, leftOut } = made ?? plan;
+  const toMake = made ? [] : plan.orders;
+  const going = [...waiting, ...toMake];
+  const loads = Object.entries(groupBy(going, ({ driverId }) => driverId ?? '')).map(([driverId, stops]) => ({
+    name: driverId ? names.member(driverId) : t('Not assigned'),
+    stops,
+  }));
+  const earlier = useRows('batches');
+  const short = shortages(going.flatMap(({ lines }) => lines), useRows('products')).map((batch) => {
+    const usual = milkFor(batch.product, batch.qty, earlier);
+    return { ...batch, litres: milk[batch.product.id] ?? (usual ? showTyped(usual, 2) : '') };
+  });
+  const batches = short.filter(({ litres }) => litres.trim());
 
-  const create = async (): Promise<void> =>
-    setMade(await form.save('addStandingOrders', form.values, { replaces: fixId }));
+  async function createOrders(): Promise<void> {
+    for (const [index, part] of chunk(toMake, ORDERS_A_WRITE).entries()) {
+      const orders = part.map(({ lines, ...order }) => ({ lines: lines.map((line) => ({ ...line, qty: toFixed(line.qty, 2) })), ...order }));
+      if (!(await form.save('addStandingOrders', { date, orders, planned: true }, { replaces: index ? undefined : fixId }))) return;
+    }
+    if (!made) setMade(plan);
+  }
 
+  async function createWithBatches(): Promise<void> {
+    for (const { product, litres } of batches) {
+      const { error } = milkUsed.safeParse(readTyped(litres));
+      if (error) return form.setErrors({ [`milk.${product.id}`]: firstProblem(error) });
+    }
+    for (const { product: { id: productId, unit }, qty, litres } of batches) {
+      const amounts = { milkLitresUsed: readTyped(litres), qtyProduced: toFixed(qty, 2) };
+      if (!(await form.save('addBatch', { id: uuid(), date: date < today ? date : today, productId, unit, ...amounts }))) return;
+    }
+    await createOrders();
+  }
+
+  const main = toMake.length > 0 ? { label: t('Create orders'), onPress: createOrders } : { label: t('Done'), onPress: navigation.goBack };
+  const counts = { orders: countOrders((made ?? plan).orders.length), skipped: skipped.length };
   return (
     <Page
-      title="Standing orders"
+      title={t('Standing orders')}
+      subtitle={made ? t('{{orders}} created, {{skipped}} skipped.', counts) : t('{{orders}} to create', counts)}
       scroll={false}
       footer={
         <>
           <Notice danger text={form.error} />
-          {made ? (
-            <Button label="Done" onPress={() => navigation.goBack()} />
-          ) : (
-            <Button label="Create orders" onPress={create} />
-          )}
+          {batches.length > 0 && <Button label={toMake.length > 0 ? t('Create orders and batches') : t('Add these batches')} onPress={createWithBatches} />}
+          <Button variant={batches.length > 0 ? 'outline' : 'filled'} {...main} />
         </>
       }
     >
       <RowList
-        data={rows}
-        keyOf={({ id }) => id}
-        renderRow={({ id, name, detail }) => (
-          <ListRow
-            testID={made && 'skipped'}
-            title={name}
-            detail={detail}
-            onPress={() => navigation.navigate('CustomerDetail', { customerId: id })}
-          />
+        data={sortBy([...skipped, ...leftOut], [({ why }) => why.text === ALREADY_ORDERED, ({ customerId }) => names.customer(customerId)])}
+        keyOf={({ customerId, why }) => customerId + t(why)}
+        renderRow={({ customerId, why }) => (
+          <ListRow testID="skipped" title={names.customer(customerId)} detail={t(why)} onPress={() => navigation.navigate('CustomerDetail', { customerId })} />
         )}
         header={
           <>
             <Notice danger text={reasonOf(fix?.refusal?.error)} />
             <DateField
-              label="Date"
+              hideLabel
+              label={t('Date')}
               {...form.field('date')}
-              onChange={(date) => {
-                form.set({ date });
+              onChange={(day) => {
+                form.reset({ date: day, milk: {} });
                 setMade(undefined);
               }}
             />
-            <Notice
-              icon="check"
-              text={made && `${showCount(made.orders.length, 'order')} created, ${made.skipped.length} skipped.`}
-            />
-            {(!made || rows.length > 0) && <Heading title={made ? 'Skipped' : showCount(rows.length, 'customer')} />}
+            {short.length > 0 && <Heading title={t('Short of stock')} />}
+            {short.map(({ product: { id, name, unit }, qty, litres }) => (
+              <TextField
+                key={id}
+                kind="decimal"
+                label={t('Litres of milk for {{quantity}} more {{name}}', { quantity: showQuantity(qty, unit), name })}
+                placeholder={t('No batch')}
+                value={litres}
+                onChange={(typed) => form.set({ milk: { ...milk, [id]: typed } })}
+                error={form.errors[`milk.${id}`]}
+              />
+            ))}
+            <Column gap={0}>
+              {loads.length > 0 && <Heading title={t('To load')} />}
+              {sortBy(loads, 'name').map(({ name, stops }, index) => (
+                <ListRow
+                  key={index}
+                  testID="load"
+                  title={name}
+                  detail={names.lines(totalGoods(stops.flatMap(({ lines }) => lines)))}
+                  value={t('{{count}} stops', { count: stops.length, one: '{{count}} stop' })}
+                />
+              ))}
+            </Column>
+            {skipped.length + leftOut.length > 0 && <Heading title={t('Left out')} />}
           </>
         }
       />

@@ -1,4 +1,4 @@
-import { inEffect, isLowOnStock, showMoney, showQuantity } from '@dairy/domain';
+import { inEffect, isLowOnStock, showPrice, showQuantity, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
@@ -6,6 +6,7 @@ import { ArchiveButton, Button, Figure, Gone, IconButton, Inline, Page, Tiles, T
 import { useRow, useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWrite } from '@/src/hooks/useWrite';
+import { Movements } from './Movements';
 import { ProductTags } from './StockHome';
 
 export function ProductDetail({
@@ -20,7 +21,7 @@ export function ProductDetail({
     useRows('prices').filter((each) => each.productId === productId),
     useToday(),
   );
-  if (!product) return <Gone title="Product" />;
+  if (!product) return <Gone title={t('Product')} />;
   const { unit } = product;
   return (
     <Page
@@ -28,37 +29,38 @@ export function ProductDetail({
       actions={
         <IconButton
           icon="pencil-outline"
-          label="Edit product"
+          label={t('Edit product')}
           onPress={() => navigation.navigate('ProductForm', { targetId: productId })}
         />
       }
-      footer={<Button label="Adjust stock" onPress={() => navigation.navigate('StockForm', { productId })} />}
+      footer={<Button label={t('Adjust stock')} onPress={() => navigation.navigate('StockForm', { productId })} />}
     >
       <Tiles
         items={[
           {
-            label: 'In stock',
+            label: t('In stock'),
             value: showQuantity(product.onHand, unit),
             danger: isLowOnStock(product),
             testID: 'on-hand',
           },
-          { label: 'Low at', value: showQuantity(product.lowStockThreshold, unit) },
+          { label: t('Low at'), value: showQuantity(product.lowStockThreshold, unit) },
         ]}
       />
       <Inline wrap>
         <ProductTags product={product} />
       </Inline>
       <Figure
-        label={`Price per ${unit}`}
-        value={price ? showMoney(price.price) : 'Set a price'}
+        label={t('Price')}
+        value={price ? showPrice(price.price, unit) : t('Set a price')}
         onPress={() => navigation.navigate('PriceForm', { productId })}
       />
       <Toggle
-        label="Active"
-        help="Inactive products are hidden from new orders."
+        label={t('Active')}
+        help={t('Inactive products are hidden from new orders.')}
         value={product.active}
         onChange={(active) => void write('editProduct', { active, ifRev: product.rev }, { targetId: productId })}
       />
+      <Movements product={product} />
       <ArchiveButton kind="Product" record={product} />
     </Page>
   );

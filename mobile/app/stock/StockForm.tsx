@@ -1,16 +1,11 @@
-import { firstProblem, quantityField, readTyped, showQuantity, toFixed } from '@dairy/domain';
+import { firstProblem, msg, quantityField, readTyped, showQuantity, toFixed, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Choice, FormPage, ProductField, TextField, Working } from '@/components';
 import { useRow } from '@/src/hooks/useRecords';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 
-// A phone's number pad has no minus key, so the sign is a choice.
-const SIGNS = [
-  { value: 1, label: 'Add' },
-  { value: -1, label: 'Remove' },
-];
-const size = quantityField('Quantity');
+const size = quantityField(msg('Quantity'));
 
 export function StockForm({ route: { params = {} } }: ScreenProps<'StockForm'>): ReactNode {
   const form = useWriteForm(
@@ -24,24 +19,27 @@ export function StockForm({ route: { params = {} } }: ScreenProps<'StockForm'>):
   const typed = size.safeParse(readTyped(form.values.change));
   const change = sign * (typed.data ?? 0);
 
+  // A phone's number pad has no minus key, so the sign is a choice.
+  const signs = [{ value: 1, label: t('Add') }, { value: -1, label: t('Remove') }];
+
   async function save(): Promise<void> {
     if (!typed.success) return form.setErrors({ change: firstProblem(typed.error) });
     await form.finish(
       'adjustStock',
-      { id: form.newId, productId, change: toFixed(change, 2), reason },
-      'Stock adjusted',
+      { id: form.newId, productId, change: toFixed(change, 2), reason, unit: product?.unit },
+      t('Stock adjusted'),
     );
   }
 
   return (
     <FormPage
-      title="Adjust stock"
+      title={t('Adjust stock')}
       form={form}
-      save={{ label: 'Save', onPress: save }}
+      save={{ label: t('Save'), onPress: save }}
       working={
         product && (
           <Working
-            label="Stock after this"
+            label={t('Stock after this')}
             value={showQuantity(product.onHand + change, product.unit)}
             danger={product.onHand + change < 0}
           />
@@ -49,11 +47,11 @@ export function StockForm({ route: { params = {} } }: ScreenProps<'StockForm'>):
       }
     >
       <ProductField {...form.field('productId')} />
-      <Choice hideLabel label="Add or remove" options={SIGNS} {...form.field('sign')} />
-      <TextField kind="decimal" label="Quantity" {...form.field('change')} />
+      <Choice hideLabel label={t('Add or remove')} options={signs} {...form.field('sign')} />
+      <TextField kind="decimal" label={t('Quantity')} {...form.field('change')} />
       <TextField
-        label="Reason"
-        placeholder={sign > 0 ? 'Opening stock, bought in…' : 'Spoiled, spilled…'}
+        label={t('Reason')}
+        placeholder={sign > 0 ? t('Opening stock, bought in…') : t('Spoiled, spilled…')}
         {...form.field('reason')}
       />
     </FormPage>

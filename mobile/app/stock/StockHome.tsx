@@ -1,4 +1,4 @@
-import { isLowOnStock, showQuantity, type Product } from '@dairy/domain';
+import { isLowOnStock, showQuantity, t, type Product } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
@@ -8,8 +8,8 @@ import { useRows } from '@/src/hooks/useRecords';
 export function ProductTags({ product }: { product: Product }): ReactNode {
   return (
     <>
-      {isLowOnStock(product) && <Tag danger label="Low stock" />}
-      {product.archived ? <Tag label="Archived" /> : !product.active && <Tag label="Inactive" />}
+      {isLowOnStock(product) && <Tag danger label={t('Low stock')} />}
+      {product.archived ? <Tag label={t('Archived')} /> : !product.active && <Tag label={t('Inactive')} />}
       <SyncBadge id={product.id} />
     </>
   );
@@ -21,15 +21,15 @@ export function StockHome({ route: { params: { lowOnly } = {} } }: ScreenProps<'
   const items = useMemo(() => (lowOnly ? products.filter(isLowOnStock) : products), [products, lowOnly]);
   return (
     <NamedList
-      title={lowOnly ? 'Low stock' : 'Stock'}
+      title={lowOnly ? t('Low stock') : t('Stock')}
       items={items}
-      fab={{ label: 'Add a product', onPress: () => navigation.navigate('ProductForm') }}
+      fab={{ label: t('Add a product'), onPress: () => navigation.navigate('ProductForm') }}
       renderRow={(product) => (
         <ListRow
           testID="product"
           avatar={{ name: product.name }}
           title={product.name}
-          detail={`Low at ${showQuantity(product.lowStockThreshold, product.unit)}`}
+          detail={t('Low at {{quantity}}', { quantity: showQuantity(product.lowStockThreshold, product.unit) })}
           value={showQuantity(product.onHand, product.unit)}
           danger={isLowOnStock(product)}
           tags={<ProductTags product={product} />}
@@ -38,12 +38,12 @@ export function StockHome({ route: { params: { lowOnly } = {} } }: ScreenProps<'
       )}
       empty={
         lowOnly ? (
-          <Blank icon="check" title="Nothing is running low" />
+          <Blank icon="check" title={t('Nothing is running low')} />
         ) : (
           <NoneYet
             icon="package-variant"
-            title="No products yet"
-            message="Tap + to add what you sell, such as milk, curd or ghee."
+            title={t('No products yet')}
+            message={t('Tap + to add what you sell, such as milk, curd or ghee.')}
           />
         )
       }

@@ -7,15 +7,10 @@ import {
   type Shift,
   type ShiftSummary,
 } from '@dairy/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { liveRows } from '@/src/offline/store/recordSet';
-import { isForeground } from '@/src/platform/wake';
 import { useLocal } from './useRecords';
-import { useSessionState, useWork } from './useSession';
 
 export type SetupStep = 'loading' | 'supplier' | 'rate' | null;
 
@@ -27,7 +22,7 @@ export function useSetupStep(): SetupStep {
   });
 }
 
-/** From the phone's own view, so a figure moves with a local write and holds still while that syncs. */
+/** From the phone's own view: a figure moves with a local write at once, and with other phones' at the next pull. */
 export function useDayFigures(day: Day): DayFigures & { shifts: (ShiftSummary & { shift: Shift })[] } {
   const range = { from: day, to: day };
   const entries = useLocal(useShallow(({ records }) => records.partsBetween('collections', range)));
@@ -48,26 +43,4 @@ export function useDayFigures(day: Day): DayFigures & { shifts: (ShiftSummary & 
       shifts: SHIFTS.map((shift) => ({ shift, ...shiftSummary(collections.filter((entry) => entry.shift === shift)) })),
     };
   }, [entries, orders, dispatches, batches, products]);
-}
-
-const POLL_MS = 15_000;
-
-/** Asks whether other phones have written, and syncs if so. With nothing new the reply is empty and nothing renders. */
-export function useDashboardPoll(): void {
-  const { local, syncNow } = useWork();
-  const client = useSessionState((state) => state.client);
-  useQuery({
-    queryKey: ['dashboard'],
-    async queryFn(): Promise<null> {
-      const since = local.state.getState().cursor;
-      if (since && isForeground() && (await client.call('GET', '/dashboard', z.unknown(), { query: { since } })))
-        await syncNow();
-      return null;
-    },
-    enabled: useIsFocused(),
-    initialData: null,
-    staleTime: POLL_MS,
-    refetchInterval: POLL_MS,
-    notifyOnChangeProps: [],
-  });
 }

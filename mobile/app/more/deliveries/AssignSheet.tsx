@@ -1,23 +1,30 @@
-import { mayDeliver } from '@dairy/domain';
+import { mayDeliver, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { inNameOrder, PickerSheet } from '@/components';
+import { v4 as uuid } from 'uuid';
+import { inNameOrder, PickerSheet, type PickerOption } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
-import { nextId } from '@/src/services/ids';
 
-export function AssignSheet({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
+export function useDriverOptions(): PickerOption<string>[] {
+  return inNameOrder(useRows('members').filter(mayDeliver)).map(({ id, name, role }) => ({
+    value: id,
+    title: name,
+    detail: role === 'owner' ? t('Owner') : t('Delivery staff'),
+  }));
+}
+
+interface AssignSheetProps {
+  orderIds: string[];
+  onClose: () => void;
+  onAssigned?: () => void;
+}
+
+export function AssignSheet({ orderIds, onClose, onAssigned }: AssignSheetProps): ReactNode {
   const write = useWrite();
-  const members = inNameOrder(useRows('members').filter(mayDeliver));
-  return (
-    <PickerSheet
-      title="Assign to"
-      options={members.map(({ id, name, role }) => ({
-        value: id,
-        title: name,
-        detail: role === 'owner' ? 'Owner' : 'Delivery staff',
-      }))}
-      onChange={(memberId) => void write('assignOrder', { id: nextId(), memberId }, { targetId: orderId })}
-      onClose={onClose}
-    />
-  );
+  async function assign(memberId: string): Promise<void> {
+    const body = { id: uuid(), memberId };
+    const saving = orderIds.length === 1 ? write('assignOrder', body, { targetId: orderIds[0] }) : write('assignOrders', { orderIds, ...body });
+    if (await saving) onAssigned?.();
+  }
+  return <PickerSheet title={t('Assign to')} options={useDriverOptions()} onChange={assign} onClose={onClose} />;
 }

@@ -1,73 +1,63 @@
-import { awaitsDelivery, showCount, showDay, type Order } from '@dairy/domain';
+import { placeOnRoute, t, type Order } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import xor from 'lodash/xor';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useOpenOrder } from '@/app/sales/OrderRow';
-import { Button, DateField, Heading, ListRow, NoneYet, RowList, SyncBadge, Tag } from '@/components';
-import { useNames, type Names } from '@/src/hooks/useNames';
-import { useRow, useUnsettled } from '@/src/hooks/useRecords';
+import { countOrders } from '@/app/sales/OrderRow';
+import { Button, Choice, DateField, Heading, NoneYet, Page, RowList, Split } from '@/components';
+import { useNames } from '@/src/hooks/useNames';
+import { useRowsById, useUnsettled } from '@/src/hooks/useRecords';
+import { useDriverOf } from '@/src/hooks/useRound';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { AssignSheet } from './AssignSheet';
+import { DeliveryRow } from './DeliveryRow';
 
-interface DeliveryRowProps {
-  order: Order;
-  names: Names;
-  overdue: boolean;
-  onAssign: () => void;
-}
-
-function DeliveryRow({ order, names, overdue, onAssign }: DeliveryRowProps): ReactNode {
-  const open = useOpenOrder();
-  const customer = useRow('customers', order.customerId);
-  const stop = useRow('assignments', order.assignmentId);
-  const action = order.status === 'open' ? 'Assign' : 'Reassign';
-  const name = names.customer(order.customerId);
-  return (
-    <ListRow
-      testID="delivery"
-      title={name}
-      detail={[customer?.address, names.lines(order.lines)].filter(Boolean).join('\n')}
-      chevron={false}
-      tags={
-        <>
-          {overdue && <Tag danger label={`Due ${showDay(order.date)}`} />}
-          {order.status === 'assigned' && stop && <Tag icon="truck-outline" label={names.member(stop.memberId)} />}
-          {order.status === 'failed' && <Tag danger label={stop ? `Failed: ${stop.reason}` : 'Failed'} />}
-          <SyncBadge id={order.id} />
-        </>
-      }
-      trailing={
-        <Button
-          variant={order.status === 'assigned' ? 'link' : 'outline'}
-          label={action}
-          accessibilityLabel={`${action} ${name}`}
-          onPress={onAssign}
-        />
-      }
-      onPress={() => open(order)}
-    />
-  );
-}
+const EVERYBODY = 'all';
 
 /** Today's list also has whatever is overdue. */
-export function DayDeliveries(): ReactNode {
+export function DayDeliveries({ tabs }: { tabs: ReactNode }): ReactNode {
   const { syncNow } = useWork();
   const names = useNames();
   const today = useToday();
-  const [picked, setPicked] = useState<string>();
-  const day = picked ?? today;
-  const [assigningId, setAssigningId] = useState<string>();
-  const unsettled = useUnsettled('orders');
-  const orders = useMemo(
+  const [pickedDay, setDay] = useState<string>();
+  const day = pickedDay ?? today;
+  const [pickedDriver, setDriver] = useState(EVERYBODY);
+  const [picked, setPicked] = useState<string[]>();
+  const [assigning, setAssigning] = useState<string[]>();
+  const [unsettled, customers, driverOf] = [useUnsettled('orders'), useRowsById('customers'), useDriverOf()];
+  const ofDay = useMemo(
     () =>
       sortBy(
-        unsettled.filter((order) => awaitsDelivery(order) && (day === today ? order.date <= day : order.date === day)),
-        ['date', ({ customerId }): string => names.customer(customerId), 'id'],
+        unsettled.filter(({ date }) => (day === today ? date <= day : date === day)),
+        ['date', ({ customerId }: Order): number => placeOnRoute(customers.get(customerId ?? '')), ({ customerId }): string => names.customer(customerId), 'id'],
       ),
-    [unsettled, day, today, names],
+    [unsettled, day, today, customers, names],
   );
+  const drivers = sortBy(
+    uniq(ofDay.map(driverOf)).map((value) => ({ value, label: value ? names.member(value) : t('Not assigned') })),
+    'label',
+  );
+  const driver = drivers.some(({ value }) => value === pickedDriver) ? pickedDriver : EVERYBODY;
+  const orders = ofDay.filter((order) => driver === EVERYBODY || driverOf(order) === driver);
+  const shownIds = orders.map(({ id }) => id);
+  const isPicked = new Set(picked);
+  const chosen = shownIds.filter((id) => isPicked.has(id));
   const toAssign = orders.filter(({ status }) => status !== 'assigned').length;
+
+  const footer = picked ? (
+    <Split minWidth={130}>
+      <Button variant="outline" label={t('Cancel')} onPress={() => setPicked(undefined)} />
+      <Button label={t('Assign {{total}} to…', { total: chosen.length })} disabled={chosen.length === 0} onPress={() => setAssigning(chosen)} />
+    </Split>
+  ) : (
+    <Split minWidth={130}>
+      <Button variant="outline" label={t('Pick some')} onPress={() => setPicked([])} />
+      <Button variant="outline" label={t('Assign all {{total}}', { total: orders.length })} onPress={() => setAssigning(shownIds)} />
+    </Split>
+  );
+
   return (
-    <>
+    <Page title={t('Deliveries')} scroll={false} above={tabs} footer={orders.length > 1 && footer}>
       <RowList
         data={orders}
         keyOf={({ id }) => id}
@@ -77,29 +67,26 @@ export function DayDeliveries(): ReactNode {
             order={order}
             names={names}
             overdue={order.date < today}
-            onAssign={() => setAssigningId(order.id)}
+            onAssign={() => setAssigning([order.id])}
+            picking={picked && orders.length > 1 ? { isPicked: isPicked.has(order.id), toggle: () => setPicked(xor(picked, [order.id])) } : undefined}
           />
         )}
         header={
           <>
-            <DateField hideLabel label="Date" value={day} onChange={setPicked} />
+            <DateField hideLabel label={t('Date')} value={day} onChange={setDay} />
+            {drivers.length > 1 && (
+              <Choice variant="chips" label={t('Driver')} options={[{ value: EVERYBODY, label: t('All') }, ...drivers]} value={driver} onChange={setDriver} />
+            )}
             {orders.length > 0 && (
-              <Heading
-                title={showCount(orders.length, 'order')}
-                trailing={toAssign ? `${toAssign} to assign` : 'All assigned'}
-              />
+              <Heading title={countOrders(orders.length)} trailing={toAssign ? t('{{total}} to assign', { total: toAssign }) : t('All assigned')} />
             )}
           </>
         }
         empty={
-          <NoneYet
-            icon="truck-outline"
-            title="Nothing to deliver"
-            message="Orders for this day appear here once you take them in Sales."
-          />
+          <NoneYet icon="truck-outline" title={t('Nothing to deliver')} message={t('Orders for this day appear here once you take them in Sales.')} />
         }
       />
-      {assigningId && <AssignSheet orderId={assigningId} onClose={() => setAssigningId(undefined)} />}
-    </>
+      {assigning && <AssignSheet orderIds={assigning} onClose={() => setAssigning(undefined)} onAssigned={() => setPicked(undefined)} />}
+    </Page>
   );
 }

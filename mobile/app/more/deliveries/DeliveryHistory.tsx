@@ -1,4 +1,4 @@
-import { monthOf, showDay, type Assignment, type Order } from '@dairy/domain';
+import { monthOf, showDay, t, type Assignment, type Order } from '@dairy/domain';
 import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -50,8 +50,8 @@ export function DeliveryHistory(): ReactNode {
         <NoneYet
           icon="history"
           unless={assignments.incomplete}
-          title="No assignments in these days"
-          message="Try another range."
+          title={t('No assignments in these days')}
+          message={t('Try another range.')}
         />
       }
     />

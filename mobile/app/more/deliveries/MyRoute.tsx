@@ -1,45 +1,43 @@
-import { dayOf, showCount, showDay, type Assignment, type Day } from '@dairy/domain';
+import { dayOf, placeOnRoute, showDay, t, totalGoods, type Customer, type Day } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
-import { Column, Contact, Inline, NoneYet, Page, RowList, Tag, Txt } from '@/components';
-import { space } from '@/constants/tokens';
+import { Button, Column, IconButton, Inline, ListRow, NoneYet, Notice, Page, RowList, Tag } from '@/components';
+import type { StopOnRoute } from '@/src/hooks/useMarkStop';
 import { useNames, type Names } from '@/src/hooks/useNames';
-import { useRow, useRows } from '@/src/hooks/useRecords';
+import { useRows, useRowsById } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
-import { usePalette } from '@/src/theme';
-import { StopButtons } from './StopButtons';
 import { StopTags } from './StopTags';
+import { useStopActions } from './useStopActions';
 
-function Stop({ stop, today, names }: { stop: Assignment; today: Day; names: Names }): ReactNode {
-  const palette = usePalette();
-  const order = useRow('orders', stop.orderId);
-  const customer = useRow('customers', order?.customerId);
-  const pending = stop.outcome === 'pending';
+type RouteRow = StopOnRoute & { customer: Customer | undefined };
+
+function Stop({ stop, order, customer, today, names }: RouteRow & { today: Day; names: Names }): ReactNode {
+  const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order }, names);
+  const isPending = stop.outcome === 'pending';
+  const overdue = stop.date < today && <Tag danger label={t('Overdue since {{date, day}}', { date: stop.date })} />;
+  const name = names.customer(order.customerId);
   return (
-    <Column
-      testID="stop"
-      gap={space.sm}
-      style={{ paddingVertical: space.page, borderBottomWidth: 1, borderColor: palette.hairline }}
-    >
-      {stop.date < today && (
-        <Tag danger={pending} label={`${pending ? 'Overdue since' : 'Was due'} ${showDay(stop.date)}`} />
-      )}
-      <Column gap={0}>
-        <Txt semibold size={20} muted={!pending}>
-          {names.customer(order?.customerId)}
-        </Txt>
-        {customer && <Contact customer={customer} />}
-      </Column>
-      {order && <Txt muted={!pending}>{names.lines(order.lines)}</Txt>}
-      {pending ? (
-        // The key keeps one stop's refusal from showing in a recycled row.
-        order && <StopButtons key={stop.id} stop={stop} order={order} />
-      ) : (
-        <Inline wrap>
-          <StopTags stop={stop} />
-        </Inline>
-      )}
+    <Column testID="stop" gap={0}>
+      <ListRow
+        title={customer?.stop == null ? name : `${customer.stop} · ${name}`}
+        detail={names.lines(order.lines)}
+        note={customer?.address}
+        chevron={false}
+        onPress={changeQuantity}
+        tags={isPending ? overdue : <StopTags stop={stop} />}
+        trailing={
+          isPending ? (
+            <Inline>
+              <IconButton icon="close" label={t('Failed')} onPress={fail} />
+              <IconButton filled icon="check" label={t('Delivered')} onPress={deliver} />
+            </Inline>
+          ) : (
+            <Button variant="link" label={t('Undo')} onPress={undo} />
+          )
+        }
+      />
+      {problem}
     </Column>
   );
 }
@@ -48,40 +46,43 @@ export function MyRoute(): ReactNode {
   const { local, syncNow } = useWork();
   const names = useNames();
   const today = useToday();
-  const assignments = useRows('assignments');
-  // A stop closed here keeps its place and its size, so that a second tap cannot land on the next customer's button.
-  // Those closed well before the screen opened go last, which leaves the next stop on top.
+  const [assignments, orders, customers] = [useRows('assignments'), useRowsById('orders'), useRowsById('customers')];
+  // A stop closed here keeps its place. Those closed well before the screen opened go last, which leaves the next on top.
   const [longAgo] = useState(() => local.now() - 60_000);
-  const stops = useMemo(
-    () =>
-      sortBy(
-        assignments.filter(
-          ({ withdrawn, date, closedAt }) =>
-            !withdrawn && date <= today && (closedAt === null || dayOf(closedAt) === today),
-        ),
-        [({ closedAt }) => closedAt !== null && closedAt < longAgo, 'date', 'assignedAt', 'id'],
-      ),
-    [assignments, today, longAgo],
-  );
-  const left = stops.filter(({ outcome }) => outcome === 'pending').length;
+  const stops = useMemo(() => {
+    const rows = assignments.flatMap((stop): RouteRow[] => {
+      const order = orders.get(stop.orderId);
+      const isShown = !stop.withdrawn && stop.date <= today && (stop.closedAt === null || dayOf(stop.closedAt) === today);
+      return order && isShown ? [{ stop, order, customer: customers.get(order.customerId ?? '') }] : [];
+    });
+    const isDone = ({ stop: { closedAt } }: RouteRow): boolean => closedAt !== null && closedAt < longAgo;
+    return sortBy(rows, [isDone, ({ customer }) => placeOnRoute(customer), 'stop.date', 'stop.assignedAt', 'stop.id']);
+  }, [assignments, orders, customers, today, longAgo]);
+  const left = stops.filter(({ stop }) => stop.outcome === 'pending');
+  const load = totalGoods(left.flatMap(({ order }) => order.lines));
   return (
     <Page
-      title="My route"
-      subtitle={`${showDay(today)} · ${showCount(left, 'stop')} left`}
+      title={t('My route')}
+      subtitle={`${showDay(today)} · ${t('{{count}} stops left', { count: left.length, one: '{{count}} stop left' })}`}
       actions={<SettingsButton />}
       scroll={false}
     >
       <RowList
         data={stops}
-        keyOf={({ id }) => id}
+        keyOf={({ stop }) => stop.id}
         onRefresh={syncNow}
-        renderRow={(stop) => <Stop stop={stop} today={today} names={names} />}
+        renderRow={(row) => <Stop {...row} today={today} names={names} />}
+        header={
+          stops.length > 0 && (
+            <Notice icon="truck-outline" text={left.length > 0 ? t('Load: {{goods}}', { goods: names.lines(load) }) : t('Nothing left to deliver')} />
+          )
+        }
         empty={
           <NoneYet
             icon="truck-outline"
-            title="No stops today"
-            message="They appear here when the owner assigns them."
-            action={{ label: 'Check again', onPress: syncNow }}
+            title={t('No stops today')}
+            message={t('They appear here when the owner assigns them.')}
+            action={{ label: t('Check again'), onPress: syncNow }}
           />
         }
       />

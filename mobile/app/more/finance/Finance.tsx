@@ -1,38 +1,39 @@
-import { monthOf, debtors, showDay, showMoney, sumOf, toApi, type IncomeEntry } from '@dairy/domain';
+import { debtors, monthOf, msg, search, showDay, showMoney, sumOf, t, toApi, type Customer, type IncomeEntry } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOpenOrder } from '@/app/sales/OrderRow';
-import { Choice, Incomplete, ListRow, NoneYet, Page, RangeField, RowList, SyncBadge, Tiles } from '@/components';
+import { Button, Choice, Incomplete, ListRow, NoneYet, optionsOf, Page, RangeField, RowList, SearchField, Split, Tiles } from '@/components';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRange } from '@/src/hooks/useRange';
 import { useRow, useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
+import { customerTexts } from '../customers/CustomerField';
+import { TakeBack } from './TakeBack';
 
-type Debt = { customerId: string; amount: number };
-
-const MONEY_VIEWS = [
-  { value: 'owed', label: 'Outstanding' },
-  { value: 'income', label: 'Income' },
-];
+const MONEY_VIEWS = { owed: msg('Outstanding'), income: msg('Income') };
 
 function IncomeRow({ entry, isOlder, names }: { entry: IncomeEntry; isOlder: boolean; names: Names }): ReactNode {
   const navigation = useNavigation();
   const open = useOpenOrder();
-  const order = useRow('orders', entry.orderId);
-  const isSale = entry.source === 'sale';
-  const kind = isSale ? (entry.note ?? 'Sale') : 'Other income';
-  const about = isSale ? order && names.customer(order.customerId) : entry.note;
-  const edit = (): void =>
-    navigation.navigate('IncomeForm', { targetId: entry.id, basis: isOlder ? toApi('income', entry) : undefined });
+  const { id, source, customerId, orderId, amount, date, note } = entry;
+  const order = useRow('orders', orderId);
+  const isSale = source === 'sale';
+  const kind = !isSale ? t('Other income') : amount < 0 ? t('Refund') : orderId ? t('Sale') : t('Payment');
+  const about = isSale ? names.customer(customerId) : note;
+  function show(): void {
+    if (!isSale) navigation.navigate('IncomeForm', { targetId: id, basis: isOlder ? toApi('income', entry) : undefined });
+    else if (order) open(order);
+    else if (customerId) navigation.navigate('CustomerAccount', { customerId, range: monthOf(date) });
+  }
   return (
     <ListRow
       testID="income-entry"
       title={about ?? kind}
-      detail={about ? `${showDay(entry.date)} · ${kind}` : showDay(entry.date)}
-      value={showMoney(entry.amount)}
-      tags={<SyncBadge id={entry.id} />}
-      onPress={isSale ? order && ((): void => open(order)) : edit}
+      detail={about ? `${showDay(date)} · ${kind}` : showDay(date)}
+      value={showMoney(amount)}
+      tags={<TakeBack payment={entry} />}
+      onPress={show}
     />
   );
 }
@@ -44,34 +45,28 @@ export function Finance(): ReactNode {
   const today = useToday();
   const [range, setRange] = useState(() => monthOf(today));
   const [view, setView] = useState('owed');
+  const [typed, setTyped] = useState('');
   const income = useRange('income', range);
-  const customers = useRows('customers');
-  const debts = useMemo(
-    () => debtors(customers).map(({ id, balance }) => ({ customerId: id, amount: balance })),
-    [customers],
-  );
+  const debts = debtors(useRows('customers'));
   const entries = useMemo(() => orderBy(income.rows, ['date', 'id'], ['desc']), [income.rows]);
   return (
-    <Page
-      title="Finance"
-      scroll={false}
-      fab={{ label: 'Add other income', onPress: () => navigation.navigate('IncomeForm') }}
-    >
-      <RowList<Debt | IncomeEntry>
-        data={view === 'owed' ? debts : entries}
-        keyOf={(item) => ('id' in item ? item.id : item.customerId)}
+    <Page title={t('Finance')} scroll={false} fab={{ label: t('Add other income'), onPress: () => navigation.navigate('IncomeForm') }}>
+      <RowList<Customer | IncomeEntry>
+        data={view === 'owed' ? search(debts, typed, customerTexts) : entries}
+        keyOf={({ id }) => id}
         onRefresh={syncNow}
         renderRow={(item) =>
-          'id' in item ? (
-            <IncomeRow entry={item} isOlder={item.date < income.cached.from} names={names} />
-          ) : (
+          'balance' in item ? (
             <ListRow
               testID="debt"
-              title={names.customer(item.customerId)}
-              value={showMoney(item.amount)}
+              title={item.name}
+              detail={item.address}
+              value={showMoney(item.balance)}
               chevron
-              onPress={() => navigation.navigate('Owed', { customerId: item.customerId })}
+              onPress={() => navigation.navigate('CustomerAccount', { customerId: item.id })}
             />
+          ) : (
+            <IncomeRow entry={item} isOlder={item.date < income.cached.from} names={names} />
           )
         }
         header={
@@ -80,33 +75,26 @@ export function Finance(): ReactNode {
             <Incomplete of={income} />
             <Tiles
               items={[
-                {
-                  label: 'Outstanding',
-                  value: showMoney(sumOf(debts, 'amount')),
-                  note: 'As of now',
-                  testID: 'outstanding',
-                },
-                {
-                  label: 'Income',
-                  value: showMoney(sumOf(entries, 'amount')),
-                  note: 'In these days',
-                  testID: 'income',
-                },
+                { label: t('Outstanding'), value: showMoney(sumOf(debts, 'balance')), note: t('As of now'), testID: 'outstanding' },
+                { label: t('Income'), value: showMoney(sumOf(entries, 'amount')), note: t('In these days'), testID: 'income' },
               ]}
             />
-            <Choice variant="tabs" label="View" options={MONEY_VIEWS} value={view} onChange={setView} />
+            <Choice variant="tabs" label={t('View')} options={optionsOf(MONEY_VIEWS)} value={view} onChange={setView} />
+            {view === 'owed' && (
+              <Split minWidth={140}>
+                <SearchField value={typed} onChange={setTyped} />
+                <Button variant="outline" label={t('Statements')} onPress={() => navigation.navigate('CustomerStatements')} />
+              </Split>
+            )}
           </>
         }
         empty={
-          view === 'owed' ? (
-            <NoneYet icon="check" title="Nobody owes you" message="Credit and unpaid deliveries appear here." />
+          view === 'income' ? (
+            <NoneYet icon="wallet-outline" unless={income.incomplete} title={t('No income in these days')} message={t('Record a sale, or tap + for other income.')} />
+          ) : debts.length > 0 ? (
+            <NoneYet icon="magnify" title={t('Nothing matches')} />
           ) : (
-            <NoneYet
-              icon="wallet-outline"
-              unless={income.incomplete}
-              title="No income in these days"
-              message="Record a sale, or tap + for other income."
-            />
+            <NoneYet icon="check" title={t('Nobody owes you')} message={t('Credit and unpaid deliveries appear here.')} />
           )
         }
       />

@@ -1,4 +1,4 @@
-import { readTyped, showTyped } from '@dairy/domain';
+import { readTyped, showTyped, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { DateField, FormPage, TextField } from '@/components';
@@ -17,23 +17,23 @@ export function IncomeForm({ route: { params = {} } }: ScreenProps<'IncomeForm'>
   function save(): Promise<boolean> {
     const details = { ...form.values, amount: readTyped(form.values.amount) };
     return form.targetId
-      ? form.finish('editIncome', { ...details, ifRev }, 'Income saved')
-      : form.finish('addIncome', { ...details, id: form.newId }, 'Income added');
+      ? form.finish('editIncome', { ...details, ifRev }, t('Income saved'))
+      : form.finish('addIncome', { ...details, id: form.newId }, t('Income added'));
   }
 
   const remove = (): Promise<void> =>
-    form.remove('deleteIncome', { ifRev }, { title: 'Delete this income?', message: 'It leaves the totals.' });
+    form.remove('deleteIncome', { ifRev }, { title: t('Delete this income?'), message: t('It leaves the totals.') });
 
   return (
     <FormPage
-      title="Other income"
+      title={t('Other income')}
       form={form}
-      save={{ label: 'Save', onPress: save }}
-      remove={form.targetId ? { label: 'Delete income', onPress: remove } : undefined}
+      save={{ label: t('Save'), onPress: save }}
+      remove={form.targetId ? { label: t('Delete income'), onPress: remove } : undefined}
     >
-      <TextField kind="decimal" label="Amount" placeholder="₹" {...form.field('amount')} />
-      <DateField label="Date" max={today} {...form.field('date')} />
-      <TextField label="Note" placeholder="Manure, subsidy…" {...form.field('note')} />
+      <TextField kind="decimal" label={t('Amount')} placeholder="₹" {...form.field('amount')} />
+      <DateField label={t('Date')} max={today} {...form.field('date')} />
+      <TextField label={t('Note')} placeholder={t('Manure, subsidy…')} {...form.field('note')} />
     </FormPage>
   );
 }

@@ -1,5 +1,7 @@
+import { CustomerAccount } from './CustomerAccount';
+import { CustomerStatements } from './CustomerStatements';
 import { Finance } from './Finance';
 import { IncomeForm } from './IncomeForm';
-import { Owed } from './Owed';
+import { PaymentForm } from './PaymentForm';
 
-export const financeScreens = { Finance, IncomeForm, Owed };
+export const financeScreens = { CustomerAccount, CustomerStatements, Finance, IncomeForm, PaymentForm };

@@ -1,4 +1,4 @@
-import { byPrecedence, readTyped, showDay, showMoney } from '@dairy/domain';
+import { byPrecedence, readTyped, showMoney, UNIT_NAMES, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Column, DateField, Figure, FormPage, Heading, ProductField, TextField } from '@/components';
@@ -21,21 +21,21 @@ export function PriceForm({ route: { params = {} } }: ScreenProps<'PriceForm'>):
     .filter(({ productId }) => productId === values.productId)
     .sort(byPrecedence);
   const save = (): Promise<boolean> =>
-    form.finish('addPrice', { ...values, id: form.newId, price: readTyped(values.price) }, 'Price set');
+    form.finish('addPrice', { ...values, id: form.newId, price: readTyped(values.price), unit: product?.unit }, t('Price set'));
   return (
-    <FormPage title="Set a price" form={form} save={{ label: 'Save', onPress: save }}>
+    <FormPage title={t('Set a price')} form={form} save={{ label: t('Save'), onPress: save }}>
       <ProductField {...form.field('productId')} />
-      <TextField kind="decimal" label="Price" help={product && `In ₹, per ${product.unit}.`} {...form.field('price')} />
+      <TextField kind="decimal" label={t('Price')} help={product && `₹ / ${t(UNIT_NAMES[product.unit])}`} {...form.field('price')} />
       <DateField
-        label="Effective from"
-        help="Orders already made keep their prices."
+        label={t('Effective from')}
+        help={t('Orders already made keep their prices.')}
         {...form.field('effectiveFrom')}
       />
       {earlier.length > 0 && (
         <Column gap={0}>
-          <Heading title="Latest prices" />
+          <Heading title={t('Latest prices')} />
           {earlier.slice(0, PRICES_SHOWN).map(({ id, price, effectiveFrom }) => (
-            <Figure key={id} label={`From ${showDay(effectiveFrom)}`} value={showMoney(price)} />
+            <Figure key={id} label={t('From {{date, day}}', { date: effectiveFrom })} value={showMoney(price)} />
           ))}
         </Column>
       )}

@@ -1,4 +1,4 @@
-import { byPrecedence, inEffect, showDay, showMoney } from '@dairy/domain';
+import { byPrecedence, inEffect, showMoney, UNIT_NAMES, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import { useMemo, type ReactNode } from 'react';
@@ -14,22 +14,22 @@ export function Prices(): ReactNode {
   const byProduct = useMemo(() => groupBy([...prices].sort(byPrecedence), 'productId'), [prices]);
   return (
     <NamedList
-      title="Prices"
+      title={t('Prices')}
       items={products}
-      fab={products.length > 0 ? { label: 'Set a price', onPress: () => navigation.navigate('PriceForm') } : undefined}
+      fab={products.length > 0 ? { label: t('Set a price'), onPress: () => navigation.navigate('PriceForm') } : undefined}
       header={
         <>
           <MenuGroup
             items={[
               {
-                title: 'Milk rates',
-                detail: 'What you pay suppliers',
+                title: t('Milk rates'),
+                detail: t('What you pay suppliers'),
                 icon: 'cow',
                 onPress: () => navigation.navigate('MilkRates'),
               },
             ]}
           />
-          <Heading title="Product prices" />
+          <Heading title={t('Product prices')} />
         </>
       }
       renderRow={({ id, name, unit }) => {
@@ -40,14 +40,14 @@ export function Prices(): ReactNode {
         return (
           <ListRow
             title={name}
-            value={current ? showMoney(current.price) : 'No price'}
-            subValue={current && `per ${unit}`}
+            value={current ? showMoney(current.price) : t('No price')}
+            subValue={current && `/ ${t(UNIT_NAMES[unit])}`}
             detail={
               next
-                ? `${showMoney(next.price)} from ${showDay(next.effectiveFrom)}`
+                ? t('{{price}} from {{date, day}}', { price: showMoney(next.price), date: next.effectiveFrom })
                 : current
-                  ? `Since ${showDay(current.effectiveFrom)}`
-                  : 'Tap to set one'
+                  ? t('Since {{date, day}}', { date: current.effectiveFrom })
+                  : t('Tap to set one')
             }
             tags={<SyncBadge id={own.map((price) => price.id)} />}
             chevron
@@ -58,9 +58,9 @@ export function Prices(): ReactNode {
       empty={
         <NoneYet
           icon="tag-outline"
-          title="No products yet"
-          message="Add what you sell, then set its price."
-          action={{ label: 'Add a product', onPress: () => navigation.navigate('ProductForm') }}
+          title={t('No products yet')}
+          message={t('Add what you sell, then set its price.')}
+          action={{ label: t('Add a product'), onPress: () => navigation.navigate('ProductForm') }}
         />
       }
     />

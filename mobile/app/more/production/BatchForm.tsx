@@ -1,4 +1,4 @@
-import { readTyped, showTyped } from '@dairy/domain';
+import { readTyped, showTyped, UNIT_NAMES, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { DateField, FormPage, ProductField, Split, TextField } from '@/components';
@@ -26,36 +26,36 @@ export function BatchForm({ route: { params = {} } }: ScreenProps<'BatchForm'>):
       qtyProduced: readTyped(typed.qtyProduced),
     };
     return form.targetId
-      ? form.finish('editBatch', { ...details, ifRev }, 'Batch saved')
-      : form.finish('addBatch', { ...details, productId, id: form.newId }, 'Added to stock');
+      ? form.finish('editBatch', { ...details, ifRev }, t('Batch saved'))
+      : form.finish('addBatch', { ...details, productId, unit, id: form.newId }, t('Added to stock'));
   }
 
   const remove = (): Promise<void> =>
     form.remove(
       'deleteBatch',
       { ifRev },
-      { title: 'Delete this batch?', message: 'What it made is taken out of stock.' },
+      { title: t('Delete this batch?'), message: t('What it made is taken out of stock.') },
     );
 
   return (
     <FormPage
-      title={form.targetId ? 'Edit batch' : 'New batch'}
+      title={form.targetId ? t('Edit batch') : t('New batch')}
       form={form}
-      save={{ label: 'Save', onPress: save }}
-      remove={form.targetId ? { label: 'Delete batch', onPress: remove } : undefined}
+      save={{ label: t('Save'), onPress: save }}
+      remove={form.targetId ? { label: t('Delete batch'), onPress: remove } : undefined}
     >
-      <ProductField label="Product made" disabled={!!form.targetId} {...form.field('productId')} />
+      <ProductField label={t('Product made')} disabled={!!form.targetId} {...form.field('productId')} />
       <Split minWidth={140}>
-        <TextField kind="decimal" label="Milk used" help="Unit: litre" {...form.field('milkLitresUsed')} />
+        <TextField kind="decimal" label={t('Milk used')} help={t(UNIT_NAMES.litre)} {...form.field('milkLitresUsed')} />
         <TextField
           kind="decimal"
-          label="Quantity produced"
-          help={unit && `Unit: ${unit}`}
+          label={t('Quantity produced')}
+          help={unit && t(UNIT_NAMES[unit])}
           {...form.field('qtyProduced')}
         />
       </Split>
-      <DateField label="Date" max={today} {...form.field('date')} />
-      <TextField label="Note" placeholder="Optional" {...form.field('note')} />
+      <DateField label={t('Date')} max={today} {...form.field('date')} />
+      <TextField label={t('Note')} placeholder={t('Optional')} {...form.field('note')} />
     </FormPage>
   );
 }

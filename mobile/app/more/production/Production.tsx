@@ -1,4 +1,4 @@
-import { showDay, showQuantity, toApi } from '@dairy/domain';
+import { showDay, showQuantity, toApi, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import { useMemo, type ReactNode } from 'react';
@@ -15,9 +15,9 @@ export function Production(): ReactNode {
   const batches = useMemo(() => orderBy(recent.rows, ['date', 'productId', 'id'], ['desc']), [recent.rows]);
   return (
     <Page
-      title="Production"
+      title={t('Production')}
       scroll={false}
-      fab={{ label: 'New batch', onPress: () => navigation.navigate('BatchForm') }}
+      fab={{ label: t('New batch'), onPress: () => navigation.navigate('BatchForm') }}
     >
       <RowList
         data={batches}
@@ -29,7 +29,7 @@ export function Production(): ReactNode {
             title={names.product(batch.productId)}
             detail={[showDay(batch.date), batch.note].filter(Boolean).join(' · ')}
             value={names.quantity({ productId: batch.productId, qty: batch.qtyProduced })}
-            subValue={`from ${showQuantity(batch.milkLitresUsed)}`}
+            subValue={t('from {{litres}}', { litres: showQuantity(batch.milkLitresUsed) })}
             tags={<SyncBadge id={batch.id} />}
             onPress={() =>
               navigation.navigate('BatchForm', {
@@ -44,8 +44,8 @@ export function Production(): ReactNode {
           <NoneYet
             icon="factory"
             unless={recent.incomplete}
-            title="No batches"
-            message="Tap + when milk is packed or made into a product. That adds it to stock."
+            title={t('No batches')}
+            message={t('Tap + when milk is packed or made into a product. That adds it to stock.')}
           />
         }
       />

@@ -1,4 +1,6 @@
 import { BatchForm } from './BatchForm';
+import { Dispatches } from './Dispatches';
+import { DispatchForm } from './DispatchForm';
 import { Production } from './Production';
 
-export const productionScreens = { BatchForm, Production };
+export const productionScreens = { BatchForm, Dispatches, DispatchForm, Production };
