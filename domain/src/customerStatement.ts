@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import type { Day, DayRange } from './dates';
-import { isSold, sumOf } from './figures';
-import type { Paise } from './numbers';
+import { isSold, sumOf, type Goods } from './figures';
+import { t } from './language/translate';
+import { showQuantity, type Paise } from './numbers';
 import type { Customer, Dispatch, IncomeEntry, Order } from './tables';
 
 /** One thing on a customer's account. */
@@ -65,4 +66,16 @@ export function customerStatements(
     const [sold, paid] = [sumOf(lines, 'sold'), sumOf(lines, 'paid')];
     return { customer, broughtForward, lines, sold, paid, balance: broughtForward + sold - paid };
   });
+}
+
+/** Goes with the balance's size, without its sign. */
+export function balanceLabel(balance: Paise): string {
+  return balance < 0 ? t('Paid ahead') : t('Owes');
+}
+
+export function describeAccountLine(line: AccountLine, showGoods: (lines: readonly Goods[]) => string): string {
+  if ('order' in line) return showGoods(line.order.lines);
+  if ('dispatch' in line) return `${t('Milk dispatched')} · ${showQuantity(line.dispatch.litres)}`;
+  if (line.paid < 0) return t('Refund');
+  return `${t('Payment')} · ${line.payment.payMethod === 'upi' ? t('UPI') : t('Cash')}`;
 }

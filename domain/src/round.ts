@@ -1,9 +1,11 @@
 // The day's round: which standing orders become orders. The screen previews it, and the server follows it for a bare date.
+import maxBy from 'lodash/maxBy';
 import type { Day } from './dates';
-import { isOnSale, type Goods } from './figures';
+import { isOnSale, totalGoods, type Goods } from './figures';
 import { msg, phrase, type Phrase } from './language/translate';
 import { priceFor } from './lines';
-import type { Customer, Member, Order, Price, Product } from './tables';
+import { scale, type Quantity } from './numbers';
+import type { Batch, Customer, Member, Order, Price, Product } from './tables';
 import { derivedId } from './write';
 import { mayDeliver } from './writes/deliveries';
 import { isPartOfPiece } from './writes/stock';
@@ -87,4 +89,30 @@ export function planRound(
     }
   }
   return round;
+}
+
+/** For sorting a route. Customers with no stop number come last. */
+export function placeOnRoute(customer: Customer | undefined): number {
+  return customer?.stop ?? Infinity;
+}
+
+/** How much more of each product these lines need than is in stock. */
+export function shortages(
+  lines: readonly Goods[],
+  products: readonly Product[],
+): { product: Product; qty: Quantity }[] {
+  return totalGoods(lines).flatMap(({ productId, qty }) => {
+    const product = products.find(({ id }) => id === productId);
+    return product && qty > product.onHand ? { product, qty: qty - product.onHand } : [];
+  });
+}
+
+/** The milk that a batch is likely to take: as in the product's last batch, or else litre for litre. */
+export function milkFor(product: Product, qty: Quantity, batches: readonly Batch[]): Quantity | undefined {
+  const last = maxBy(
+    batches.filter(({ productId }) => productId === product.id),
+    'date',
+  );
+  if (last) return scale(qty, last.milkLitresUsed, last.qtyProduced);
+  return product.unit === 'litre' ? qty : undefined;
 }

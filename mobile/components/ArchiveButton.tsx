@@ -10,8 +10,10 @@ type ArchiveButtonProps = { kind: 'Customer'; record: Customer } | { kind: 'Prod
 function warningFor(record: Customer | Product): string {
   if (!('balance' in record)) return t('A product with records is archived instead, and can be restored.');
   const params = { name: record.name, amount: showMoney(Math.abs(record.balance)) };
-  if (record.balance > 0) return t('{{name}} still owes {{amount}}. They will be archived, and the debt stays in Finance.', params);
-  if (record.balance < 0) return t('{{name}} has paid {{amount}} ahead. They will be archived, and keep that credit.', params);
+  if (record.balance > 0)
+    return t('{{name}} still owes {{amount}}. They will be archived, and the debt stays in Finance.', params);
+  if (record.balance < 0)
+    return t('{{name}} has paid {{amount}} ahead. They will be archived, and keep that credit.', params);
   return t('A customer with records is archived instead, and can be restored.');
 }
 

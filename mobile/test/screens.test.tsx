@@ -1,3 +1,4 @@
+import { fromApi } from '@dairy/domain';
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { screens } from '@/app/screens';
@@ -22,6 +23,10 @@ async function busyDairy() {
   await owner.create(`/orders/${orderId}/assign`, { memberId: delivery.memberId });
   await owner.create('/income', { date, amount: '100' });
   const [stop] = await owner.list('/assignments');
+  const seen = {
+    stop: fromApi('assignments', stop),
+    order: fromApi('orders', await owner.call('GET', `/orders/${orderId}`)),
+  };
   const params = {
     EntryDetail: { entryId: entry.id },
     RateCardDetail: { cardId: card.id },
@@ -30,8 +35,10 @@ async function busyDairy() {
     SaleForm: { targetId: orderId },
     ProductDetail: { productId },
     CustomerDetail: { customerId },
-    Owed: { customerId },
-    FailedStopForm: { targetId: stop.id },
+    CustomerAccount: { customerId },
+    PaymentForm: { targetId: customerId },
+    FailedStopForm: seen,
+    HandedOverForm: seen,
   };
   return { accounts: { owner, operator, delivery }, params };
 }
@@ -40,7 +47,7 @@ const everyone = ['Settings', 'ChangePassword', 'ServerAddress', 'Sync', 'LeftBe
 const reachable = {
   owner: Object.keys(screens),
   operator: ['EntryForm', 'EntryDetail', 'SupplierList', 'SupplierForm', 'MilkRates', 'RateCardDetail', ...everyone],
-  delivery: ['FailedStopForm', ...everyone],
+  delivery: ['FailedStopForm', 'HandedOverForm', ...everyone],
 };
 
 test.each(Object.keys(reachable))('every screen of the %s opens, with a way back', async (role) => {

@@ -8,7 +8,10 @@ import { columnsOf, pagesHtml, type PrintedPage } from './page';
 
 type ShowGoods = (lines: readonly Goods[]) => string;
 
-function pageOf({ customer, broughtForward, lines, sold, paid, balance }: CustomerStatement, showGoods: ShowGoods): PrintedPage {
+function pageOf(
+  { customer, broughtForward, lines, sold, paid, balance }: CustomerStatement,
+  showGoods: ShowGoods,
+): PrintedPage {
   const orBlank = (amount: number): string => (amount ? showGrouped(amount) : '');
   return {
     kind: t('Statement'),
@@ -19,8 +22,17 @@ function pageOf({ customer, broughtForward, lines, sold, paid, balance }: Custom
       { label: t('Paid'), value: showMoney(paid) },
       { label: balance < 0 ? balanceLabel(balance) : t('To pay'), value: showMoney(Math.abs(balance)) },
     ],
-    columns: [...columnsOf('label', t('Date')), ...columnsOf('words', t('Details')), ...columnsOf('figure', t('Bought'), t('Paid'))],
-    rows: lines.map((line) => [showDay(line.date), describeAccountLine(line, showGoods), orBlank(line.sold), orBlank(line.paid)]),
+    columns: [
+      ...columnsOf('label', t('Date')),
+      ...columnsOf('words', t('Details')),
+      ...columnsOf('figure', t('Bought'), t('Paid')),
+    ],
+    rows: lines.map((line) => [
+      showDay(line.date),
+      describeAccountLine(line, showGoods),
+      orBlank(line.sold),
+      orBlank(line.paid),
+    ]),
     totals: [t('Total'), '', showMoney(sold), showMoney(paid)],
     footnote: t('Anything bought or paid after these days is on the next statement.'),
   };
@@ -32,7 +44,17 @@ export function customerStatementsDocument(
   statements: readonly CustomerStatement[],
   showGoods: ShowGoods,
 ): { fileName: string; html: string } {
-  const [kind, name] = statements.length === 1 ? ['Statement', statements[0]!.customer.name] : ['Customer statements', heading.business.name];
+  const [kind, name] =
+    statements.length === 1
+      ? ['Statement', statements[0]!.customer.name]
+      : ['Customer statements', heading.business.name];
   const fileName = titleOf(kind, name, heading.range);
-  return { fileName, html: pagesHtml(heading, fileName, statements.map((statement) => pageOf(statement, showGoods))) };
+  return {
+    fileName,
+    html: pagesHtml(
+      heading,
+      fileName,
+      statements.map((statement) => pageOf(statement, showGoods)),
+    ),
+  };
 }

@@ -1,4 +1,5 @@
 export * from './columns';
+export * from './customers';
 export * from './file';
 export * from './list';
 export * from './sheet';

@@ -17,9 +17,13 @@ function NextSetupStep(): ReactNode {
   const step = useSetupStep();
   if (step === 'loading') return <Notice icon="cloud-download-outline" text={t('Fetching your records…')} />;
   if (step === 'supplier')
-    return <Button icon="cow" label={t('Add your first supplier')} onPress={() => navigation.navigate('SupplierForm')} />;
+    return (
+      <Button icon="cow" label={t('Add your first supplier')} onPress={() => navigation.navigate('SupplierForm')} />
+    );
   return (
-    step && <Button icon="tag-outline" label={t('Set a milk rate')} onPress={() => navigation.navigate('RateCardForm')} />
+    step && (
+      <Button icon="tag-outline" label={t('Set a milk rate')} onPress={() => navigation.navigate('RateCardForm')} />
+    )
   );
 }
 
@@ -32,10 +36,22 @@ function ToDo(): ReactNode {
   return (
     <Column gap={0}>
       {stops > 0 && (
-        <Figure strong testID="stops-left" label={t('Stops not yet delivered')} value={String(stops)} onPress={() => navigation.navigate('Deliveries')} />
+        <Figure
+          strong
+          testID="stops-left"
+          label={t('Stops not yet delivered')}
+          value={String(stops)}
+          onPress={() => navigation.navigate('Deliveries')}
+        />
       )}
       {owed > 0 && (
-        <Figure strong testID="money-owed" label={t('Owed to you')} value={showMoney(owed)} onPress={() => navigation.navigate('Finance')} />
+        <Figure
+          strong
+          testID="money-owed"
+          label={t('Owed to you')}
+          value={showMoney(owed)}
+          onPress={() => navigation.navigate('Finance')}
+        />
       )}
     </Column>
   );
@@ -61,7 +77,11 @@ export function DashboardHome(): ReactNode {
         items={[
           { label: t('Milk collected'), value: showQuantity(litres), testID: 'milk-collected' },
           { label: t('Sales'), value: showMoney(sales), testID: 'sales-total' },
-          { label: t('Inventory'), value: t('{{count}} items', { count: activeItems, one: '{{count}} item' }), testID: 'active-items' },
+          {
+            label: t('Inventory'),
+            value: t('{{count}} items', { count: activeItems, one: '{{count}} item' }),
+            testID: 'active-items',
+          },
           {
             label: t('Utilisation'),
             value: utilisation === null ? '—' : showPercent(utilisation),

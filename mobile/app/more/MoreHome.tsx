@@ -18,6 +18,7 @@ const GROUPS = [
     rows: [
       { title: msg('Deliveries'), icon: 'truck-outline', screen: 'Deliveries' },
       { title: msg('Production'), icon: 'factory', screen: 'Production' },
+      { title: msg('Dispatches'), icon: 'tanker-truck', screen: 'Dispatches' },
     ],
   },
   {

@@ -1,4 +1,4 @@
-import type { ApiRow } from '@dairy/domain';
+import type { ApiRow, DayRange } from '@dairy/domain';
 import type { StopOnRoute } from '@/src/hooks/useMarkStop';
 import type { Fixing, FormTarget } from '@/src/hooks/useWriteForm';
 
@@ -17,6 +17,7 @@ export type SalesParams = {
   ProductForm: (FormTarget & { name?: string }) | undefined;
   StockForm: (Fixing & { productId?: string }) | undefined;
   CustomerList: undefined;
+  ImportCustomers: undefined;
   CustomerDetail: { customerId: string };
   CustomerForm: (FormTarget & { name?: string }) | undefined;
   Deliveries: undefined;
@@ -28,7 +29,7 @@ export type SalesParams = {
   Production: undefined;
   BatchForm: FormTarget | undefined;
   Finance: undefined;
-  CustomerAccount: { customerId: string };
+  CustomerAccount: { customerId: string; range?: DayRange };
   CustomerStatements: undefined;
   /** The target is the customer. */
   PaymentForm: FormTarget;

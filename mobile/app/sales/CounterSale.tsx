@@ -1,7 +1,34 @@
-import { isOnSale, msg, priceFor, quantityField, quoteLines, readTyped, readTypedLines, showMoney, showPrice, showTyped, sumOf, t, UNIT_NAMES, type TypedLine } from '@dairy/domain';
+import {
+  isOnSale,
+  msg,
+  priceFor,
+  quantityField,
+  quoteLines,
+  readTyped,
+  readTypedLines,
+  showMoney,
+  showPrice,
+  showTyped,
+  sumOf,
+  t,
+  UNIT_NAMES,
+  type TypedLine,
+} from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Button, Column, inNameOrder, ListRow, NoneYet, Notice, optionsOf, Page, Split, TextField, Working } from '@/components';
+import {
+  Button,
+  Column,
+  inNameOrder,
+  ListRow,
+  NoneYet,
+  Notice,
+  optionsOf,
+  Page,
+  Split,
+  TextField,
+  Working,
+} from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
@@ -18,15 +45,23 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
     return price ? { product, price } : [];
   });
   const form = useWriteForm('orders', params, () => ({ lines: [] as TypedLine[] }));
-  const lines = form.values.lines.filter(({ productId, qty }) => qty.trim() && offers.some(({ product }) => product.id === productId));
+  const lines = form.values.lines.filter(
+    ({ productId, qty }) => qty.trim() && offers.some(({ product }) => product.id === productId),
+  );
   const total = showMoney(sumOf(quoteLines(lines, today, prices), 'amount'));
   const sell = (payMethod: keyof typeof PAID_BY_NAMES): Promise<boolean> =>
-    form.finish('addCounterSale', { id: form.newId, date: today, lines: readTypedLines(lines), payMethod }, t('Sold for {{total}}', { total }));
+    form.finish(
+      'addCounterSale',
+      { id: form.newId, date: today, lines: readTypedLines(lines), payMethod },
+      t('Sold for {{total}}', { total }),
+    );
 
   function row({ product: { id: productId, name, unit }, price }: (typeof offers)[number]): ReactNode {
     const qty = form.values.lines.find((line) => line.productId === productId)?.qty ?? '';
     const setQty = (typed: string): void =>
-      form.set({ lines: [...form.values.lines.filter((line) => line.productId !== productId), { productId, qty: typed }] });
+      form.set({
+        lines: [...form.values.lines.filter((line) => line.productId !== productId), { productId, qty: typed }],
+      });
     const addOne = (): void => setQty(showTyped((soFar.safeParse(readTyped(qty)).data ?? 0) + 100, 2));
     return (
       <ListRow
@@ -38,7 +73,14 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
         onPress={addOne}
         trailing={
           <Column style={{ width: 84 }}>
-            <TextField hideLabel kind="decimal" label={t('Quantity of {{name}}', { name })} placeholder={t(UNIT_NAMES[unit])} value={qty} onChange={setQty} />
+            <TextField
+              hideLabel
+              kind="decimal"
+              label={t('Quantity of {{name}}', { name })}
+              placeholder={t(UNIT_NAMES[unit])}
+              value={qty}
+              onChange={setQty}
+            />
           </Column>
         }
       />
@@ -51,7 +93,11 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
       title={t('Counter sale')}
       footer={
         <>
-          {problem ? <Notice danger text={problem} /> : <Working testID="sale-total" label={t('Total')} value={total} />}
+          {problem ? (
+            <Notice danger text={problem} />
+          ) : (
+            <Working testID="sale-total" label={t('Total')} value={total} />
+          )}
           <Split>
             {optionsOf(PAID_BY_NAMES).map(({ value, label }) => (
               <Button key={value} label={label} disabled={lines.length === 0} onPress={() => sell(value)} />
@@ -62,7 +108,13 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
     >
       <Notice danger text={form.refusal} />
       <Column gap={0}>{offers.map(row)}</Column>
-      {offers.length === 0 && <NoneYet icon="tag-outline" title={t('Nothing to sell yet')} message={t('Add a product under Stock, and set its price.')} />}
+      {offers.length === 0 && (
+        <NoneYet
+          icon="tag-outline"
+          title={t('Nothing to sell yet')}
+          message={t('Add a product under Stock, and set its price.')}
+        />
+      )}
     </Page>
   );
 }

@@ -16,7 +16,11 @@ function StopButtons({ stop, order, names }: StopOnRoute & { names: Names }): Re
     <>
       {problem}
       <Split minWidth={130}>
-        {isPending ? <Button variant="outline" label={t('Failed')} onPress={fail} /> : <Button variant="outline" label={t('Undo')} onPress={undo} />}
+        {isPending ? (
+          <Button variant="outline" label={t('Failed')} onPress={fail} />
+        ) : (
+          <Button variant="outline" label={t('Undo')} onPress={undo} />
+        )}
         {isPending ? (
           <Button variant="outline" label={t('Delivered')} onPress={deliver} />
         ) : (
@@ -32,7 +36,8 @@ export function OrderDelivery({ order, names }: { order: Order; names: Names }):
   const ofDay = useRange('assignments', { from: order.date, to: order.date });
   const latest = useRow('assignments', order.assignmentId) ?? ofDay.rows.find(({ id }) => id === order.assignmentId);
   const [assigning, setAssigning] = useState(false);
-  const stop = latest && order.status === (latest.outcome === 'pending' ? 'assigned' : latest.outcome) ? latest : undefined;
+  const stop =
+    latest && order.status === (latest.outcome === 'pending' ? 'assigned' : latest.outcome) ? latest : undefined;
   const canAssign = awaitsDelivery(order);
   if (order.assignmentId && !latest && ofDay.incomplete && !canAssign) return <Incomplete of={ofDay} />;
   if (!stop && !canAssign) return null;
@@ -44,7 +49,9 @@ export function OrderDelivery({ order, names }: { order: Order; names: Names }):
         <Column grow>
           <Txt>{stop ? `${names.member(stop.memberId)} · ${showOutcome(stop)}` : t('Not assigned')}</Txt>
         </Column>
-        {canAssign && <Button variant="link" label={isOpen ? t('Assign') : t('Reassign')} onPress={() => setAssigning(true)} />}
+        {canAssign && (
+          <Button variant="link" label={isOpen ? t('Assign') : t('Reassign')} onPress={() => setAssigning(true)} />
+        )}
       </Inline>
       {stop && <StopButtons stop={stop} order={order} names={names} />}
       {stop?.corrections?.map((was, index) => (

@@ -32,7 +32,8 @@ export function OrderDetail({ route: { params } }: ScreenProps<'OrderDetail'>): 
       cancelLabel: t('Keep it'),
       danger: true,
     };
-    if ((await confirm(question)) && (await write('cancelOrder', { saw: paymentSeen(order) }, target))) toast(t('Order cancelled'));
+    if ((await confirm(question)) && (await write('cancelOrder', { saw: paymentSeen(order) }, target)))
+      toast(t('Order cancelled'));
   };
   const handOver = (): unknown =>
     write('recordSale', { payMethod: payMethod ?? 'credit', handedOver: true, saw: paymentSeen(order) }, target);
@@ -42,13 +43,22 @@ export function OrderDetail({ route: { params } }: ScreenProps<'OrderDetail'>): 
       title={names.customer(order.customerId)}
       subtitle={t('Order for {{date, day}}', { date: order.date })}
       actions={
-        !isLocked(order) && <IconButton icon="pencil-outline" label={t('Edit order')} onPress={() => navigation.navigate('OrderForm', target)} />
+        !isLocked(order) && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('Edit order')}
+            onPress={() => navigation.navigate('OrderForm', target)}
+          />
+        )
       }
       footer={
         paid
           ? (status === 'open' || status === 'failed') && <Button label={t('Handed over now')} onPress={handOver} />
           : status !== 'cancelled' && (
-              <Button label={payMethod ? t('Record payment') : t('Record sale')} onPress={() => navigation.navigate('SaleForm', target)} />
+              <Button
+                label={payMethod ? t('Record payment') : t('Record sale')}
+                onPress={() => navigation.navigate('SaleForm', target)}
+              />
             )
       }
     >
@@ -66,7 +76,9 @@ export function OrderDetail({ route: { params } }: ScreenProps<'OrderDetail'>): 
           />
         ))}
         <Figure strong testID="total" label={t('Total')} value={showMoney(order.total)} />
-        {received > 0 && received !== order.total && <Figure label={t('Paid on this order')} value={showMoney(received)} />}
+        {received > 0 && received !== order.total && (
+          <Figure label={t('Paid on this order')} value={showMoney(received)} />
+        )}
       </Column>
       <OrderDelivery order={order} names={names} />
       {mayCancel(order) && <Button variant="link" label={t('Cancel order')} onPress={cancel} />}

@@ -4,16 +4,7 @@ import omitBy from 'lodash/omitBy';
 import { type ReactNode } from 'react';
 import { CustomerField } from '@/app/more/customers/CustomerField';
 import type { ScreenProps } from '@/app/params';
-import {
-  BLANK_LINE,
-  DateField,
-  FormPage,
-  Heading,
-  LinesField,
-  Notice,
-  Txt,
-  Working,
-} from '@/components';
+import { BLANK_LINE, DateField, FormPage, Heading, LinesField, Notice, Txt, Working } from '@/components';
 import { useRows, useRowsById } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';

@@ -9,9 +9,9 @@ import { useRecent } from '@/src/hooks/useRecent';
 import { useRows, useUnsettled } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { customerTexts } from '../more/customers/CustomerField';
-import { OrderRow, STATUS_NAMES } from './OrderRow';
+import { OrderRow, ORDER_STATUS_NAMES } from './OrderRow';
 
-const FILTERS = { all: msg('All'), ...STATUS_NAMES };
+const FILTERS = { all: msg('All'), ...ORDER_STATUS_NAMES };
 
 /** Recent orders, and those of any age that are still to deliver. */
 export function OrderList(): ReactNode {
@@ -20,7 +20,9 @@ export function OrderList(): ReactNode {
   const names = useNames();
   const [status, setStatus] = useState('all');
   const [typed, setTyped] = useState('');
-  const [recent, unsettled, customers] = [useRecent('orders'), useUnsettled('orders'), useRows('customers')];
+  const recent = useRecent('orders');
+const unsettled = useUnsettled('orders');
+const customers = useRows('customers');
   const hasStanding = customers.some(({ archived, standingOrder }) => !archived && standingOrder.length > 0);
   const all = useMemo(
     () => orderBy(unionBy(unsettled, recent.rows, 'id'), ['date', 'createdAt', 'id'], ['desc', 'desc']),
@@ -28,7 +30,9 @@ export function OrderList(): ReactNode {
   );
   const isSearching = typed.trim() !== '';
   const found = new Set<string | null>(isSearching ? search(customers, typed, customerTexts).map(({ id }) => id) : []);
-  const orders = all.filter((order) => (status === 'all' || order.status === status) && (!isSearching || found.has(order.customerId)));
+  const orders = all.filter(
+    (order) => (status === 'all' || order.status === status) && (!isSearching || found.has(order.customerId)),
+  );
   return (
     <RowList
       data={orders}
@@ -37,11 +41,25 @@ export function OrderList(): ReactNode {
       renderRow={(order) => <OrderRow order={order} names={names} />}
       header={
         <>
-          {hasStanding && <Button variant="outline" icon="repeat" label={t("Create this day's orders")} onPress={() => navigation.navigate('StandingOrders')} />}
+          {hasStanding && (
+            <Button
+              variant="outline"
+              icon="repeat"
+              label={t("Create this day's orders")}
+              onPress={() => navigation.navigate('StandingOrders')}
+            />
+          )}
           <Split minWidth={140}>
-          <SearchField value={typed} onChange={setTyped} />
-<Button variant="outline" label={t('Counter sale')} onPress={() => navigation.navigate('CounterSale')} /></Split>
-          <Choice variant="chips" label={t('Status')} options={optionsOf(FILTERS)} value={status} onChange={setStatus} />
+            <SearchField value={typed} onChange={setTyped} />
+            <Button variant="outline" label={t('Counter sale')} onPress={() => navigation.navigate('CounterSale')} />
+          </Split>
+          <Choice
+            variant="chips"
+            label={t('Status')}
+            options={optionsOf(FILTERS)}
+            value={status}
+            onChange={setStatus}
+          />
         </>
       }
       footer={<ShowEarlier of={recent} />}

@@ -1,12 +1,12 @@
 import { isPaidDirectly, isSold, msg, showDay, showMoney, t, toApi, type Order } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ListRow, SyncBadge, Tag, type ListRowProps } from '@/components';
+import { DisputedTag, ListRow, SyncBadge, Tag, type ListRowProps } from '@/components';
 import type { Names } from '@/src/hooks/useNames';
 
 export const PAID_BY_NAMES = { cash: msg('Cash'), upi: msg('UPI') };
 export const PAY_METHOD_NAMES = { ...PAID_BY_NAMES, credit: msg('Credit') };
-export const STATUS_NAMES = {
+export const ORDER_STATUS_NAMES = {
   open: msg('Open'),
   assigned: msg('Assigned'),
   delivered: msg('Delivered'),
@@ -29,12 +29,13 @@ export function OrderTags({ order }: { order: Order }): ReactNode {
   return (
     <>
       <Tag
-        label={t(STATUS_NAMES[status])}
+        label={t(ORDER_STATUS_NAMES[status])}
         icon={status === 'delivered' ? 'check' : undefined}
         danger={status === 'failed'}
         filled={status === 'open'}
       />
       <PaymentTag order={order} />
+      <DisputedTag stopId={order.assignmentId} />
       <SyncBadge id={id} />
     </>
   );

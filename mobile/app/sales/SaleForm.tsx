@@ -14,7 +14,11 @@ export function SaleForm({ route: { params } }: ScreenProps<'SaleForm'>): ReactN
     handedOver: false,
   }));
   const { target: order, values } = form;
-  const [customer, orders, dispatches] = [useRow('customers', order?.customerId), useRows('orders'), useRows('dispatches')];
+  const [customer, orders, dispatches] = [
+    useRow('customers', order?.customerId),
+    useRows('orders'),
+    useRows('dispatches'),
+  ];
   // As it was when the form opened, like the order itself.
   const [due] = useState(() => (order ? dueOn(order, customer?.balance ?? 0, orders, dispatches) : 0));
   if (!order) return <Gone title={t('Record sale')} />;

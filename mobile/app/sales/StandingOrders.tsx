@@ -1,12 +1,24 @@
 import {
-  ALREADY_ORDERED, firstProblem, milkFor, msg, quantityField, readTyped, reasonOf, shortages, showQuantity, showTyped, t, toFixed, totalGoods, type Round,
+  ALREADY_ORDERED,
+  firstProblem,
+  milkFor,
+  msg,
+  quantityField,
+  readTyped,
+  reasonOf,
+  shortages,
+  showQuantity,
+  showTyped,
+  t,
+  toFixed,
+  totalGoods,
+  type Round,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { useState, type ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
 import type { ScreenProps } from '@/app/params';
 import { Button, Column, DateField, Heading, ListRow, Notice, Page, RowList, TextField } from '@/components';
 import { useForm } from '@/src/hooks/useForm';
@@ -14,6 +26,7 @@ import { useNames } from '@/src/hooks/useNames';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useRound } from '@/src/hooks/useRound';
 import { useToday } from '@/src/hooks/useSession';
+import { nextId } from '@/src/services/ids';
 import { countOrders } from './OrderRow';
 
 /** This many orders of a few lines each stay well within what one queued write may hold. */
@@ -37,7 +50,10 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
     stops,
   }));
   const earlier = useRows('batches');
-  const short = shortages(going.flatMap(({ lines }) => lines), useRows('products')).map((batch) => {
+  const short = shortages(
+    going.flatMap(({ lines }) => lines),
+    useRows('products'),
+  ).map((batch) => {
     const usual = milkFor(batch.product, batch.qty, earlier);
     return { ...batch, litres: milk[batch.product.id] ?? (usual ? showTyped(usual, 2) : '') };
   });
@@ -45,8 +61,18 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
 
   async function createOrders(): Promise<void> {
     for (const [index, part] of chunk(toMake, ORDERS_A_WRITE).entries()) {
-      const orders = part.map(({ lines, ...order }) => ({ lines: lines.map((line) => ({ ...line, qty: toFixed(line.qty, 2) })), ...order }));
-      if (!(await form.save('addStandingOrders', { date, orders, planned: true }, { replaces: index ? undefined : fixId }))) return;
+      const orders = part.map(({ lines, ...order }) => ({
+        lines: lines.map((line) => ({ ...line, qty: toFixed(line.qty, 2) })),
+        ...order,
+      }));
+      if (
+        !(await form.save(
+          'addStandingOrders',
+          { date, orders, planned: true },
+          { replaces: index ? undefined : fixId },
+        ))
+      )
+        return;
     }
     if (!made) setMade(plan);
   }
@@ -56,14 +82,24 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
       const { error } = milkUsed.safeParse(readTyped(litres));
       if (error) return form.setErrors({ [`milk.${product.id}`]: firstProblem(error) });
     }
-    for (const { product: { id: productId, unit }, qty, litres } of batches) {
+    for (const {
+      product: { id: productId, unit },
+      qty,
+      litres,
+    } of batches) {
       const amounts = { milkLitresUsed: readTyped(litres), qtyProduced: toFixed(qty, 2) };
-      if (!(await form.save('addBatch', { id: uuid(), date: date < today ? date : today, productId, unit, ...amounts }))) return;
+      if (
+        !(await form.save('addBatch', { id: nextId(), date: date < today ? date : today, productId, unit, ...amounts }))
+      )
+        return;
     }
     await createOrders();
   }
 
-  const main = toMake.length > 0 ? { label: t('Create orders'), onPress: createOrders } : { label: t('Done'), onPress: navigation.goBack };
+  const main =
+    toMake.length > 0
+      ? { label: t('Create orders'), onPress: createOrders }
+      : { label: t('Done'), onPress: navigation.goBack };
   const counts = { orders: countOrders((made ?? plan).orders.length), skipped: skipped.length };
   return (
     <Page
@@ -73,16 +109,29 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
       footer={
         <>
           <Notice danger text={form.error} />
-          {batches.length > 0 && <Button label={toMake.length > 0 ? t('Create orders and batches') : t('Add these batches')} onPress={createWithBatches} />}
+          {batches.length > 0 && (
+            <Button
+              label={toMake.length > 0 ? t('Create orders and batches') : t('Add these batches')}
+              onPress={createWithBatches}
+            />
+          )}
           <Button variant={batches.length > 0 ? 'outline' : 'filled'} {...main} />
         </>
       }
     >
       <RowList
-        data={sortBy([...skipped, ...leftOut], [({ why }) => why.text === ALREADY_ORDERED, ({ customerId }) => names.customer(customerId)])}
+        data={sortBy(
+          [...skipped, ...leftOut],
+          [({ why }) => why.text === ALREADY_ORDERED, ({ customerId }) => names.customer(customerId)],
+        )}
         keyOf={({ customerId, why }) => customerId + t(why)}
         renderRow={({ customerId, why }) => (
-          <ListRow testID="skipped" title={names.customer(customerId)} detail={t(why)} onPress={() => navigation.navigate('CustomerDetail', { customerId })} />
+          <ListRow
+            testID="skipped"
+            title={names.customer(customerId)}
+            detail={t(why)}
+            onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+          />
         )}
         header={
           <>

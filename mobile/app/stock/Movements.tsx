@@ -8,7 +8,15 @@ import { useRow } from '@/src/hooks/useRecords';
 const KINDS = { production: msg('Batch'), sale: msg('Sale'), adjustment: msg('Adjustment') };
 const FILTERS = { all: msg('All'), ...KINDS };
 
-function Movement({ movement, product, names }: { movement: Row<'movements'>; product: Product; names: Names }): ReactNode {
+function Movement({
+  movement,
+  product,
+  names,
+}: {
+  movement: Row<'movements'>;
+  product: Product;
+  names: Names;
+}): ReactNode {
   const { id, kind, reason, refId, change, at } = movement;
   const order = useRow('orders', kind === 'sale' ? refId : null);
   const isUndoing = kind === 'sale' ? change > 0 : kind === 'production' && change < 0;
@@ -31,7 +39,13 @@ export function Movements({ product }: { product: Product }): ReactNode {
   return (
     <Column gap={0}>
       <Heading title={t('Movements')} trailing={rows.length === 0 && !state.incomplete ? t('None') : undefined} />
-      <Choice variant="chips" label={t('Kind of movement')} options={optionsOf(FILTERS)} value={kind} onChange={setKind} />
+      <Choice
+        variant="chips"
+        label={t('Kind of movement')}
+        options={optionsOf(FILTERS)}
+        value={kind}
+        onChange={setKind}
+      />
       {rows.map((movement) => (
         <Movement key={movement.id} movement={movement} product={product} names={names} />
       ))}

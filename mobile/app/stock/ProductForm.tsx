@@ -31,7 +31,13 @@ export function ProductForm({ route: { params = {} } }: ScreenProps<'ProductForm
       save={{ label: t('Save'), onPress: save }}
     >
       <TextField label={t('Name')} {...form.field('name')} />
-      <Choice label={t('Unit')} options={optionsOf(UNIT_NAMES)} disabled={isFixed} help={isFixed ? t('It has stock or orders, so its unit stays.') : undefined} {...form.field('unit')} />
+      <Choice
+        label={t('Unit')}
+        options={optionsOf(UNIT_NAMES)}
+        disabled={isFixed}
+        help={isFixed ? t('It has stock or orders, so its unit stays.') : undefined}
+        {...form.field('unit')}
+      />
       <TextField
         kind="decimal"
         label={t('Low-stock threshold')}

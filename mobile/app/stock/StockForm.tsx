@@ -20,7 +20,10 @@ export function StockForm({ route: { params = {} } }: ScreenProps<'StockForm'>):
   const change = sign * (typed.data ?? 0);
 
   // A phone's number pad has no minus key, so the sign is a choice.
-  const signs = [{ value: 1, label: t('Add') }, { value: -1, label: t('Remove') }];
+  const signs = [
+    { value: 1, label: t('Add') },
+    { value: -1, label: t('Remove') },
+  ];
 
   async function save(): Promise<void> {
     if (!typed.success) return form.setErrors({ change: firstProblem(typed.error) });

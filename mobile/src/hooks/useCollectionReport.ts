@@ -6,9 +6,10 @@ import {
   type Collection,
   type CollectionReport,
   type DayRange,
+  type Tallies,
 } from '@dairy/domain';
 import { useMemo } from 'react';
-import { useOlderDays } from './useRange';
+import { useOlderDays, type OlderDays } from './useRange';
 import { useRangeNotes, type RangeNote } from './useRangeNotes';
 import { useCachedRange, useRows } from './useRecords';
 
@@ -20,16 +21,26 @@ export interface RangeReport {
 }
 
 /** The phone adds up the days that it holds, and the server the older ones. */
-export function useCollectionReport(range: DayRange): RangeReport {
+export function useTallies(range: DayRange): {
+  tallies: Tallies;
+  cachedEntries: Collection[];
+  olderDays: OlderDays<Tallies>;
+} {
   const olderDays = useOlderDays('tallies', range, (client, older) =>
     client.call('GET', '/reports/tallies', talliesReply, { query: { ...older } }),
   );
   const { cached, data: olderTallies } = olderDays;
   const cachedEntries = useCachedRange('collections', cached);
-  const suppliers = useRows('suppliers');
-  const report = useMemo(() => {
+  const tallies = useMemo(() => {
     const held = tallyEntries(cachedEntries);
-    return buildReport(olderTallies ? addTallies(held, olderTallies) : held, suppliers);
-  }, [cachedEntries, olderTallies, suppliers]);
+    return olderTallies ? addTallies(held, olderTallies) : held;
+  }, [cachedEntries, olderTallies]);
+  return { tallies, cachedEntries, olderDays };
+}
+
+export function useCollectionReport(range: DayRange): RangeReport {
+  const { tallies, cachedEntries, olderDays } = useTallies(range);
+  const suppliers = useRows('suppliers');
+  const report = useMemo(() => buildReport(tallies, suppliers), [tallies, suppliers]);
   return { report, notes: useRangeNotes({ range, summed: true }, olderDays), cachedEntries };
 }

@@ -1,4 +1,4 @@
-import { goodsSeen, reasonOf, t, type Assignment, type BodyOf, type Order, type Refused } from '@dairy/domain';
+import { goodsSeen, reasonOf, t, toApi, type Assignment, type BodyOf, type Order, type Refused } from '@dairy/domain';
 import { confirm, toast } from '@/src/dialogs';
 import { tick } from '@/src/platform/haptics';
 import { useForm, useLeaveGuard, type Form } from './useForm';
@@ -21,12 +21,14 @@ export function useMarkStop({ stop, order }: StopOnRoute): {
   mark(mark: Mark): Promise<Refused['error'] | undefined>;
   refusal: string | undefined;
 } {
-  const { local, syncNow } = useWork();
+  const { local, role, syncNow } = useWork();
   const refused = useLocal(({ writes }) => writes.find(({ targetId, refusal }) => refusal && targetId === stop.id));
 
   async function save({ outcome, ...rest }: Mark, despiteStock?: true): Promise<Refused['error'] | undefined> {
     const body = { saw: { outcome: stop.outcome, ...goodsSeen(order) }, despiteStock, ...rest };
-    const options = { targetId: stop.id, replaces: refused?.id };
+    const isOlder = role === 'owner' && stop.date < local.state.getState().floor;
+    const basis = isOlder ? { with: { orders: toApi('orders', order) }, ...toApi('assignments', stop) } : undefined;
+    const options = { targetId: stop.id, replaces: refused?.id, basis };
     const saved = await (stop.outcome === 'pending' && outcome !== 'pending' && !rest.lines
       ? local.save('closeStop', { outcome, ...body }, options)
       : local.save('correctStop', { outcome, ...body }, options));
@@ -37,7 +39,8 @@ export function useMarkStop({ stop, order }: StopOnRoute): {
     const error = await save(asked);
     if (error?.code !== 'not_enough_stock') return error;
     // The phone's figure may be from before the morning's batch.
-    if (await Promise.race([syncNow(), new Promise((giveUp) => setTimeout(giveUp, SIGNAL_WAIT_MS))])) return save(asked);
+    if (await Promise.race([syncNow(), new Promise((giveUp) => setTimeout(giveUp, SIGNAL_WAIT_MS))]))
+      return save(asked);
     const isVouched = await confirm({
       title: t('Not enough stock'),
       message: t('This phone has no signal, so its stock figure may be old. Did you hand the goods over?'),

@@ -1,4 +1,4 @@
-import { MOST_NEWEST, t, type Row } from '@dairy/domain';
+import { t, type Row } from '@dairy/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { fetchList, type OlderDays } from './useRange';
 import { useLocal, useRows } from './useRecords';
 import { useSessionState } from './useSession';
+
+const MOST_SHOWN = 270;
 
 type Movement = Row<'movements'>;
 
@@ -30,6 +32,6 @@ export function useMovements(
     loading: isFetching,
     incomplete: !data && isFetching ? t('Loading…') : problem,
     retry: () => void refetch(),
-    showEarlier: data?.length === count && count < MOST_NEWEST ? () => setCount(Math.min(count * 3, MOST_NEWEST)) : undefined,
+    showEarlier: data?.length === count && count < MOST_SHOWN ? () => setCount(count * 3) : undefined,
   };
 }

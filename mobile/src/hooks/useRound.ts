@@ -13,15 +13,25 @@ export function useDriverOf(): (order: Order) => string {
 
 /** The standing orders that a day still lacks, and the orders that are already waiting to go out by then. */
 export function useRound(date: Day): { plan: Round; waiting: { driverId: string; lines: Goods[] }[] } {
-  const [customers, products, prices, members] = [useRows('customers'), useRows('products'), useRows('prices'), useRows('members')];
+  const [customers, products, prices, members] = [
+    useRows('customers'),
+    useRows('products'),
+    useRows('prices'),
+    useRows('members'),
+  ];
   const orders = useCachedRange('orders', { from: date, to: date });
   const [unsettled, driverOf] = [useUnsettled('orders'), useDriverOf()];
   return {
-    plan: useMemo(() => planRound(date, { customers, products, prices, members, orders }), [date, customers, products, prices, members, orders]),
+    plan: useMemo(
+      () => planRound(date, { customers, products, prices, members, orders }),
+      [date, customers, products, prices, members, orders],
+    ),
     waiting: useMemo(
       () =>
         unsettled
-          .filter((order) => (order.status === 'assigned' ? order.date <= date : order.status === 'open' && order.date === date))
+          .filter((order) =>
+            order.status === 'assigned' ? order.date <= date : order.status === 'open' && order.date === date,
+          )
           .map((order) => ({ driverId: driverOf(order), lines: order.lines })),
       [unsettled, driverOf, date],
     ),

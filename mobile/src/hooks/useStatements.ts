@@ -9,7 +9,11 @@ export function useStatements(
 ): { statements: CustomerStatement[]; source: Omit<OlderDays<unknown>, 'data'> } {
   const since = { from: range.from, to: LAST_DAY };
   const only = customers.length === 1 ? { customerId: customers[0]!.id } : {};
-  const parts = [useRange('orders', since, only), useRange('dispatches', since, only), useRange('income', since, only)] as const;
+  const parts = [
+    useRange('orders', since, only),
+    useRange('dispatches', since, only),
+    useRange('income', since, only),
+  ] as const;
   const [{ rows: orders }, { rows: dispatches }, { rows: income }] = parts;
   const source = parts.find(({ incomplete }) => incomplete) ?? parts[0];
   const statements = useMemo(

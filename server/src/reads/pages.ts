@@ -14,7 +14,15 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { cursorOf, latestPoint, readCursor, refuseLostMark, type Point } from '../storage/history';
-import { everyRow, fromStored, liveRows, withColumns, type RecordQuery, type Scope } from '../storage/records';
+import {
+  everyRow,
+  fetchRows,
+  fromStored,
+  liveRows,
+  withColumns,
+  type RecordQuery,
+  type Scope,
+} from '../storage/records';
 import { changedStops, ownStops } from './stops';
 
 const PAGE_ROWS = 1000;
@@ -33,13 +41,20 @@ const EQUALITY_FILTERS = {
   kind: choiceField('Kind', [...CHANGE_KINDS, ...MOVEMENT_KINDS, ...ITEM_KINDS]),
 };
 
-export type ListQuery = Partial<Record<'since' | 'from' | 'to' | keyof typeof EQUALITY_FILTERS, string>>;
+const newest = z.string().regex(/^[1-9]\d{0,2}$/, 'newest must be a number from 1 to 999.');
+
+export type ListQuery = Partial<Record<'since' | 'newest' | 'from' | 'to' | keyof typeof EQUALITY_FILTERS, string>>;
 
 export function listQuery(table: Table): z.ZodType<ListQuery> {
   const filters = Object.entries(EQUALITY_FILTERS).filter(([name]) => name in tables[table]);
   const range = 'date' in tables[table] ? { from: dayField, to: dayField } : {};
   return z
-    .object({ since: z.string().max(200), ...range, ...Object.fromEntries(filters) })
+    .object({
+      since: z.string().max(200),
+      ...range,
+      ...(table === 'movements' && { newest }),
+      ...Object.fromEntries(filters),
+    })
     .partial() as z.ZodType<ListQuery>;
 }
 
@@ -80,8 +95,12 @@ function narrow(query: RecordQuery, { from, to, ...equal }: Omit<ListQuery, 'sin
   return Object.entries(equal).reduce((narrowed, [name, value]) => narrowed.where(name, '=', value), query);
 }
 
-export async function listPage(scope: Scope, table: Table, { since, ...filters }: ListQuery): Promise<Page> {
+export async function listPage(scope: Scope, table: Table, { since, newest, ...filters }: ListQuery): Promise<Page> {
   const latest = await latestPoint(scope);
+  if (newest) {
+    const last = narrow(liveRows(scope, table), filters).orderBy('seq', 'desc').limit(Number(newest));
+    return { rows: await fetchRows(table, last), cursor: cursorOf(latest), more: false };
+  }
   const start: Position = { point: latest, phase: 'listing' };
   const { point, phase, last } = since ? await readPosition(scope, since) : start;
   const isByDate = phase === 'listing' && 'date' in tables[table];

@@ -39,7 +39,10 @@ export function CustomerDetail({
   if (!customer) return <Gone title={t('Customer')} />;
   const { dailyAverages, mostOrderedProductId, lastOrderDate } = patterns;
   const { balance, driverId, stop, pausedFrom, pausedTo } = customer;
-  const away = pausedFrom && pausedTo ? showRange({ from: pausedFrom, to: pausedTo }) : [pausedFrom && showDay(pausedFrom), pausedTo && showDay(pausedTo)].join(' – ');
+  const away =
+    pausedFrom && pausedTo
+      ? showRange({ from: pausedFrom, to: pausedTo })
+      : [pausedFrom && showDay(pausedFrom), pausedTo && showDay(pausedTo)].join(' – ');
   const recent = orderBy(patterns.rows, ['date', 'createdAt'], ['desc', 'desc']).slice(0, ORDERS_SHOWN);
 
   const quantities = (title: string, lines: typeof dailyAverages, testID: string): ReactNode => (
@@ -64,8 +67,14 @@ export function CustomerDetail({
       }
       footer={
         <Split minWidth={130}>
-          <Button variant="outline" label={t('Take payment')} onPress={() => navigation.navigate('PaymentForm', { targetId: customerId })} />
-          {!customer.archived && <Button label={t('New order')} onPress={() => navigation.navigate('OrderForm', { customerId })} />}
+          <Button
+            variant="outline"
+            label={t('Take payment')}
+            onPress={() => navigation.navigate('PaymentForm', { targetId: customerId })}
+          />
+          {!customer.archived && (
+            <Button label={t('New order')} onPress={() => navigation.navigate('OrderForm', { customerId })} />
+          )}
         </Split>
       }
     >
@@ -78,9 +87,18 @@ export function CustomerDetail({
           { label: t('Last order'), value: lastOrderDate ? showDay(lastOrderDate) : '—', testID: 'last-order' },
         ]}
       />
-      <Button variant="outline" icon="file-document-outline" label={t('Statement')} onPress={() => navigation.navigate('CustomerAccount', { customerId })} />
+      <Button
+        variant="outline"
+        icon="file-document-outline"
+        label={t('Statement')}
+        onPress={() => navigation.navigate('CustomerAccount', { customerId })}
+      />
       <Column gap={0}>
-        <Figure testID="most-ordered" label={t('Most ordered')} value={mostOrderedProductId ? names.product(mostOrderedProductId) : '—'} />
+        <Figure
+          testID="most-ordered"
+          label={t('Most ordered')}
+          value={mostOrderedProductId ? names.product(mostOrderedProductId) : '—'}
+        />
         {!!driverId && <Figure label={t('Usual driver')} value={names.member(driverId)} />}
         {stop !== null && <Figure label={t('Stop number')} value={String(stop)} />}
         {!!(pausedFrom ?? pausedTo) && (pausedTo ?? today) >= today && <Figure label={t('Away')} value={away} />}

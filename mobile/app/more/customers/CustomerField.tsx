@@ -5,7 +5,10 @@ import { inNameOrder, PickerField } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
 
-export const customerTexts = ({ name, address, phone }: Customer): SearchTexts => ({ name, more: `${address} ${phone ?? ''}` });
+export const customerTexts = ({ name, address, phone }: Customer): SearchTexts => ({
+  name,
+  more: `${address} ${phone ?? ''}`,
+});
 
 interface CustomerFieldProps {
   label?: string;
@@ -31,5 +34,12 @@ export function CustomerField({ label = t('Customer'), ...field }: CustomerField
       })),
     [customers, field.value, write],
   );
-  return <PickerField label={label} options={options} onAdd={(name) => navigation.navigate('CustomerForm', { name })} {...field} />;
+  return (
+    <PickerField
+      label={label}
+      options={options}
+      onAdd={(name) => navigation.navigate('CustomerForm', { name })}
+      {...field}
+    />
+  );
 }

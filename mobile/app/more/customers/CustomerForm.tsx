@@ -1,4 +1,4 @@
-import { addDays, LAST_DAY, linesToType, readTyped, readTypedLines, readWhole, showTyped, t } from '@dairy/domain';
+import { addDays, LAST_DAY, linesToType, readTyped, readTypedLines, showTyped, t, typedNumber } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { useDriverOptions } from '@/app/more/deliveries/AssignSheet';
 import type { ScreenProps } from '@/app/params';
@@ -34,7 +34,7 @@ export function CustomerForm({ route: { params = {} } }: ScreenProps<'CustomerFo
       ...values,
       standingOrder: readTypedLines(values.standingOrder),
       driverId: values.driverId || null,
-      stop: values.stop.trim() ? readWhole(values.stop) : null,
+      stop: values.stop.trim() ? (typedNumber(values.stop) ?? -1) : null,
       pausedFrom: values.pausedFrom || null,
       pausedTo: values.pausedTo || null,
       openingBalance: readTyped(values.openingBalance) || '0',
@@ -45,7 +45,11 @@ export function CustomerForm({ route: { params = {} } }: ScreenProps<'CustomerFo
   }
 
   return (
-    <FormPage title={form.targetId ? t('Edit customer') : t('New customer')} form={form} save={{ label: t('Save'), onPress: save }}>
+    <FormPage
+      title={form.targetId ? t('Edit customer') : t('New customer')}
+      form={form}
+      save={{ label: t('Save'), onPress: save }}
+    >
       <TextField label={t('Name')} autoCapitalize="words" {...form.field('name')} />
       <TextField kind="phone" label={t('Phone')} placeholder={t('Optional')} {...form.field('phone')} />
       <TextField kind="multiline" label={t('Address')} {...form.field('address')} />
@@ -57,7 +61,11 @@ export function CustomerForm({ route: { params = {} } }: ScreenProps<'CustomerFo
         errors={form.errors}
       />
       <Split minWidth={130}>
-        <PickerField label={t('Usual driver')} options={[{ value: '', title: t('Nobody') }, ...drivers]} {...form.field('driverId')} />
+        <PickerField
+          label={t('Usual driver')}
+          options={[{ value: '', title: t('Nobody') }, ...drivers]}
+          {...form.field('driverId')}
+        />
         <TextField kind="integer" label={t('Stop number')} placeholder={t('Optional')} {...form.field('stop')} />
       </Split>
       <Toggle

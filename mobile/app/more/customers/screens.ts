@@ -1,5 +1,6 @@
 import { CustomerDetail } from './CustomerDetail';
 import { CustomerForm } from './CustomerForm';
 import { CustomerList } from './CustomerList';
+import { ImportCustomers } from './ImportCustomers';
 
-export const customerScreens = { CustomerDetail, CustomerForm, CustomerList };
+export const customerScreens = { CustomerDetail, CustomerForm, CustomerList, ImportCustomers };

@@ -1,9 +1,9 @@
 import { mayDeliver, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
 import { inNameOrder, PickerSheet, type PickerOption } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
+import { nextId } from '@/src/services/ids';
 
 export function useDriverOptions(): PickerOption<string>[] {
   return inNameOrder(useRows('members').filter(mayDeliver)).map(({ id, name, role }) => ({
@@ -22,8 +22,11 @@ interface AssignSheetProps {
 export function AssignSheet({ orderIds, onClose, onAssigned }: AssignSheetProps): ReactNode {
   const write = useWrite();
   async function assign(memberId: string): Promise<void> {
-    const body = { id: uuid(), memberId };
-    const saving = orderIds.length === 1 ? write('assignOrder', body, { targetId: orderIds[0] }) : write('assignOrders', { orderIds, ...body });
+    const body = { id: nextId(), memberId };
+    const saving =
+      orderIds.length === 1
+        ? write('assignOrder', body, { targetId: orderIds[0] })
+        : write('assignOrders', { orderIds, ...body });
     if (await saving) onAssigned?.();
   }
   return <PickerSheet title={t('Assign to')} options={useDriverOptions()} onChange={assign} onClose={onClose} />;

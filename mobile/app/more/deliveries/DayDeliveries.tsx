@@ -24,12 +24,19 @@ export function DayDeliveries({ tabs }: { tabs: ReactNode }): ReactNode {
   const [pickedDriver, setDriver] = useState(EVERYBODY);
   const [picked, setPicked] = useState<string[]>();
   const [assigning, setAssigning] = useState<string[]>();
-  const [unsettled, customers, driverOf] = [useUnsettled('orders'), useRowsById('customers'), useDriverOf()];
+  const unsettled = useUnsettled('orders');
+const customers = useRowsById('customers');
+const driverOf = useDriverOf();
   const ofDay = useMemo(
     () =>
       sortBy(
         unsettled.filter(({ date }) => (day === today ? date <= day : date === day)),
-        ['date', ({ customerId }: Order): number => placeOnRoute(customers.get(customerId ?? '')), ({ customerId }): string => names.customer(customerId), 'id'],
+        [
+          'date',
+          ({ customerId }: Order): number => placeOnRoute(customers.get(customerId ?? '')),
+          ({ customerId }): string => names.customer(customerId),
+          'id',
+        ],
       ),
     [unsettled, day, today, customers, names],
   );
@@ -47,12 +54,20 @@ export function DayDeliveries({ tabs }: { tabs: ReactNode }): ReactNode {
   const footer = picked ? (
     <Split minWidth={130}>
       <Button variant="outline" label={t('Cancel')} onPress={() => setPicked(undefined)} />
-      <Button label={t('Assign {{total}} to…', { total: chosen.length })} disabled={chosen.length === 0} onPress={() => setAssigning(chosen)} />
+      <Button
+        label={t('Assign {{total}} to…', { total: chosen.length })}
+        disabled={chosen.length === 0}
+        onPress={() => setAssigning(chosen)}
+      />
     </Split>
   ) : (
     <Split minWidth={130}>
       <Button variant="outline" label={t('Pick some')} onPress={() => setPicked([])} />
-      <Button variant="outline" label={t('Assign all {{total}}', { total: orders.length })} onPress={() => setAssigning(shownIds)} />
+      <Button
+        variant="outline"
+        label={t('Assign all {{total}}', { total: orders.length })}
+        onPress={() => setAssigning(shownIds)}
+      />
     </Split>
   );
 
@@ -68,25 +83,48 @@ export function DayDeliveries({ tabs }: { tabs: ReactNode }): ReactNode {
             names={names}
             overdue={order.date < today}
             onAssign={() => setAssigning([order.id])}
-            picking={picked && orders.length > 1 ? { isPicked: isPicked.has(order.id), toggle: () => setPicked(xor(picked, [order.id])) } : undefined}
+            picking={
+              picked && orders.length > 1
+                ? { isPicked: isPicked.has(order.id), toggle: () => setPicked(xor(picked, [order.id])) }
+                : undefined
+            }
           />
         )}
         header={
           <>
             <DateField hideLabel label={t('Date')} value={day} onChange={setDay} />
             {drivers.length > 1 && (
-              <Choice variant="chips" label={t('Driver')} options={[{ value: EVERYBODY, label: t('All') }, ...drivers]} value={driver} onChange={setDriver} />
+              <Choice
+                variant="chips"
+                label={t('Driver')}
+                options={[{ value: EVERYBODY, label: t('All') }, ...drivers]}
+                value={driver}
+                onChange={setDriver}
+              />
             )}
             {orders.length > 0 && (
-              <Heading title={countOrders(orders.length)} trailing={toAssign ? t('{{total}} to assign', { total: toAssign }) : t('All assigned')} />
+              <Heading
+                title={countOrders(orders.length)}
+                trailing={toAssign ? t('{{total}} to assign', { total: toAssign }) : t('All assigned')}
+              />
             )}
           </>
         }
         empty={
-          <NoneYet icon="truck-outline" title={t('Nothing to deliver')} message={t('Orders for this day appear here once you take them in Sales.')} />
+          <NoneYet
+            icon="truck-outline"
+            title={t('Nothing to deliver')}
+            message={t('Orders for this day appear here once you take them in Sales.')}
+          />
         }
       />
-      {assigning && <AssignSheet orderIds={assigning} onClose={() => setAssigning(undefined)} onAssigned={() => setPicked(undefined)} />}
+      {assigning && (
+        <AssignSheet
+          orderIds={assigning}
+          onClose={() => setAssigning(undefined)}
+          onAssigned={() => setPicked(undefined)}
+        />
+      )}
     </Page>
   );
 }

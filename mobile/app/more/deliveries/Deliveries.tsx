@@ -8,7 +8,9 @@ const DELIVERY_VIEWS = { day: msg('To deliver'), history: msg('History') };
 
 export function Deliveries(): ReactNode {
   const [view, setView] = useState('day');
-  const tabs = <Choice variant="tabs" label={t('View')} options={optionsOf(DELIVERY_VIEWS)} value={view} onChange={setView} />;
+  const tabs = (
+    <Choice variant="tabs" label={t('View')} options={optionsOf(DELIVERY_VIEWS)} value={view} onChange={setView} />
+  );
   if (view === 'day') return <DayDeliveries tabs={tabs} />;
   return (
     <Page title={t('Deliveries')} scroll={false} above={tabs}>

@@ -1,7 +1,7 @@
 import { t, type Order } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { useOpenOrder } from '@/app/sales/OrderRow';
-import { Button, Icon, ListRow, SyncBadge, Tag, Touch } from '@/components';
+import { Button, DisputedTag, Icon, ListRow, SyncBadge, Tag, Touch } from '@/components';
 import type { Names } from '@/src/hooks/useNames';
 import { useRow } from '@/src/hooks/useRecords';
 import { showOutcome } from './StopTags';
@@ -37,12 +37,19 @@ export function DeliveryRow({ order, names, overdue, onAssign, picking }: Delive
           {overdue && <Tag danger label={t('Due {{date, day}}', { date })} />}
           {status === 'assigned' && stop && <Tag icon="truck-outline" label={names.member(stop.memberId)} />}
           {status === 'failed' && <Tag danger label={stop ? showOutcome(stop) : t('Failed')} />}
+          <DisputedTag stopId={order.assignmentId} />
           <SyncBadge id={order.id} />
         </>
       }
       trailing={
         picking ? (
-          <Touch role="checkbox" aria-checked={isPicked} aria-label={name} onPress={toggle} style={{ alignItems: 'center' }}>
+          <Touch
+            role="checkbox"
+            aria-checked={isPicked}
+            aria-label={name}
+            onPress={toggle}
+            style={{ alignItems: 'center' }}
+          >
             <Icon name={isPicked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} />
           </Touch>
         ) : (

@@ -15,7 +15,8 @@ export function HandedOverForm({ route: { params } }: ScreenProps<'HandedOverFor
   const sofar = totalGoods([...ordered.map(({ productId }) => ({ productId, qty: 0 })), ...order.lines]);
   const form = useStopForm(params, { lines: linesToType(sofar) });
   const { lines } = form.values;
-  const save = (): Promise<void> => form.finish({ outcome: 'delivered', lines: readTypedLines(lines) }, t('Marked as delivered'));
+  const save = (): Promise<void> =>
+    form.finish({ outcome: 'delivered', lines: readTypedLines(lines) }, t('Marked as delivered'));
   return (
     <FormPage
       title={names.customer(order.customerId)}

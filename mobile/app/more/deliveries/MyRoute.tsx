@@ -2,7 +2,19 @@ import { dayOf, placeOnRoute, showDay, t, totalGoods, type Customer, type Day } 
 import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
-import { Button, Column, IconButton, Inline, ListRow, NoneYet, Notice, Page, RowList, Tag } from '@/components';
+import {
+  Button,
+  Column,
+  DisputedTag,
+  IconButton,
+  Inline,
+  ListRow,
+  NoneYet,
+  Notice,
+  Page,
+  RowList,
+  Tag,
+} from '@/components';
 import type { StopOnRoute } from '@/src/hooks/useMarkStop';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRows, useRowsById } from '@/src/hooks/useRecords';
@@ -25,7 +37,16 @@ function Stop({ stop, order, customer, today, names }: RouteRow & { today: Day; 
         note={customer?.address}
         chevron={false}
         onPress={changeQuantity}
-        tags={isPending ? overdue : <StopTags stop={stop} />}
+        tags={
+          isPending ? (
+            <>
+              {overdue}
+              <DisputedTag stopId={stop.id} />
+            </>
+          ) : (
+            <StopTags stop={stop} />
+          )
+        }
         trailing={
           isPending ? (
             <Inline>
@@ -52,7 +73,8 @@ export function MyRoute(): ReactNode {
   const stops = useMemo(() => {
     const rows = assignments.flatMap((stop): RouteRow[] => {
       const order = orders.get(stop.orderId);
-      const isShown = !stop.withdrawn && stop.date <= today && (stop.closedAt === null || dayOf(stop.closedAt) === today);
+      const isShown =
+        !stop.withdrawn && stop.date <= today && (stop.closedAt === null || dayOf(stop.closedAt) === today);
       return order && isShown ? [{ stop, order, customer: customers.get(order.customerId ?? '') }] : [];
     });
     const isDone = ({ stop: { closedAt } }: RouteRow): boolean => closedAt !== null && closedAt < longAgo;
@@ -74,7 +96,10 @@ export function MyRoute(): ReactNode {
         renderRow={(row) => <Stop {...row} today={today} names={names} />}
         header={
           stops.length > 0 && (
-            <Notice icon="truck-outline" text={left.length > 0 ? t('Load: {{goods}}', { goods: names.lines(load) }) : t('Nothing left to deliver')} />
+            <Notice
+              icon="truck-outline"
+              text={left.length > 0 ? t('Load: {{goods}}', { goods: names.lines(load) }) : t('Nothing left to deliver')}
+            />
           )
         }
         empty={

@@ -1,6 +1,6 @@
 import { msg, t, type Assignment } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { SyncBadge, Tag } from '@/components';
+import { DisputedTag, SyncBadge, Tag } from '@/components';
 
 /** Stored in English, so that each phone can show them in its own language. */
 export const USUAL_REASONS: string[] = [msg('Not at home'), msg('Refused'), msg('Wrong address')];
@@ -20,6 +20,7 @@ export function StopTags({ stop: { id, outcome, withdrawn, reason } }: { stop: A
         danger={outcome === 'failed' && !withdrawn}
         icon={outcome === 'delivered' ? 'check' : undefined}
       />
+      <DisputedTag stopId={id} />
       <SyncBadge id={id} />
     </>
   );

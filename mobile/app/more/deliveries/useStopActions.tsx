@@ -17,7 +17,10 @@ interface StopActions {
 
 function Problem({ reason, order, names }: Pick<StopOnRoute, 'order'> & { reason: string; names: Names }): ReactNode {
   const products = useRowsById('products');
-  const held = totalGoods(order.lines).map(({ productId }) => ({ productId, qty: products.get(productId)?.onHand ?? 0 }));
+  const held = totalGoods(order.lines).map(({ productId }) => ({
+    productId,
+    qty: products.get(productId)?.onHand ?? 0,
+  }));
   return <Notice danger text={`${reason}\n${t('In stock: {{goods}}', { goods: names.lines(held) })}`} />;
 }
 

@@ -1,4 +1,13 @@
-import { balanceLabel, describeAccountLine, monthOf, showDay, showMoney, t, toApi, type AccountLine } from '@dairy/domain';
+import {
+  balanceLabel,
+  describeAccountLine,
+  monthOf,
+  showDay,
+  showMoney,
+  t,
+  toApi,
+  type AccountLine,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
@@ -19,13 +28,18 @@ export function CustomerAccount({ route: { params } }: ScreenProps<'CustomerAcco
   const today = useToday();
   const [range, setRange] = useState(() => params.range ?? monthOf(today));
   const customer = useRow('customers', params.customerId);
-  const { statements, source } = useStatements(useMemo(() => (customer ? [customer] : []), [customer]), range);
+  const { statements, source } = useStatements(
+    useMemo(() => (customer ? [customer] : []), [customer]),
+    range,
+  );
   if (!customer) return <Gone title={t('Customer')} />;
   const [statement] = statements;
 
   function opener(line: AccountLine): (() => void) | undefined {
     if ('order' in line) return () => openOrder(line.order);
-    if ('dispatch' in line) return () => navigation.navigate('DispatchForm', { targetId: line.id, basis: toApi('dispatches', line.dispatch) });
+    if ('dispatch' in line)
+      return () =>
+        navigation.navigate('DispatchForm', { targetId: line.id, basis: toApi('dispatches', line.dispatch) });
     return undefined;
   }
 
@@ -34,7 +48,12 @@ export function CustomerAccount({ route: { params } }: ScreenProps<'CustomerAcco
       title={customer.name}
       subtitle={`${balanceLabel(customer.balance)} · ${showMoney(Math.abs(customer.balance))}`}
       scroll={false}
-      footer={<Button label={t('Take payment')} onPress={() => navigation.navigate('PaymentForm', { targetId: customer.id })} />}
+      footer={
+        <Button
+          label={t('Take payment')}
+          onPress={() => navigation.navigate('PaymentForm', { targetId: customer.id })}
+        />
+      }
     >
       <RowList
         data={[...(statement?.lines ?? [])].reverse()}
@@ -59,7 +78,12 @@ export function CustomerAccount({ route: { params } }: ScreenProps<'CustomerAcco
                   <Figure label={t('Brought forward')} value={showMoney(statement.broughtForward)} />
                   <Figure label={t('Bought')} value={showMoney(statement.sold)} />
                   <Figure label={t('Paid')} value={showMoney(statement.paid)} />
-                  <Figure strong testID="closing" label={balanceLabel(statement.balance)} value={showMoney(Math.abs(statement.balance))} />
+                  <Figure
+                    strong
+                    testID="closing"
+                    label={balanceLabel(statement.balance)}
+                    value={showMoney(Math.abs(statement.balance))}
+                  />
                 </Column>
                 <ShareStatements statements={statements} range={range} />
               </>

@@ -13,7 +13,10 @@ export function CustomerStatements(): ReactNode {
   // Bills go out once their month is over.
   const [range, setRange] = useState(() => monthOf(today, today === monthOf(today).to ? 0 : 1));
   const customers = useRows('customers');
-  const { statements, source } = useStatements(useMemo(() => inNameOrder(customers), [customers]), range);
+  const { statements, source } = useStatements(
+    useMemo(() => inNameOrder(customers), [customers]),
+    range,
+  );
   const billed = statements.filter(({ lines, balance }) => lines.length > 0 || balance !== 0);
   return (
     <Page
@@ -41,7 +44,14 @@ export function CustomerStatements(): ReactNode {
             <Incomplete of={source} />
           </>
         }
-        empty={<NoneYet icon="file-document-outline" unless={source.incomplete} title={t('Nothing to bill in these days')} message={t('Try another range.')} />}
+        empty={
+          <NoneYet
+            icon="file-document-outline"
+            unless={source.incomplete}
+            title={t('Nothing to bill in these days')}
+            message={t('Try another range.')}
+          />
+        }
       />
     </Page>
   );

@@ -1,9 +1,34 @@
-import { debtors, monthOf, msg, search, showDay, showMoney, sumOf, t, toApi, type Customer, type IncomeEntry } from '@dairy/domain';
+import {
+  debtors,
+  monthOf,
+  msg,
+  search,
+  showDay,
+  showMoney,
+  sumOf,
+  t,
+  toApi,
+  type Customer,
+  type IncomeEntry,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOpenOrder } from '@/app/sales/OrderRow';
-import { Button, Choice, Incomplete, ListRow, NoneYet, optionsOf, Page, RangeField, RowList, SearchField, Split, Tiles } from '@/components';
+import {
+  Button,
+  Choice,
+  Incomplete,
+  ListRow,
+  NoneYet,
+  optionsOf,
+  Page,
+  RangeField,
+  RowList,
+  SearchField,
+  Split,
+  Tiles,
+} from '@/components';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRange } from '@/src/hooks/useRange';
 import { useRow, useRows } from '@/src/hooks/useRecords';
@@ -22,7 +47,8 @@ function IncomeRow({ entry, isOlder, names }: { entry: IncomeEntry; isOlder: boo
   const kind = !isSale ? t('Other income') : amount < 0 ? t('Refund') : orderId ? t('Sale') : t('Payment');
   const about = isSale ? names.customer(customerId) : note;
   function show(): void {
-    if (!isSale) navigation.navigate('IncomeForm', { targetId: id, basis: isOlder ? toApi('income', entry) : undefined });
+    if (!isSale)
+      navigation.navigate('IncomeForm', { targetId: id, basis: isOlder ? toApi('income', entry) : undefined });
     else if (order) open(order);
     else if (customerId) navigation.navigate('CustomerAccount', { customerId, range: monthOf(date) });
   }
@@ -50,7 +76,11 @@ export function Finance(): ReactNode {
   const debts = debtors(useRows('customers'));
   const entries = useMemo(() => orderBy(income.rows, ['date', 'id'], ['desc']), [income.rows]);
   return (
-    <Page title={t('Finance')} scroll={false} fab={{ label: t('Add other income'), onPress: () => navigation.navigate('IncomeForm') }}>
+    <Page
+      title={t('Finance')}
+      scroll={false}
+      fab={{ label: t('Add other income'), onPress: () => navigation.navigate('IncomeForm') }}
+    >
       <RowList<Customer | IncomeEntry>
         data={view === 'owed' ? search(debts, typed, customerTexts) : entries}
         keyOf={({ id }) => id}
@@ -75,26 +105,49 @@ export function Finance(): ReactNode {
             <Incomplete of={income} />
             <Tiles
               items={[
-                { label: t('Outstanding'), value: showMoney(sumOf(debts, 'balance')), note: t('As of now'), testID: 'outstanding' },
-                { label: t('Income'), value: showMoney(sumOf(entries, 'amount')), note: t('In these days'), testID: 'income' },
+                {
+                  label: t('Outstanding'),
+                  value: showMoney(sumOf(debts, 'balance')),
+                  note: t('As of now'),
+                  testID: 'outstanding',
+                },
+                {
+                  label: t('Income'),
+                  value: showMoney(sumOf(entries, 'amount')),
+                  note: t('In these days'),
+                  testID: 'income',
+                },
               ]}
             />
             <Choice variant="tabs" label={t('View')} options={optionsOf(MONEY_VIEWS)} value={view} onChange={setView} />
             {view === 'owed' && (
               <Split minWidth={140}>
                 <SearchField value={typed} onChange={setTyped} />
-                <Button variant="outline" label={t('Statements')} onPress={() => navigation.navigate('CustomerStatements')} />
+                <Button
+                  variant="outline"
+                  label={t('Statements')}
+                  onPress={() => navigation.navigate('CustomerStatements')}
+                />
               </Split>
             )}
           </>
         }
         empty={
           view === 'income' ? (
-            <NoneYet icon="wallet-outline" unless={income.incomplete} title={t('No income in these days')} message={t('Record a sale, or tap + for other income.')} />
+            <NoneYet
+              icon="wallet-outline"
+              unless={income.incomplete}
+              title={t('No income in these days')}
+              message={t('Record a sale, or tap + for other income.')}
+            />
           ) : debts.length > 0 ? (
             <NoneYet icon="magnify" title={t('Nothing matches')} />
           ) : (
-            <NoneYet icon="check" title={t('Nobody owes you')} message={t('Credit and unpaid deliveries appear here.')} />
+            <NoneYet
+              icon="check"
+              title={t('Nobody owes you')}
+              message={t('Credit and unpaid deliveries appear here.')}
+            />
           )
         }
       />

@@ -18,7 +18,8 @@ export function PaymentForm({ route: { params } }: ScreenProps<'PaymentForm'>): 
   if (!form.target) return <Gone title={t('Take payment')} />;
   const amount = readTyped(form.values.amount);
   const after = form.target.balance - (amountField.safeParse(amount).data ?? 0);
-  const save = (): Promise<boolean> => form.finish('takePayment', { ...form.values, amount, id: form.newId }, t('Payment taken'));
+  const save = (): Promise<boolean> =>
+    form.finish('takePayment', { ...form.values, amount, id: form.newId }, t('Payment taken'));
   return (
     <FormPage
       title={t('Take payment')}

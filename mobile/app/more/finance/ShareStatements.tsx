@@ -5,7 +5,13 @@ import { useNames } from '@/src/hooks/useNames';
 import { useWork } from '@/src/hooks/useSession';
 import { forFarmers } from '@/src/language';
 
-export function ShareStatements({ statements, range }: { statements: CustomerStatement[]; range: DayRange }): ReactNode {
+export function ShareStatements({
+  statements,
+  range,
+}: {
+  statements: CustomerStatement[];
+  range: DayRange;
+}): ReactNode {
   const { business } = useWork();
   const names = useNames();
   const heading = { business, range, notes: [] };

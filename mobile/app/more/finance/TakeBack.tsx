@@ -9,7 +9,9 @@ export function TakeBack({ payment }: { payment: IncomeEntry }): ReactNode {
   async function takeBack(): Promise<void> {
     const question = {
       title: t('Take this payment back?'),
-      message: t('A refund of {{amount}} will be entered for today, and the customer owes it again.', { amount: showMoney(payment.amount) }),
+      message: t('A refund of {{amount}} will be entered for today, and the customer owes it again.', {
+        amount: showMoney(payment.amount),
+      }),
       confirmLabel: t('Yes, take it back'),
       cancelLabel: t('Keep it'),
       danger: true,

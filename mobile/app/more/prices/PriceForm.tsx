@@ -21,11 +21,20 @@ export function PriceForm({ route: { params = {} } }: ScreenProps<'PriceForm'>):
     .filter(({ productId }) => productId === values.productId)
     .sort(byPrecedence);
   const save = (): Promise<boolean> =>
-    form.finish('addPrice', { ...values, id: form.newId, price: readTyped(values.price), unit: product?.unit }, t('Price set'));
+    form.finish(
+      'addPrice',
+      { ...values, id: form.newId, price: readTyped(values.price), unit: product?.unit },
+      t('Price set'),
+    );
   return (
     <FormPage title={t('Set a price')} form={form} save={{ label: t('Save'), onPress: save }}>
       <ProductField {...form.field('productId')} />
-      <TextField kind="decimal" label={t('Price')} help={product && `₹ / ${t(UNIT_NAMES[product.unit])}`} {...form.field('price')} />
+      <TextField
+        kind="decimal"
+        label={t('Price')}
+        help={product && `₹ / ${t(UNIT_NAMES[product.unit])}`}
+        {...form.field('price')}
+      />
       <DateField
         label={t('Effective from')}
         help={t('Orders already made keep their prices.')}

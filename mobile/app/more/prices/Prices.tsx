@@ -16,7 +16,9 @@ export function Prices(): ReactNode {
     <NamedList
       title={t('Prices')}
       items={products}
-      fab={products.length > 0 ? { label: t('Set a price'), onPress: () => navigation.navigate('PriceForm') } : undefined}
+      fab={
+        products.length > 0 ? { label: t('Set a price'), onPress: () => navigation.navigate('PriceForm') } : undefined
+      }
       header={
         <>
           <MenuGroup

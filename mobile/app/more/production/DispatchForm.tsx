@@ -1,4 +1,14 @@
-import { amountFor, dispatchInput, MILK_TYPE_NAMES, readTyped, showMoney, showTyped, t, toFixed, type Places } from '@dairy/domain';
+import {
+  amountFor,
+  dispatchInput,
+  MILK_TYPE_NAMES,
+  readTyped,
+  showMoney,
+  showTyped,
+  t,
+  toFixed,
+  type Places,
+} from '@dairy/domain';
 import maxBy from 'lodash/maxBy';
 import type { ReactNode } from 'react';
 import { CustomerField } from '@/app/more/customers/CustomerField';
@@ -39,7 +49,11 @@ export function DispatchForm({ route: { params = {} } }: ScreenProps<'DispatchFo
       : form.finish('addDispatch', { ...details, id: form.newId }, t('Dispatch saved'));
   }
   const remove = (): Promise<void> =>
-    form.remove('deleteDispatch', { ifRev }, { title: t('Delete this dispatch?'), message: t('It leaves the buyer’s account.') });
+    form.remove(
+      'deleteDispatch',
+      { ifRev },
+      { title: t('Delete this dispatch?'), message: t('It leaves the buyer’s account.') },
+    );
 
   return (
     <FormPage
@@ -47,7 +61,13 @@ export function DispatchForm({ route: { params = {} } }: ScreenProps<'DispatchFo
       form={form}
       save={{ label: t('Save'), onPress: save }}
       remove={form.targetId ? { label: t('Delete dispatch'), onPress: remove } : undefined}
-      working={<Working testID="dispatch-total" label={t('On the buyer’s account')} value={showMoney(figures.amount.safeParse(amount).data ?? 0)} />}
+      working={
+        <Working
+          testID="dispatch-total"
+          label={t('On the buyer’s account')}
+          value={showMoney(figures.amount.safeParse(amount).data ?? 0)}
+        />
+      }
     >
       <CustomerField label={t('Buyer')} {...form.field('customerId')} />
       <Choice hideLabel label={t('Milk type')} options={optionsOf(MILK_TYPE_NAMES)} {...form.field('milkType')} />

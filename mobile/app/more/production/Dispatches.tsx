@@ -1,4 +1,16 @@
-import { milkFlow, monthOf, showDay, showMoney, showPercent, showQuantity, t, toApi, type Dispatch, type MilkDay, type Percent } from '@dairy/domain';
+import {
+  milkFlow,
+  monthOf,
+  showDay,
+  showMoney,
+  showPercent,
+  showQuantity,
+  t,
+  toApi,
+  type Dispatch,
+  type MilkDay,
+  type Percent,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -25,7 +37,10 @@ function Day({ day, sent, names }: { day: MilkDay; sent: Dispatch[]; names: Name
         value={t('{{litres}} left', { litres: showQuantity(left) })}
         danger={left < 0}
         detail={flow.join(' · ')}
-        note={t('Fat bought {{bought}}, found by the buyer {{found}}', { bought: fatOrDash(fatBought), found: fatOrDash(fatFound) })}
+        note={t('Fat bought {{bought}}, found by the buyer {{found}}', {
+          bought: fatOrDash(fatBought),
+          found: fatOrDash(fatFound),
+        })}
         tags={left < 0 && <Tag danger label={t('More went out than was collected')} />}
         hairline={sent.length === 0}
       />
@@ -38,7 +53,9 @@ function Day({ day, sent, names }: { day: MilkDay; sent: Dispatch[]; names: Name
           detail={showQuantity(dispatch.litres)}
           value={showMoney(dispatch.amount)}
           tags={<SyncBadge id={dispatch.id} />}
-          onPress={() => navigation.navigate('DispatchForm', { targetId: dispatch.id, basis: toApi('dispatches', dispatch) })}
+          onPress={() =>
+            navigation.navigate('DispatchForm', { targetId: dispatch.id, basis: toApi('dispatches', dispatch) })
+          }
         />
       ))}
     </Column>
@@ -52,12 +69,24 @@ export function Dispatches(): ReactNode {
   const names = useNames();
   const today = useToday();
   const [range, setRange] = useState(() => monthOf(today));
-  const [{ tallies, olderDays }, batches, dispatches] = [useTallies(range), useRange('batches', range), useRange('dispatches', range)];
+  const [{ tallies, olderDays }, batches, dispatches] = [
+    useTallies(range),
+    useRange('batches', range),
+    useRange('dispatches', range),
+  ];
   const missing = [olderDays, batches, dispatches].find(({ incomplete }) => incomplete);
-  const days = useMemo(() => milkFlow(tallies.byDay, batches.rows, dispatches.rows).reverse(), [tallies, batches.rows, dispatches.rows]);
+  const days = useMemo(
+    () => milkFlow(tallies.byDay, batches.rows, dispatches.rows).reverse(),
+    [tallies, batches.rows, dispatches.rows],
+  );
   const sent = groupBy(dispatches.rows, 'date');
   return (
-    <Page title={t('Dispatches')} subtitle={t('Milk sent in bulk')} scroll={false} fab={{ label: t('New dispatch'), onPress: () => navigation.navigate('DispatchForm') }}>
+    <Page
+      title={t('Dispatches')}
+      subtitle={t('Milk sent in bulk')}
+      scroll={false}
+      fab={{ label: t('New dispatch'), onPress: () => navigation.navigate('DispatchForm') }}
+    >
       <RowList
         data={days}
         keyOf={({ date }) => date}
@@ -69,7 +98,14 @@ export function Dispatches(): ReactNode {
             {missing && <Incomplete of={missing} />}
           </>
         }
-        empty={<NoneYet icon="tanker-truck" unless={missing?.incomplete} title={t('No milk in these days')} message={t('Tap + when milk goes to a plant or another bulk buyer.')} />}
+        empty={
+          <NoneYet
+            icon="tanker-truck"
+            unless={missing?.incomplete}
+            title={t('No milk in these days')}
+            message={t('Tap + when milk goes to a plant or another bulk buyer.')}
+          />
+        }
       />
     </Page>
   );

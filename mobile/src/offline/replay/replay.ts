@@ -40,8 +40,10 @@ export class Replay {
   async apply(write: Runnable, occasion: Omit<Occasion, 'madeAt'>): Promise<{ outcome: Outcome; after: string[] }> {
     const { records, overlays } = this;
     const rule: Rule = writeRoutes[write.mutation].rule;
-    if (write.basis && rule.table && isNewerThanHeld(this, rule.table, write.basis))
-      records.put(rule.table, fromApi(rule.table, write.basis));
+    // A basis may bring rows of other tables that its rule needs, such as a stop's order.
+    const bases = write.basis && rule.table ? { [rule.table]: write.basis, ...(write.basis.with as object) } : {};
+    for (const [table, row] of Object.entries(bases) as [Table, ApiRow][])
+      if (isNewerThanHeld(this, table, row)) records.put(table, fromApi(table, row));
     const after = new Set([overlays.get(write.targetId ?? '')?.writeId]);
     const reader: Reader = {
       async get(table, id) {

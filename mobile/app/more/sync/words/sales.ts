@@ -1,4 +1,5 @@
 import { msg, showDay, showMoney, showQuantity, t, type Order } from '@dairy/domain';
+import { ORDER_STATUS_NAMES, PAY_METHOD_NAMES } from '@/app/sales/OrderRow';
 import type { Names } from '@/src/hooks/queuedWrites';
 import { productAmount, type AreaRows, type AreaWrites, type Facts } from './kinds';
 
@@ -32,30 +33,22 @@ export const salesWrites = {
       t('{{count}} orders', { count: orderIds, one: '{{count}} order' }),
     ],
   },
-  addCounterSale: { title: msg('Counter sale') },
+  addCounterSale: { title: msg('Counter sale'), fix: 'CounterSale' },
   recordSale: { title: msg('Sale recorded'), fix: 'SaleForm' },
   cancelOrder: { title: msg('Order cancelled') },
   closeStop: { title: msg('Stop closed') },
   correctStop: { title: msg('Stop corrected') },
-  addDispatch: { title: msg('New dispatch') },
-  editDispatch: { title: msg('Dispatch edited') },
+  addDispatch: { title: msg('New dispatch'), fix: 'DispatchForm' },
+  editDispatch: { title: msg('Dispatch edited'), fix: 'DispatchForm' },
   deleteDispatch: { title: msg('Dispatch deleted') },
-  takePayment: { title: msg('Payment taken') },
+  takePayment: { title: msg('Payment taken'), fix: 'PaymentForm' },
   takeBackPayment: { title: msg('Payment taken back') },
   addIncome: { title: msg('Other income'), fix: 'IncomeForm' },
   editIncome: { title: msg('Income edited'), fix: 'IncomeForm' },
   deleteIncome: { title: msg('Income deleted') },
 } satisfies AreaWrites;
 
-const PAYMENTS = { cash: msg('Cash'), upi: msg('UPI'), credit: msg('Credit') };
-export const STATUS_NAMES = {
-  open: msg('Open'),
-  assigned: msg('Assigned'),
-  pending: msg('Pending'),
-  delivered: msg('Delivered'),
-  failed: msg('Failed'),
-  cancelled: msg('Cancelled'),
-};
+export const STATUS_NAMES = { ...ORDER_STATUS_NAMES, pending: msg('Pending') };
 
 export function orderFacts(order: Pick<Order, 'customerId' | 'date' | 'lines' | 'total'>, names: Names): Facts {
   return [
@@ -110,7 +103,7 @@ export const salesRows: AreaRows = {
     icon: 'cart-outline',
     facts: (order, names) => [
       ...orderFacts(order, names),
-      [t(STATUS_NAMES[order.status]), order.payMethod && t(PAYMENTS[order.payMethod])],
+      [t(STATUS_NAMES[order.status]), order.payMethod && t(PAY_METHOD_NAMES[order.payMethod])],
     ],
   },
   assignments: {
