@@ -21,8 +21,8 @@ export function OrderList(): ReactNode {
   const [status, setStatus] = useState('all');
   const [typed, setTyped] = useState('');
   const recent = useRecent('orders');
-const unsettled = useUnsettled('orders');
-const customers = useRows('customers');
+  const unsettled = useUnsettled('orders');
+  const customers = useRows('customers');
   const hasStanding = customers.some(({ archived, standingOrder }) => !archived && standingOrder.length > 0);
   const all = useMemo(
     () => orderBy(unionBy(unsettled, recent.rows, 'id'), ['date', 'createdAt', 'id'], ['desc', 'desc']),

@@ -25,8 +25,8 @@ export function DayDeliveries({ tabs }: { tabs: ReactNode }): ReactNode {
   const [picked, setPicked] = useState<string[]>();
   const [assigning, setAssigning] = useState<string[]>();
   const unsettled = useUnsettled('orders');
-const customers = useRowsById('customers');
-const driverOf = useDriverOf();
+  const customers = useRowsById('customers');
+  const driverOf = useDriverOf();
   const ofDay = useMemo(
     () =>
       sortBy(
