@@ -3,9 +3,11 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 
 const wholeLodash = { name: 'lodash', message: "Import single functions, such as 'lodash/groupBy'." };
 const server = ['@dairy/server*', '**/server/**', 'fastify', 'kysely'];
+const engine = ['**/offline/**'];
+const aboveEngine = ['@/app/*', '@/components/*', '@/src/hooks/*', '@/src/platform/*'];
 const ui = ['react', 'react-native*', 'expo*', '@react-navigation/*'];
 
-/** Imports run one way: screens, then hooks, then offline and services, then domain. */
+/** Imports run one way: screens, then hooks, then offline, then services, then domain. */
 const mayNotImport = (files, group) => ({
   files,
   rules: {
@@ -37,11 +39,9 @@ export default defineConfig([
   },
   mayNotImport(['domain/src/**'], [...server, ...ui, 'node:*', '@/*', '**/mobile/**']),
   mayNotImport(['server/src/**'], [...ui, '@/*', '@dairy/mobile*', '**/mobile/**']),
-  mayNotImport(['mobile/app/**'], [...server, '@react-native-async-storage/*', 'axios']),
-  mayNotImport(['mobile/components/**'], [...server, '@/app/*']),
+  mayNotImport(['mobile/app/**'], [...server, ...engine, '@react-native-async-storage/*', 'axios']),
+  mayNotImport(['mobile/components/**'], [...server, ...engine, '@/app/*']),
   mayNotImport(['mobile/src/**'], [...server, '@/app/*', '@/components/*']),
-  mayNotImport(
-    ['mobile/src/{offline,services}/**'],
-    [...server, ...ui, '@/app/*', '@/components/*', '@/src/hooks/*', '@/src/platform/*'],
-  ),
+  mayNotImport(['mobile/src/offline/**'], [...server, ...ui, ...aboveEngine]),
+  mayNotImport(['mobile/src/services/**'], [...server, ...ui, ...aboveEngine, ...engine]),
 ]);

@@ -15,4 +15,5 @@ export type AccountParams = {
   Sync: undefined;
   LeftBehind: undefined;
   Disputes: undefined;
+  Restore: undefined;
 };

@@ -2,3 +2,4 @@
 export { readOutline, type Names } from '@/src/offline/store/outline';
 export type { PendingWrite, StoredQueue, UnreadableWrite } from '@/src/offline/store/queue';
 export type { Judged, Step } from '@/src/offline/conflicts';
+export type { RecordSet } from '@/src/offline/store/recordSet';

@@ -1,4 +1,4 @@
-import { t } from '@dairy/domain';
+import { t, updateNeeded, type Phrase } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +8,7 @@ import { useSyncStatus } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { DateQuestion } from './DateQuestion';
 import { DisputesNotice, useDisputeCount } from './Disputes';
+import { RestoreNotice } from './Restore';
 
 function showGap(minutes: number): string {
   const hours = Math.round(minutes / 60);
@@ -36,9 +37,13 @@ function AttentionNotice({ count }: { count: number }): ReactNode {
   );
 }
 
-function ServerNotice({ id, text }: { id: string; text: string }): ReactNode {
+function OutdatedNotice({ older }: { older: 'app' | 'server' }): ReactNode {
+  return <Notice danger icon="update" text={t(updateNeeded(older).message)} />;
+}
+
+function ServerNotice({ id, ...said }: Phrase & { id: string }): ReactNode {
   const { status } = useWork().local;
-  return <Notice text={text} action={{ label: t('OK'), onPress: () => status.dismiss(id) }} />;
+  return <Notice text={t(said)} action={{ label: t('OK'), onPress: () => status.dismiss(id) }} />;
 }
 
 function DownloadNotice(days: { days: number; of: number }): ReactNode {
@@ -50,6 +55,8 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
   const isOwner = useWork().role === 'owner';
   const refused = useNeedAttention();
   const notice = useSyncStatus(useShallow(({ notices }) => notices[0]));
+  const outdated = useSyncStatus((status) => status.outdated);
+  const isNotAllBack = useSyncStatus(({ restore }) => isOwner && !!restore?.notBack);
   const disputes = useDisputeCount();
   const [seenDisputes, setSeenDisputes] = useState(0);
   const minutesSlow = useMinutesSlow();
@@ -57,15 +64,17 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
   const { days, of } = useDownload();
 
   const banner = useMemo(() => {
+    if (outdated) return <OutdatedNotice older={outdated} />;
     if (refused) return <AttentionNotice count={refused} />;
     if (notice) return <ServerNotice {...notice} />;
+    if (isNotAllBack) return <RestoreNotice brief />;
     // The owner's stays until they have ruled. Staff need only know.
     if (disputes && (isOwner || disputes !== seenDisputes))
       return <DisputesNotice onSeen={() => setSeenDisputes(disputes)} />;
     if (minutesSlow && minutesSlow !== seenMinutes)
       return <ClockNotice minutesSlow={minutesSlow} onSeen={() => setSeenMinutes(minutesSlow)} />;
     return days ? <DownloadNotice days={days} of={of} /> : null;
-  }, [refused, notice, isOwner, disputes, seenDisputes, minutesSlow, seenMinutes, days, of]);
+  }, [outdated, refused, notice, isNotAllBack, isOwner, disputes, seenDisputes, minutesSlow, seenMinutes, days, of]);
 
   return (
     <PageBanner value={banner}>

@@ -9,7 +9,7 @@ import { ConflictSides, sharedFacts, type Version } from './ConflictSides';
 import { asText, describeRow, describeWrite, WRITE_WORDS } from './words';
 import { UnreadableCard, WriteCard } from './WriteCard';
 
-function mayDiscard(values: string): Promise<boolean> {
+export function mayDiscard(values: string): Promise<boolean> {
   const message = `${values}\n\n${t('It will not be sent, and cannot be brought back.')}`;
   return confirm({ title: t('Discard your change?'), message, confirmLabel: t('Discard'), danger: true });
 }

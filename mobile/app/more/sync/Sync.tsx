@@ -8,6 +8,7 @@ import { offerText } from '@/src/sharing';
 import { AllRefused } from './AllRefused';
 import { DisputesNotice } from './Disputes';
 import { RefusedRow, UnreadableRow } from './RefusedRow';
+import { RestoreNotice } from './Restore';
 import { SyncState, useQueueLine } from './SyncState';
 import { WaitingRow } from './WaitingRow';
 import { queueAsText } from './words';
@@ -65,6 +66,7 @@ export function Sync(): ReactNode {
           header={
             <>
               <SyncState />
+              <RestoreNotice />
               <DisputesNotice />
             </>
           }

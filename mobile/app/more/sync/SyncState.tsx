@@ -1,8 +1,8 @@
-import { showInstant, t } from '@dairy/domain';
+import { FIRST_DAY, showInstant, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Button, Notice } from '@/components';
 import { useLeftBehind } from '@/src/hooks/useLeftBehind';
-import { useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
+import { useLocal, useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
 import { useSessionState, useWork } from '@/src/hooks/useSession';
 import { PlainHttpNotice } from '../../auth/PlainHttpNotice';
 import { LeftBehindNotice } from './LeftBehind';
@@ -23,6 +23,7 @@ export function SyncState(): ReactNode {
   const address = useSessionState((state) => state.address);
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
   const problem = useSyncStatus((status) => status.problem);
+  const unsettledFrom = useLocal((state) => state.unsettledFrom);
   const left = useLeftBehind();
   const last = lastSyncAt
     ? t('Last synced {{time}}.', { time: showInstant(lastSyncAt) })
@@ -36,6 +37,14 @@ export function SyncState(): ReactNode {
       {!!problem && !lastSyncAt && <PlainHttpNotice address={address} />}
       <Button variant="outline" icon="refresh" label={t('Sync now')} onPress={syncNow} />
       <LeftBehindNotice left={left} />
+      {unsettledFrom > FIRST_DAY && (
+        <Notice
+          text={t(
+            'Open orders from before {{day, day}} are too many for this phone. Choose their dates to read them from the server.',
+            { day: unsettledFrom },
+          )}
+        />
+      )}
     </>
   );
 }

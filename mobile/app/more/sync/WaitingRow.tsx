@@ -1,15 +1,17 @@
-import { t } from '@dairy/domain';
+import { reasonOf, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { confirm, IconButton } from '@/components';
+import { Button, confirm, IconButton } from '@/components';
 import { useLocal, useSyncStatus } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
 import type { PendingWrite } from '@/src/hooks/queuedWrites';
 import { useWork } from '@/src/hooks/useSession';
-import { asText, describeRow } from './words';
+import { mayDiscard } from './RefusedRow';
+import { asText, describeRow, describeWrite } from './words';
 import { WriteCard } from './WriteCard';
 
 export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean }): ReactNode {
-  const { local } = useWork();
+  const { local, syncNow } = useWork();
+  const putOff = useLocal((state) => state.putOff.get(write.id));
   const save = useWrite();
   const attempts = useSyncStatus(({ failures }) => failures - write.failuresBefore);
   const shown = useLocal(({ overlays }) =>
@@ -25,6 +27,10 @@ export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean
       await save('deleteCollection', { ifRev: entry.rev }, { targetId: entry.id });
   }
 
+  async function discard(): Promise<void> {
+    if (await mayDiscard(asText(describeWrite(write)))) await local.discard(write.id).then(syncNow);
+  }
+
   const progress =
     attempts > 0 ? t('{{count}} attempts', { count: attempts, one: '{{count}} attempt' }) : t('Not tried yet');
   return (
@@ -33,9 +39,12 @@ export function WaitingRow({ write, held }: { write: PendingWrite; held: boolean
       note={
         held ? t('Waits for a change that needs attention') : entry?.deleted ? `${t('Undone')} · ${progress}` : progress
       }
+      reason={reasonOf(putOff?.error)}
       trailing={
         entry && !entry.deleted && <IconButton icon="undo-variant" label={t('Undo this entry')} onPress={undo} />
       }
-    />
+    >
+      {putOff && !write.withdrawn && <Button variant="outline" label={t('Discard')} onPress={discard} />}
+    </WriteCard>
   );
 }

@@ -4,11 +4,13 @@ import { keysWhere, readKey, type KeyValueStore } from '@/src/services/storage';
 import { CACHE } from './keys';
 import { Draft, isHistory, RecordSet } from './recordSet';
 import { checksumOf, Partition } from './partition';
-import { keepingFrom, listParts, NO_SNAPSHOT, oldestDay, type Snapshot } from './snapshot';
+import { keepingFrom, listParts, NO_SNAPSHOT, oldestDay, withUnsettledIn, type Snapshot } from './snapshot';
 
 export const CACHED_DAYS = 35;
 /** In characters. With 2,000 waiting writes beside it, this fits Android's 6 MB and a browser's 5 million characters. */
 const BUDGET = 3_400_000;
+/** The most of that which unsettled records may take: about 4,000 orders. */
+const UNSETTLED_BUDGET = 1_000_000;
 /** Android reads no value over about 2 MB, and a character can take three bytes. */
 const PIECE = 500_000;
 
@@ -20,6 +22,7 @@ const manifestSchema = z.object({
   floor: z.string(),
   parts: z.array(z.tuple([z.enum(TABLE_NAMES), z.string(), z.string(), z.int()])),
   included: z.array(z.string()),
+  unsettledFrom: z.string().default(FIRST_DAY),
   fitsFrom: z.string().default(FIRST_DAY),
 });
 
@@ -74,7 +77,7 @@ export class Cache {
     }
   }
 
-  private async readParts({ parts, cursor, floor, schema }: Manifest): Promise<Snapshot> {
+  private async readParts({ parts, cursor, floor, unsettledFrom, schema }: Manifest): Promise<Snapshot> {
     const pieces = new Map(await this.store.multiGet(parts.flatMap((listing) => this.keysOf(listing))));
     const records = new Draft(RecordSet.empty);
     let isWhole = true;
@@ -92,7 +95,9 @@ export class Cache {
       } else if (!isHistory(name)) isWhole = false;
       else if (name >= floor) floor = addDays(name, 1);
     }
-    return isWhole ? keepingFrom({ records, cursor, floor, schema }, floor) : { ...NO_SNAPSHOT, records, schema };
+    return isWhole
+      ? keepingFrom({ records, cursor, floor, unsettledFrom, schema }, floor)
+      : { ...NO_SNAPSHOT, records, schema };
   }
 
   /** What is left stays in use, but no day counts as whole until a pull has replaced it. */
@@ -102,7 +107,9 @@ export class Cache {
   }
 
   /** Stores `next`, with as many of its days as there is room for. Memory changes only once that is done. */
-  async commit(next: Snapshot, included: string[], today: Day): Promise<void> {
+  async commit(whole: Snapshot, included: string[], today: Day): Promise<void> {
+    const next = withUnsettledIn(whole, UNSETTLED_BUDGET, today);
+    if (next.unsettledFrom > this.roomFrom) this.fitsFrom = this.roomFrom = next.unsettledFrom;
     for (;;) {
       const kept = keepingFrom(next, this.keepFrom(today));
       const size = listParts(kept.records).reduce((sum, { part }) => sum + part.text.length, 0);
@@ -150,12 +157,13 @@ export class Cache {
       for (const [index, key] of this.keysOf(listing).entries())
         await this.store.setItem(key, part.text.slice(index * PIECE, (index + 1) * PIECE));
     }
-    const { cursor, floor, schema } = snapshot;
+    const { cursor, floor, unsettledFrom, schema } = snapshot;
     const manifest: Manifest = {
       format: 1,
       schema,
       cursor,
       floor,
+      unsettledFrom,
       parts: [...listings.values()],
       included,
       fitsFrom: this.fitsFrom,

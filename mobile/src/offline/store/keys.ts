@@ -1,7 +1,5 @@
 import { keysWhere, type KeyValueStore } from '@/src/services/storage';
 
-export { parseStored, readKey, type KeyValueStore } from '@/src/services/storage';
-
 const short = (id: string): string => id.slice(0, 13);
 
 /** The start of every key of one user. Only their server issues their id, so the id stands for the server too. */

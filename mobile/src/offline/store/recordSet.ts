@@ -1,13 +1,4 @@
-import {
-  isDated,
-  isUnsettled,
-  TABLE_NAMES,
-  type Collection,
-  type DatedTable,
-  type DayRange,
-  type Row,
-  type Table,
-} from '@dairy/domain';
+import { isDated, isUnsettled, TABLE_NAMES, type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
 import { Partition } from './partition';
 
 export type Partitions = ReadonlyMap<string, Partition>;
@@ -20,9 +11,13 @@ function partName(table: Table, row: Row): string {
   return 'date' in row ? row.date + (isUnsettled(table, row) ? HELD : '') : WHOLE;
 }
 
+export function isUnsettledPart(name: string): boolean {
+  return name.endsWith(HELD);
+}
+
 /** Only settled history may be evicted. The name of such a part is its day. */
 export function isHistory(name: string): boolean {
-  return name !== WHOLE && !name.endsWith(HELD);
+  return name !== WHOLE && !isUnsettledPart(name);
 }
 
 export function liveRows<T extends Table>(parts: Iterable<Partition | undefined>): Row<T>[] {
@@ -46,12 +41,6 @@ export class RecordSet {
     return row?.deleted && isDated(table) ? undefined : row;
   }
 
-  /** They stay in their days only to be deleted again, should a restore bring them back. */
-  deletedEntries(): Collection[] {
-    const rows = [...this.parts.collections.values()].flatMap((part) => [...part.rows.values()]);
-    return rows.filter(({ deleted }) => deleted) as Collection[];
-  }
-
   /** Whether the place where this row belongs has one with its id. It reads no other day. */
   holds(table: Table, row: Row): boolean {
     return this.parts[table].get(partName(table, row))?.rows.has(row.id) ?? false;
@@ -71,7 +60,7 @@ export class RecordSet {
   }
 
   unsettledParts(table: DatedTable): Partition[] {
-    return [...this.parts[table]].filter(([name]) => !isHistory(name)).map(([, part]) => part);
+    return [...this.parts[table]].filter(([name]) => isUnsettledPart(name)).map(([, part]) => part);
   }
 
   find<T extends Table>(table: T, where: Partial<Row<T>>, limit = Infinity): Row<T>[] {
@@ -122,7 +111,7 @@ export class Draft extends RecordSet {
         rows.delete(row.id);
         if (rows.size === 0) this.setPart(table, old, undefined);
       }
-      if (row.deleted && table !== 'collections') return;
+      if (row.deleted) return;
     }
     this.partToChange(table, name).put(row);
   }

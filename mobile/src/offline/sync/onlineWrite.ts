@@ -4,8 +4,10 @@
 import { fromApi, msg, writeRoutes, type ApiRow, type Outcome, type Rule } from '@dairy/domain';
 import isEqual from 'lodash/isEqual';
 import { v4 as uuid } from 'uuid';
+import { outlineOf, type Outline } from '../store/outline';
 import type { PendingWrite } from '../store/queue';
 import type { QueueAndCache } from '../store/queueAndCache';
+import type { RecordSet } from '../store/recordSet';
 
 type Asked = Pick<PendingWrite, 'mutation' | 'targetId' | 'payload'>;
 
@@ -24,6 +26,12 @@ function resultOf({ mutation }: Asked, reply: unknown): unknown {
   return table && !(reply as ApiRow).deleted ? fromApi(table, reply) : reply;
 }
 
+/** Until the server has run it, all that is known is the request and the record that it names. */
+function outline({ mutation, targetId = '', payload }: Asked, records: RecordSet): Outline {
+  const { table }: Rule = writeRoutes[mutation].rule;
+  return outlineOf(mutation, payload, { ...(table && records.get(table, targetId)), ...payload }, records);
+}
+
 export async function saveOnline(held: QueueAndCache, sync: () => Promise<boolean>, asked: Asked): Promise<Outcome> {
   const find = (test: (write: PendingWrite) => boolean): PendingWrite | undefined =>
     held.state.getState().writes.find(test);
@@ -33,9 +41,14 @@ export async function saveOnline(held: QueueAndCache, sync: () => Promise<boolea
   const id = earlier?.id ?? uuid();
   if (!earlier) {
     if (!(await sync())) return OFFLINE;
-    await held.exclusively(() =>
-      held.putAll(held.stamp([{ format: 1, id, ...asked, createdAt: held.now(), after: [] }])),
-    );
+    const write = {
+      id,
+      ...asked,
+      createdAt: held.now(),
+      after: [],
+      outline: outline(asked, held.state.getState().records),
+    };
+    await held.exclusively(() => held.putAll(held.stamp([{ format: 1, ...write }])));
   }
   for (let tries = 0; tries < TRIES; tries++) {
     await sync();
