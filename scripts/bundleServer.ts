@@ -14,7 +14,8 @@ export async function bundleServer(outdir: string): Promise<void> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(dependencies),
+    // Only the app opens spreadsheets, so the server never reaches the imports of those libraries.
+    external: [...Object.keys(dependencies), '@e965/xlsx', '@exodus/bytes'],
     // Bundled CommonJS packages call require(), which an ES module lacks.
     banner: {
       js: [

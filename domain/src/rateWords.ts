@@ -68,7 +68,3 @@ export function chartText({ fat, snf, clr, rates }: RateChart): string {
   ]);
   return [header, ...rows].map((cells) => cells.join('\t')).join('\n');
 }
-
-export * from './repricing';
-export * from './sheets';
-export { termsBody } from './writes/rateCards';

@@ -56,6 +56,20 @@ test('one with entries is archived, still takes a late entry, and can be restore
   expect(await dairy.write('editSupplier', { archived: false }, { target })).toMatchObject({ archived: false });
 });
 
+test.each(['deleteCollection', 'editCollection'] as const)(
+  'one whose only entry left by %s keeps their number',
+  async (name) => {
+    const [other, supplier] = [await dairy.supplier(), await dairy.supplier()];
+    const { id: target } = await dairy.write('addCollection', milkFrom(supplier));
+    await dairy.write(name, { supplierId: other.id }, { target });
+    expect(await dairy.write('deleteSupplier', {}, { target: supplier.id })).toMatchObject({
+      archived: true,
+      deleted: false,
+    });
+    expect((await dairy.supplier()).number).toBe(3);
+  },
+);
+
 test('a deleted one comes back archived when an entry arrives, under a free number', async () => {
   const supplier = await dairy.supplier();
   await dairy.write('deleteSupplier', {}, { target: supplier.id });

@@ -35,6 +35,8 @@ export const entryTables = {
   collectionChanges: {
     ...base,
     collectionId: text,
+    /** The one in `before`, where it can be searched for. */
+    supplierId: text,
     kind: oneOf(CHANGE_KINDS),
     memberId: text,
     at: instant,

@@ -12,6 +12,7 @@ export function changeEntry(
   context.insert('collectionChanges', {
     id: derivedId(entry.id, entry.rev),
     collectionId: entry.id,
+    supplierId,
     kind,
     memberId: context.memberId,
     at: context.madeAt,

@@ -9,7 +9,7 @@ import { defineRule, revise, targetAt, type Context } from '../write';
 
 const NUMBER_RANGE = msg('Number must be a whole number from 1 to 99,999.');
 
-export const supplierDetails = z.object({
+const details = z.object({
   name: nameField(msg('Name')),
   milkType: choiceField(msg('Milk type'), MILK_TYPES),
   number: z.int({ error: NUMBER_RANGE }).min(1, NUMBER_RANGE).max(LIMITS.supplierNumber, NUMBER_RANGE).optional(),
@@ -73,7 +73,7 @@ export const addSupplier = defineRule({
   roles: COUNTER_STAFF,
   table: 'suppliers',
   creates: true,
-  input: supplierDetails.extend({ id: ownId, paidWith: link }),
+  input: details.extend({ id: ownId, paidWith: link }),
   async run(context, { number, phone = null, village = null, paidWith = null, ...input }): Promise<Supplier> {
     // Only the form can ask for another number. Later on, the supplier is kept and renumbered.
     if (number && context.stage === 'first') await refuseTakenNumber(context, number);
@@ -94,7 +94,7 @@ export const addSupplier = defineRule({
 export const editSupplier = defineRule({
   roles: COUNTER_STAFF,
   table: 'suppliers',
-  input: supplierDetails.partial().extend({ archived: z.boolean().optional(), paidWith: link, ifRev }),
+  input: details.partial().extend({ archived: z.boolean().optional(), paidWith: link, ifRev }),
   async run(context, { ifRev: rev, ...changes }): Promise<Supplier> {
     const supplier = await targetAt(context, 'suppliers', rev);
     if (changes.number && changes.number !== supplier.number) await refuseTakenNumber(context, changes.number);
@@ -109,16 +109,21 @@ export const editSupplier = defineRule({
   },
 });
 
+/** Only the server has the old values of entries, so a phone may show as deleted what comes back as archived. */
+async function isNamedInHistory(context: Context, supplierId: string): Promise<boolean> {
+  for (const table of ['collections', 'collectionChanges'] as const)
+    if ((await context.read.find(table, { supplierId }, 1)).length > 0) return true;
+  return (await hasSecondRecord(context, supplierId)) || hasMoneyRecords(context.read, supplierId);
+}
+
 export const deleteSupplier = defineRule({
   roles: COUNTER_STAFF,
   table: 'suppliers',
   input: z.object({ ifRev }),
   async run(context, input): Promise<Supplier> {
     const supplier = await targetAt(context, 'suppliers', input.ifRev);
-    const [entry] = await context.read.find('collections', { supplierId: supplier.id }, 1);
-    const isNamed =
-      entry || (await hasSecondRecord(context, supplier.id)) || (await hasMoneyRecords(context.read, supplier.id));
+    const isKept = await isNamedInHistory(context, supplier.id);
     // Should it come back for a late entry, its first record may be gone or linked elsewhere.
-    return revise(context, 'suppliers', supplier, isNamed ? { archived: true } : { deleted: true, paidWith: null });
+    return revise(context, 'suppliers', supplier, isKept ? { archived: true } : { deleted: true, paidWith: null });
   },
 });

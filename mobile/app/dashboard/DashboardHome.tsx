@@ -2,30 +2,16 @@ import { debtors, SHIFT_NAMES, showMoney, showPercent, showQuantity, sumOf, t } 
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
-import { Button, Column, Figure, Heading, IconButton, Notice, Page, Tiles, Txt } from '@/components';
-import { useDayFigures, useSetupStep } from '@/src/hooks/useDashboard';
+import { Button, Column, Figure, Heading, IconButton, Page, Tiles, Txt } from '@/components';
+import { useDayFigures } from '@/src/hooks/useDashboard';
 import { useRows, useUnsettled } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { BackupFailure } from '../more/settings/Backups';
+import { FirstSteps } from './FirstSteps';
 
 /** 100%, in tenths. */
 const ALL_USED = 1000;
 const LOW_STOCK_SHOWN = 10;
-
-function NextSetupStep(): ReactNode {
-  const navigation = useNavigation();
-  const step = useSetupStep();
-  if (step === 'loading') return <Notice icon="cloud-download-outline" text={t('Fetching your records…')} />;
-  if (step === 'supplier')
-    return (
-      <Button icon="cow" label={t('Add your first supplier')} onPress={() => navigation.navigate('SupplierForm')} />
-    );
-  return (
-    step && (
-      <Button icon="tag-outline" label={t('Set a milk rate')} onPress={() => navigation.navigate('RateCardForm')} />
-    )
-  );
-}
 
 function ToDo(): ReactNode {
   const navigation = useNavigation();
@@ -91,7 +77,7 @@ export function DashboardHome(): ReactNode {
           },
         ]}
       />
-      <NextSetupStep />
+      <FirstSteps />
       <ToDo />
       <Column gap={0}>
         <Heading title={t('By shift')} />

@@ -12,16 +12,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { liveRows } from '@/src/offline/store/recordSet';
 import { useLocal } from './useRecords';
 
-export type SetupStep = 'loading' | 'supplier' | 'rate' | null;
-
-/** What a new business has to do next before it can record milk. */
-export function useSetupStep(): SetupStep {
-  return useLocal(({ records, cursor }) => {
-    if (records.find('suppliers', {}, 1).length === 0) return cursor === null ? 'loading' : 'supplier';
-    return records.find('rateCards', {}, 1).length === 0 ? 'rate' : null;
-  });
-}
-
 /** From the phone's own view: a figure moves with a local write at once, and with other phones' at the next pull. */
 export function useDayFigures(day: Day): DayFigures & { shifts: (ShiftSummary & { shift: Shift })[] } {
   const range = { from: day, to: day };

@@ -108,7 +108,7 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
       return;
     const result = await write('deleteSupplier', { ifRev: supplier.rev }, { targetId });
     if (!result) return;
-    toast(result.deleted ? t('{{supplier}} is deleted', named) : t('{{supplier}} is archived', named));
+    toast(result.deleted ? t('{{supplier}} is removed', named) : t('{{supplier}} is archived', named));
     leave();
   }
 
