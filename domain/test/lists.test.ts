@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { accountInputs, parseInput, pushInput, writeRoutes } from '../src';
+import { accountInputs, parseInput, pushInput, resendInput, settleInput, writeRoutes } from '../src';
 import { upToFirstFault } from '../src/firstFault';
 
 const inputs = {
   ...Object.fromEntries(Object.entries(writeRoutes).map(([name, { rule }]) => [name, rule.input])),
   ...accountInputs,
   push: pushInput,
+  resend: resendInput,
+  settle: settleInput,
 };
 
 /** Every part of a JSON schema, with the way to it. */

@@ -57,11 +57,13 @@ export async function checkBackup(file: string): Promise<{ format: number; hasCh
     if (!stored.equals(await checksumOf(file, start))) throw new Error('it does not match its checksum');
   }
   return using(new Sqlite(file, { readonly: true }), (backup) => {
-    if (!hasChecksum && backup.pragma('application_id', { simple: true })) throw new Error('its checksum is missing');
     const verdict = backup.pragma('integrity_check(1)', { simple: true });
     if (verdict !== 'ok') throw new Error(String(verdict));
     const format = formatOf(backup);
     if (!format) throw new Error('it has none of the tables');
+    // Version 0.1.0 keeps the mark when it restores a newer backup, and passes it on to its own.
+    const isMarked = format > 1 && backup.pragma('application_id', { simple: true });
+    if (isMarked && !hasChecksum) throw new Error('its checksum is missing');
     return { format, hasChecksum };
   });
 }

@@ -10,6 +10,7 @@ import {
   LAST_DAY,
   MILK_TYPES,
   milkFlow,
+  msg,
   OWNER,
   summaryOf,
   tables,
@@ -27,7 +28,7 @@ import { liveRows, readerOf } from '../storage/records';
 import { tallyRange } from './tallies';
 
 export function refuseBackwards({ from, to }: Partial<DayRange>): void {
-  if (from && to && from > to) throw brokenRule('bad_range', 'The range must not end before it starts.', 'to');
+  if (from && to && from > to) throw brokenRule('bad_range', msg('The range must not end before it starts.'), 'to');
 }
 
 export const rangeQuery = z.object({ from: dayField.default(FIRST_DAY), to: dayField.default(LAST_DAY) });

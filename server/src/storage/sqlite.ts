@@ -83,8 +83,9 @@ export async function openSqlite(file?: string): Promise<Database> {
     // Before the switch, so that a newer version's file is left as it was.
     await migrate(writer, 'sqlite');
     await switchToWal(connection);
-    // From its first read on, a connection holds the lock by which a restore knows that the file is in use.
-    connection.pragma('schema_version');
+    // From this read on, the connection holds the lock by which a restore knows that the file is in use.
+    const isMarkedAsBackup = connection.pragma('application_id', { simple: true });
+    if (isMarkedAsBackup) connection.pragma('application_id = 0');
   } catch (error) {
     connection.close();
     throw error;

@@ -1,6 +1,8 @@
 import {
   brokenRule,
   FIRST_DAY,
+  msg,
+  phrase,
   Refusal,
   startOfDay,
   writeRoutes,
@@ -26,19 +28,19 @@ const PATTERNS = Object.entries(writeRoutes).map(([mutation, { method, path, rul
 export const keyField = z.guid();
 const timeField = z.iso.datetime({ offset: true });
 const DEEPEST_BODY = 20;
-/** More than any real write has. A schema would find fault with each of them before it looked at the list's length. */
+/** More than any real write has. */
 const MOST_VALUES = 100_000;
 
 export function readKey(key: string | undefined): string {
   if (keyField.safeParse(key).success) return key!.toLowerCase();
-  throw new Refusal(400, 'bad_key', 'A write needs a uuid as its Idempotency-Key.', 'key');
+  throw new Refusal(400, 'bad_key', msg('A write needs a uuid as its Idempotency-Key.'), 'key');
 }
 
 export function readMadeAt(text: string | undefined, now: Instant): Instant {
   if (text === undefined) return now;
   const at = Date.parse(timeField.safeParse(text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).data ?? '');
   if (at >= startOfDay(FIRST_DAY)) return Math.min(at, now);
-  const message = 'Made-At must be an ISO time with an offset, from the year 2000 on: 2027-01-06T05:15:00+05:30.';
+  const message = msg('Made-At must be an ISO time with an offset, from the year 2000 on: 2027-01-06T05:15:00+05:30.');
   throw brokenRule('bad_value', message, 'madeAt');
 }
 
@@ -49,8 +51,9 @@ const isObject = (value: unknown): value is Record<string, unknown> =>
 function canonical(request: unknown): string {
   let values = 0;
   function spell(value: unknown, depth: number): string {
-    if (depth > DEEPEST_BODY) throw new Refusal(400, 'unreadable', 'The body is nested too deeply.');
-    if (++values > MOST_VALUES) throw new Refusal(413, 'too_large', `A write can have at most ${MOST_VALUES} values.`);
+    if (depth > DEEPEST_BODY) throw new Refusal(400, 'unreadable', msg('The body is nested too deeply.'));
+    if (++values > MOST_VALUES)
+      throw new Refusal(413, 'too_large', phrase('A write can have at most {{most}} values.', { most: MOST_VALUES }));
     if (Array.isArray(value)) return `[${value.map((item) => spell(item, depth + 1))}]`;
     if (!isObject(value)) return JSON.stringify(value);
     const names = Object.keys(value).sort();

@@ -1,4 +1,13 @@
-import { LIMITS, pushInput, pushReply, Refusal, writeRoutes, type PushReply, type WriteRoute } from '@dairy/domain';
+import {
+  LIMITS,
+  phrase,
+  pushInput,
+  pushReply,
+  Refusal,
+  writeRoutes,
+  type PushReply,
+  type WriteRoute,
+} from '@dairy/domain';
 import type { FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { memberGuard, writeAs } from '../accounts/guards';
@@ -65,7 +74,8 @@ export function addWriteRoutes(app: App, services: Services): void {
       schema: { ...describe('Apply many writes in one commit', pushReply), body: pushInput },
       async preValidation({ body }) {
         if (Array.isArray(body?.writes) && body.writes.length > LIMITS.writesInPush) {
-          throw new Refusal(413, 'too_large', `A push can have at most ${LIMITS.writesInPush} writes.`, 'writes');
+          const said = phrase('A push can have at most {{most}} writes.', { most: LIMITS.writesInPush });
+          throw new Refusal(413, 'too_large', said, 'writes');
         }
       },
     },
