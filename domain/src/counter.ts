@@ -2,7 +2,7 @@ import { showDay } from './dates';
 import { findSuppliers, otherRecords } from './farmers';
 import { msg, t } from './language/translate';
 import type { Can, Quality } from './measuring';
-import { readDigits, showPercent, showQuantity, showTyped } from './numbers';
+import { readDigits, showMoney, showPercent, showQuantity, showTyped } from './numbers';
 import { summariseEntries, type Summary } from './report';
 import { MILK_TYPES, type Collection, type MilkType, type Shift, type Supplier } from './tables';
 
@@ -50,20 +50,35 @@ export function showShiftSlot({ date, shift }: ShiftSlot): string {
   return `${t(SHIFT_NAMES[shift])}, ${showDay(date)}`;
 }
 
-/** `fat 4.5% · SNF 8.5%`, with the lactometer's reading between them if there is one. */
-export function showQuality({ fatPct, snfPct, clr }: Quality): string {
+function besideFat({ snfPct, clr }: Omit<Quality, 'fatPct'>): string[] {
   return [
-    t('fat {{fat}}', { fat: showPercent(fatPct) }),
     clr !== null && t('CLR {{clr}}', { clr: showTyped(clr, 1) }),
     snfPct !== null && t('SNF {{snf}}', { snf: showPercent(snfPct) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter((words) => words !== false);
+}
+
+/** `fat 4.5% · SNF 8.5%`, with the lactometer's reading between them if there is one. */
+export function showQuality(quality: Quality): string {
+  return [t('fat {{fat}}', { fat: showPercent(quality.fatPct) }), ...besideFat(quality)].join(' · ');
 }
 
 /** `10 L · fat 4.5% · SNF 8.5%` */
 export function showReading(can: Can): string {
   return `${showQuantity(can.litres)} · ${showQuality(can)}`;
+}
+
+/** `Fat 4.5% · SNF 8.5%`, to start a line. */
+export function showAverages({ fatPct, snfPct, clr }: Quality): string {
+  return [t('Fat {{fat}}', { fat: showPercent(fatPct) }), ...besideFat({ snfPct, clr })].join(' · ');
+}
+
+export function showEntries(count: number): string {
+  return t('{{count}} entries', { count, one: '{{count}} entry' });
+}
+
+/** `3 entries · 30 L · ₹1,260.00` */
+export function showTotals({ entries, litres, amount }: Pick<Summary, 'entries' | 'litres' | 'amount'>): string {
+  return [showEntries(entries), showQuantity(litres), showMoney(amount)].join(' · ');
 }
 
 type Turnout = Summary & { suppliers: number };
@@ -83,4 +98,13 @@ export function shiftSummary(entries: readonly Collection[]): ShiftSummary {
     ...turnoutOf(entries.filter((entry) => entry.milkType === milkType)),
   }));
   return { ...turnoutOf(entries), byMilkType: byMilkType.filter((part) => part.entries > 0) };
+}
+
+/** A shift's summary, for a message. */
+export function shiftText(business: { name: string }, slot: ShiftSlot, summary: ShiftSummary): string {
+  const kinds = summary.byMilkType.map(
+    (sums) => `${t(MILK_TYPE_NAMES[sums.milkType])}: ${showTotals(sums)}\n${showAverages(sums)}`,
+  );
+  const total = kinds.length > 1 ? [`${t('Total')}: ${showTotals(summary)}`] : [];
+  return [`${business.name}\n${showShiftSlot(slot)}`, ...kinds, ...total].join('\n\n');
 }

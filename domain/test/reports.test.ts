@@ -85,6 +85,21 @@ describe('the printed pages', () => {
     ]);
   });
 
+  test('cow and buffalo are apart, and only readings that were taken are shown', () => {
+    const buffalo = storedEntry({ supplierId: 's10', milkType: 'buffalo', fatPct: 70, snfPct: null });
+    const report = reportOf([storedEntry({ clr: 280, snfPct: 83 }), buffalo]);
+    expect(htmlRows(reportHtml(report, heading)).slice(3)).toEqual([
+      '|Total||2|20.00|—|—|—|₹42.00|₹840.00',
+      'Milk|Entries|Litres|Fat %|CLR|SNF %|Avg rate|Amount',
+      'Cow|1|10.00|4.5|28.0|8.3|₹42.00|₹420.00',
+      'Buffalo|1|10.00|7.0|—|—|₹42.00|₹420.00',
+      'Total|2|20.00|—|—|—|₹42.00|₹840.00',
+    ]);
+    expect(reportCsv(report, heading)).toContain(
+      ',Cow,,1,10.00,4.5,28.0,8.3,42.00,420.00\r\n,Buffalo,,1,10.00,7.0,,,42',
+    );
+  });
+
   test('no text of the user’s becomes markup', () => {
     const text = '</title><script>';
     const supplier = storedSupplier(1, text, { village: text });

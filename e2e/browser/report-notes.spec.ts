@@ -66,6 +66,7 @@ test('a waiting move out of a day older than the cache marks the report as incom
   await phone.press('Edit');
   await setDate(phone, 'Date', daysAgo(1));
   await phone.press('Save');
+  await phone.press('Move');
   await expect(phone.button('Share slip')).toBeVisible();
   await phone.press('Back');
   await report.expectTotals('10 L', '₹420.00');

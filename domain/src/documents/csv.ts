@@ -1,41 +1,28 @@
-import Papa from 'papaparse';
+import { MILK_TYPE_NAMES } from '../counter';
 import { showRange } from '../dates';
-import { toFixed } from '../numbers';
-import { summaryOf, type CollectionReport, type Summary } from '../report';
+import { t } from '../language/translate';
+import { summaryOf, type CollectionReport } from '../report';
+import { figure, tableCsv, type TableCell } from '../sheets/write';
+import { figureColumns, unblended } from './figures';
 import type { DocumentHeading } from './heading';
 
-/** Without it, Excel reads UTF-8 as the system's code page. */
-const BYTE_ORDER_MARK = '\ufeff';
-/** The library's own pattern misses text that has a line break. No figure in a report is negative. */
-const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
-
-function figureFields({ entries, litres, fatPct, snfPct, rate, amount }: Summary): string[] {
-  const averages = litres
-    ? [toFixed(fatPct, 1), snfPct === null ? '' : toFixed(snfPct, 1), toFixed(rate, 2)]
-    : ['', '', ''];
-  return [String(entries), toFixed(litres, 2), ...averages, toFixed(amount, 2)];
-}
-
-/** The heading and notes, an empty row, then a row for each supplier and one of totals. */
-export function reportCsv(
-  { suppliers, totals }: CollectionReport,
-  { business, range, notes }: DocumentHeading,
-): string {
-  const labels = ['No.', 'Supplier', 'Village', 'Entries', 'Litres', 'Fat %', 'SNF %', 'Avg rate', 'Amount'];
-  // Strict readers want every row as wide as the first.
-  const line = (...fields: string[]): string[] => labels.map((_, index) => fields[index] ?? '');
-  const rows = [
-    line(business.name),
-    line(`Collection report: ${showRange(range)}`),
-    ...notes.map((note) => line(`Note: ${note}`)),
-    line(),
-    labels,
-    ...suppliers.map((each) =>
-      line(String(each.number || ''), each.name, each.village ?? '', ...figureFields(summaryOf(each))),
-    ),
-    line('', 'Total', '', ...figureFields(totals)),
-  ];
-  // Some spreadsheets also split on semicolons and tabs, which would start a new cell in the middle of a name.
-  const quotes = (field: string): boolean => /[;\t]/.test(field);
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_START, quotes })}\r\n`;
+/** The heading and notes, a row for each supplier and one of totals, and then each kind of milk if there are several. */
+export function reportCsv(report: CollectionReport, { business, range, notes }: DocumentHeading): string {
+  const { suppliers, totals, milkTypes } = report;
+  const { labels, cells } = figureColumns<TableCell>(totals, t('Avg rate'), {
+    litres: (litres) => figure(litres),
+    reading: (tenths) => (tenths === null ? null : figure(tenths, 1)),
+    money: (paise) => (paise === null ? null : figure(paise)),
+  });
+  const kinds = milkTypes.map((sums) => ['', t(MILK_TYPE_NAMES[sums.milkType]), '', sums.entries, ...cells(sums)]);
+  return tableCsv([
+    [business.name],
+    [t('Collection report: {{range}}', { range: showRange(range) })],
+    ...notes.map((note) => [t('Note: {{note}}', { note })]),
+    [],
+    [t('No.'), t('Supplier'), t('Village'), t('Entries'), ...labels],
+    ...suppliers.map((line) => [line.number || null, line.name, line.village, line.entries, ...cells(summaryOf(line))]),
+    ['', t('Total'), '', totals.entries, ...cells(unblended(report))],
+    ...(kinds.length > 1 ? [[], ...kinds] : []),
+  ]);
 }

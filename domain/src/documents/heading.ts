@@ -1,5 +1,6 @@
 import type { SupplierLabel } from '../counter';
 import type { DayRange } from '../dates';
+import { t } from '../language/translate';
 
 /** What every exported document says about itself. */
 export interface DocumentHeading {
@@ -15,16 +16,16 @@ const UNSAFE_IN_A_PATH = /[^\w\u00a1-\u{10ffff}]|[\u2000-\u200b\u200e-\u206f]/gu
 
 export function titleOf(kind: string, name: string, { from, to }: DayRange): string {
   const short = [...name].slice(0, NAME_CHARACTERS).join('').replace(UNSAFE_IN_A_PATH, ' ');
-  return `${kind} ${short} ${from === to ? from : `${from} to ${to}`}`.replace(/ +/g, '-');
+  return `${kind} ${short} ${from === to ? from : t('{{from}} to {{to}}', { from, to })}`.replace(/ +/g, '-');
 }
 
 /** A browser names a printed page by its title, and adds `.pdf` itself. */
 export function reportTitle({ business, range }: DocumentHeading): string {
-  return titleOf('Collection report', business.name, range);
+  return titleOf(t('Collection report'), business.name, range);
 }
 
 export function statementTitle({ number, name }: SupplierLabel, { range }: DocumentHeading): string {
-  return titleOf(`Statement ${number}`, name, range);
+  return titleOf(`${t('Statement')} ${number}`, name, range);
 }
 
 /** `Collection-report-Gokul-Dairy-2027-01-01-to-2027-01-10.pdf` */

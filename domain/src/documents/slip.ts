@@ -47,7 +47,7 @@ export function slipText(slip: Slip): string {
 /** In millimetres. A 58 mm roll prints on its middle 48. */
 export const SLIP_PAPER = { width: 58, height: 100, margin: 5 };
 
-// Black only: a thermal printer has no grey.
+// Not translated: styles. They are black only, since a thermal printer has no grey.
 const STYLES = `
 @page { size: ${SLIP_PAPER.width}mm ${SLIP_PAPER.height}mm; margin: ${SLIP_PAPER.margin}mm; }
 body { margin: 0; max-width: 48mm; color: #000; background: #fff; font: 9pt/1.45 Roboto, -apple-system, 'Noto Sans',
@@ -59,6 +59,7 @@ section, footer { margin-top: 4pt; padding-top: 4pt; border-top: 1px dashed #000
 section p { display: flex; justify-content: space-between; gap: 4pt; }
 footer { text-align: center; }`;
 
+// Not translated: markup.
 /** For a receipt printer. */
 export function slipHtml(slip: Slip): string {
   const { head, figures, soFar } = partsOf(slip);

@@ -1,32 +1,36 @@
-import { showDay } from '@dairy/domain';
+import { msg, showDay, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
-import { Choice, Page } from '@/components';
+import { Choice, optionsOf, Page } from '@/components';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { HistoryView } from './HistoryView';
 import { ReportView } from './report/ReportView';
 import { TodayView } from './TodayView';
 
-const VIEWS = { Today: TodayView, History: HistoryView, Report: ReportView };
+const VIEWS = { today: TodayView, history: HistoryView, report: ReportView };
 type ViewName = keyof typeof VIEWS;
-const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map((value) => ({ value, label: value }));
+const VIEW_NAMES: Record<ViewName, string> = { today: msg('Today'), history: msg('History'), report: msg('Report') };
 
 export function CollectionHome(): ReactNode {
   const navigation = useNavigation();
   const { business } = useWork();
   const today = useToday();
-  const [view, setView] = useState<ViewName>('Today');
+  const [view, setView] = useState<ViewName>('today');
   const Shown = VIEWS[view];
   return (
     <Page
-      title="Collection"
+      title={t('Collection')}
       subtitle={`${showDay(today)} · ${business.name}`}
       actions={<SettingsButton />}
-      above={<Choice variant="tabs" label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
+      above={
+        <Choice variant="tabs" label={t('View')} options={optionsOf(VIEW_NAMES)} value={view} onChange={setView} />
+      }
       scroll={false}
       // On the report it would cover Share and the amounts.
-      fab={view === 'Report' ? undefined : { label: 'Add collection', onPress: () => navigation.navigate('EntryForm') }}
+      fab={
+        view === 'report' ? undefined : { label: t('Add collection'), onPress: () => navigation.navigate('EntryForm') }
+      }
     >
       <Shown />
     </Page>

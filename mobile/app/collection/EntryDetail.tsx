@@ -17,6 +17,7 @@ import {
   Button,
   Column,
   confirm,
+  DisputedTag,
   Figure,
   Gone,
   Heading,
@@ -91,6 +92,7 @@ function EntryFacts({ entry }: { entry: Collection }): ReactNode {
         </Txt>
         <Inline wrap gap={4}>
           <SyncBadge id={entry.id} />
+          <DisputedTag entry={entry} />
           {isOwner && marksOf(entry).map((mark) => <Tag key={mark} label={mark} />)}
         </Inline>
       </Column>

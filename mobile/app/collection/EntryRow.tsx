@@ -1,16 +1,19 @@
-import { showMoney, showPercent, showQuantity, type Collection, type Supplier } from '@dairy/domain';
+import { isDisputed, showMoney, showPercent, showQuantity, t, type Collection, type Supplier } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { ListRow, SyncBadge, Tag } from '@/components';
+import { DisputedTag, ListRow, SyncBadge, Tag } from '@/components';
 import { aimAt } from '@/src/counter/start';
+import { useOpenDisputes } from '@/src/hooks/useDisputes';
 import { useIsWaiting } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 
 /** What the owner should know about an entry before paying for it. */
 export function marksOf({ changedBy, rateOverride, syncedLate }: Collection): string[] {
-  return [changedBy !== null && 'edited', rateOverride !== null && 'typed rate', syncedLate && 'synced late'].filter(
-    (mark) => mark !== false,
-  );
+  return [
+    changedBy !== null && t('edited'),
+    rateOverride !== null && t('typed rate'),
+    syncedLate && t('synced late'),
+  ].filter((mark) => mark !== false);
 }
 
 export const EntryRow = memo(function EntryRow({
@@ -23,6 +26,7 @@ export const EntryRow = memo(function EntryRow({
   const navigation = useNavigation();
   const { local, role } = useWork();
   const waiting = useIsWaiting(entry.id);
+  const disputed = isDisputed(useOpenDisputes(), entry);
   const marks = role === 'owner' ? marksOf(entry) : [];
 
   function open(): void {
@@ -33,16 +37,17 @@ export const EntryRow = memo(function EntryRow({
     <ListRow
       testID="entry"
       avatar={{ text: supplier?.number ?? '?' }}
-      title={supplier?.name ?? 'Unknown supplier'}
+      title={supplier?.name ?? t('Unknown supplier')}
       detail={[supplier?.village, `${showPercent(entry.fatPct)} / ${showPercent(entry.snfPct)}`]
         .filter(Boolean)
         .join(' · ')}
       value={showQuantity(entry.litres)}
       subValue={showMoney(entry.amount)}
       tags={
-        (waiting || marks.length > 0) && (
+        (waiting || disputed || marks.length > 0) && (
           <>
             <SyncBadge id={entry.id} />
+            <DisputedTag entry={entry} />
             {marks.map((mark) => (
               <Tag key={mark} label={mark} />
             ))}

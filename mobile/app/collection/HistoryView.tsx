@@ -1,19 +1,30 @@
 import {
-  byShiftSlot,
   addDays,
-  showCount,
-  showMoney,
-  showQuantity,
+  byShiftSlot,
   showShiftSlot,
+  showTotals,
   sumOf,
+  t,
   type Collection,
   type DayRange,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Blank, Button, Column, Heading, Incomplete, Inline, RangeField, RowList, Txt } from '@/components';
+import {
+  Blank,
+  Button,
+  Column,
+  Heading,
+  Incomplete,
+  Inline,
+  RangeField,
+  RowList,
+  SearchField,
+  Txt,
+} from '@/components';
 import { space } from '@/constants/tokens';
+import { useFarmerSearch } from '@/src/hooks/useFarmerSearch';
 import { useRange } from '@/src/hooks/useRange';
 import { useRowsById } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
@@ -22,9 +33,8 @@ import { EntryRow } from './EntryRow';
 /** An entry, or the heading of a whole shift. */
 type Line = Collection | Collection[];
 
-function showTotals(entries: readonly Collection[]): string {
-  const count = showCount(entries.length, 'entry', 'entries');
-  return `${count} · ${showQuantity(sumOf(entries, 'litres'))} · ${showMoney(sumOf(entries, 'amount'))}`;
+function totalsOf(entries: readonly Collection[]): string {
+  return showTotals({ entries: entries.length, litres: sumOf(entries, 'litres'), amount: sumOf(entries, 'amount') });
 }
 
 export function HistoryView(): ReactNode {
@@ -33,8 +43,9 @@ export function HistoryView(): ReactNode {
   const today = useToday();
   const [range, setRange] = useState<DayRange>({ from: addDays(today, -6), to: today });
   const entries = useRange('collections', range);
-  const { rows, incomplete } = entries;
   const suppliers = useRowsById('suppliers');
+  const { field, finds, isSearching } = useFarmerSearch(suppliers);
+  const rows = useMemo(() => entries.rows.filter(({ supplierId }) => finds(supplierId)), [entries.rows, finds]);
 
   const lines = useMemo(() => {
     const numberOf = ({ supplierId }: Collection): number => suppliers.get(supplierId)?.number ?? 0;
@@ -52,9 +63,11 @@ export function HistoryView(): ReactNode {
         Array.isArray(line) ? (
           <Column gap={0} style={{ paddingTop: space.sm }}>
             <Heading title={showShiftSlot(line[0]!)} />
-            <Txt size={14} muted>
-              {showTotals(line)}
-            </Txt>
+            {!isSearching && (
+              <Txt size={14} muted>
+                {totalsOf(line)}
+              </Txt>
+            )}
           </Column>
         ) : (
           <EntryRow entry={line} supplier={suppliers.get(line.supplierId)} />
@@ -64,16 +77,17 @@ export function HistoryView(): ReactNode {
       header={
         <>
           <RangeField value={range} onChange={setRange} today={today} />
+          <SearchField label={t('Find a supplier')} {...field} />
           <Incomplete of={entries} />
           <Inline wrap spread gap={0}>
             <Txt size={14} semibold testID="history-totals">
-              {showTotals(rows)}
+              {totalsOf(rows)}
             </Txt>
             {role === 'owner' && (
               <Button
                 variant="link"
-                label="Deleted"
-                accessibilityLabel="Deleted entries"
+                label={t('Deleted')}
+                accessibilityLabel={t('Deleted entries')}
                 onPress={() => navigation.navigate('DeletedEntries')}
               />
             )}
@@ -81,8 +95,10 @@ export function HistoryView(): ReactNode {
         </>
       }
       empty={
-        incomplete ? undefined : (
-          <Blank icon="calendar-blank-outline" title="No milk on these days" message="Try other dates." />
+        entries.incomplete ? undefined : isSearching ? (
+          <Blank icon="magnify" title={t('No entry matches')} message={t('Try another name, or other dates.')} />
+        ) : (
+          <Blank icon="calendar-blank-outline" title={t('No milk on these days')} message={t('Try other dates.')} />
         )
       }
     />

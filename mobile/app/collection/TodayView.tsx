@@ -1,29 +1,30 @@
 import {
+  habitRange,
   SHIFT_NAMES,
   shiftAt,
   shiftSummary,
-  showCount,
+  showEntries,
   showMoney,
   showQuantity,
+  t,
   usualButAbsent,
   type Collection,
   type Shift,
-  type ShiftSummary,
   type Supplier,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SupplierRow } from '@/app/more/suppliers/SupplierRow';
-import { Blank, Button, Column, Heading, RowList, Tiles, Txt } from '@/components';
+import { Blank, Button, Heading, RowList, SearchField, Tiles, Txt } from '@/components';
 import { space } from '@/constants/tokens';
-import { useHabit } from '@/src/hooks/useHabit';
+import { useFarmerSearch } from '@/src/hooks/useFarmerSearch';
 import { useCachedRange, useHasSynced, useRowsById } from '@/src/hooks/useRecords';
 import { useClock, useToday, useWork } from '@/src/hooks/useSession';
 import { EntryRow } from './EntryRow';
-import { ShiftFigures } from './ShiftFigures';
+import { ShiftCard } from './ShiftCard';
 
 type Line = { key: string; shift: Shift } & (
-  | { kind: 'shift'; summary: ShiftSummary }
+  | { kind: 'shift' }
   | { kind: 'absence'; count: number }
   | { kind: 'absent'; supplier: Supplier }
   | { kind: 'recorded' }
@@ -35,7 +36,7 @@ const MOST_UNFOLDED = 3;
 
 function linesOf(shift: Shift, entries: Collection[], absent: Supplier[], unfolded: boolean): Line[] {
   if (entries.length + absent.length === 0) return [];
-  const lines: Line[] = [{ key: shift, shift, kind: 'shift', summary: shiftSummary(entries) }];
+  const lines: Line[] = [{ key: shift, shift, kind: 'shift' }];
   if (absent.length > 0) lines.push({ key: `${shift} absence`, shift, kind: 'absence', count: absent.length });
   if (absent.length > 0 && (unfolded || absent.length <= MOST_UNFOLDED)) {
     for (const supplier of absent) lines.push({ key: shift + supplier.id, shift, kind: 'absent', supplier });
@@ -54,33 +55,36 @@ export function TodayView(): ReactNode {
   const hasSynced = useHasSynced();
   const suppliers = useRowsById('suppliers');
   const entries = useCachedRange('collections', { from: today, to: today });
-  const habit = useHabit(today);
+  const habit = useCachedRange('collections', habitRange(today));
+  const { field, finds, isSearching } = useFarmerSearch(suppliers);
   const [unfolded, setUnfolded] = useState<Shift>();
 
   const totals = useMemo(() => shiftSummary(entries), [entries]);
-  const lines = useMemo(() => {
+  const shifts = useMemo(() => {
     // The shift in progress comes first.
-    const shifts: Shift[] = shiftNow === 'morning' ? ['morning', 'evening'] : ['evening', 'morning'];
-    return shifts.flatMap((shift) => {
+    const order: Shift[] = shiftNow === 'morning' ? ['morning', 'evening'] : ['evening', 'morning'];
+    return order.map((shift) => {
       const own = entries.filter((entry) => entry.shift === shift);
       const hasBegun = shift === 'morning' || shift === shiftNow || own.length > 0;
       const absent = hasBegun ? usualButAbsent([...suppliers.values()], habit, today, shift) : [];
-      return linesOf(shift, own, absent, unfolded === shift);
+      return { shift, own, absent, summary: shiftSummary(own) };
     });
-  }, [entries, habit, suppliers, today, shiftNow, unfolded]);
+  }, [entries, habit, suppliers, today, shiftNow]);
+  const lines = shifts.flatMap(({ shift, own, absent }) => {
+    const [came, missed] = [own.filter(({ supplierId }) => finds(supplierId)), absent.filter(({ id }) => finds(id))];
+    return linesOf(shift, came, missed, unfolded === shift);
+  });
 
   function renderLine(line: Line): ReactElement {
     const { shift } = line;
     switch (line.kind) {
       case 'shift':
-        return (
-          <Column gap={0} style={{ paddingTop: space.sm }}>
-            <Heading title={SHIFT_NAMES[shift]} />
-            {line.summary.entries > 0 && <ShiftFigures testID={`${shift}-summary`} summary={line.summary} />}
-          </Column>
-        );
+        return <Heading title={t(SHIFT_NAMES[shift])} />;
       case 'absence': {
-        const label = `${line.count} usual ${line.count === 1 ? 'supplier has' : 'suppliers have'} not come yet`;
+        const label = t('{{count}} usual suppliers have not come yet', {
+          count: line.count,
+          one: '{{count}} usual supplier has not come yet',
+        });
         if (line.count <= MOST_UNFOLDED) return <Caption text={label} />;
         const open = unfolded === shift;
         const icon = open ? 'chevron-up' : 'chevron-down';
@@ -97,7 +101,7 @@ export function TodayView(): ReactNode {
           />
         );
       case 'recorded':
-        return <Caption text="Recorded" />;
+        return <Caption text={t('Recorded')} />;
       case 'entry':
         return <EntryRow entry={line.entry} supplier={suppliers.get(line.entry.supplierId)} />;
     }
@@ -111,35 +115,48 @@ export function TodayView(): ReactNode {
       renderRow={renderLine}
       onRefresh={syncNow}
       header={
-        <Tiles
-          items={[
-            {
-              label: 'Milk today',
-              value: showQuantity(totals.litres),
-              note: showCount(totals.entries, 'entry', 'entries'),
-              testID: 'today-litres',
-            },
-            {
-              label: 'Amount',
-              value: showMoney(totals.amount),
-              note: showCount(totals.suppliers, 'supplier'),
-              testID: 'today-amount',
-            },
-          ]}
-        />
+        <>
+          <Tiles
+            items={[
+              {
+                label: t('Milk today'),
+                value: showQuantity(totals.litres),
+                note: showEntries(totals.entries),
+                testID: 'today-litres',
+              },
+              {
+                label: t('Amount'),
+                value: showMoney(totals.amount),
+                note: t('{{count}} suppliers', { count: totals.suppliers, one: '{{count}} supplier' }),
+                testID: 'today-amount',
+              },
+            ]}
+          />
+          {shifts.map(
+            ({ shift, summary }) =>
+              summary.entries > 0 && <ShiftCard key={shift} slot={{ date: today, shift }} summary={summary} />,
+          )}
+          {(entries.length > 0 || isSearching) && <SearchField label={t('Find a supplier')} {...field} />}
+        </>
       }
       empty={
         !hasSynced ? (
-          <Blank loading title="Fetching today’s entries" />
+          <Blank loading title={t('Fetching today’s entries')} />
+        ) : isSearching ? (
+          <Blank icon="magnify" title={t('No entry matches')} />
         ) : suppliers.size === 0 ? (
           <Blank
             icon="cow"
-            title="No suppliers yet"
-            message="Add the farmers who bring milk, then record it here."
-            action={{ label: 'Add supplier', onPress: () => navigation.navigate('SupplierForm') }}
+            title={t('No suppliers yet')}
+            message={t('Add the farmers who bring milk, then record it here.')}
+            action={{ label: t('Add supplier'), onPress: () => navigation.navigate('SupplierForm') }}
           />
         ) : (
-          <Blank icon="water-outline" title="No milk yet today" message="Press + when the first farmer comes." />
+          <Blank
+            icon="water-outline"
+            title={t('No milk yet today')}
+            message={t('Press + when the first farmer comes.')}
+          />
         )
       }
     />

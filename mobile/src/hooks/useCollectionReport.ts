@@ -3,7 +3,6 @@ import {
   buildReport,
   talliesReply,
   tallyEntries,
-  type Collection,
   type CollectionReport,
   type DayRange,
   type Tallies,
@@ -16,14 +15,11 @@ import { useCachedRange, useRows } from './useRecords';
 export interface RangeReport {
   report: CollectionReport;
   notes: RangeNote[];
-  /** The range's entries that the phone holds. */
-  cachedEntries: Collection[];
 }
 
 /** The phone adds up the days that it holds, and the server the older ones. */
 export function useTallies(range: DayRange): {
   tallies: Tallies;
-  cachedEntries: Collection[];
   olderDays: OlderDays<Tallies>;
 } {
   const olderDays = useOlderDays('tallies', range, (client, older) =>
@@ -35,12 +31,12 @@ export function useTallies(range: DayRange): {
     const held = tallyEntries(cachedEntries);
     return olderTallies ? addTallies(held, olderTallies) : held;
   }, [cachedEntries, olderTallies]);
-  return { tallies, cachedEntries, olderDays };
+  return { tallies, olderDays };
 }
 
 export function useCollectionReport(range: DayRange): RangeReport {
-  const { tallies, cachedEntries, olderDays } = useTallies(range);
+  const { tallies, olderDays } = useTallies(range);
   const suppliers = useRows('suppliers');
   const report = useMemo(() => buildReport(tallies, suppliers), [tallies, suppliers]);
-  return { report, notes: useRangeNotes({ range, summed: true }, olderDays), cachedEntries };
+  return { report, notes: useRangeNotes({ range, summed: true }, olderDays) };
 }

@@ -1,4 +1,4 @@
-import { fromApi, listPaths, type ApiRow, type Collection, type Row } from '@dairy/domain';
+import { fromApi, listPaths, t, type ApiRow, type Collection, type Row } from '@dairy/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
@@ -52,10 +52,10 @@ export function useEntryChanges(only: { collectionId: string } | { kind: 'delete
   return {
     changes: sortBy(all, 'at').reverse(),
     incomplete: isError
-      ? 'The server cannot be reached, so changes that have synced may be missing here.'
+      ? t('The server cannot be reached, so changes that have synced may be missing here.')
       : data
         ? null
-        : 'Asking the server for earlier changes…',
+        : t('Asking the server for earlier changes…'),
     retry: () => void refetch(),
   };
 }

@@ -1,4 +1,4 @@
-import { fromApi, listPaths, addDays, showRange, type DatedTable, type DayRange, type Row } from '@dairy/domain';
+import { addDays, fromApi, listPaths, showRange, t, type DatedTable, type DayRange, type Row } from '@dairy/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
@@ -16,6 +16,13 @@ export interface OlderDays<Data> {
   /** Set while the older part is missing or being brought up to date. Whatever shows the range must show this too. */
   incomplete: string | null;
   retry(): void;
+}
+
+export function showMissing(days: DayRange, isComing: boolean): string {
+  const range = showRange(days);
+  return isComing
+    ? t('Incomplete: {{range}} is still loading.', { range })
+    : t('Incomplete: {{range}} is not on this phone, and the server cannot be reached.', { range });
 }
 
 /** Splits a range at the cache's floor, and asks the server for the older part. `name` tells one kind of request from another. */
@@ -42,15 +49,13 @@ export function useOlderDays<Data>(
     if (!isError) return;
     return status.state.subscribe((now, before) => now.lastSyncAt !== before.lastSyncAt && void refetch());
   }, [isError, status, refetch]);
-  const missing = older && (data === undefined || isPlaceholderData) && showRange(older);
+  const missing = older && (data === undefined || isPlaceholderData);
   return {
     cached: { from: floor ?? range.from, to: range.to },
     older,
     data: older ? data : undefined,
     loading: !!missing && isFetching,
-    incomplete: missing
-      ? `Incomplete: ${missing} ${isError && !isFetching ? 'is not on this phone, and the server cannot be reached' : 'is still loading'}.`
-      : null,
+    incomplete: missing ? showMissing(older, !isError || isFetching) : null,
     retry: () => void refetch(),
   };
 }

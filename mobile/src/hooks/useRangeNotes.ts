@@ -1,31 +1,70 @@
-import { showCount, showInstant } from '@dairy/domain';
+import { disputedMilk, showInstant, t, type DayRange } from '@dairy/domain';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { unsentInRange, type UnsentCount, type UnsentScope } from '@/src/offline/replay/unsent';
-import type { OlderDays } from './useRange';
+import { useOpenDisputes } from './useDisputes';
+import { showMissing, type OlderDays } from './useRange';
 import { useLocal, useHasSynced, useSyncStatus } from './useRecords';
 import { useClock, useWork } from './useSession';
 
 export interface RangeNote {
   /** `loading` and `short` mean that the figures are known to lack something. */
   kind: 'loading' | 'short' | 'stale' | 'unsynced' | 'attention';
-  text: string;
+  /** In the language of the moment, which for a farmer's document may not be the screen's. */
+  say(): string;
   retry?: () => unknown;
 }
 
 /** A phone in use syncs every 15 seconds. */
 export const SYNCED_LATELY_MS = 120_000;
 
-function showUnsent({ entries, changes }: UnsentCount): string {
-  return [entries && showCount(entries, 'entry', 'entries'), changes && showCount(changes, 'change')]
-    .filter(Boolean)
-    .join(' and ');
+type Counted = Record<keyof UnsentCount, (count: number) => string>;
+
+const AWAITED: Counted = {
+  entries: (count) =>
+    t('Incomplete: the figures for older days wait for {{count}} entries to sync.', {
+      count,
+      one: 'Incomplete: the figures for older days wait for {{count}} entry to sync.',
+    }),
+  changes: (count) =>
+    t('Incomplete: the figures for older days wait for {{count}} changes to sync.', {
+      count,
+      one: 'Incomplete: the figures for older days wait for {{count}} change to sync.',
+    }),
+};
+const INCLUDED: Counted = {
+  entries: (count) =>
+    t('Includes {{count}} entries not yet synced.', { count, one: 'Includes {{count}} entry not yet synced.' }),
+  changes: (count) =>
+    t('Includes {{count}} changes not yet synced.', { count, one: 'Includes {{count}} change not yet synced.' }),
+};
+const LEFT_OUT: Counted = {
+  entries: (count) =>
+    t('Leaves out {{count}} entries held up under “Needs attention”.', {
+      count,
+      one: 'Leaves out {{count}} entry held up under “Needs attention”.',
+    }),
+  changes: (count) =>
+    t('Leaves out {{count}} changes held up under “Needs attention”.', {
+      count,
+      one: 'Leaves out {{count}} change held up under “Needs attention”.',
+    }),
+};
+
+function unsentNotes(kind: RangeNote['kind'], unsent: UnsentCount, words: Counted): RangeNote[] {
+  const counted = (['entries', 'changes'] as const).filter((what) => unsent[what] > 0);
+  return counted.map((what) => ({ kind, say: () => words[what](unsent[what]) }));
 }
 
 /** Every reason why a range's milk figures may be short or may yet change. A clean, freshly synced range has none. */
 export function useRangeNotes(
   { range: { from, to }, supplierId, summed }: UnsentScope,
-  { incomplete, loading, retry }: Pick<OlderDays<unknown>, 'incomplete' | 'loading' | 'retry'>,
+  {
+    incomplete,
+    older,
+    loading,
+    retry,
+  }: Pick<OlderDays<unknown>, 'incomplete' | 'loading' | 'retry'> & { older?: DayRange | null },
 ): RangeNote[] {
   const { local, syncNow } = useWork();
   const hasSynced = useHasSynced();
@@ -47,23 +86,52 @@ export function useRangeNotes(
     return syncNow();
   };
   if (!hasSynced) {
-    const text = 'Incomplete: this phone has not finished its first download.';
-    notes.push(failing ? { kind: 'short', text, retry: tryAgain } : { kind: 'loading', text });
+    const say = (): string => t('Incomplete: this phone has not finished its first download.');
+    notes.push(failing ? { kind: 'short', say, retry: tryAgain } : { kind: 'loading', say });
   } else if (incomplete) {
-    notes.push(loading ? { kind: 'loading', text: incomplete } : { kind: 'short', text: incomplete, retry: tryAgain });
+    const say = (): string => (older ? showMissing(older, loading) : incomplete);
+    notes.push(loading ? { kind: 'loading', say } : { kind: 'short', say, retry: tryAgain });
   } else if (failing || isOld) {
-    const when = lastSyncAt === null ? 'cannot sync' : `last synced ${showInstant(lastSyncAt)}`;
-    const text = `May be incomplete: this phone ${when}, so entries from other phones may be missing.`;
-    notes.push({ kind: 'stale', text, retry: tryAgain });
+    const say = (): string =>
+      lastSyncAt === null
+        ? t('May be incomplete: this phone cannot sync, so entries from other phones may be missing.')
+        : t('May be incomplete: this phone last synced {{when}}, so entries from other phones may be missing.', {
+            when: showInstant(lastSyncAt),
+          });
+    notes.push({ kind: 'stale', say, retry: tryAgain });
   }
 
-  const [older, waiting, refused] = [beyondCache, included, leftOut].map(showUnsent);
-  if (older) notes.push({ kind: 'short', text: `Incomplete: the figures for older days wait for ${older} to sync.` });
-  if (waiting) notes.push({ kind: 'unsynced', text: `Includes ${waiting} not yet synced.` });
-  if (refused) notes.push({ kind: 'attention', text: `Leaves out ${refused} held up under “Needs attention”.` });
+  notes.push(
+    ...unsentNotes('short', beyondCache, AWAITED),
+    ...unsentNotes('unsynced', included, INCLUDED),
+    ...unsentNotes('attention', leftOut, LEFT_OUT),
+  );
   if (unreadable) {
-    const text = `May be incomplete: ${showCount(unreadable, 'saved change')} on this phone cannot be read.`;
-    notes.push({ kind: 'attention', text });
+    const say = (): string =>
+      t('May be incomplete: {{count}} saved changes on this phone cannot be read.', {
+        count: unreadable,
+        one: 'May be incomplete: {{count}} saved change on this phone cannot be read.',
+      });
+    notes.push({ kind: 'attention', say });
   }
   return notes;
+}
+
+/** The notes for a document, which has no other place to say that entries are disputed. */
+export function usePrintedNotes(notes: readonly RangeNote[], { range, supplierId }: UnsentScope): () => string[] {
+  const disputed = disputedMilk(useOpenDisputes(), range).filter(
+    (entry) => !supplierId || entry.supplierId === supplierId,
+  );
+  const count = disputed.length;
+  return () => [
+    ...notes.map(({ say }) => say()),
+    ...(count > 0
+      ? [
+          t('{{count}} entries are disputed, so these figures may change.', {
+            count,
+            one: '{{count}} entry is disputed, so these figures may change.',
+          }),
+        ]
+      : []),
+  ];
 }

@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Button, Column, Inline, toast } from '@/components';
 import type { HtmlDocument, TextDocument } from '@/src/platform/documents';
@@ -10,18 +11,18 @@ interface ExportButtonsProps {
   csv?: () => TextDocument;
 }
 
-const orExplain = (exporting: Promise<void>): Promise<void> =>
-  exporting.catch((error: Error) => toast(`Not exported. ${error.message}`));
+export const orExplain = (exporting: Promise<void>): Promise<void> =>
+  exporting.catch((error: Error) => toast(t('Not exported. {{reason}}', { reason: error.message })));
 
 export function ExportButtons({ pdf, csv }: ExportButtonsProps): ReactNode {
   return (
     <Inline wrap>
       <Column style={{ flexGrow: 1 }}>
-        <Button variant="outline" label="Export PDF" onPress={() => orExplain(printHtml(pdf()))} />
+        <Button variant="outline" label={t('Export PDF')} onPress={() => orExplain(printHtml(pdf()))} />
       </Column>
-      {csv && <Button variant="outline" label="CSV" onPress={() => orExplain(shareFile(csv()))} />}
+      {csv && <Button variant="outline" label={t('CSV')} onPress={() => orExplain(shareFile(csv()))} />}
       <Column style={{ flexGrow: 1 }}>
-        <Button label="Share" icon="share-variant-outline" onPress={() => orExplain(sharePdf(pdf()))} />
+        <Button label={t('Share')} icon="share-variant-outline" onPress={() => orExplain(sharePdf(pdf()))} />
       </Column>
     </Inline>
   );

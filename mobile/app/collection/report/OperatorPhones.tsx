@@ -1,4 +1,4 @@
-import { addDays, showInstant, startOfDay, type DayRange } from '@dairy/domain';
+import { addDays, showInstant, startOfDay, t, type DayRange } from '@dairy/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Column, Heading, ListRow, Tag, Txt } from '@/components';
@@ -23,10 +23,10 @@ function LastSyncs({ range }: { range: DayRange }): ReactNode {
   const upToDate = Math.min(startOfDay(addDays(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
   return (
     <Column gap={0}>
-      <Heading title="Operators’ phones" />
+      <Heading title={t('Operators’ phones')} />
       {!team && (
         <Txt size={14} muted>
-          {isError ? 'Seeing when they last synced needs the network.' : 'Asking when they last synced…'}
+          {isError ? t('Seeing when they last synced needs the network.') : t('Asking when they last synced…')}
         </Txt>
       )}
       {team
@@ -36,10 +36,14 @@ function LastSyncs({ range }: { range: DayRange }): ReactNode {
             key={id}
             testID="operator-phone"
             title={name}
-            detail={lastSyncAt ? `Last synced ${showInstant(Date.parse(lastSyncAt))}` : 'Has never synced'}
+            detail={
+              lastSyncAt
+                ? t('Last synced {{when}}', { when: showInstant(Date.parse(lastSyncAt)) })
+                : t('Has never synced')
+            }
             tags={
               !!lastSyncAt &&
-              Date.parse(lastSyncAt) < upToDate && <Tag icon="cloud-off-outline" label="may hold more entries" />
+              Date.parse(lastSyncAt) < upToDate && <Tag icon="cloud-off-outline" label={t('may hold more entries')} />
             }
           />
         ))}

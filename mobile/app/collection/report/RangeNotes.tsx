@@ -1,3 +1,4 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice, type IconName } from '@/components';
@@ -16,13 +17,13 @@ export function RangeNotes({ notes }: { notes: readonly RangeNote[] }): ReactNod
   if (notes.length === 0) return null;
   return (
     <View testID="range-notes" style={{ gap: space.sm }}>
-      {notes.map(({ kind, text, retry }) => (
+      {notes.map(({ kind, say, retry }) => (
         <Notice
-          key={text}
-          text={text}
+          key={say()}
+          text={say()}
           icon={noteIcons[kind]}
           danger={kind === 'short' || kind === 'attention'}
-          action={retry && { label: 'Retry', onPress: retry }}
+          action={retry && { label: t('Retry'), onPress: retry }}
         />
       ))}
     </View>

@@ -1,25 +1,25 @@
 import {
   findSuppliers,
   litresPerDay,
-  planRepricing,
   payCycleOf,
   reportCsv,
   reportFileName,
   reportHtml,
-  showCount,
+  showAverages,
+  showEntries,
   showMoney,
-  showPercent,
   showQuantity,
   summaryOf,
-  type Collection,
+  t,
   type CollectionReport,
-  type DayRange,
+  type DocumentHeading,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { Blank, DayBars, Heading, ListRow, Notice, RangeField, RowList, SearchField } from '@/components';
+import { useMemo, useState, type ReactNode } from 'react';
+import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
+import { Blank, DayBars, DisputedNotice, Heading, ListRow, RangeField, RowList, SearchField } from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
-import { useRows } from '@/src/hooks/useRecords';
+import { usePrintedNotes } from '@/src/hooks/useRangeNotes';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { ExportButtons } from './ExportButtons';
 import { NoEntries } from './NoEntries';
@@ -37,11 +37,12 @@ export function ReportView(): ReactNode {
   const today = useToday();
   const [range, setRange] = useState(() => payCycleOf(today));
   const [query, setQuery] = useState('');
-  const { report, notes, cachedEntries } = useCollectionReport(range);
-  const { suppliers, totals } = report;
+  const { report, notes } = useCollectionReport(range);
+  const { suppliers } = report;
   const lines = useMemo(() => (query ? findSuppliers(suppliers, query) : suppliers), [suppliers, query]);
   const days = useMemo(() => litresPerDay(report, range, today), [report, range, today]);
-  const heading = { business, range, notes: notes.map(({ text }) => text) };
+  const printedNotes = usePrintedNotes(notes, { range });
+  const heading = (): DocumentHeading => ({ business, range, notes: printedNotes() });
   const hasMilk = suppliers.length > 0;
 
   return (
@@ -60,15 +61,16 @@ export function ReportView(): ReactNode {
         <>
           <RangeField value={range} onChange={setRange} today={today} />
           <RangeNotes notes={notes} />
-          {role === 'owner' && <RepriceOffer entries={cachedEntries} range={range} />}
+          <DisputedNotice range={range} />
+          <RepriceOffer range={range} />
           {hasMilk && (
             <>
-              <SummaryTiles totals={totals} />
+              <SummaryTiles {...report} />
               <ExportButtons
-                pdf={() => ({ html: reportHtml(report, heading), fileName: reportFileName(heading, 'pdf') })}
+                pdf={() => ({ html: reportHtml(report, heading()), fileName: reportFileName(heading(), 'pdf') })}
                 csv={() => ({
-                  text: reportCsv(report, heading),
-                  fileName: reportFileName(heading, 'csv'),
+                  text: reportCsv(report, heading()),
+                  fileName: reportFileName(heading(), 'csv'),
                   mimeType: 'text/csv',
                 })}
               />
@@ -76,18 +78,23 @@ export function ReportView(): ReactNode {
           )}
           {hasMilk && days.length > 1 && (
             <>
-              <Heading title="Litres per day" />
-              <DayBars label="Litres per day" days={days} format={showQuantity} />
+              <Heading title={t('Litres per day')} />
+              <DayBars label={t('Litres per day')} days={days} format={showQuantity} />
             </>
           )}
           {role === 'owner' && <OperatorPhones range={range} />}
-          {hasMilk && <Heading title="By supplier" trailing={showCount(suppliers.length, 'supplier')} />}
+          {hasMilk && (
+            <Heading
+              title={t('By supplier')}
+              trailing={t('{{count}} suppliers', { count: suppliers.length, one: '{{count}} supplier' })}
+            />
+          )}
           {(suppliers.length >= SEARCH_FROM || query !== '') && (
-            <SearchField label="Find a supplier" value={query} onChange={setQuery} />
+            <SearchField label={t('Find a supplier')} value={query} onChange={setQuery} />
           )}
         </>
       }
-      empty={hasMilk ? <Blank icon="magnify" title="No supplier matches" /> : <NoEntries notes={notes} />}
+      empty={hasMilk ? <Blank icon="magnify" title={t('No supplier matches')} /> : <NoEntries notes={notes} />}
     />
   );
 }
@@ -98,33 +105,17 @@ interface SupplierLineProps {
 }
 
 function SupplierLine({ line, onPress }: SupplierLineProps): ReactNode {
-  const { fatPct, snfPct, rate } = summaryOf(line);
+  const sums = summaryOf(line);
   return (
     <ListRow
       testID="report-line"
       avatar={{ text: line.number || '?' }}
       title={line.name}
       value={showMoney(line.amount)}
-      detail={[line.village, showCount(line.entries, 'entry', 'entries')].filter(Boolean).join(' · ')}
+      detail={[line.village, showEntries(line.entries)].filter(Boolean).join(' · ')}
       subValue={showQuantity(line.litres)}
-      note={`Fat ${showPercent(fatPct)} · SNF ${showPercent(snfPct)} · ${showMoney(rate)} a litre`}
+      note={`${showAverages(sums)} · ${t('{{rate}} a litre', { rate: showMoney(sums.rate) })}`}
       onPress={onPress}
-    />
-  );
-}
-
-function RepriceOffer({ entries, range }: { entries: readonly Collection[]; range: DayRange }): ReactNode {
-  const navigation = useNavigation();
-  const cards = useRows('rateCards');
-  // Pricing thousands of entries again can wait until the report is on the screen.
-  const settled = useDeferredValue(entries, []);
-  const { changes } = useMemo(() => planRepricing(settled, cards), [settled, cards]);
-  if (changes.length === 0) return null;
-  return (
-    <Notice
-      icon="swap-horizontal"
-      text={`${showCount(changes.length, 'entry is', 'entries are')} priced by a rate that has been replaced.`}
-      action={{ label: 'Re-price', onPress: () => navigation.navigate('Reprice', { range }) }}
     />
   );
 }

@@ -1,17 +1,19 @@
 import {
+  buildReport,
   byShiftSlot,
   SHIFT_NAMES,
   SHIFTS,
+  showAverages,
   showDay,
   showMoney,
   showQuantity,
   showRange,
-  showSupplier,
   showShiftSlot,
+  showSupplier,
   statementFileName,
   statementHtml,
-  summariseEntries,
-  toFixed,
+  t,
+  tallyEntries,
   type Collection,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -19,13 +21,14 @@ import groupBy from 'lodash/groupBy';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
-import { Blank, Page, RowList, SyncBadge, Touch, Txt } from '@/components';
+import { Blank, DisputedNotice, DisputedTag, Page, RowList, SyncBadge, Touch, Txt } from '@/components';
 import { space } from '@/constants/tokens';
 import { aimAt } from '@/src/counter/start';
 import { useRange } from '@/src/hooks/useRange';
-import { useRangeNotes } from '@/src/hooks/useRangeNotes';
+import { usePrintedNotes, useRangeNotes } from '@/src/hooks/useRangeNotes';
 import { useRow } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
+import { forFarmers } from '@/src/language';
 import type { HtmlDocument } from '@/src/platform/documents';
 import { usePalette } from '@/src/theme';
 import { ExportButtons } from './ExportButtons';
@@ -41,22 +44,31 @@ export function Statement({ route }: ScreenProps<'Statement'>): ReactNode {
   const { rows: entries, ...olderDays } = useRange('collections', range, { supplierId });
   const notes = useRangeNotes({ range, supplierId }, olderDays);
   const days = useMemo(() => Object.values(groupBy([...entries].sort(byShiftSlot), 'date')), [entries]);
-  const heading = { business, range, notes: notes.map(({ text }) => text) };
+  const printedNotes = usePrintedNotes(notes, { range, supplierId });
   const hasMilk = entries.length > 0;
 
   if (!supplier) {
     return (
-      <Page title="Statement" onRefresh={syncNow}>
-        <Blank title="This supplier is not on this phone yet" action={{ label: 'Sync now', onPress: syncNow }} />
+      <Page title={t('Statement')} onRefresh={syncNow}>
+        <Blank
+          title={t('This supplier is not on this phone yet')}
+          action={{ label: t('Sync now'), onPress: syncNow }}
+        />
       </Page>
     );
   }
-  const pdf = (): HtmlDocument => ({
-    html: statementHtml(supplier, entries, heading),
-    fileName: statementFileName(supplier, heading),
-  });
+  const pdf = (): HtmlDocument =>
+    forFarmers(() => {
+      const heading = { business, range, notes: printedNotes() };
+      return { html: statementHtml(supplier, entries, heading), fileName: statementFileName(supplier, heading) };
+    });
   return (
-    <Page title="Statement" subtitle={showRange(range)} scroll={false} footer={hasMilk && <ExportButtons pdf={pdf} />}>
+    <Page
+      title={t('Statement')}
+      subtitle={showRange(range)}
+      scroll={false}
+      footer={hasMilk && <ExportButtons pdf={pdf} />}
+    >
       <RowList
         data={days}
         keyOf={([first]) => first!.date}
@@ -66,7 +78,8 @@ export function Statement({ route }: ScreenProps<'Statement'>): ReactNode {
           <>
             <Txt semibold>{showSupplier(supplier)}</Txt>
             <RangeNotes notes={notes} />
-            {hasMilk && <SummaryTiles totals={summariseEntries(entries)} />}
+            <DisputedNotice range={range} supplierId={supplierId} />
+            {hasMilk && <SummaryTiles {...buildReport(tallyEntries(entries), [])} />}
             {hasMilk && <ColumnNames />}
           </>
         }
@@ -80,11 +93,11 @@ function ColumnNames(): ReactNode {
   return (
     <View style={styles.names}>
       <Txt size={14} semibold muted style={[styles.date, styles.name]} maxFontSizeMultiplier={1}>
-        Day
+        {t('Day')}
       </Txt>
       {SHIFTS.map((shift) => (
         <Txt key={shift} size={14} semibold muted align="right" style={[styles.shift, styles.name]}>
-          {SHIFT_NAMES[shift]}
+          {t(SHIFT_NAMES[shift])}
         </Txt>
       ))}
     </View>
@@ -113,7 +126,7 @@ function DayLine({ entries }: { entries: Collection[] }): ReactNode {
               <EntryCell key={entry.id} entry={entry} />
             ))}
             {inSlot.length === 0 && (
-              <Txt muted align="right" aria-label={`${SHIFT_NAMES[shift]}: no milk`}>
+              <Txt muted align="right" aria-label={t('{{shift, word}}: no milk', { shift: SHIFT_NAMES[shift] })}>
                 —
               </Txt>
             )}
@@ -129,7 +142,8 @@ function EntryCell({ entry }: { entry: Collection }): ReactNode {
   const { local } = useWork();
   const amount = showMoney(entry.amount);
   const working = `${showQuantity(entry.litres)} × ${showMoney(entry.rate)}`;
-  const reading = `Fat ${toFixed(entry.fatPct, 1)} · SNF ${entry.snfPct === null ? '—' : toFixed(entry.snfPct, 1)}`;
+  // Without the per cent signs, two shifts fit side by side.
+  const reading = showAverages(entry).replace(/%/g, '');
   return (
     <View style={styles.cell}>
       <Touch
@@ -148,6 +162,7 @@ function EntryCell({ entry }: { entry: Collection }): ReactNode {
         </Txt>
       </Touch>
       <SyncBadge id={entry.id} />
+      <DisputedTag entry={entry} />
     </View>
   );
 }
