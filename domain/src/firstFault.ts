@@ -18,13 +18,8 @@ export function upToFirstFault(schema: z.core.$ZodType, value: unknown): unknown
   if (schema instanceof z.ZodPipe) return upToFirstFault(schema.in, value);
   if (schema instanceof z.ZodArray && Array.isArray(value)) {
     if (value.length > longestOf(schema as z.ZodArray)) return value;
-    const items = [];
-    for (const item of value) {
-      const cut = upToFirstFault(schema.element, item);
-      items.push(cut);
-      if (!z.safeParse(schema.element, cut).success) break;
-    }
-    return items;
+    const bad = value.findIndex((item) => !z.safeParse(schema.element, item).success);
+    return bad < 0 ? value : [...value.slice(0, bad), upToFirstFault(schema.element, value[bad])];
   }
   if (!(schema instanceof z.ZodObject) || Array.isArray(value)) return value;
   let fields = value as Record<string, unknown>;

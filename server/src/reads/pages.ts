@@ -6,6 +6,7 @@ import {
   idField,
   ITEM_KINDS,
   MOVEMENT_KINDS,
+  msg,
   ORDER_STATUSES,
   tables,
   type Row,
@@ -82,7 +83,7 @@ const positionParts = z.union([
 async function readPosition(scope: Scope, since: string): Promise<Position> {
   const point = readCursor(since);
   const parts = positionParts.safeParse(point?.parts).data;
-  if (!point || !parts) throw brokenRule('bad_value', 'This is not a cursor from a list.', 'since');
+  if (!point || !parts) throw brokenRule('bad_value', msg('This is not a cursor from a list.'), 'since');
   await refuseLostMark(scope, since);
   if (parts.length === 0) return { point, phase: 'changes' };
   const [phase, date, seq, id] = parts;
