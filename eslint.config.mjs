@@ -7,6 +7,15 @@ const engine = ['**/offline/**'];
 const aboveEngine = ['@/app/*', '@/components/*', '@/src/hooks/*', '@/src/platform/*'];
 const ui = ['react', 'react-native*', 'expo*', '@react-navigation/*'];
 
+/** Node and browsers have these, so no other check would miss them. docs/phone.md has the source. */
+const notInHermes = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'NumberFormat', 'DateTimeFormat'] },
+].map((use) => ({ ...use, message: 'The phone’s engine lacks this.' }));
+
 /** Imports run one way: screens, then hooks, then offline, then services, then domain. */
 const mayNotImport = (files, group) => ({
   files,
@@ -36,6 +45,10 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    files: ['domain/src/**', 'mobile/{app,components,src}/**'],
+    rules: { 'no-restricted-properties': ['error', ...notInHermes] },
   },
   mayNotImport(['domain/src/**'], [...server, ...ui, 'node:*', '@/*', '**/mobile/**']),
   mayNotImport(['server/src/**'], [...ui, '@/*', '@dairy/mobile*', '**/mobile/**']),

@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@/': fileURLToPath(new URL('./mobile/', import.meta.url)) } },
   test: {
-    include: ['domain/test/**/*.test.ts', 'server/test/**/*.test.ts', 'e2e/sync/**/*.test.ts'],
+    include: ['domain/test/**/*.test.ts', 'server/test/**/*.test.ts', 'e2e/{sync,hermes}/**/*.test.ts'],
     testTimeout: 120_000,
     // The default leaves one core idle, which on two cores is half the machine.
     maxWorkers: '100%',
