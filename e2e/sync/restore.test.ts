@@ -1,4 +1,4 @@
-import { addDays, type BodyOf, type Mutation } from '@dairy/domain';
+import { addDays, t, type BodyOf, type Mutation } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { PASSWORD } from '../support/api';
@@ -273,6 +273,30 @@ describe('while a phone has yet to return', () => {
     await phone.sync();
     expect(litresIn(phone.state.records)).toBe(2100);
     expect((await dairy.ask('GET', '/sync/restore')).writes).toMatchObject([{ error: { code: 'slot_taken' } }]);
+  });
+
+  test('a re-price comes back without the entries that were sent in the meantime', async () => {
+    const { dairy, phone, owner, entry, backUp } = await openRestorable();
+    const restore = await backUp();
+    await does(phone, 'addCollection', entry(0));
+    await saved(phone, 'addCollection', entry(1));
+    await does(owner, 'addRateCard', made({ ...CARD, milkType: 'cow' as const, baseRate: '50' }));
+    await does(owner, 'repriceCollections', { from: dairy.today, to: dairy.today, entries: 1, difference: '100' });
+    await restore();
+    for (const each of [phone, owner]) await each.sync();
+    expect((await dairy.rows('collections')).map(({ rate }) => rate).sort()).toEqual([4200, 5200]);
+  });
+
+  test('a supplier whose number was given out again in the meantime gets another, and their phone says so', async () => {
+    const { dairy, phone, backUp } = await openRestorable();
+    const restore = await backUp();
+    await does(phone, 'addSupplier', made({ name: 'Ramesh', milkType: 'cow' as const }));
+    await restore();
+    await dairy.create('/suppliers', { name: 'Suresh', milkType: 'cow' });
+    await phone.sync();
+    expect(phone.status.notices.map((notice) => t(notice))).toContainEqual(
+      expect.stringMatching(/^Number 6 .*7.*Ramesh/),
+    );
   });
 
   test('an edit waits for an entry whose reply was lost, which comes from its phone’s queue', async () => {

@@ -10,6 +10,7 @@ import stored from './fixtures/phone-format-1.json';
 import { checkAgreement } from './simulation/agreement';
 import { clear, offline } from './support/network';
 import { Phone } from './support/phone';
+import { wholeBusiness } from './support/restorable';
 import { openDairy, scratchFolder } from './support/scene';
 
 async function upgradedDairy() {
@@ -17,10 +18,13 @@ async function upgradedDairy() {
   const backup = join(source.dataDir, 'backup');
   writeFileSync(backup, gunzipSync(readFileSync(join(__dirname, 'fixtures/backup-format-1.sqlite.gz'))));
   const dairy = await openDairy(source);
-  await dairy.close();
-  await restore(source, backup);
-  await dairy.start();
-  return Object.assign(dairy, { time: stored.time, businessId: stored.lists.members[0]!.businessId });
+  async function restoreBackup() {
+    await dairy.close();
+    await restore(source, backup);
+    await dairy.start();
+  }
+  await restoreBackup();
+  return Object.assign(dairy, { time: stored.time, businessId: stored.lists.members[0]!.businessId, restoreBackup });
 }
 
 const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
@@ -47,4 +51,11 @@ test('a phone and a server of the first format are upgraded, and all 29 kinds of
   }
   expect(await dairy.ask('GET', '/finance')).toMatchObject(stored.finance);
   await checkAgreement(dairy, phone, 'The upgraded phone');
+
+  // Receipts stay good though the backup is from before there were any.
+  const before = await wholeBusiness(dairy);
+  await dairy.restoreBackup();
+  expect(await wholeBusiness(dairy)).not.toEqual(before);
+  await phone.sync();
+  expect(await wholeBusiness(dairy)).toEqual(before);
 });

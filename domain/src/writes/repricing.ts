@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { countDays } from '../dates';
@@ -26,11 +27,15 @@ export const repriceCollections = defineRule({
         phrase('Re-price from 1 to {{days}} days at a time.', { days: LIMITS.repriceDays }),
         'to',
       );
-    const plan = planRepricing(
-      await context.read.between('collections', range),
-      await context.read.find('rateCards', {}),
-    );
-    if (context.stage === 'server' && (plan.changes.length !== entries || plan.difference !== difference)) {
+    const { read } = context;
+    const [inRange, cards] = [await read.between('collections', range), await read.find('rateCards', {})];
+    let plan = planRepricing(inRange, cards);
+    const isAsSeen = (): boolean => plan.changes.length === entries && plan.difference === difference;
+    if (context.resent && !isAsSeen()) {
+      // Entries that have arrived since the restore were no part of it.
+      plan = planRepricing(differenceBy(inRange, await read.arrivedAfter!('collections', context.now), 'id'), cards);
+    }
+    if (context.stage === 'server' && !isAsSeen()) {
       throw new Refusal(
         409,
         'changed',

@@ -3,6 +3,7 @@
 import { createHmac, scryptSync, timingSafeEqual } from 'node:crypto';
 import type { Instant, Role } from '@dairy/domain';
 import { sql } from 'kysely';
+import memoize from 'lodash/memoize';
 import type { Scope } from '../storage/records';
 import { runCached } from '../storage/statements';
 import type { Mark } from './footprints';
@@ -28,7 +29,7 @@ interface Request {
 }
 
 const SIGNATURE_LENGTH = 16;
-const secrets = new Map<string, Buffer>();
+const stretch = memoize((stamp: string, salt: string): Buffer => scryptSync(stamp, salt, 32, { N: 1024 }));
 
 /**
  * The secret follows from the business's oldest stamp, since every backup has that. A business from the first release
@@ -38,8 +39,7 @@ export async function secretOf({ tx, businessId }: Scope): Promise<Buffer> {
   const [oldest] = await runCached(tx, 'oldest stamp', [businessId], () =>
     tx.selectFrom('history').select('stamp').where('businessId', '=', businessId).orderBy('seq').limit(sql.lit(1)),
   );
-  if (!secrets.has(businessId)) secrets.set(businessId, scryptSync(oldest!.stamp, businessId, 32, { N: 1024 }));
-  return secrets.get(businessId)!;
+  return stretch(oldest!.stamp, businessId);
 }
 
 function signatureOf(secret: Buffer, { key, fingerprint }: Request, text: string): string {

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Blank, Heading, IconButton, Page, PageBanner, RowList } from '@/components';
 import type { PendingWrite, UnreadableWrite } from '@/src/hooks/queuedWrites';
 import { useQueue, type Queue } from '@/src/hooks/useQueue';
+import { useSyncStatus } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { offerText } from '@/src/sharing';
 import { AllRefused } from './AllRefused';
@@ -44,6 +45,7 @@ function drawLine(line: Line): ReactElement {
 export function Sync(): ReactNode {
   const { syncNow } = useWork();
   const queue = useQueue();
+  const isNotAllBack = useSyncStatus(({ restore }) => !!restore?.notBack);
   const lines = useMemo(() => linesOf(queue), [queue]);
   const share = (): Promise<void> => offerText('List', queueAsText({ ...queue, writes: queue.unsent }));
 
@@ -71,11 +73,13 @@ export function Sync(): ReactNode {
             </>
           }
           empty={
-            <Blank
-              icon="check-all"
-              title={t('All sent')}
-              message={t('The server has everything saved on this phone.')}
-            />
+            isNotAllBack ? undefined : (
+              <Blank
+                icon="check-all"
+                title={t('All sent')}
+                message={t('The server has everything saved on this phone.')}
+              />
+            )
           }
         />
       </Page>

@@ -65,19 +65,25 @@ export class ApplyRemote {
       if (!page.replace && (cursor !== since.cursor || floor !== since.floor)) return false;
       const isNews = page.replace || next.cursor !== cursor || next.floor !== floor;
       if (!isNews && this.held.state.getState().accepted.size === 0) return true;
-      await this.tellOfNewNumbers(next);
+      await this.tellOfNewNumbers(next, page.replace && !!page.restore);
       await this.held.commit(next);
       return true;
     });
   }
 
-  private async tellOfNewNumbers(next: Snapshot): Promise<void> {
+  /** A new supplier's number may have been taken: by another phone, or by work done before a restore brought them back. */
+  private async tellOfNewNumbers(next: Snapshot, isAfterRestore: boolean): Promise<void> {
     const { writes, accepted } = this.held.state.getState();
-    for (const { id, mutation, payload } of writes) {
-      const supplier = mutation === 'addSupplier' && accepted.has(id) && next.records.get('suppliers', `${payload.id}`);
-      if (!supplier || supplier.deleted || supplier.number === payload.number) continue;
-      if (writes.some((edit) => edit.targetId === supplier.id && edit.payload.number === supplier.number)) continue;
-      const names = { number: Number(payload.number), supplier: showSupplier(supplier) };
+    const added = writes.filter(({ id, mutation }) => mutation === 'addSupplier' && accepted.has(id));
+    const given = [
+      ...added.map(({ payload }) => payload as { id: string; number: number }),
+      ...(isAfterRestore ? this.snapshot.records.all('suppliers') : []),
+    ];
+    for (const { id, number } of given) {
+      const supplier = next.records.get('suppliers', id);
+      if (!supplier || supplier.deleted || supplier.number === number) continue;
+      if (writes.some((edit) => edit.targetId === id && edit.payload.number === supplier.number)) continue;
+      const names = { number, supplier: showSupplier(supplier) };
       await this.held.status.notify(
         id,
         phrase('Number {{number}} was given out on another phone. This supplier is now {{supplier}}.', names),
