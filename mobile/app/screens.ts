@@ -5,6 +5,7 @@ import { customerScreens } from './more/customers/screens';
 import { deliveryScreens } from './more/deliveries/screens';
 import { financeScreens } from './more/finance/screens';
 import { MoreHome } from './more/MoreHome';
+import { payingScreens } from './more/paying/screens';
 import { priceScreens } from './more/prices/screens';
 import { productionScreens } from './more/production/screens';
 import { rateScreens } from './more/rates/screens';
@@ -27,6 +28,7 @@ export const screens = {
   ...deliveryScreens,
   ...productionScreens,
   ...financeScreens,
+  ...payingScreens,
   ...priceScreens,
   ...rateScreens,
   ...teamScreens,

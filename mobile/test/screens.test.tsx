@@ -27,7 +27,11 @@ async function busyDairy() {
     stop: fromApi('assignments', stop),
     order: fromApi('orders', await owner.call('GET', `/orders/${orderId}`)),
   };
+  const bill = await owner.create('/bills', { from: date, to: date, net: '420' });
   const params = {
+    ClosedBill: { billId: bill.id },
+    FarmerAccount: { supplierId: supplier.id },
+    BankForm: { supplierId: supplier.id },
     EntryDetail: { entryId: entry.id },
     RateCardDetail: { cardId: card.id },
     Statement: { supplierId: supplier.id, range: { from: date, to: date } },

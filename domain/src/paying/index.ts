@@ -7,6 +7,7 @@ export * from './opening';
 export * from './statements';
 export * from './words';
 export * from '../documents/billStatements';
+export { titleOf, type DocumentHeading } from '../documents/heading';
 export * from '../documents/payout';
 export { openingInput } from '../writes/accountItems';
 export { bankInput } from '../writes/bankDetails';

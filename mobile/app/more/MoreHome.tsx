@@ -25,6 +25,7 @@ const GROUPS = [
     title: msg('Money'),
     rows: [
       { title: msg('Finance'), icon: 'wallet-outline', screen: 'Finance' },
+      { title: msg('Pay suppliers'), icon: 'cash-multiple', screen: 'PayDay' },
       { title: msg('Prices'), icon: 'tag-outline', screen: 'Prices' },
     ],
   },

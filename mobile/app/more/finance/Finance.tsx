@@ -14,6 +14,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import { useMemo, useState, type ReactNode } from 'react';
+import { SupplierMoney } from '@/app/more/paying/WaysIn';
 import { useOpenOrder } from '@/app/sales/OrderRow';
 import {
   Button,
@@ -119,6 +120,7 @@ export function Finance(): ReactNode {
                 },
               ]}
             />
+            <SupplierMoney range={range} />
             <Choice variant="tabs" label={t('View')} options={optionsOf(MONEY_VIEWS)} value={view} onChange={setView} />
             {view === 'owed' && (
               <Split minWidth={140}>

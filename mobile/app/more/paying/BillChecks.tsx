@@ -1,0 +1,62 @@
+import { addDays, FIRST_DAY, showInstant, startOfDay, t, type DayRange } from '@dairy/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
+import { DisputedNotice, Notice } from '@/components';
+import { SYNCED_LATELY_MS } from '@/src/hooks/useRangeNotes';
+import { useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
+import { useWork } from '@/src/hooks/useSession';
+import { useTeam } from '@/src/hooks/useTeam';
+
+/** All that could make a bill for these days wrong. None of it stops the closing. */
+export function BillChecks({ range }: { range: DayRange }): ReactNode {
+  const navigation = useNavigation();
+  const { waiting, needAttention } = useQueueCounts();
+  const openSync = { label: t('Review'), onPress: () => navigation.navigate('Sync') };
+  return (
+    <>
+      <LatePhones range={range} />
+      {waiting > 0 && (
+        <Notice
+          danger
+          icon="cloud-upload-outline"
+          text={t('{{count}} changes on this phone have not synced, and are not in this bill.', {
+            count: waiting,
+            one: '{{count}} change on this phone has not synced, and is not in this bill.',
+          })}
+          action={openSync}
+        />
+      )}
+      {needAttention > 0 && (
+        <Notice
+          danger
+          text={t('{{count}} changes on this phone need attention, and are not in this bill.', {
+            count: needAttention,
+            one: '{{count}} change on this phone needs attention, and is not in this bill.',
+          })}
+          action={openSync}
+        />
+      )}
+      <DisputedNotice range={{ from: FIRST_DAY, to: range.to }} />
+      <RepriceOffer range={range} />
+    </>
+  );
+}
+
+function LatePhones({ range }: { range: DayRange }): ReactNode {
+  const { memberId } = useWork().local.actor;
+  const { data: team = [], refetch } = useTeam();
+  const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
+  useEffect(() => void refetch({ cancelRefetch: false }), [ownSyncAt, refetch]);
+  // While the last day is still going on, a phone in use is as up to date as it can be.
+  const upToDate = Math.min(startOfDay(addDays(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
+  const late = team
+    .filter(({ id, role }) => id !== memberId && role !== 'delivery')
+    .flatMap(({ name, lastSyncAt }) => {
+      if (!lastSyncAt) return t('{{name}} has never synced.', { name });
+      const at = Date.parse(lastSyncAt);
+      return at < upToDate ? t('{{name}} last synced {{time}}.', { name, time: showInstant(at) }) : [];
+    });
+  const text = [t('Other phones may hold more entries for these days.'), ...late].join('\n');
+  return late.length > 0 && <Notice danger icon="cloud-off-outline" text={text} />;
+}
