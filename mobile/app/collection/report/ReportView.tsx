@@ -16,6 +16,7 @@ import {
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
+import { BillButton } from '@/app/more/paying/WaysIn';
 import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
 import { Blank, DayBars, DisputedNotice, Heading, ListRow, RangeField, RowList, SearchField } from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
@@ -74,6 +75,7 @@ export function ReportView(): ReactNode {
                   mimeType: 'text/csv',
                 })}
               />
+              {role === 'owner' && <BillButton range={range} />}
             </>
           )}
           {hasMilk && days.length > 1 && (

@@ -67,7 +67,7 @@ function Form({ last, remember }: { last: LastChoice; remember: (choice: LastCho
 
   async function save(): Promise<void> {
     const short = notes.find((note) => note.kind === 'short' || note.kind === 'loading');
-    if (short) return form.setErrors({ '': short.text });
+    if (short) return form.setErrors({ '': short.say() });
     const farmers = chosen.map(({ supplierId, litres }) => ({ supplierId, litres: toFixed(litres, 2) }));
     const body = { id: form.newId, date, kind, perLitre, note: typed.note, farmers };
     if (await form.finish('addPerLitre', body, t('{{amount}} goes on the next bill', { amount: showMoney(total) })))
