@@ -122,7 +122,7 @@ describe('roles', () => {
   });
 
   test.each([
-    ['operator', ['suppliers', 'rateCards', 'collections']],
+    ['operator', ['suppliers', 'rateCards', 'collections', 'measuring']],
     ['delivery', ['customers', 'products', 'orders', 'assignments']],
   ] as const)('%s reads only what the job needs', (role, readable) => {
     expect(TABLE_NAMES.filter((table) => mayRead(role, table))).toEqual(readable);
@@ -131,9 +131,18 @@ describe('roles', () => {
   test.each([
     [
       'operator',
-      ['addSupplier', 'editSupplier', 'deleteSupplier', 'addCollection', 'editCollection', 'deleteCollection'],
+      [
+        'addSupplier',
+        'editSupplier',
+        'deleteSupplier',
+        'addCollection',
+        'editCollection',
+        'deleteCollection',
+        'swapCollections',
+        'disputeEntry',
+      ],
     ],
-    ['delivery', ['closeStop']],
+    ['delivery', ['closeStop', 'correctStop', 'disputeDelivery']],
   ] as const)('%s is refused every other write', async (role, allowed) => {
     const dairy = new Dairy();
     const open = [];

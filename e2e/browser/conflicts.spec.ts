@@ -113,6 +113,7 @@ test('an entry moved into a slot that was taken meanwhile is not counted twice',
   await phone.press('Edit');
   await phone.choose('Evening');
   await phone.press('Save');
+  await phone.press('Move');
   await expect(phone.button('Edit')).toBeVisible();
   await owner.entry(lakshmi, { shift: 'evening', litres: '9' });
 

@@ -48,8 +48,8 @@ test('the owner sees a delivery beside its changed order, and can turn it down',
   await phone.press('Review');
   await expect(phone.part('mine')).toContainText(/Dinesh.*2 L.*₹120\.00.*Delivered/);
   await expect(phone.part('theirs')).toContainText(/10 L.*₹600\.00.*Assigned/);
-  await phone.press('Keep as recorded');
-  await answer(phone, 'Keep as recorded');
+  await phone.press('Turn down');
+  await answer(phone, 'Turn down');
   await expect.poll(() => owner.list('/disputes')).toMatchObject([{ ruling: 'dismiss' }]);
   expect(await shop.stockOf(milk)).toBe('20.00');
 });

@@ -1,4 +1,5 @@
 import { fromApi } from '@dairy/domain';
+import { shiftSlotAt } from '@/src/counter/typed';
 import type { PendingWrite } from '@/src/offline/store/queue';
 import type { Phone } from '../support/phone';
 import type { User } from '../support/server';
@@ -68,6 +69,9 @@ export class Player {
       if (phone.state.writes.length > 0) events.count('userSwitchWithQueue');
       return this.switchTo(dice.pick(users)!).catch(shrug);
     }
+    const { clock } = phone.session;
+    // The user takes the phone's word for the date, so that wrong dates still reach the server.
+    if (clock.hasJumped && dice.chance(0.5)) return clock.setByUser(shiftSlotAt(clock.reading()));
     const refused = dice.pick(phone.needingAttention);
     if (refused && dice.chance(0.25)) return this.attendTo(refused).catch(shrug);
     const deed = nextDeed(this.scene);

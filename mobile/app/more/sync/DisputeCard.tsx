@@ -47,7 +47,7 @@ function Case({ dispute, title, claimed, recorded, seen, rulings, caution }: Cas
     <Card
       icon="scale-balance"
       title={title}
-      values={asText(sharedFacts(mine, theirs))}
+      values={asText(sharedFacts(mine, theirs), '\n')}
       note={t('Saved {{time}}', { time: showInstant(dispute.madeAt) })}
     >
       <ConflictSides mine={mine} theirs={theirs} />
@@ -74,7 +74,7 @@ function EntryCase({ dispute, entry }: { dispute: Dispute; entry: Collection }):
   const moved = own && rival && asText(describeRow('collections', own, names));
   const rulings = {
     apply: t('Accept'),
-    dismiss: t('Keep as recorded'),
+    dismiss: t('Turn down'),
     add: mayAddAsCan({ entry, deletes }, { rival }) && t('Add as a second can'),
   };
   return (
@@ -130,9 +130,11 @@ function DeliveryCase({
           : { facts: [], gone: t('Not on this phone') }
       }
       seen={[order]}
-      rulings={{ apply: t('Accept'), dismiss: t('Keep as recorded') }}
+      rulings={{ apply: t('Accept'), dismiss: t('Turn down') }}
       caution={
-        short.length > 0 ? t('Stock is short: {{stock}}. Put that right first.', { stock: short.join(', ') }) : null
+        short.length > 0
+          ? t('Stock has only {{stock}}. Add to it before you accept.', { stock: short.join(', ') })
+          : null
       }
     />
   );

@@ -2,9 +2,10 @@ import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
-import { Blank, Notice, Page, PageBanner, RowList } from '@/components';
+import { Blank, Button, confirm, Notice, Page, PageBanner, RowList } from '@/components';
 import { useOpenDisputes } from '@/src/hooks/useDisputes';
 import { useWork } from '@/src/hooks/useSession';
+import { useWrite } from '@/src/hooks/useWrite';
 import { DisputeCard } from './DisputeCard';
 
 /** For the owner, what waits for their ruling. For staff, how much of their own work does. */
@@ -33,6 +34,16 @@ export function DisputesNotice({ onSeen }: { onSeen?: () => void }): ReactNode {
 
 export function Disputes(): ReactNode {
   const { role, syncNow } = useWork();
+  const disputes = useOpenDisputes();
+  const write = useWrite();
+
+  async function turnDownAll(): Promise<void> {
+    const title = t('Turn down {{count}} disputes?', { count: disputes.length, one: 'Turn down {{count}} dispute?' });
+    const message = t('What is recorded will stand.');
+    if (!(await confirm({ title, message, confirmLabel: t('Turn down'), danger: true }))) return;
+    for (const { id } of disputes) if (!(await write('ruleOnDispute', { ruling: 'dismiss' }, { targetId: id }))) return;
+  }
+
   return (
     <PageBanner value={null}>
       <Page
@@ -41,11 +52,15 @@ export function Disputes(): ReactNode {
         scroll={false}
       >
         <RowList
-          data={sortBy(useOpenDisputes(), 'madeAt')}
+          data={sortBy(disputes, 'madeAt')}
           keyOf={({ id }) => id}
           typeOf={({ kind }) => kind}
           renderRow={(dispute) => <DisputeCard dispute={dispute} />}
           onRefresh={syncNow}
+          footer={
+            role === 'owner' &&
+            disputes.length > 1 && <Button variant="outline" label={t('Turn down all')} onPress={turnDownAll} />
+          }
           empty={
             <Blank
               icon="check-all"

@@ -76,7 +76,7 @@ export function RefusedRow({ write }: { write: PendingWrite }): ReactNode {
     <WriteCard
       write={write}
       note={noteOn(judged)}
-      {...(versions && { values: asText(sharedFacts(versions.mine, versions.theirs)) })}
+      {...(versions && { values: asText(sharedFacts(versions.mine, versions.theirs), '\n') })}
     >
       {versions && <ConflictSides {...versions} />}
       <Split minWidth={140}>
