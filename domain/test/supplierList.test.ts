@@ -40,10 +40,10 @@ const held = (of = dairy) =>
     );
 
 test.each([
-  'Code,Farmer Name,Mobile,Village,Milk\n007,Ram,9123456789,Wadgaon,C\n42,सीता,,,Buff',
+  'Code,Farmer Name,Mobile,Village,Milk\n007,Ram,9.123456789E+09,Wadgaon,C\n-,-,-,-,-\n42,सीता,,,Buff',
   "Gokul Dairy; members, 2027\n\nSr. No.,VILLAGE,father's name,NAME,Member No,Milk Type,Mobile No.\n1,Wadgaon,Shyam,Ram,7.0,Cow,9123456789.0\n,,,,,,\n2,,,सीता,0042,B,-\n,,,Total,2,,",
   'क्र.सं.;सदस्य संख्या;नाम;गाँव;फ़ोन;दूध का प्रकार\n१;७;Ram;Wadgaon;९१२३४५६७८९;गाय\n२;४२;सीता;;;भैंस\nकुल;२',
-  'No.\tCode\tName / नाम\tVillage (गाँव)\tPhone\tType\n1\t7\tRam\tWadgaon\t9123456789\t\nNo.\tCode\tName / नाम\tVillage (गाँव)\tPhone\tType\n2\t42\tसीता\t\t\tbuffalo milk\nPrinted on 6 Jan',
+  'No.\tCode\tName / नाम\tVillage (गाँव)\tPhone\tType\n1\t7\tRam\tWadgaon\t9,12,34,56,789\t\nNo.\tCode\tName / नाम\tVillage (गाँव)\tPhone\tType\n2\t42\tसीता\t\t\tbuffalo milk\nPrinted on 6 Jan',
 ])('reads a list as people keep it (%#)', async (list) => {
   expect((await bring(list)).filter((fate) => fate !== 'remark')).toEqual(['saved', 'saved']);
   expect(held()).toEqual(['7 Ram 9123456789 Wadgaon cow', '42 सीता buffalo']);

@@ -98,7 +98,7 @@ test('a pasted chart is previewed, a fault names its cell, and it saves offline'
   await expectTrial(phone, '6.5', '8.0', '₹34.21');
   await phone.choose('Evening');
   await phone.press('Save');
-  await expect(phone.part('rate-card')).toContainText([/From the evening of/, /From \d/]);
+  await expectRows(phone.part('rate-card'), [/From the evening of/, /From \d/]);
   await expect
     .poll(async () => (await owner.list('/rate-cards')).find(({ effectiveShift }) => effectiveShift === 'evening'))
     .toMatchObject({
@@ -205,7 +205,7 @@ test('a refused card opens with its values and the reason, and is saved once', a
 
   await phone.press('Review');
   await phone.press('Fix');
-  await expect(phone.field('Base rate')).toHaveValue('40');
+  await expect(phone.field('Base rate')).toHaveValue('40.00');
   await expect(phone.text('The server says no.')).toBeVisible();
   await phone.fill({ 'Base rate': '41' });
   await phone.press('Save');
@@ -267,7 +267,7 @@ test.describe('re-pricing', () => {
     await phone.press('See difference');
 
     await expectRows(phone.page.getByTestId('repriced-line'), [
-      /Fat 3\.5%.*stays ₹400\.00/,
+      /fat 3\.5%.*stays ₹400\.00/,
       /\+₹30\.00.*10 L at ₹45\.00, was ₹42\.00/,
       /-₹7\.42.*8\.25 L at ₹40\.10, was ₹41\.00/,
     ]);

@@ -56,7 +56,7 @@ function numberIn(text: string): number | undefined {
 }
 
 function readCell(text: string, row: number, column: number): ChartCell {
-  if (/^\d+(?:\.\d+)?$/.test(text)) return { row, column, text, number: Number(text) };
+  if (/^\d+(?:\.\d+(?:E[+-]\d\d)?)?$/.test(text)) return { row, column, text, number: Number(text) };
   if (text.length > LONGEST_FIGURE) return { row, column, text };
   const bare = readDigits(text).replace(SIGNS, '').trim();
   const [number, upTo] = (BAND.exec(bare)?.slice(1) ?? []).map(numberIn);

@@ -26,6 +26,13 @@ function sideCell({ row, cells: [first] }: ChartLine, { sideColumn }: ChartLayou
   return first;
 }
 
+function strayFault(cell: ChartCell, { header, offset }: ChartLayout): SheetFault {
+  const above = header.cells.find(({ column }) => column + offset === cell.column);
+  return above
+    ? faultIn(above, msg('“{{cell}}” is not a number.'))
+    : faultIn(cell, msg('“{{cell}}” has no reading above it.'));
+}
+
 /** The second of two whole numbers side by side, which may be one decimal cut at its comma. */
 function cutDecimal({ cells }: ChartLine): ChartCell | undefined {
   return cells.find(
@@ -72,7 +79,7 @@ export function readGrid(layout: ChartLayout, figures: Figures): Grid {
     const rates = new Array<Paise | null>(places.size).fill(null);
     for (const cell of line.cells.slice(1)) {
       const place = places.get(cell.column);
-      if (place === undefined) throw faultIn(cell, msg('“{{cell}}” has no reading above it.'));
+      if (place === undefined) throw strayFault(cell, layout);
       rates[place] = figures.rate(cell);
     }
     return rates;

@@ -80,7 +80,8 @@ export function headedList(lines: readonly ChartLine[], milkType: MilkType): Rat
     const body = lines.slice(index + 1);
     const first = body.find(({ cells }) => cells.some(isFigure));
     // "Rate" may also stand over a grid's readings.
-    if (!first || !cellAt(first, placeOf(line.cells[roles.indexOf('fat')]!))) return undefined;
+    const isGrid = !roles.includes('second') && first && !cellAt(first, placeOf(line.cells[roles.indexOf('fat')]!));
+    if (!first || isGrid) return undefined;
     const groups = groupsIn(line, milkType);
     if (groups.length === 0) throw new SheetFault(msg('This list has no rates for the milk type chosen above.'));
     const [label] = readingsIn(cellAt(line, groups[0]!.second)?.text ?? '');

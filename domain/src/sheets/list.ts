@@ -53,7 +53,7 @@ export function listRows<Key extends string>(
   return rows.flatMap((row, index) => {
     const filled = row.filter(Boolean);
     const text = filled.join(' · ');
-    if (index <= headerRow || !text || text === header) return [];
+    if (index <= headerRow || /^[-–—=_`·\s]*$/.test(text) || text === header) return [];
     const cells = mapValues(columns, (_, key) => row[places[key as Key] ?? -1] ?? '');
     const isRemark = filled.some((cell) => TOTAL.test(cell)) || (filled.length === 1 && NOTE.test(text));
     return { row: index + 1, cells, isRemark, text };
@@ -68,13 +68,17 @@ export function planned<M extends Mutation>(mutation: M, body: BodyOf<M>, target
 
 /** A phone or account number, which a spreadsheet may have taken for a figure. */
 export function digitsCell(cell: string): string {
-  if (/^\d(?:[.,]\d+)?e\+?\d+$/i.test(cell))
+  const [, first, rest = '', power] = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i.exec(cell) ?? [];
+  if (first && rest.length === Number(power)) return first + rest;
+  if (first)
     throw new SheetFault(
       phrase('The spreadsheet has rounded “{{cell}}”. Format its column as text and type it again.', {
         cell: excerpt(cell),
       }),
     );
-  return /^(?:[-–—]+|n\/?a|nil|null|none)$/i.test(cell) ? '' : readDigits(cell).replace(/^(\d+)[.,]0+$/, '$1');
+  if (/^(?:[-–—]+|n\/?a|nil|null|none)$/i.test(cell)) return '';
+  const digits = readDigits(cell).replace(/^(\d+)[.,]0{1,2}$/, '$1');
+  return /^\d{1,3}(?:[.,\u00a0]\d{2,3}){2,}$/.test(digits) ? digits.replace(/\D/g, '') : digits;
 }
 
 /** Plain "CSV" from Excel puts ? for each Hindi letter, and saves accents in a form that is not UTF-8. */
