@@ -7,8 +7,8 @@ import { checksumOf, Partition } from './partition';
 import { keepingFrom, listParts, NO_SNAPSHOT, oldestDay, withUnsettledIn, type Snapshot } from './snapshot';
 
 export const CACHED_DAYS = 35;
-/** In characters. With 2,000 waiting writes beside it, this fits Android's 6 MB and a browser's 5 million characters. */
-const BUDGET = 3_400_000;
+/** In characters. With a full sent log and 2,000 waiting writes beside it, this fits Android's 6 MB. */
+const BUDGET = 2_500_000;
 /** The most of that which unsettled records may take: about 4,000 orders. */
 const UNSETTLED_BUDGET = 1_000_000;
 /** Android reads no value over about 2 MB, and a character can take three bytes. */
