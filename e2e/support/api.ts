@@ -51,13 +51,14 @@ export class Account {
   }
 
   /** Throws on anything but success. */
-  async call(method: string, path: string, body?: object): Promise<any> {
+  async call(method: string, path: string, body?: object, headers: object = {}): Promise<any> {
     const reply = await fetch(this.address + path, {
       method,
       headers: {
         authorization: `Bearer ${this.token}`,
         'idempotency-key': randomUUID(),
         ...(body && { 'content-type': 'application/json' }),
+        ...headers,
       },
       body: body && JSON.stringify(body),
     });
