@@ -173,6 +173,21 @@ describe('a farmer who already has an entry', () => {
     expect(entries()).toMatchObject([{ litres: 1000, amount: 41_000 }]);
   });
 
+  test('keeps their typed rate for a second can, and loses nothing if the can is another farmer’s', async () => {
+    const { open, milk, entries } = await centre();
+    await milk(1, { rateOverride: '50' });
+    const { form, type, tap } = open();
+    await type(1, 5, 4, 8.5);
+    form.addCan();
+    expect(form.view.amount).toBe(75_000);
+    tap('supplier');
+    await type(2, '', '', '');
+    expect(entries()).toMatchObject([
+      { number: 1, rev: 1 },
+      { number: 2, litres: 500, rateOverride: null },
+    ]);
+  });
+
   test('cannot have two cans that come to more than an entry holds', async () => {
     const { open, milk } = await centre();
     await milk(1, { litres: '1500' });

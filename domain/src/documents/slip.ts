@@ -45,7 +45,7 @@ export function slipText(slip: Slip): string {
 }
 
 /** In millimetres. A 58 mm roll prints on its middle 48. */
-export const SLIP_PAPER = { width: 58, height: 100, margin: 5 };
+export const SLIP_PAPER = { width: 58, height: 85, margin: 5 };
 
 // Not translated: styles. They are black only, since a thermal printer has no grey.
 const STYLES = `

@@ -101,7 +101,8 @@ export class CounterForm {
     // On a busy phone a key can beat the cursor. The next figure would then lack its first digit.
     if (field === this.leaving) return this.stop({ '': t('A key was missed. Check what is typed.') });
     this.leaving = undefined;
-    this.desk.set({ [field]: text, ...(field === 'supplier' && { supplierId: null }) });
+    if (field === 'supplier') this.setSupplier(text, null);
+    else this.desk.set({ [field]: text });
   }
 
   enter(field: EntryField): void {
@@ -119,7 +120,7 @@ export class CounterForm {
   }
 
   choose({ id, number }: Pick<Supplier, 'id' | 'number'>): void {
-    this.desk.set({ supplier: String(number), supplierId: id });
+    this.setSupplier(String(number), id);
     this.controls.focusWhenDrawn('litres');
   }
 
@@ -150,8 +151,7 @@ export class CounterForm {
   addCan(): void {
     const { holder, typed, fields } = this.view;
     if (!holder) return;
-    const rateOverride = typed.rateOverride || readingsOf(holder).rateOverride;
-    this.desk.set({ supplierId: holder.supplierId, editing: holder, addsCan: true, rateOverride });
+    this.desk.set({ supplierId: holder.supplierId, editing: holder, addsCan: true });
     const empty = fields.find((field) => !typed[field].trim());
     if (empty) this.controls.focusWhenDrawn(empty);
   }
@@ -219,6 +219,12 @@ export class CounterForm {
   resumeWithDate(): void {
     this.desk.set({});
     if (isBlank(this.desk.typed)) this.controls.focusWhenDrawn('supplier');
+  }
+
+  /** A can that turns out to be somebody else's leaves the first farmer's entry alone. */
+  private setSupplier(supplier: string, supplierId: string | null): void {
+    const { addsCan, editing } = this.desk.typed;
+    this.desk.set({ supplier, supplierId, ...(addsCan && supplierId !== editing?.supplierId && NOT_AN_EDIT) });
   }
 
   private stop(errors: DeskState['errors'], query: DeskState['query'] = null): void {

@@ -129,7 +129,9 @@ export function reviewEntry(typed: Typed, known: Known): Review {
   const quality = qualityIn(typed, fields, measured, problems);
   const own = ownLitres && quality ? { litres: ownLitres, ...quality } : undefined;
   const can = own && firstCan ? addCans(firstCan, own) : own;
-  const rateOverride = typed.rateOverride.trim() ? figureIn(typed, 'rateOverride', problems) : null;
+  const rateOverride = typed.rateOverride.trim()
+    ? figureIn(typed, 'rateOverride', problems)
+    : (firstCan?.rateOverride ?? null);
 
   const before = target ?? typed.told;
   const isOwn = before && before.supplierId === supplier?.id;

@@ -10,7 +10,7 @@ import {
   type Supplier,
 } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { Button, Split, Txt } from '@/components';
+import { Button, Txt } from '@/components';
 import { hasReadings } from '@/src/counter/typed';
 import { useCounter, useFormView } from '@/src/hooks/useCounter';
 import type { AddSupplier } from '@/src/hooks/useNewSupplier';
@@ -40,10 +40,8 @@ function WaysOn({ supplier, onAdd }: { supplier: Supplier; onAdd: AddSupplier })
   const second = secondRecord(suppliers, supplier);
   return (
     <>
-      <Split minWidth={130}>
-        <Button label={t('Edit existing entry')} onPress={() => form.editHolder()} />
-        <Button variant="outline" label={t('Add this can')} onPress={() => form.addCan()} />
-      </Split>
+      <Button label={t('Edit existing entry')} onPress={() => form.editHolder()} />
+      <Button variant="outline" label={t('Add this can')} onPress={() => form.addCan()} />
       {otherRecords(active, supplier).map((other) => (
         <Button
           key={other.id}
@@ -68,15 +66,14 @@ function Swap({ entry, other }: { entry: Collection; other: Collection }): React
   const [first, second] = [useRow('suppliers', entry.supplierId), useRow('suppliers', other.supplierId)];
   const areHeld = useLocal(({ floor }) => entry.date >= floor && other.date >= floor);
   if (!first || !second || first === second || !areHeld || form.purpose.fixId) return null;
+  const gets = (supplier: Supplier, can: Collection): string =>
+    t('{{supplier}} would get {{reading}}.', { supplier: showSupplier(supplier), reading: showReading(can) });
   return (
     <>
-      <Txt size={14}>
-        {t('Made under each other’s numbers? A swap gives {{first}} that entry, and gives {{second}} {{reading}}.', {
-          first: showSupplier(first),
-          second: showSupplier(second),
-          reading: showReading(entry),
-        })}
+      <Txt size={14} semibold>
+        {t('Were the two made under each other’s numbers?')}
       </Txt>
+      <Txt size={14}>{`${gets(first, other)}\n${gets(second, entry)}`}</Txt>
       <Button label={t('Swap the two entries')} onPress={() => form.swap()} />
     </>
   );

@@ -1,7 +1,8 @@
 import { MILK_TYPE_NAMES, msg, SHIFT_NAMES, showPercent, t } from '@dairy/domain';
 import { useCallback, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { Choice, DateField, optionsOf, Split, TextField, Txt, type TextFieldProps } from '@/components';
+import { space } from '@/constants/tokens';
 import type { EntryField } from '@/src/counter/typed';
 import { useCounter, useFormView } from '@/src/hooks/useCounter';
 import { useToday, useWork } from '@/src/hooks/useSession';
@@ -88,18 +89,25 @@ export function MilkTypeInput(): ReactNode {
 /** What the ordinary entry does without. */
 export function SmallInputs(): ReactNode {
   const isOwner = useWork().role === 'owner';
+  const fontScale = Math.min(useWindowDimensions().fontScale, 1.7);
   const [needsRate, error] = useFormView(({ noRate, errors }) => [!!noRate, errors.rateOverride] as const);
   return (
-    <Split minWidth={140}>
-      <EntryInput
-        name="rateOverride"
-        placeholder={needsRate ? t('₹ a litre') : t('Optional')}
-        returnKeyType="done"
-        // The notice above says why there is no rate, and keeps its link to Milk rates.
-        error={needsRate ? error && t('Type a rate.') : error}
-      />
-      {isOwner ? <DayInput /> : <View />}
-    </Split>
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: space.sm }}>
+      <View style={{ width: 112 * fontScale }}>
+        <EntryInput
+          name="rateOverride"
+          placeholder={needsRate ? t('₹ a litre') : t('Optional')}
+          returnKeyType="done"
+          // The notice above says why there is no rate, and keeps its link to Milk rates.
+          error={needsRate ? error && t('Type a rate.') : error}
+        />
+      </View>
+      {isOwner && (
+        <View style={{ width: 164 * fontScale }}>
+          <DayInput />
+        </View>
+      )}
+    </View>
   );
 }
 

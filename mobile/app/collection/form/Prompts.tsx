@@ -73,15 +73,19 @@ export function EditNote(): ReactNode {
   }));
   if (!target) return null;
   const entry = `${showReading(target)} · ${showMoney(target.amount)}`;
-  const lines = addsCan
-    ? [t('This can is added to {{entry}}', { entry }), sum && t('Together: {{sum}}', { sum })]
-    : [t('This replaces {{entry}}', { entry })];
   return (
-    <Notice
-      icon={addsCan ? 'plus' : 'pencil-outline'}
-      text={lines.filter(Boolean).join('\n')}
-      action={form.purpose.onSaved ? undefined : { label: t('Cancel'), onPress: () => form.clear() }}
-    />
+    <>
+      {!!sum && (
+        <Txt size={14} semibold>
+          {t('Together: {{sum}}', { sum })}
+        </Txt>
+      )}
+      <Notice
+        icon={addsCan ? 'plus' : 'pencil-outline'}
+        text={addsCan ? t('This can is added to {{entry}}', { entry }) : t('This replaces {{entry}}', { entry })}
+        action={form.purpose.onSaved ? undefined : { label: t('Cancel'), onPress: () => form.clear() }}
+      />
+    </>
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@dairy/domain';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Column, Icon, Inline, Tag, Touch, Txt } from '@/components';
+import { Button, Column, Icon, Inline, Touch, Txt } from '@/components';
 import { space } from '@/constants/tokens';
 import { useCounter, useFormView } from '@/src/hooks/useCounter';
 import type { AddSupplier } from '@/src/hooks/useNewSupplier';
@@ -77,7 +77,18 @@ function OtherHerd(): ReactNode {
   });
   if (!other) return null;
   const label = t(MILK_TYPE_NAMES[other.milkType]);
-  return <Tag filled icon="swap-horizontal" label={label} onPress={() => form.choose(other)} />;
+  return (
+    <Touch
+      aria-label={label}
+      onPress={() => form.choose(other)}
+      style={{ alignItems: 'center', marginLeft: -space.sm }}
+    >
+      <Icon name="swap-horizontal" size={22} />
+      <Txt size={14} semibold maxFontSizeMultiplier={1.4} style={{ textDecorationLine: 'underline' }}>
+        {label}
+      </Txt>
+    </Touch>
+  );
 }
 
 /** For a name, or for a number that is nobody's. */
