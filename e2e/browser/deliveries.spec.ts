@@ -27,7 +27,7 @@ test('acceptance check 6: delivery staff view', async ({ owner, phone, newPhone 
   await expect(salims.text('Meera')).toBeHidden();
   await expect(salims.page.getByRole('tab')).toHaveCount(0);
   await vijays.signIn(vijay);
-  await expect(vijays.part('stop')).toContainText('Meera4 Station RoadMilk 2 L');
+  await expect(vijays.part('stop')).toContainText('MeeraMilk 2 L4 Station Road');
 
   await test.step('a reassigned stop leaves the first phone and stays in history', async () => {
     await pick(phone, 'Reassign Meera', 'Salim');

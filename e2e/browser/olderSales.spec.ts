@@ -28,3 +28,22 @@ test('sales and income older than the cache come from the server, and can be edi
   await expect(phone.text('waiting to sync')).toBeHidden();
   await expect(phone.part('income')).toContainText('₹820.00');
 });
+
+test('the owner puts right a stop that is older than the cache', async ({ owner, phone }) => {
+  const shop = new Shop(owner);
+  const milk = await shop.product('Milk', { stock: '9' });
+  const stop = await shop.assign(await shop.order(await shop.customer('Meera'), milk, '2', daysAgo(200)), owner);
+  await owner.call('POST', `/assignments/${stop.id}/outcome`, { outcome: 'delivered' });
+  await phone.signIn(owner);
+
+  await phone.more('Customers');
+  await phone.press(/^Meera/);
+  await phone.part('order').click();
+  await phone.press('Quantity given');
+  await phone.fill({ Milk: '0.5' });
+  await phone.press('Save as delivered');
+  await expect.poll(() => shop.stockOf(milk)).toBe('8.50');
+  await expect(phone.text('waiting to sync')).toBeHidden();
+  await expect(phone.part('total')).toHaveText('Total₹30.00');
+  await expect(phone.part('correction')).toContainText('Before: Delivered · Milk 2 L');
+});

@@ -1,0 +1,34 @@
+import { v4 as newId } from 'uuid';
+import { expect, test } from 'vitest';
+import { CUSTOMER_COLUMNS, listRows, matchColumns, planCustomers } from '../src';
+import { Dairy } from './dairy';
+
+async function bring(dairy, ...rows) {
+  const sheet = { name: '', rows };
+  const held = { customers: dairy.all('customers'), members: dairy.all('members'), product: dairy.all('products')[0] };
+  const fates = planCustomers(listRows(sheet, CUSTOMER_COLUMNS, matchColumns(sheet, CUSTOMER_COLUMNS)), { ...held, newId });
+  for (const { mutation, body, targetId } of fates.flatMap(({ writes }) => writes)) await dairy.write(mutation, body, { target: targetId });
+  return fates.map(({ fate }) => fate);
+}
+
+test('a list brings every detail, a bad row holds up no other, and a second import adds nobody', async () => {
+  const dairy = new Dairy();
+  const productId = await dairy.product();
+  const list = [
+    ['क्रम', 'ग्राहक का नाम', 'मोबाइल', 'पता', 'मात्रा', 'Driver', 'Stop No.', 'बकाया'],
+    ['1', 'लक्ष्मी', '9123456789', '4 Lane', '१.५ L', 'Delivery', '07', '₹1,200'],
+    ['2', 'Kiran', '', '', '', '', '', '-50'],
+    ['3', 'लक्ष्मी', '', '4  lane', '1', '', '', ''],
+    ['4', 'Gita', '', '5 Lane', 'two', '', '', ''],
+    ['5', 'Sita', '', '6 Lane', '1', '', '2.5', ''],
+  ];
+  expect(await bring(dairy, ...list)).toEqual(['saved', 'saved', 'bad', 'bad', 'bad']);
+  expect(dairy.all('customers')).toMatchObject([
+    { phone: '9123456789', standingOrder: [{ productId, qty: 150 }], driverId: null, stop: 7, balance: 120_000 },
+    { name: 'Kiran', standingOrder: [], balance: -5000 },
+  ]);
+
+  const { memberId } = dairy.member('delivery');
+  expect(await bring(dairy, ...list)).toEqual(['saved', 'known', 'known', 'bad', 'bad']);
+  expect(dairy.all('customers')).toMatchObject([{ driverId: memberId, balance: 120_000 }, {}]);
+});
