@@ -5,8 +5,6 @@ import { confirm, toast } from '@/src/dialogs';
 import { useWrite } from '@/src/hooks/useWrite';
 import { Button } from './Button';
 
-type ArchiveButtonProps = { kind: 'Customer'; record: Customer } | { kind: 'Product'; record: Product };
-
 function warningFor(record: Customer | Product): string {
   if (!('balance' in record)) return t('A product with records is archived instead, and can be restored.');
   const params = { name: record.name, amount: showMoney(Math.abs(record.balance)) };
@@ -18,19 +16,20 @@ function warningFor(record: Customer | Product): string {
 }
 
 /** Deletes a record, which archives it if it has a history, or restores an archived one. */
-export function ArchiveButton({ kind, record }: ArchiveButtonProps): ReactNode {
+export function ArchiveButton({ record }: { record: Customer | Product }): ReactNode {
+  const isCustomer = 'balance' in record;
   const { id, name, rev, archived } = record;
   const navigation = useNavigation();
   const write = useWrite();
 
   async function restore(): Promise<void> {
-    if (await write(`edit${kind}`, { archived: false, ifRev: rev }, { targetId: id })) toast('Restored');
+    if (await write(isCustomer ? 'editCustomer' : 'editProduct', { archived: false, ifRev: rev }, { targetId: id })) toast(t('Restored'));
   }
 
   async function remove(): Promise<void> {
     const question = { title: t('Delete {{name}}?', { name }), message: warningFor(record), confirmLabel: t('Delete') };
     if (!(await confirm({ danger: true, ...question }))) return;
-    const removed = await write(`delete${kind}`, { ifRev: rev }, { targetId: id });
+    const removed = await write(isCustomer ? 'deleteCustomer' : 'deleteProduct', { ifRev: rev }, { targetId: id });
     if (!removed) return;
     toast(removed.deleted ? t('Deleted') : t('Archived'));
     navigation.goBack();

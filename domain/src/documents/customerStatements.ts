@@ -44,6 +44,7 @@ export function customerStatementsDocument(
   statements: readonly CustomerStatement[],
   showGoods: ShowGoods,
 ): { fileName: string; html: string } {
+  // Not translated: a file's name.
   const [kind, name] =
     statements.length === 1
       ? ['Statement', statements[0]!.customer.name]

@@ -9,12 +9,14 @@ import { moveBalance } from './balances';
 import { refuseFuture } from './collections';
 import { moneyField, paidByField } from './salesFields';
 
+export const REFUND = msg('Refund');
+
 /** Money from a customer, or below zero a refund to one. */
 export function bookSale(
   context: Context,
   entry: Pick<IncomeEntry, 'id' | 'date' | 'amount' | 'orderId' | 'customerId' | 'payMethod'>,
 ): IncomeEntry {
-  const note = entry.amount < 0 ? 'Refund' : null;
+  const note = entry.amount < 0 ? REFUND : null;
   return context.insert('income', { source: 'sale', note, takenBack: false, rev: 1, ...entry });
 }
 

@@ -11,7 +11,7 @@ import { readDue } from './balances';
 import { changeOrder, nextIdFor, wrongStatus } from './changeOrder';
 import { refuseFuture } from './collections';
 import { withdrawStop } from './deliveries';
-import { bookSale } from './income';
+import { bookSale, REFUND } from './income';
 import { linesInput, pinLines, placeOrder, type Placed } from './orders';
 import { paidByField } from './salesFields';
 import { paymentSeen, pinSeen, refuseIfChanged, seenOrder, type Seeing } from './seen';
@@ -26,7 +26,7 @@ async function book(
 ): Promise<Paise> {
   const { id: orderId, customerId } = order;
   if (amount && payMethod !== 'credit') {
-    const id = await nextIdFor(context, 'income', order, amount < 0 ? 'Refund' : 'payment');
+    const id = await nextIdFor(context, 'income', order, amount < 0 ? REFUND : 'payment');
     bookSale(context, { id, date, amount, orderId, customerId, payMethod });
   }
   return order.received + amount;

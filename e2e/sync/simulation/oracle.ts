@@ -28,6 +28,7 @@ interface Figure {
 }
 
 interface Account {
+  asked: Asked;
   seats: Set<Seat>;
   /** Confirmed, less those that the user has since fixed or discarded. */
   owed: number;
@@ -48,7 +49,7 @@ export class Oracle {
   /** Records that Save was pressed. Tell the result how it ended. */
   begin(seat: Seat, asked: Asked, effect?: Effect) {
     const claim = claimOf(asked);
-    const account = this.accounts.get(claim) ?? { seats: new Set<Seat>(), owed: 0, unsure: 0 };
+    const account = this.accounts.get(claim) ?? { asked, seats: new Set<Seat>(), owed: 0, unsure: 0 };
     this.accounts.set(claim, account);
     account.seats.add(seat);
     account.unsure++;
@@ -137,9 +138,13 @@ export class Oracle {
         );
     }
     const found = [...traces.map(({ claim }) => claim), ...shown.map(claimOf)];
-    for (const [claim, { owed, unsure }] of this.accounts) {
+    const stops = await dairy.everyRow('assignments');
+    // Giving an order to the driver who has it makes no new stop.
+    const wasSoAlready = ({ mutation, targetId, payload }: Asked) =>
+      mutation === 'assignOrder' && stops.some((stop) => stop.orderId === targetId && stop.memberId === payload.memberId);
+    for (const [claim, { asked, owed, unsure }] of this.accounts) {
       const times = found.filter((other) => other === claim).length;
-      assert(times >= owed, `A save was lost: ${claim}`);
+      assert(times >= owed || wasSoAlready(asked), `A save was lost: ${claim}`);
       assert(times <= owed + unsure, `A save was doubled: ${claim}`);
     }
   }

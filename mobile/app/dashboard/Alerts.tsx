@@ -21,7 +21,7 @@ export function Alerts(): ReactNode {
 
   async function turnOn(): Promise<void> {
     if (await channel.requestPermission()) setPermitted(true);
-    else toast('Allow notifications for this app in the phone’s settings.');
+    else toast(t('Allow notifications for this app in the phone’s settings.'));
   }
 
   return (
@@ -33,7 +33,7 @@ export function Alerts(): ReactNode {
           <Notice
             icon="bell-off-outline"
             text={t('Notifications are off, so alerts show only here.')}
-            action={{ label: 'ShiftSlot on', onPress: turnOn }}
+            action={{ label: t('Turn on'), onPress: turnOn }}
           />
         )
       }

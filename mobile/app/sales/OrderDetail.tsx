@@ -1,10 +1,11 @@
-import { fromApi, isLocked, mayCancel, paymentSeen, showMoney, t } from '@dairy/domain';
+import { fromApi, isLocked, LAST_DAY, mayCancel, paymentSeen, showMoney, t, toApi } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Button, Column, confirm, Contact, Figure, Gone, IconButton, Inline, Page, toast } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
-import { useLocal, useRow } from '@/src/hooks/useRecords';
+import { useRange } from '@/src/hooks/useRange';
+import { useRow } from '@/src/hooks/useRecords';
 import { useWrite } from '@/src/hooks/useWrite';
 import { OrderDelivery } from './OrderDelivery';
 import { OrderTags } from './OrderRow';
@@ -14,12 +15,14 @@ export function OrderDetail({ route: { params } }: ScreenProps<'OrderDetail'>): 
   const write = useWrite();
   const names = useNames();
   const held = useRow('orders', params.orderId);
-  const isOlder = useLocal(({ floor }) => String(params.basis?.date) < floor);
-  const basis = !held && isOlder ? params.basis : undefined;
-  const order = held ?? (basis && fromApi('orders', basis));
+  const opened = params.basis && fromApi('orders', params.basis);
+  const day = opened?.date ?? LAST_DAY;
+  // An order that is older than the cache is read from the server again whenever anything changes.
+  const { rows, older } = useRange('orders', { from: day, to: day }, { customerId: opened?.customerId ?? undefined });
+  const order = held ?? (older ? (rows.find(({ id }) => id === params.orderId) ?? opened) : undefined);
   const customer = useRow('customers', order?.customerId);
   if (!order) return <Gone title={t('Order')} />;
-  const target = { targetId: order.id, basis };
+  const target = { targetId: order.id, basis: held ? undefined : toApi('orders', order) };
   const { status, paid, payMethod, received } = order;
 
   const cancel = async (): Promise<void> => {

@@ -61,7 +61,7 @@ export function ProductDetail({
         onChange={(active) => void write('editProduct', { active, ifRev: product.rev }, { targetId: productId })}
       />
       <Movements product={product} />
-      <ArchiveButton kind="Product" record={product} />
+      <ArchiveButton record={product} />
     </Page>
   );
 }

@@ -2,6 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   dayOf,
   addDays,
+  derivedId,
+  standingId,
   startOfDay,
   toFixed,
   pushedWrite,
@@ -10,6 +12,7 @@ import {
   type Instant,
   type Mutation,
   type PushedWrite,
+  type TypedLine,
 } from '@dairy/domain';
 
 const SAMPLE_DAYS = 14;
@@ -18,9 +21,10 @@ const FARMERS = [
   ['Kavita Jadhav', 'सुरेश गुर्जर', 'Imran Shaikh', 'Geeta Solanki', 'Mahesh Parmar', 'Anita Desai'],
 ].flat();
 const VILLAGES = ['Rampur', 'Navli', 'Mogri'];
-const BUYERS = ['Sharma Sweets', 'Annapurna Tea Stall', 'Priya Nair', 'Hotel Sagar'];
+const SHOPS = ['Sharma Sweets', 'Annapurna Tea Stall', 'Hotel Sagar'];
+const HOUSEHOLDS = ['Priya Nair', 'राजेश मेहता', 'Farida Sheikh', 'Joseph Thomas', 'Neha Joshi', 'Dinesh Shah'];
 const GOODS = [
-  { name: 'Milk', unit: 'litre', price: '60', lowStockThreshold: '10', milkLitresUsed: '20', qtyProduced: '20' },
+  { name: 'Milk', unit: 'litre', price: '60', lowStockThreshold: '10', milkLitresUsed: '22', qtyProduced: '22' },
   { name: 'Curd', unit: 'kg', price: '90', lowStockThreshold: '3', milkLitresUsed: '6', qtyProduced: '5' },
   { name: 'Paneer', unit: 'kg', price: '380', lowStockThreshold: '2', milkLitresUsed: '6', qtyProduced: '1' },
 ] as const;
@@ -55,35 +59,48 @@ export function sampleWrites(now: Instant, driverId: string): PushedWrite[] {
     create('addPrice', { productId, price, effectiveFrom });
     return { productId, ...batch };
   });
-  const buyers = BUYERS.map((name, index) => {
-    const lines = [{ productId: goods[0]!.productId, qty: String(index + 3) }];
-    if (index < 2) lines.push({ productId: goods[index + 1]!.productId, qty: index ? '1' : '4' });
-    const address = `${index + 11} Station Road`;
-    return { customerId: create('addCustomer', { name, address, standingOrder: lines }), lines };
+  const milk = (qty: string): TypedLine => ({ productId: goods[0]!.productId, qty });
+  const buyers = [...SHOPS, ...HOUSEHOLDS].map((name, index) => {
+    const isShop = SHOPS.includes(name);
+    const standingOrder = [milk(isShop ? String(index + 3) : index % 2 ? '1' : '1.5')];
+    if (index < 2) standingOrder.push({ productId: goods[index + 1]!.productId, qty: index ? '1' : '4' });
+    const route = { address: `${index + 11} Station Road`, driverId, stop: index + 1 };
+    return { customerId: create('addCustomer', { name, standingOrder, ...route }), isShop };
   });
+  const plantId = create('addCustomer', { name: 'Charotar Milk Plant', address: 'GIDC, Anand' });
 
-  function collect(date: Day, shift: 'morning' | 'evening'): void {
+  /** Gives the shift's milk, in tenths of a litre. */
+  function collect(date: Day, shift: 'morning' | 'evening'): number {
+    let total = 0;
     for (const { supplierId, usualFat, usualLitres } of farmers) {
-      const litres = toFixed(usualLitres + randomInt(-8, 9), 1);
+      const litres = usualLitres + randomInt(-8, 9);
+      total += litres;
       const [fatPct, snfPct] = [toFixed(usualFat + randomInt(-3, 4), 1), toFixed(randomInt(83, 91), 1)];
-      create('addCollection', { supplierId, date, shift, litres, fatPct, snfPct });
+      create('addCollection', { supplierId, date, shift, litres: toFixed(litres, 1), fatPct, snfPct });
     }
+    return total;
   }
 
   for (let date = firstDay; date <= today; date = addDays(date, 1)) {
     madeAt = timeOn(date, 6);
-    collect(date, 'morning');
+    const collected = collect(date, 'morning');
     for (const batch of goods) create('addBatch', { ...batch, date });
-    for (const [index, buyer] of buyers.entries()) {
-      const orderId = create('addOrder', { ...buyer, date });
-      const stopId = create('assignOrder', { memberId: driverId }, orderId);
-      // Half of today's route is still to do.
-      if (date === today && index >= 2) continue;
-      send('closeStop', { outcome: 'delivered' }, stopId);
-      send('recordSale', { payMethod: index === 0 ? 'credit' : index % 2 ? 'cash' : 'upi' }, orderId);
+    send('addStandingOrders', { date });
+    // Half of today's route is still to do. Shops pay daily, and households on account.
+    for (const [index, { customerId, isShop }] of buyers.slice(0, date === today ? 4 : undefined).entries()) {
+      const orderId = standingId(customerId, date, 0);
+      send('closeStop', { outcome: 'delivered' }, derivedId(orderId, driverId));
+      if (isShop) send('recordSale', { payMethod: index % 2 ? 'cash' : 'upi' }, orderId);
     }
+    create('addCounterSale', { lines: [milk('1')], payMethod: 'cash' });
     madeAt = timeOn(date, 18);
-    if (date < today) collect(date, 'evening');
+    if (date === today) break;
+    const litres = Math.floor((collected + collect(date, 'evening')) / 10) - 36;
+    const tanker = { litres: String(litres), rate: '50', amount: String(litres * 50), fatPct: toFixed(randomInt(46, 50), 1) };
+    create('addDispatch', { customerId: plantId, date, milkType: 'mixed', ...tanker });
+    if (date !== addDays(today, -4)) continue;
+    create('takePayment', { date, amount: '50000', payMethod: 'upi' }, plantId);
+    create('takePayment', { date, amount: '500', payMethod: 'cash' }, buyers.at(-1)!.customerId);
   }
   return writes;
 }

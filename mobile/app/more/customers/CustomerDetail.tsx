@@ -111,7 +111,7 @@ export function CustomerDetail({
           <OrderRow key={order.id} order={order} names={names} title={showDay(order.date)} subValue={undefined} />
         ))}
       </Column>
-      <ArchiveButton kind="Customer" record={customer} />
+      <ArchiveButton record={customer} />
     </Page>
   );
 }
