@@ -6,8 +6,12 @@ import { Dairy } from './dairy';
 async function bring(dairy, ...rows) {
   const sheet = { name: '', rows };
   const held = { customers: dairy.all('customers'), members: dairy.all('members'), product: dairy.all('products')[0] };
-  const fates = planCustomers(listRows(sheet, CUSTOMER_COLUMNS, matchColumns(sheet, CUSTOMER_COLUMNS)), { ...held, newId });
-  for (const { mutation, body, targetId } of fates.flatMap(({ writes }) => writes)) await dairy.write(mutation, body, { target: targetId });
+  const fates = planCustomers(listRows(sheet, CUSTOMER_COLUMNS, matchColumns(sheet, CUSTOMER_COLUMNS)), {
+    ...held,
+    newId,
+  });
+  for (const { mutation, body, targetId } of fates.flatMap(({ writes }) => writes))
+    await dairy.write(mutation, body, { target: targetId });
   return fates.map(({ fate }) => fate);
 }
 

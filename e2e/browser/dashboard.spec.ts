@@ -56,10 +56,7 @@ test('acceptance check 4: utilisation', async ({ owner, phone }) => {
   });
 });
 
-test('one poll brings another phone’s write to the dashboard', async ({
-  owner,
-  phone,
-}) => {
+test('one poll brings another phone’s write to the dashboard', async ({ owner, phone }) => {
   await owner.rateCard();
   const supplier = await owner.supplier('Ramesh');
   await phone.page.clock.install();

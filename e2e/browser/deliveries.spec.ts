@@ -81,10 +81,7 @@ test('acceptance check 8: stock guard', async ({ owner, phone }) => {
   expect([await shop.statusOf(order), await shop.stockOf(milk)]).toEqual(['assigned', '1.00']);
 });
 
-test('stock that ran out while the phone had no signal puts the stop back, as disputed', async ({
-  owner,
-  phone,
-}) => {
+test('stock that ran out while the phone had no signal puts the stop back, as disputed', async ({ owner, phone }) => {
   const { shop, milk, order, vijay } = await scene(owner, '2', { stock: '2' });
   await shop.assign(order, vijay);
   await phone.signIn(vijay);

@@ -11,12 +11,18 @@ async function countTaps({ page }: Phone) {
   return () => page.evaluate('taps');
 }
 
-test('120 households are imported, and their round is made, stocked and assigned in three taps', async ({ owner, phone, newPhone }) => {
+test('120 households are imported, and their round is made, stocked and assigned in three taps', async ({
+  owner,
+  phone,
+  newPhone,
+}) => {
   const shop = new Shop(owner);
   const milk = await shop.product('Milk', { stock: '30' });
   const names = ['Vijay', 'Salim', 'Gopal'];
   const [vijay, salim] = await Promise.all(names.map((name) => owner.staff('delivery', name)));
-  const rows = Array.from({ length: 120 }, (_, n) => [`Home ${n}`, `${n} Lane`, '1.5', names[n % 3], 120 - n].join('\t'));
+  const rows = Array.from({ length: 120 }, (_, n) =>
+    [`Home ${n}`, `${n} Lane`, '1.5', names[n % 3], 120 - n].join('\t'),
+  );
   await phone.signIn(owner);
   await phone.more('Customers');
   await phone.press('Import a list');
@@ -57,11 +63,16 @@ test('120 households are imported, and their round is made, stocked and assigned
     await driver.press(/^2 · Home 118/);
     await driver.fill({ Milk: '1' });
     await driver.press('Save as delivered');
-    await expect.poll(async () => (await owner.call('GET', '/finance')).outstanding).toMatchObject([{ amount: '60.00' }]);
+    await expect
+      .poll(async () => (await owner.call('GET', '/finance')).outstanding)
+      .toMatchObject([{ amount: '60.00' }]);
   });
 });
 
-test('a litre is sold at the counter in four taps, and shows among the product’s movements', async ({ owner, phone }) => {
+test('a litre is sold at the counter in four taps, and shows among the product’s movements', async ({
+  owner,
+  phone,
+}) => {
   await new Shop(owner).product('Milk', { stock: '5' });
   await phone.signIn(owner);
   const taps = await countTaps(phone);
@@ -128,7 +139,8 @@ test('last month’s statements are one PDF, a sheet each, cut at the month’s 
   const month = monthOf(today(), today() === monthOf(today()).to ? 0 : 1);
   const meera = await shop.customer('<b>Meera & Sons</b>', { openingBalance: '100' });
   await shop.customer('Nobody');
-  for (const date of [month.from, month.to, addDays(month.to, 1)]) await shop.sell(await shop.order(meera, milk, '2', date), 'credit');
+  for (const date of [month.from, month.to, addDays(month.to, 1)])
+    await shop.sell(await shop.order(meera, milk, '2', date), 'credit');
   await shop.sell(await shop.order(await shop.customer('Kiran'), milk, '1', month.to), 'credit');
   await phone.signIn(owner);
   await phone.more('Finance');

@@ -23,7 +23,8 @@ export function ArchiveButton({ record }: { record: Customer | Product }): React
   const write = useWrite();
 
   async function restore(): Promise<void> {
-    if (await write(isCustomer ? 'editCustomer' : 'editProduct', { archived: false, ifRev: rev }, { targetId: id })) toast(t('Restored'));
+    if (await write(isCustomer ? 'editCustomer' : 'editProduct', { archived: false, ifRev: rev }, { targetId: id }))
+      toast(t('Restored'));
   }
 
   async function remove(): Promise<void> {

@@ -28,11 +28,17 @@ it('settles an order from the account when a driver delivers it, so that it cann
   await owner.create(`/customers/${shop.customer.id}/payments`, { date: TODAY, amount: '100', payMethod: 'cash' });
   const stops = [await shop.stop(driver), await shop.stop(driver)];
   for (const { id } of stops) await driver.ok('POST', `/assignments/${id}/outcome`, { outcome: 'delivered' });
-  expect(await owner.get('/finance')).toEqual({ income: '100.00', outstanding: [{ customerId: shop.customer.id, amount: '20.00' }] });
+  expect(await owner.get('/finance')).toEqual({
+    income: '100.00',
+    outstanding: [{ customerId: shop.customer.id, amount: '20.00' }],
+  });
 
   const sell = ({ orderId }) => owner.send('POST', `/orders/${orderId}/sale`, { payMethod: 'cash' });
   expect(await sell(stops[0])).toMatchObject(refusal(422, 'already_paid'));
   await sell(stops[1]);
   expect(await owner.get('/finance')).toEqual({ income: '120.00', outstanding: [] });
-  expect(await owner.list('/stock/movements', { productId: shop.product.id, newest: '2' })).toMatchObject([{ refId: stops[1].orderId }, { refId: stops[0].orderId }]);
+  expect(await owner.list('/stock/movements', { productId: shop.product.id, newest: '2' })).toMatchObject([
+    { refId: stops[1].orderId },
+    { refId: stops[0].orderId },
+  ]);
 });

@@ -141,7 +141,8 @@ export class Oracle {
     const stops = await dairy.everyRow('assignments');
     // Giving an order to the driver who has it makes no new stop.
     const wasSoAlready = ({ mutation, targetId, payload }: Asked) =>
-      mutation === 'assignOrder' && stops.some((stop) => stop.orderId === targetId && stop.memberId === payload.memberId);
+      mutation === 'assignOrder' &&
+      stops.some((stop) => stop.orderId === targetId && stop.memberId === payload.memberId);
     for (const [claim, { asked, owed, unsure }] of this.accounts) {
       const times = found.filter((other) => other === claim).length;
       assert(times >= owed || wasSoAlready(asked), `A save was lost: ${claim}`);

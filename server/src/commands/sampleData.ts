@@ -96,7 +96,12 @@ export function sampleWrites(now: Instant, driverId: string): PushedWrite[] {
     madeAt = timeOn(date, 18);
     if (date === today) break;
     const litres = Math.floor((collected + collect(date, 'evening')) / 10) - 36;
-    const tanker = { litres: String(litres), rate: '50', amount: String(litres * 50), fatPct: toFixed(randomInt(46, 50), 1) };
+    const tanker = {
+      litres: String(litres),
+      rate: '50',
+      amount: String(litres * 50),
+      fatPct: toFixed(randomInt(46, 50), 1),
+    };
     create('addDispatch', { customerId: plantId, date, milkType: 'mixed', ...tanker });
     if (date !== addDays(today, -4)) continue;
     create('takePayment', { date, amount: '50000', payMethod: 'upi' }, plantId);
