@@ -109,7 +109,7 @@ describe('a disputed delivery', () => {
     const saw = { customerId: order.customerId, lines: [{ ...order.lines[0], qty: '2' }], total: '120' };
     const raise = (values = {}, who = driver) =>
       dairy.attempt('disputeDelivery', { outcome: 'delivered', saw, ...values }, { ...who, target });
-    return { productId, order, saw, raise };
+    return { productId, order, saw, raise, target };
   }
 
   test('is the driver’s own, at the business’s own prices', async () => {
@@ -118,6 +118,15 @@ describe('a disputed delivery', () => {
     const lines = [{ ...saw.lines[0], productId: await dairy.product() }];
     expect(await raise({ saw: { ...saw, lines } })).toMatchObject({ status: 404 });
     expect((await raise({ saw: { ...saw, total: '999' } })).result.delivery.saw.total).toBe(12_000);
+  });
+
+  test('puts right a stop that has since been closed with the changed order', async () => {
+    const { productId, order, raise, target } = await stop();
+    await dairy.write('editOrder', { lines: [{ productId, qty: '10' }] }, { target: order.id });
+    const { result } = await raise();
+    await dairy.write('closeStop', { outcome: 'delivered' }, { target });
+    await rule(result, 'apply');
+    expect([dairy.row('orders', order.id).total, dairy.row('products', productId).onHand]).toEqual([12_000, 1800]);
   });
 
   test('stays open while stock is short', async () => {

@@ -6,11 +6,12 @@ import {
   t,
   type Collection,
   type DayRange,
+  type Dispute,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOpenDisputes } from '@/src/hooks/useDisputes';
-import { useRowsById } from '@/src/hooks/useRecords';
+import { useRow, useRowsById } from '@/src/hooks/useRecords';
 import { Notice } from './Notice';
 import { Tag } from './Tag';
 
@@ -20,8 +21,12 @@ const MOST_NAMED = 10;
 export function DisputedTag({ entry, stopId }: { entry?: Collection; stopId?: string | null }): ReactNode {
   const navigation = useNavigation();
   const disputes = useOpenDisputes();
+  // The order may have gone to another stop since.
+  const orderId = useRow('assignments', stopId)?.orderId;
+  const isOnStop = ({ recordId, delivery }: Dispute): boolean =>
+    !!delivery && (recordId === stopId || delivery.orderId === orderId);
   return (
-    (entry ? isDisputed(disputes, entry) : disputes.some(({ recordId }) => recordId === stopId)) && (
+    (entry ? isDisputed(disputes, entry) : disputes.some(isOnStop)) && (
       <Tag danger icon="scale-balance" label={t('disputed')} onPress={() => navigation.navigate('Disputes')} />
     )
   );

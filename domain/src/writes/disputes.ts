@@ -116,7 +116,7 @@ async function upholdDelivery(context: Context, dispute: Dispute, seen: Version[
   const stop = await context.read.get('assignments', dispute.recordId);
   const order = await context.read.get('orders', orderId);
   if (!stop || !order || !isAsSeen(context, seen, [order])) return;
-  const goods = lines ?? undefined;
+  const goods = outcome === 'delivered' ? (lines ?? saw?.lines) : undefined;
   await (outcome === 'delivered' && stop.outcome !== 'delivered'
     ? deliverAsSeen(context, stop.id, { saw: saw ?? undefined, lines: goods }, dispute.madeAt)
     : correctStop.run({ ...context, targetId: stop.id }, { outcome, reason, lines: goods }));

@@ -1,6 +1,7 @@
 import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { Button, confirm, Split } from '@/components';
+import { Button, Column, confirm, Split } from '@/components';
+import { space } from '@/constants/tokens';
 import type { Judged, PendingWrite, Step } from '@/src/hooks/queuedWrites';
 import { useRefusals } from '@/src/hooks/useQueue';
 
@@ -35,12 +36,14 @@ export function AllRefused({ writes }: { writes: PendingWrite[] }): ReactNode {
   }
 
   return (
-    <Split minWidth={140}>
-      {resendable.length > 1 && (
-        <Button variant="outline" label={t('Send all again')} onPress={() => refusals.sendAgain(resendable)} />
-      )}
-      {conflicts.length > 1 && <Button variant="outline" label={t('Use all of mine')} onPress={preferAll} />}
-      <Button variant="outline" label={t('Discard all')} onPress={discardAll} />
-    </Split>
+    <Column style={{ paddingVertical: space.sm }}>
+      <Split minWidth={140}>
+        {resendable.length > 1 && (
+          <Button variant="outline" label={t('Send all again')} onPress={() => refusals.sendAgain(resendable)} />
+        )}
+        {conflicts.length > 1 && <Button variant="outline" label={t('Use all of mine')} onPress={preferAll} />}
+        <Button variant="outline" label={t('Discard all')} onPress={discardAll} />
+      </Split>
+    </Column>
   );
 }
