@@ -63,7 +63,7 @@ test.each([
 });
 
 test('reads a chart whose fat falls from above 20', () => {
-  expect(readChart(',8.5\n21.0,99\n15.0,80\n9,60').chart).toEqual({
+  expect(readChart(',8.5\n21.0,99\n15.0,80\n9,60', { way: 'down' }).chart).toEqual({
     fat: ['9.0', '15.0', '21.0'],
     snf: ['8.5'],
     rates: [['60.00'], ['80.00'], ['99.00']],
