@@ -1,4 +1,4 @@
-// The web app's service worker, which the build bundles by itself. It keeps the app's files, and never sees the API or the queue.
+// The web app's service worker, which the build bundles by itself. It keeps the app's files, and leaves the API and the queue alone.
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
@@ -8,6 +8,12 @@ declare const self: EventTarget & { skipWaiting(): Promise<void>; clients: { cla
 
 precacheAndRoute(APP_FILES);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+
+// Where the browser allows, API calls go past the worker. Each would wake it, and one that stays awake holds up its successor.
+self.addEventListener('install', (event) => {
+  const routing = event as Event & { addRoutes?(routes: object): Promise<void> };
+  routing.addRoutes?.({ condition: { not: { urlPattern: '/app/*' } }, source: 'network' }).catch(() => undefined);
+});
 
 // A new version waits until the app says that nothing is being typed, or until the app is closed.
 self.addEventListener('message', () => void self.skipWaiting());
