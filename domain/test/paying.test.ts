@@ -6,6 +6,8 @@ import {
   MONEY_COLUMNS,
   moneyPlanner,
   nextBillRange,
+  payoutsOf,
+  totalsOf,
   planSuppliers,
   SUPPLIER_COLUMNS,
 } from '../src';
@@ -58,4 +60,14 @@ describe('a supplier list with money in it', () => {
     const list = ['1|Ram|cow|1.23457E+15', '2|Gopal|cow||||lots', '3|Hari|cow||||500', '3|Hari|buffalo||||700'];
     expect(await bringIn(new Dairy(), ...list)).toEqual(['bad', 'bad', 'saved', 'bad']);
   });
+});
+
+it('puts on the latest bill’s sheets what is still due, also to a farmer whose earlier payment came back', () => {
+  const who = (supplierId) => ({ supplierId, linked: [], number: 1, name: supplierId, village: null });
+  const lines = ['paid', 'part'].map((id) => ({ ...who(id), ...totalsOf([]), net: 185_740, payable: 185_740 }));
+  const dues = { paid: 740, part: 85_740, returned: 42_000, settled: 0 };
+  const farmers = Object.entries(dues).map(([id, due]) => ({ ...who(id), due, advanceLeft: 0 }));
+  const sums = (payouts) => Object.fromEntries(payouts.map(({ name, toPay }) => [name, toPay]));
+  expect(sums(payoutsOf(lines, 5000, farmers))).toEqual({ paid: 0, part: 85_000, returned: 40_000 });
+  expect(sums(payoutsOf(lines, 1000))).toEqual({ paid: 185_000, part: 185_000 });
 });

@@ -53,9 +53,12 @@ th { font-size: 8.5pt; border-bottom: 0.75pt solid #0a0a0a; }
 td { border-bottom: 0.5pt solid #e5e5e5; }
 td.words { white-space: normal; overflow-wrap: anywhere; min-width: 28mm; }
 .figure { text-align: right; }
-.signature { width: 32mm; }
+.dense { font-size: 8.5pt; }
+.dense th, .dense td { padding-top: 1.5pt; padding-bottom: 1.5pt; }
+.dense td.words { min-width: 36mm; }
+.signature { min-width: 30mm; }
 td.signature { height: 10mm; }
-tr:has(.signature) td { vertical-align: middle; border-color: #8f8f8f; }
+.signed td { padding-left: 6pt; vertical-align: middle; border-bottom-color: #8f8f8f; }
 table + table { margin-top: 10pt; }
 article + article { break-before: page; page-break-before: always; }
 .total { break-before: avoid; }
@@ -78,7 +81,8 @@ ${rows.map((row) => `<tr>${cells('td', row)}</tr>`).join('\n')}
 function articleHtml({ business, range, notes }: DocumentHeading, page: PrintedPage): string {
   const tiles = page.tiles.map(({ label, value }) => `<p class="quiet">${escape(label)}<b>${escape(value)}</b></p>`);
   const tables = [page, ...(page.further ?? [])].filter(({ rows }) => rows.length > 0);
-  return `<article>
+  const isSigned = page.columns.some(({ holds }) => holds === 'signature');
+  return `<article class="${isSigned ? 'dense signed' : page.further ? 'dense' : ''}">
 <header>
 <div><h1>${escape(business.name)}</h1><p class="quiet">${escape(business.city)}</p></div>
 <div class="about"><p><b>${escape(page.kind)}</b></p><p>${escape(showRange(range))}</p></div>

@@ -1,9 +1,11 @@
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import type { SupplierLabel } from '../counter';
 import type { DayRange } from '../dates';
 import { sumOf } from '../figures';
 import { t } from '../language/translate';
 import { showGrouped, showMoney, showQuantity, type Paise } from '../numbers';
-import type { BankDetails } from '../paying/accounts';
+import { payableOf, type Balance, type BankDetails } from '../paying/accounts';
 import { totalsOf, type BillFigures } from '../paying/bill';
 import type { NamedLine } from '../paying/statements';
 import { FIGURE_NAMES } from '../paying/words';
@@ -13,6 +15,24 @@ import { columnsOf, pageHtml } from './page';
 
 /** A bill's line, with what is to be handed over now. */
 export type Payout = NamedLine & { toPay: Paise };
+
+/**
+ * With the farmers' present balances, it is what is still due, so that a sheet made again pays nobody twice. Whoever
+ * has come to be owed since the bill is listed too, as they are when everybody is marked paid.
+ */
+export function payoutsOf(
+  lines: readonly NamedLine[],
+  roundTo: Paise,
+  farmers?: readonly (Balance & SupplierLabel & { linked: string[] })[],
+): Payout[] {
+  if (!farmers) return lines.map((line) => ({ ...line, toPay: payableOf(line.payable, roundTo) }));
+  const [billed, now] = [keyBy(lines, 'supplierId'), keyBy(farmers, 'supplierId')];
+  const others = farmers.filter(({ supplierId, due }) => due > 0 && !billed[supplierId]);
+  return [...lines, ...others.map((farmer) => ({ ...farmer, ...totalsOf([]) }))].map((line) => {
+    const { due = 0, linked = line.linked } = now[line.supplierId] ?? {};
+    return { ...line, linked, toPay: payableOf(due, roundTo) };
+  });
+}
 
 /** An A4 list with a column to sign in. */
 export function paymentSheetHtml(

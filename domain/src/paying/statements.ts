@@ -98,5 +98,5 @@ export function advanceSteps({ line, items }: Statement): StatementRow[] {
   );
   if (line.recovered > 0) rows.push({ label: t(FIGURE_NAMES.recovered), amount: -line.recovered });
   const other = rows.reduce((left, { amount }) => left - amount, line.advanceLeft as number);
-  return other === 0 ? rows : [{ label: t('From other days'), amount: other }, ...rows];
+  return other === 0 ? rows : [{ label: t('Advances from other days'), amount: other }, ...rows];
 }

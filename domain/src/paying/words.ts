@@ -4,9 +4,9 @@ import type { AccountItem, ItemKind, PayoutMethod } from './accounts';
 
 export const ITEM_KIND_NAMES: Record<ItemKind, string> = {
   advance: msg('Advance'),
-  repayment: msg('Repayment'),
   deduction: msg('Deduction'),
   bonus: msg('Bonus'),
+  repayment: msg('Repayment'),
   payment: msg('Payment'),
   opening: msg('Opening due'),
 };

@@ -1,10 +1,10 @@
-import { addDays, FIRST_DAY, showInstant, startOfDay, t, type DayRange } from '@dairy/domain';
+import { addDays, FIRST_DAY, LAST_DAY, showInstant, startOfDay, t, type DayRange } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
 import { DisputedNotice, Notice } from '@/components';
 import { SYNCED_LATELY_MS } from '@/src/hooks/useRangeNotes';
-import { useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
+import { useCachedRange, useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { useTeam } from '@/src/hooks/useTeam';
 
@@ -12,6 +12,9 @@ import { useTeam } from '@/src/hooks/useTeam';
 export function BillChecks({ range }: { range: DayRange }): ReactNode {
   const navigation = useNavigation();
   const { waiting, needAttention } = useQueueCounts();
+  const later = useCachedRange('accountItems', { from: addDays(range.to, 1), to: LAST_DAY }).filter(
+    ({ kind }) => kind === 'advance' || kind === 'deduction' || kind === 'bonus',
+  );
   const openSync = { label: t('Review'), onPress: () => navigation.navigate('Sync') };
   return (
     <>
@@ -39,6 +42,14 @@ export function BillChecks({ range }: { range: DayRange }): ReactNode {
       )}
       <DisputedNotice range={{ from: FIRST_DAY, to: range.to }} />
       <RepriceOffer range={range} />
+      {later.length > 0 && (
+        <Notice
+          text={t('{{count}} advances, deductions or bonuses are dated after the last day, and wait for the next bill.', {
+            count: later.length,
+            one: '{{count}} advance, deduction or bonus is dated after the last day, and waits for the next bill.',
+          })}
+        />
+      )}
     </>
   );
 }

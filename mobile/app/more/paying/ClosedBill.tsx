@@ -1,4 +1,4 @@
-import { payableOf, showRange, t, type Payout } from '@dairy/domain';
+import { payableOf, payoutsOf, showRange, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
@@ -20,14 +20,7 @@ export function ClosedBill({ route: { params } }: ScreenProps<'ClosedBill'>): Re
   const [opened, setOpened] = useState<number>();
   const range = bill.data && { from: bill.data.from, to: bill.data.to };
 
-  // The latest bill's sheets ask only for what is still due, so that one printed again pays nobody twice.
-  const payouts = useMemo((): Payout[] => {
-    const due = new Map(farmers.map((farmer) => [farmer.id, farmer.due]));
-    return lines.map((line) => ({
-      toPay: payableOf(isLatest ? (due.get(line.supplierId) ?? 0) : line.payable, roundTo),
-      ...line,
-    }));
-  }, [lines, farmers, isLatest, roundTo]);
+  const payouts = useMemo(() => payoutsOf(lines, roundTo, isLatest ? farmers : undefined), [lines, farmers, isLatest, roundTo]);
 
   const documents = range
     ? (

@@ -54,6 +54,7 @@ export function ItemForm({ route: { params = {} } }: ScreenProps<'ItemForm'>): R
   const [number, setNumber] = useState(() => numberOf(supplierId));
   const [isSearching, setSearching] = useState(false);
   const [numberField, amountField] = [useRef<TextInput>(null), useRef<TextInput>(null)];
+  const isOfAdvances = kind === 'advance' || kind === 'repayment';
   const movesMoney = kind !== 'bonus' && kind !== 'deduction';
 
   function typeNumber(text: string): void {
@@ -87,9 +88,9 @@ export function ItemForm({ route: { params = {} } }: ScreenProps<'ItemForm'>): R
       working={
         farmer && (
           <Working
-            label={showSupplier(farmer)}
-            detail={kind === 'advance' || kind === 'repayment' ? t('Advance left') : t('Due')}
-            value={showMoney(kind === 'advance' || kind === 'repayment' ? farmer.advanceLeft : farmer.due)}
+            detail={showSupplier(farmer)}
+            label={isOfAdvances ? t('Advance left') : t('Due')}
+            value={showMoney(isOfAdvances ? farmer.advanceLeft : farmer.due)}
           />
         )
       }
@@ -104,7 +105,7 @@ export function ItemForm({ route: { params = {} } }: ScreenProps<'ItemForm'>): R
           autoFocus={!supplierId}
           value={number}
           onChange={typeNumber}
-          error={form.errors.supplierId}
+          error={form.errors.supplierId && number ? t('No farmer has this number.') : form.errors.supplierId}
           onSubmit={() => amountField.current?.focus()}
           trailing={<IconButton icon="magnify" label={t('Find a farmer')} onPress={() => setSearching(true)} />}
         />

@@ -11,7 +11,7 @@ const groupFacts = ({ farmers, total, date }: ItemGroup & { date?: string }): Fa
 ];
 
 export const payingWrites = {
-  addAccountItem: { title: msg('Item on a farmer’s account') },
+  addAccountItem: { title: msg('Item on a farmer’s account'), fix: 'ItemForm' },
   deleteAccountItem: { title: msg('Item removed or payment taken back') },
   addPerLitre: { title: msg('Bonus or deduction a litre'), facts: groupFacts },
   undoItemGroup: { title: msg('Items removed or payments taken back'), facts: groupFacts },
