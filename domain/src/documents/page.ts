@@ -26,6 +26,7 @@ export interface PrintedPage extends PrintedTable {
   footnote: string;
 }
 
+// Not translated: styles.
 // The totals are the body's last row, since a tfoot would be printed on every page as if it were that page's sum.
 const PRINT_STYLES = `
 @page { size: A4; margin: 14mm 13mm 16mm; }
@@ -65,6 +66,7 @@ article + article { break-before: page; page-break-before: always; }
 .total td { padding-top: 6pt; font-weight: 700; border-top: 1.5pt solid #0a0a0a; border-bottom: 0; }
 .footnote { margin-top: 8pt; font-size: 8pt; break-before: avoid; }`;
 
+// Not translated: markup.
 function tableHtml({ columns, rows, totals }: PrintedTable): string {
   const cells = (tag: 'th' | 'td', texts: string[]): string =>
     texts.map((text, index) => `<${tag} class="${columns[index]?.holds}">${escape(text)}</${tag}>`).join('');
@@ -78,6 +80,7 @@ ${rows.map((row) => `<tr>${cells('td', row)}</tr>`).join('\n')}
 </table>`;
 }
 
+// Not translated: markup.
 function articleHtml({ business, range, notes }: DocumentHeading, page: PrintedPage): string {
   const tiles = page.tiles.map(({ label, value }) => `<p class="quiet">${escape(label)}<b>${escape(value)}</b></p>`);
   const tables = [page, ...(page.further ?? [])].filter(({ rows }) => rows.length > 0);
@@ -95,6 +98,7 @@ ${(tables.length > 0 ? tables : [page]).map(tableHtml).join('\n')}
 </article>`;
 }
 
+// Not translated: markup.
 /** One document, in which each of `pages` starts a new sheet. */
 export function pagesHtml(heading: DocumentHeading, title: string, pages: readonly PrintedPage[]): string {
   const pageNumber = t('Page {{page}} of {{pages}}', { page: '" counter(page) "', pages: '" counter(pages) "' });

@@ -15,9 +15,7 @@ export function ledgerOf(lines: readonly Row<'billLines'>[], items: readonly Acc
   const itemRows = sortBy(items, 'notedAt').flatMap((item): LedgerRow[] => {
     const { id, kind, date, amount, takenBackOn } = item;
     const row: LedgerRow = { kind: 'item', key: id, date, item, change: SIGNS[kind] * amount, balance: 0 };
-    return takenBackOn
-      ? [row, { ...row, kind: 'takenBack', key: `${id} back`, date: takenBackOn, change: amount }]
-      : [row];
+    return takenBackOn ? [row, { ...row, kind: 'takenBack', key: `-${id}`, date: takenBackOn, change: amount }] : [row];
   });
   const billRows = lines.map((line): LedgerRow => ({
     kind: 'bill',

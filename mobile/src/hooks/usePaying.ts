@@ -89,13 +89,13 @@ function useFetched<Data>(name: string, fetch: (client: ServerClient) => Promise
 const previewReply = z.intersection(billView.api, z.object({ digest: z.string() }));
 
 export function useBillPreview(range: DayRange): Fetched<BillView & { digest: string }> {
-  return useFetched(`preview ${range.from} ${range.to}`, (client) =>
+  return useFetched(`/bills/preview/${range.from}/${range.to}`, (client) =>
     client.call('GET', '/bills/preview', previewReply, { query: { ...range } }),
   );
 }
 
 export function useBill(billId: string): Fetched<BillView> {
-  return useFetched(`bill ${billId}`, (client) => client.call('GET', `/bills/${billId}`, billView.api), true);
+  return useFetched(`/bills/${billId}`, (client) => client.call('GET', `/bills/${billId}`, billView.api), true);
 }
 
 export function useBills(): Fetched<Bill[]> {
@@ -110,7 +110,7 @@ export function useBillDetails(billId: string): Fetched<BillDetails> {
     ]);
     return { days, items };
   };
-  return useFetched(`details ${billId}`, fetch, true);
+  return useFetched(`/billed-days/${billId}`, fetch, true);
 }
 
 const paymentsReply = z.object({ paid: tables.accounts.due.api });
@@ -127,7 +127,7 @@ export function usePaidInRange(range: DayRange): { sum: Paise | undefined; loadi
 /** A farmer's whole account. Without the server's part, `rows` has the recent items only, and its balances mean nothing. */
 export function useLedger(recordIds: readonly string[]): Fetched<unknown> & { rows: LedgerRow[] } {
   const ids = recordIds.join();
-  const fetched = useFetched(`ledger ${ids}`, async (client) => {
+  const fetched = useFetched(`/bill-lines/${ids}`, async (client) => {
     const [lines, items] = await Promise.all([
       Promise.all(recordIds.map((supplierId) => fetchList(client, 'billLines', { supplierId }))),
       Promise.all(recordIds.map((supplierId) => fetchList(client, 'accountItems', { supplierId }))),

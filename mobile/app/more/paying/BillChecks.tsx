@@ -44,10 +44,13 @@ export function BillChecks({ range }: { range: DayRange }): ReactNode {
       <RepriceOffer range={range} />
       {later.length > 0 && (
         <Notice
-          text={t('{{count}} advances, deductions or bonuses are dated after the last day, and wait for the next bill.', {
-            count: later.length,
-            one: '{{count}} advance, deduction or bonus is dated after the last day, and waits for the next bill.',
-          })}
+          text={t(
+            '{{count}} advances, deductions or bonuses are dated after the last day, and wait for the next bill.',
+            {
+              count: later.length,
+              one: '{{count}} advance, deduction or bonus is dated after the last day, and waits for the next bill.',
+            },
+          )}
         />
       )}
     </>

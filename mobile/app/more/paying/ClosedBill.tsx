@@ -20,7 +20,10 @@ export function ClosedBill({ route: { params } }: ScreenProps<'ClosedBill'>): Re
   const [opened, setOpened] = useState<number>();
   const range = bill.data && { from: bill.data.from, to: bill.data.to };
 
-  const payouts = useMemo(() => payoutsOf(lines, roundTo, isLatest ? farmers : undefined), [lines, farmers, isLatest, roundTo]);
+  const payouts = useMemo(
+    () => payoutsOf(lines, roundTo, isLatest ? farmers : undefined),
+    [lines, farmers, isLatest, roundTo],
+  );
 
   const documents = range
     ? (

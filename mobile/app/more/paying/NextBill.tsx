@@ -30,7 +30,7 @@ export function NextBill({ route: { params } }: ScreenProps<'NextBill'>): ReactN
       title: t('Close this bill?'),
       message: [
         showRange({ from, to }),
-[showFarmers(lines.length), showMoney(totals.payable)].join(' · '),
+        [showFarmers(lines.length), showMoney(totals.payable)].join(' · '),
         !latest && t('Milk before {{from, day}} counts as paid.', { from }),
         t('Entries that arrive or change later go on the next bill.'),
       ]
