@@ -19,6 +19,8 @@ export interface Reader {
   daysTouchedSince?(billId: string): Promise<Day[]>;
   /** Rows that first reached the server after a time, tombstones too. It reads the whole table. */
   arrivedAfter?<T extends 'collections' | 'collectionChanges'>(table: T, at: Instant): Promise<readonly Row<T>[]>;
+  /** In a long loop, lets the server answer other businesses. */
+  pause?(): Promise<void>;
 }
 
 export interface Occasion {

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import differenceBy from 'lodash/differenceBy';
 import { z } from 'zod';
 import { OWNER } from '../access';
@@ -9,6 +10,8 @@ import { planRepricing } from '../repricing';
 import { brokenRule, Refusal } from '../refusal';
 import { defineRule } from '../write';
 import { changeEntry } from './entryHistory';
+
+const CHANGES_BETWEEN_PAUSES = 1000;
 
 /** `entries` and `difference` are what the owner confirmed. If the server finds otherwise, nothing is re-priced. */
 export const repriceCollections = defineRule({
@@ -42,7 +45,10 @@ export const repriceCollections = defineRule({
         msg('The entries or rates changed after you looked. Review the difference again.'),
       );
     }
-    for (const { entry, ...pricing } of plan.changes) changeEntry(context, entry, 'reprice', pricing);
+    for (const changes of chunk(plan.changes, CHANGES_BETWEEN_PAUSES)) {
+      await read.pause?.();
+      for (const { entry, ...pricing } of changes) changeEntry(context, entry, 'reprice', pricing);
+    }
     return { entries, difference: toFixed(difference, 2) };
   },
 });

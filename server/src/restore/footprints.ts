@@ -49,6 +49,7 @@ export function watch(reader: Reader): Watched {
     between: searching(reader.between),
     highest: searching(reader.highest),
     daysTouchedSince: searching(reader.daysTouchedSince!, 'collections'),
+    pause: reader.pause!,
     arrivedAfter: searching(reader.arrivedAfter!),
     async get(table, id) {
       const row = await reader.get(table, id);

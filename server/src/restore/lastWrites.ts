@@ -39,15 +39,21 @@ export class LastWrites {
 
   async save(): Promise<void> {
     const { tx, businessId } = this.scope;
-    for (const [topic, byPhone] of this.unsaved) {
-      for (const [phone, { key, at }] of byPhone) {
-        await runCached(tx, 'put last write', [businessId, topic, phone, key, at, key, at], () =>
-          tx
-            .insertInto('lastWrites')
-            .values({ businessId, topic, phone, key, at })
-            .onConflict((clash) => clash.columns(['businessId', 'topic', 'phone']).doUpdateSet({ key, at })),
-        );
-      }
+    const rows = [...this.unsaved].flatMap(([topic, byPhone]) =>
+      [...byPhone].map(([phone, { key, at }]) => ({ businessId, topic, phone, key, at })),
+    );
+    while (rows.length > 0) {
+      const some = rows.splice(0, TOPICS_A_QUERY);
+      await runCached(tx, `put last writes ${some.length}`, some.flatMap(Object.values), () =>
+        tx
+          .insertInto('lastWrites')
+          .values(some)
+          .onConflict((clash) =>
+            clash
+              .columns(['businessId', 'topic', 'phone'])
+              .doUpdateSet((row) => ({ key: row.ref('excluded.key'), at: row.ref('excluded.at') })),
+          ),
+      );
     }
   }
 

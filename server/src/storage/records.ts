@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   TABLE_NAMES,
   tables,
@@ -109,6 +110,7 @@ export function readerOf(scope: Scope): Reader {
         liveRows(scope, table).where('date', '>=', from).where('date', '<=', to),
       ),
     daysTouchedSince: (billId) => daysTouchedSince(scope, billId),
+    pause: () => nextTurn(),
     arrivedAfter: (table, at) => fetchRows(table, everyRow(scope, table).where('arrivedAt', '>', at)),
     async highest(table, field) {
       const [top] = await runCached(scope.tx, `${table} highest ${field}`, [scope.businessId], () =>

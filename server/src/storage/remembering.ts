@@ -7,11 +7,7 @@ import type { Reader, Row, Table } from '@dairy/domain';
 export function remembering(reader: Reader): Reader & { forget(table: Table): void } {
   const known = new Map<Table, Map<string, Promise<unknown>>>();
   return {
-    find: reader.find,
-    between: reader.between,
-    highest: reader.highest,
-    daysTouchedSince: reader.daysTouchedSince,
-    arrivedAfter: reader.arrivedAfter,
+    ...reader,
     get<T extends Table>(table: T, id: string) {
       const rows = known.get(table) ?? known.set(table, new Map()).get(table)!;
       if (!rows.has(id)) rows.set(id, reader.get(table, id));
