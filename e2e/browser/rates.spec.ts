@@ -127,7 +127,7 @@ test('a workbook gives a card for each sheet, after its questions are answered',
   await openForm(phone);
   await phone.choose('Chart');
   await pickFile(phone, workbook({ Cow, Buffalo }));
-  await phone.page.getByRole('radiogroup', { name: 'Sheet' }).getByRole('radio', { name: 'Cow' }).click();
+  await phone.choose('Sheet “Cow”');
   await phone.press('Save');
   await expect(phone.text('Answer the question above first.')).toBeVisible();
   await phone.choose('Across the top');

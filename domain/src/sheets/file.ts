@@ -1,13 +1,16 @@
 import { msg } from '../language/translate';
 import { refuseLargeFile, SheetFault, type Sheet } from './sheet';
 import { readText } from './text';
-import { readWorkbook, unpacked } from './workbook';
+import { loadWorkbookLibrary, readWorkbook, unpacked } from './workbook';
+
+export { loadWorkbookLibrary };
 
 const UNREADABLE = msg('This file cannot be read. Save it as .xlsx or CSV, with no password, and pick it again.');
 
-async function orUnreadable(read: () => Promise<Sheet[]>): Promise<Sheet[]> {
+async function sheetsOfWorkbook(content: () => Uint8Array | string): Promise<Sheet[]> {
+  const library = await loadWorkbookLibrary();
   try {
-    return await read();
+    return readWorkbook(content(), library);
   } catch (error) {
     throw error instanceof SheetFault ? error : new SheetFault(UNREADABLE);
   }
@@ -15,13 +18,13 @@ async function orUnreadable(read: () => Promise<Sheet[]>): Promise<Sheet[]> {
 
 async function sheetsIn(bytes: Uint8Array): Promise<Sheet[]> {
   const start = String.fromCharCode(...bytes.subarray(0, 4));
-  if (start === 'PK\x03\x04') return orUnreadable(() => readWorkbook(unpacked(bytes)));
-  if (start === '\xd0\xcf\x11\xe0') return orUnreadable(() => readWorkbook(bytes));
+  if (start === 'PK\x03\x04') return sheetsOfWorkbook(() => unpacked(bytes));
+  if (start === '\xd0\xcf\x11\xe0') return sheetsOfWorkbook(() => bytes);
   const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
   const text = legacyHookDecode(bytes);
   if (start === '%PDF' || text.includes('\0')) throw new SheetFault(UNREADABLE);
   const isMarkup = /^\s*<(?:\?xml|!doctype|html|table)/i.test(text);
-  return isMarkup ? orUnreadable(() => readWorkbook(text.trimStart())) : [readText(text)];
+  return isMarkup ? sheetsOfWorkbook(() => text.trimStart()) : [readText(text)];
 }
 
 /** The sheets of an .xlsx, .xls or CSV file that hold anything. It goes by the content, since names are often wrong. */

@@ -5,6 +5,9 @@ import { MEGABYTE, refuseFarCell, SHEET_LIMITS, SheetFault, type Sheet } from '.
 
 type Library = typeof import('@e965/xlsx');
 
+/** It is half a megabyte, so it is loaded only when a file is wanted. */
+export const loadWorkbookLibrary = (): Promise<Library> => import('@e965/xlsx');
+
 /** A piece unpacks to a thousand times its size at most. */
 const PIECE = 8192;
 const NEEDED_PARTS =
@@ -47,11 +50,11 @@ function cellText(cell: CellObject, { SSF, utils }: Library): string {
   if (value === undefined) return formula ? `=${formula}` : '';
   if (type === 'e') return utils.format_cell(cell);
   if (typeof value !== 'number') return String(value).trim();
-  const format = String(cell.z ?? 'General');
+  const format = String(cell.z ?? '');
   if (format.endsWith('%')) return `${Number((value * 100).toPrecision(15))}%`;
   if (Math.abs(value) >= EXACT_BELOW) return value.toExponential(5).toUpperCase();
   const isPadded = /^0{2,}$/.test(format) && Number.isInteger(value);
-  return isPadded || (format !== 'General' && SSF.is_date(format)) ? utils.format_cell(cell) : String(value);
+  return isPadded || SSF.is_date(format) ? utils.format_cell(cell) : String(value);
 }
 
 function rowsOf(sheet: WorkSheet, library: Library): string[][] {
@@ -68,8 +71,7 @@ function rowsOf(sheet: WorkSheet, library: Library): string[][] {
 }
 
 /** The sheets that are not hidden. Text is a table in HTML or XML, which some programs save as `.xls`. */
-export async function readWorkbook(content: Uint8Array | string): Promise<Sheet[]> {
-  const library = await import('@e965/xlsx');
+export function readWorkbook(content: Uint8Array | string, library: Library): Sheet[] {
   const type = typeof content === 'string' ? 'string' : 'array';
   const book = library.read(content, { type, raw: true, cellNF: true, cellText: false, cellHTML: false });
   const limit = SHEET_LIMITS.sheets;

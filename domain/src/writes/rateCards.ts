@@ -90,7 +90,7 @@ export function checkChart({ fat, snf, clr, rates }: RateChart): void {
 
 function checkFormula(terms: RateTerms): void {
   const hasSnf = terms.baseSnf !== null || terms.perSnfPoint !== null;
-  const missing = FORMULA_FIELDS.find((field) => terms[field] === null && (hasSnf || !field.includes('Snf')));
+  const missing = FORMULA_FIELDS.find((field) => terms[field] === null && (hasSnf || !/Snf/.test(field)));
   if (missing)
     throw brokenRule('bad_value', phrase('{{label, word}} is needed.', { label: FORMULA_LABELS[missing] }), missing);
   const { fat, snf } = READING_RANGES;

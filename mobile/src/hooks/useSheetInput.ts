@@ -1,4 +1,4 @@
-import { readFile, readText, SheetFault, t, type Sheet } from '@dairy/domain';
+import { loadWorkbookLibrary, readFile, readText, SheetFault, t, type Sheet } from '@dairy/domain';
 import { useState } from 'react';
 import { pickFile } from '@/src/platform/files';
 
@@ -42,6 +42,8 @@ export function useSheetInput(firstText = ''): SheetInput {
     choose: (index) => setBrought((before) => ({ ...before, sheet: before.sheets[index] })),
     async pick() {
       try {
+        // It loads while the user looks for the file. If that fails, reading a workbook tries again and says so.
+        loadWorkbookLibrary().catch(() => {});
         const file = await pickFile();
         if (!file) return;
         const sheets = await readFile(file.bytes);

@@ -46,7 +46,7 @@ export function SheetSource({ input, label, help, error: cellFault }: SheetSourc
           variant="chips"
           label={t('Sheet')}
           help={t('This workbook has {{sheets}} sheets. Choose the one to read.', { sheets: sheets.length })}
-          options={sheets.map(({ name }, value) => ({ value, label: name }))}
+          options={sheets.map(({ name }, value) => ({ value, label: t('Sheet “{{name}}”', { name }) }))}
           value={input.sheet && sheets.indexOf(input.sheet)}
           onChange={input.choose}
         />

@@ -98,6 +98,11 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
     if (others) input.paste(others.firstChart);
   }
 
+  function answer(answers: typeof brought.answers): void {
+    brought.answer(answers);
+    form.setErrors({});
+  }
+
   async function save(): Promise<void> {
     if (raise.error) return form.setErrors({ raise: firstProblem(raise.error) });
     if (kind === 'chart' && !chart) {
@@ -177,10 +182,10 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
         onChange={changeMilkType}
       />
       <DateField label={t('Effective from')} {...form.field('effectiveFrom')} />
-      <Choice hideLabel label={t('First shift')} options={optionsOf(SHIFT_NAMES)} {...form.field('effectiveShift')} />
+      <Choice label={t('First shift')} options={optionsOf(SHIFT_NAMES)} {...form.field('effectiveShift')} />
       <EndNotice card={form.values} />
       <Choice label={t('Kind of rate')} options={optionsOf(KINDS)} {...form.field('kind')} />
-      {kind === 'chart' ? <ChartFields {...brought} odd={odd} /> : <FormulaFields form={form} />}
+      {kind === 'chart' ? <ChartFields {...brought} answer={answer} odd={odd} /> : <FormulaFields form={form} />}
       <Notice danger text={unmeasured} />
       {unmeasured && !isFirst && <MeasuringSetting />}
       {!isFirst && (

@@ -4,7 +4,7 @@ import partition from 'lodash/partition';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
 import { Blank, Button, Heading, Inline, NoneYet, Page, RowList, SearchField, SyncBadge, toast } from '@/components';
-import { useIsWaiting, useRows } from '@/src/hooks/useRecords';
+import { useIsWaiting, useRow, useRows } from '@/src/hooks/useRecords';
 import { useRestoreSupplier } from '@/src/hooks/useRestoreSupplier';
 import { useWork } from '@/src/hooks/useSession';
 import { shareFile } from '@/src/platform/share';
@@ -26,7 +26,7 @@ export function SupplierList(): ReactNode {
 
   async function exportList(): Promise<void> {
     try {
-      const bytes = await tableXlsx(supplierTable(suppliers), 'Suppliers');
+      const bytes = await tableXlsx(supplierTable(suppliers), t('Suppliers'));
       await shareFile({ fileName: `${t('Suppliers')}.xlsx`, mimeType: XLSX_TYPE, bytes });
     } catch {
       toast(t('The list could not be shared. Try again.'));
@@ -89,10 +89,12 @@ function ListedSupplier({ supplier }: { supplier: Supplier }): ReactNode {
   const restore = useRestoreSupplier();
   const { id, archived } = supplier;
   const waiting = useIsWaiting(id);
+  const first = useRow('suppliers', supplier.paidWith);
   return (
     <SupplierRow
       testID="supplier"
       supplier={supplier}
+      note={first && t('Paid with number {{number}}', { number: first.number })}
       tags={waiting && <SyncBadge id={id} />}
       chevron={!archived}
       trailing={
