@@ -16,7 +16,7 @@ import { brokenRule } from '../refusal';
 import { PAYOUT_METHODS } from '../tables';
 import { defineRule, derivedId, type Context } from '../write';
 import { accountsOf, insertItem, supplierField, type NewItem } from './accountSteps';
-import { refuseFuture } from './collections';
+import { refuseFuture } from './entryAccess';
 import { supplierForEntry } from './suppliers';
 
 const wholeAdvance = ({ id, supplierId, date, notedAt, instalment, amount }: AccountItem): AdvancePart => ({

@@ -5,7 +5,7 @@ import { msg } from '../language/translate';
 import type { Quantity } from '../numbers';
 import type { Batch } from '../tables';
 import { defineRule, derivedId, revise, targetAt, type Context } from '../write';
-import { refuseFuture } from './collections';
+import { refuseFuture } from './entryAccess';
 import { moveStock, needProduct, pinUnit, productField, refusePartOfPiece, seenUnit, type InUnit } from './stock';
 
 const details = z.object({

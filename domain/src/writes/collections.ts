@@ -15,8 +15,6 @@ import { price } from './entryPricing';
 import { measure } from './measuring';
 import { supplierForEntry } from './suppliers';
 
-export { refuseFuture } from './entryAccess';
-
 async function qualityOf(
   context: Context,
   given: Parameters<typeof measure>[1],

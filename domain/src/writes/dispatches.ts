@@ -5,7 +5,7 @@ import { msg } from '../language/translate';
 import { MILK_TYPES, type Dispatch } from '../tables';
 import { defineRule, revise, targetAt, type Context } from '../write';
 import { moveBalance } from './balances';
-import { refuseFuture } from './collections';
+import { refuseFuture } from './entryAccess';
 import { customerField, moneyField } from './salesFields';
 
 export const dispatchInput = z.object({

@@ -6,7 +6,7 @@ import { brokenRule } from '../refusal';
 import type { IncomeEntry } from '../tables';
 import { defineRule, derivedId, revise, targetAt, type Context } from '../write';
 import { moveBalance } from './balances';
-import { refuseFuture } from './collections';
+import { refuseFuture } from './entryAccess';
 import { moneyField, paidByField } from './salesFields';
 
 export const REFUND = msg('Refund');

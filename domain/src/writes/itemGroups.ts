@@ -12,7 +12,7 @@ import { PAYOUT_METHODS, type Supplier } from '../tables';
 import { defineRule, derivedId, type Context } from '../write';
 import { noteItems, undoItem } from './accountItems';
 import { MOST_FARMERS, refuseOlderBill, supplierField, totalField, type NewItem } from './accountSteps';
-import { refuseFuture } from './collections';
+import { refuseFuture } from './entryAccess';
 
 export interface ItemGroup {
   id: string;

@@ -9,7 +9,7 @@ import { awaitsDelivery } from '../unsettled';
 import { defineRule, targetAt, type Context } from '../write';
 import { readDue } from './balances';
 import { changeOrder, nextIdFor, wrongStatus } from './changeOrder';
-import { refuseFuture } from './collections';
+import { refuseFuture } from './entryAccess';
 import { withdrawStop } from './deliveries';
 import { bookSale, REFUND } from './income';
 import { linesInput, pinLines, placeOrder, type Placed } from './orders';

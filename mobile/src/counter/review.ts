@@ -28,6 +28,7 @@ import {
   type RateCard,
   type Supplier,
 } from '@dairy/domain';
+import mapValues from 'lodash/mapValues';
 import type { EntryField, Readings, Typed } from './typed';
 
 export interface Known {
@@ -85,9 +86,12 @@ function whyNobody({ suppliers, active }: Known, text: string): string {
   return number === undefined ? t('No supplier has this name.') : t('No supplier has number {{number}}.', { number });
 }
 
+// Most fields are blank at most key presses, and a refusal is slow to make.
+const WHEN_BLANK = mapValues(entryFigures, (figure) => figure.safeParse(''));
+
 /** The figure in a field. If there is none, `problems` is told why. */
 function figureIn(typed: Readings, field: keyof Readings, problems: Problems): number | undefined {
-  const { data, error } = entryFigures[field].safeParse(readTyped(typed[field]));
+  const { data, error } = typed[field] ? entryFigures[field].safeParse(readTyped(typed[field])) : WHEN_BLANK[field];
   if (error) problems[field] = firstProblem(error);
   return data;
 }
