@@ -54,7 +54,7 @@ th { font-size: 8.5pt; border-bottom: 0.75pt solid #0a0a0a; }
 td { border-bottom: 0.5pt solid #e5e5e5; }
 td.words { white-space: normal; overflow-wrap: anywhere; min-width: 28mm; }
 .figure { text-align: right; }
-.dense { font-size: 8.5pt; }
+.dense { font-size: 8.5pt; line-height: 1.2; }
 .dense th, .dense td { padding-top: 1.5pt; padding-bottom: 1.5pt; }
 .dense td.words { min-width: 36mm; }
 .signature { min-width: 30mm; }
