@@ -54,8 +54,8 @@ export const restoreReply = z.object({
 export const settleInput = z.object({
   /** Runs the waiting writes without those that have not come back. */
   stopWaiting: z.boolean().optional(),
-  /** The keys of refused writes. */
-  discard: z.array(z.string()).max(LIMITS.writesInPush).optional(),
+  /** Drops the refused writes, if they are as many as the owner saw. */
+  discard: z.int().optional(),
 });
 
 export type SentWrite = z.infer<typeof sentWrite>;

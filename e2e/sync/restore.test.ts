@@ -258,7 +258,7 @@ describe('while a phone has yet to return', () => {
     expect(await dairy.ask('GET', '/sync/restore')).toMatchObject({ waiting: 1, refused: 0 });
     const { writes } = await dairy.ask('POST', '/sync/restore', { stopWaiting: true });
     expect(writes).toMatchObject([{ mutation: 'addCollection', body: { litres: '10' }, error: { code: 'not_found' } }]);
-    await dairy.ask('POST', '/sync/restore', { discard: writes.map(({ key }) => key) });
+    await dairy.ask('POST', '/sync/restore', { discard: 1 });
     for (const each of [owner, phone]) await each.sync();
     expect(await dairy.rows('collections')).toHaveLength(1);
     expect(phone.status.restore).toMatchObject({ notBack: 0 });

@@ -27,9 +27,9 @@ test('it fails when the cache forgets which writes it includes', async () => {
 
 test('it fails when a write leaves the queue before the cache includes it', async () => {
   const { takeAnswers } = ApplyRemote.prototype;
-  vi.spyOn(ApplyRemote.prototype, 'takeAnswers').mockImplementation(async function (this: any, accepted, refused) {
-    await takeAnswers.call(this, [], refused);
-    for (const id of accepted) await this.held.exclusively(() => this.held.remove(id));
+  vi.spyOn(ApplyRemote.prototype, 'takeAnswers').mockImplementation(async function (this: any, answers) {
+    await takeAnswers.call(this, { ...answers, accepted: [] });
+    for (const { id } of answers.accepted) await this.held.exclusively(() => this.held.remove(id));
   });
   await expect(runSeeds()).rejects.toThrow('A total dipped or doubled');
 });

@@ -1,4 +1,4 @@
-import { FIRST_DAY, fromApi, isUnsettled, pullReply, unpackRows } from '@dairy/domain';
+import { FIRST_DAY, fromApi, isUnsettled, PROTOCOL, pullReply, unpackRows } from '@dairy/domain';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { refusal } from './support/client';
 import { addCard, addFarmer, daysAgo, entryFor, fillHistory, openShop, posting, wholeBusiness } from './support/dairy';
@@ -20,7 +20,14 @@ const idsIn = (page, table) => idsOf(rowsIn(page, table));
 describe('a first page', () => {
   it('is the last when nothing is older', async () => {
     const { owner } = await wholeBusiness(guest);
-    const flags = { floor: FIRST_DAY, more: false, restored: false, role: 'owner', now: server.time };
+    const flags = {
+      floor: FIRST_DAY,
+      more: false,
+      restored: false,
+      role: 'owner',
+      now: server.time,
+      protocol: PROTOCOL,
+    };
     const first = await pull(owner);
     expect(first).toMatchObject({ ...flags, replace: true });
     expect(await pull(owner, { since: first.cursor })).toEqual({
@@ -91,15 +98,15 @@ describe('a long history', () => {
   const between = (newest, oldest) =>
     idsOf(entries.filter(({ date }) => date <= daysAgo(newest) && date >= daysAgo(oldest)));
 
-  it('comes newest first, in whole days', async () => {
+  it('comes newest first, in whole days, and the last ten by themselves', async () => {
     const first = await pull(owner);
     expect([first.floor, first.more, idsIn(first, 'collections')]).toEqual([TODAY, true, []]);
     const second = await pull(owner, { since: first.cursor });
-    expect([second.floor, second.more, second.replace]).toEqual([daysAgo(30), true, false]);
-    expect(idsIn(second, 'collections')).toEqual(between(1, 30));
+    expect([second.floor, second.more, second.replace]).toEqual([daysAgo(9), true, false]);
+    expect(idsIn(second, 'collections')).toEqual(between(1, 9));
     const third = await pull(owner, { since: second.cursor });
     expect([third.floor, third.more]).toEqual([FIRST_DAY, false]);
-    expect(idsIn(third, 'collections')).toEqual(between(31, 35));
+    expect(idsIn(third, 'collections')).toEqual(between(10, 35));
   });
 
   it('stops at `keep`, and starts from the phone’s own floor', async () => {

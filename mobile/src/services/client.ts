@@ -70,6 +70,7 @@ export class ServerClient {
     tokens?: Tokens,
   ): Promise<Reply> {
     const headers: HttpRequest['headers'] = { [PROTOCOL_HEADER]: String(PROTOCOL) };
+    // Not translated: an HTTP header.
     if (tokens) headers.authorization = `Bearer ${tokens.accessToken}`;
     if (this.credentials?.businessId && !anyBusiness) headers[BUSINESS_HEADER] = this.credentials.businessId;
     const search = String(

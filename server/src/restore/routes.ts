@@ -61,10 +61,11 @@ async function describeRestore(scope: Scope): Promise<RestoreReply> {
 }
 
 /** Each gets a refusal under its key, so that no phone brings it back again. */
-async function discardRefused(business: BusinessTx, keys: readonly string[]): Promise<void> {
+async function discardRefused(business: BusinessTx, seen: number): Promise<void> {
+  const writes = (await listResent(business)).filter(({ refusal }) => refusal);
+  if (writes.length !== seen) throw new Refusal(409, 'changed', msg('The list has changed. Look at it again.'));
   const { refused } = new Refusal(409, 'discarded', msg('The owner discarded this after a restore.'));
-  for (const { sent, fingerprint, refusal } of await listResent(business)) {
-    if (!refusal || !keys.includes(sent.key)) continue;
+  for (const { sent, fingerprint } of writes) {
     await keepAnswer(business, sent.key, { fingerprint, ...refusedAnswer(refused, business.businessId) });
     await removeResent(business, sent.key);
   }
@@ -111,10 +112,10 @@ export function addRestoreRoutes(app: App, services: Services): void {
       onRequest: ownerOnly,
       schema: { ...describe('Stop waiting for phones, or discard refused writes', restoreReply), body: settleInput },
     },
-    async ({ caller, body: { stopWaiting, discard = [] } }): Promise<RestoreReply> => {
+    async ({ caller, body: { stopWaiting, discard } }): Promise<RestoreReply> => {
       await writeAs(services, caller, async (business) => {
         if (stopWaiting) await changeRestore(business, { stoppedWaiting: 1 });
-        await discardRefused(business, discard);
+        if (discard) await discardRefused(business, discard);
       });
       await putBack(services, caller.businessId);
       return database.read((tx) => describeRestore({ tx, businessId: caller.businessId }));

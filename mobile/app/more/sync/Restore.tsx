@@ -51,7 +51,6 @@ function ResentCard({ write }: { write: RestoreReply['writes'][number] }): React
 function Progress({ reply, settle }: { reply: RestoreReply; settle: RestoreProgress['settle'] }): ReactNode {
   const members = useRowsById('members');
   const { yetToReturn, waiting, refused, writes } = reply;
-  const keys = writes.filter(({ error }) => error).map(({ key }) => key);
 
   async function stopWaiting(): Promise<void> {
     const message = t(
@@ -62,9 +61,9 @@ function Progress({ reply, settle }: { reply: RestoreReply; settle: RestoreProgr
   }
 
   async function discard(): Promise<void> {
-    const title = t('Discard {{count}} changes?', { count: keys.length, one: 'Discard {{count}} change?' });
+    const title = t('Discard {{count}} changes?', { count: refused, one: 'Discard {{count}} change?' });
     const message = t('They cannot be brought back. First enter again any that you still need.');
-    if (await confirm({ title, message, confirmLabel: t('Discard'), danger: true })) await settle({ discard: keys });
+    if (await confirm({ title, message, confirmLabel: t('Discard'), danger: true })) await settle({ discard: refused });
   }
 
   return (
@@ -82,7 +81,7 @@ function Progress({ reply, settle }: { reply: RestoreReply; settle: RestoreProgr
       <Notice text={t('Invite again anybody who joined after the backup. Their changes come back when they join.')} />
       {writes.length > 0 && <Heading title={t('Not back yet')} trailing={String(waiting + refused)} />}
       {waiting > 0 && <Button variant="outline" label={t('Stop waiting')} onPress={stopWaiting} />}
-      {keys.length > 0 && <Button variant="outline" label={t('Discard those refused')} onPress={discard} />}
+      {refused > 0 && <Button variant="outline" label={t('Discard those refused')} onPress={discard} />}
     </>
   );
 }

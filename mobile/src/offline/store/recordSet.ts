@@ -68,7 +68,7 @@ export class RecordSet {
     const fields = Object.keys(where) as (keyof Row<T>)[];
     const day = date && isDated(table) && [date, date + HELD].flatMap((name) => this.parts[table].get(name) ?? []);
     // Replaying a long queue asks one day about each of its suppliers, which an index keeps quick.
-    const indexed = day && fields.find((field) => String(field).endsWith('Id'));
+    const indexed = day && fields.find((field) => /Id$/.test(String(field)));
     const found: Row<T>[] = [];
     for (const part of day || this.parts[table].values()) {
       const rows = indexed ? part.rowsWith(String(indexed), where[indexed]) : part.rows.values();
