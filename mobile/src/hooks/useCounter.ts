@@ -1,4 +1,4 @@
-import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Counter } from '@/src/counter/draft';
@@ -11,7 +11,6 @@ import { alarm, tick } from '@/src/platform/haptics';
 import { useAskForDate, useDateCorrection } from './useDateCheck';
 import { useWork } from './useSession';
 
-/** The same object for as long as the form is open. */
 export interface OpenForm {
   form: CounterForm;
   cursor: Cursor<EntryField>;
@@ -19,9 +18,11 @@ export interface OpenForm {
 
 export const CounterContext = createContext<OpenForm | null>(null);
 
+/** `counter` and `purpose` must stay the same objects from one render to the next. */
 export function useOpenForm(counter: Counter, purpose?: Purpose): OpenForm {
   const { local } = useWork();
-  const [open] = useState((): OpenForm => {
+  // The session opens a new store, under the same screens, whenever the member's details change.
+  const open = useMemo((): OpenForm => {
     const cursor = new Cursor<EntryField>();
     const controls = {
       focus: (field: EntryField) => cursor.move(field),
@@ -34,7 +35,7 @@ export function useOpenForm(counter: Counter, purpose?: Purpose): OpenForm {
       say: toast,
     };
     return { cursor, form: new CounterForm(counter, local, controls, purpose) };
-  });
+  }, [counter, local, purpose]);
   useLayoutEffect(() => open.form.open(), [open]);
   useLayoutEffect(() => open.cursor.watch(), [open]);
   useAskForDate(() => open.form.stopForDate());

@@ -66,14 +66,17 @@ function OneEntry({ entryId = '', basis, fixId }: Params): ReactNode {
 
 function OneEntryPage({ start, fixId, reason }: { start: Typed; fixId?: string; reason?: string }): ReactNode {
   const { local } = useWork();
-  const [desk] = useState(() => new Desk(local.now, start));
-  const leave = useLeaveGuard(() => desk.typed !== start);
-  function onSaved(): void {
-    toast(t('Entry saved'));
-    leave();
-  }
+  const [counter] = useState(() => ({ desk: new Desk(local.now, start), flush: () => undefined }));
+  const leave = useLeaveGuard(() => counter.desk.typed !== start);
+  const [purpose] = useState(() => ({
+    fixId,
+    onSaved(): void {
+      toast(t('Entry saved'));
+      leave();
+    },
+  }));
   return (
-    <CounterContext value={useOpenForm({ desk, flush: () => undefined }, { fixId, onSaved })}>
+    <CounterContext value={useOpenForm(counter, purpose)}>
       <EntryPage refusal={reason} />
     </CounterContext>
   );

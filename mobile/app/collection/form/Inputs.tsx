@@ -103,7 +103,7 @@ export function SmallInputs(): ReactNode {
         />
       </View>
       {isOwner && (
-        <View style={{ width: 164 * fontScale }}>
+        <View style={{ flexGrow: 1, flexBasis: 164 * fontScale }}>
           <DayInput />
         </View>
       )}

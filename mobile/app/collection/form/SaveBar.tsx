@@ -31,7 +31,7 @@ function Outcome(): ReactNode {
   if (!query) return failure ? <Notice danger text={failure} /> : <LastLine />;
   return (
     <Prompt testID="query" title={query.title} message={query.message}>
-      <Split minWidth={130}>
+      <Split minWidth={142}>
         <Button variant="outline" label={query.no} onPress={() => void form.answer(false)} />
         <Button label={query.yes} onPress={() => void form.answer(true)} />
       </Split>
