@@ -1,3 +1,5 @@
+// The phone never edits its cache. It runs each queued write's rule over a draft of it, as the server will, and shows the
+// draft. A save adds one write to the draft. A new page or a refusal builds the draft again from the cache.
 import {
   fromApi,
   runRule,

@@ -1,3 +1,4 @@
+// The writes that the server has not yet been seen to include, each under a storage key of its own.
 import { errorReply, writeRoutes, type ApiRow, type Mutation } from '@dairy/domain';
 import { z } from 'zod';
 import { keysWhere, parseStored, type KeyValueStore } from '@/src/services/storage';

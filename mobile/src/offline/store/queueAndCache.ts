@@ -1,3 +1,5 @@
+// A write moves through three places. It is saved in the queue. Once accepted it also enters the sent log, but it stays
+// queued and replayed until a pulled page includes it. One commit then stores that page and lets the write go.
 import { dayOf, createMutex, type Day, type Instant, type Refused } from '@dairy/domain';
 import { v4 as uuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';

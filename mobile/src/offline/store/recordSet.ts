@@ -1,23 +1,25 @@
+// Rows in memory, in partitions: a dated table has one for each day. A change copies only the partitions that it
+// touches, so a screen can tell by identity whether its days have changed, and the cache stores only those.
 import { isDated, isUnsettled, TABLE_NAMES, type DatedTable, type DayRange, type Row, type Table } from '@dairy/domain';
 import { Partition } from './partition';
 
 export type Partitions = ReadonlyMap<string, Partition>;
 
-const WHOLE = 'all';
-const HELD = '+';
+const WHOLE_TABLE = 'all';
+const UNSETTLED_END = '+';
 
 /** A dated table has a part for each day, and another for that day's unsettled rows. Any other table has one part. */
 function partName(table: Table, row: Row): string {
-  return 'date' in row ? row.date + (isUnsettled(table, row) ? HELD : '') : WHOLE;
+  return 'date' in row ? row.date + (isUnsettled(table, row) ? UNSETTLED_END : '') : WHOLE_TABLE;
 }
 
 export function isUnsettledPart(name: string): boolean {
-  return name.endsWith(HELD);
+  return name.endsWith(UNSETTLED_END);
 }
 
 /** Only settled history may be evicted. The name of such a part is its day. */
 export function isHistory(name: string): boolean {
-  return name !== WHOLE && !isUnsettledPart(name);
+  return name !== WHOLE_TABLE && !isUnsettledPart(name);
 }
 
 export function liveRows<T extends Table>(parts: Iterable<Partition | undefined>): Row<T>[] {
@@ -56,7 +58,9 @@ export class RecordSet {
 
   /** While these stay the same objects, the rows of the range are the same. */
   partsBetween(table: DatedTable, { from, to }: DayRange): Partition[] {
-    return [...this.parts[table]].filter(([name]) => name >= from && name <= to + HELD).map(([, part]) => part);
+    return [...this.parts[table]]
+      .filter(([name]) => name >= from && name <= to + UNSETTLED_END)
+      .map(([, part]) => part);
   }
 
   unsettledParts(table: DatedTable): Partition[] {
@@ -66,7 +70,8 @@ export class RecordSet {
   find<T extends Table>(table: T, where: Partial<Row<T>>, limit = Infinity): Row<T>[] {
     const { date } = where as { date?: string };
     const fields = Object.keys(where) as (keyof Row<T>)[];
-    const day = date && isDated(table) && [date, date + HELD].flatMap((name) => this.parts[table].get(name) ?? []);
+    const day =
+      date && isDated(table) && [date, date + UNSETTLED_END].flatMap((name) => this.parts[table].get(name) ?? []);
     // Replaying a long queue asks one day about each of its suppliers, which an index keeps quick.
     const indexed = day && fields.find((field) => /Id$/.test(String(field)));
     const found: Row<T>[] = [];
@@ -105,7 +110,7 @@ export class Draft extends RecordSet {
       const isIn = (place: string): boolean | undefined => this.parts[table].get(place)?.rows.has(row.id);
       const old = isNew
         ? undefined
-        : ([row.date, row.date + HELD].find(isIn) ?? (stayed ? undefined : this.locate(table, row.id)));
+        : ([row.date, row.date + UNSETTLED_END].find(isIn) ?? (stayed ? undefined : this.locate(table, row.id)));
       if (old && (old !== name || row.deleted)) {
         const { rows } = this.partToChange(table, old);
         rows.delete(row.id);
