@@ -17,7 +17,8 @@ function openPool(connectionString: string, max: number): Tx {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const [db, scanner] = [openPool(url, 10), openPool(url, 2)];
+  // Apart, so that a poll never waits for a connection behind pushes or reports.
+  const [db, reader, scanner] = [openPool(url, 10), openPool(url, 5), openPool(url, 2)];
   try {
     await migrate(db, 'postgres');
   } catch (error) {
@@ -33,9 +34,9 @@ export async function openPostgres(url: string): Promise<Database> {
   return {
     kind: 'postgres',
     write: (work, lane) => (lane ? commit(work, lane) : inTransaction(work)),
-    peek: db,
-    read: snapshotOn(db),
+    peek: reader,
+    read: snapshotOn(reader),
     scan: snapshotOn(scanner),
-    close: async () => void (await Promise.all([db.destroy(), scanner.destroy()])),
+    close: async () => void (await Promise.all([db, reader, scanner].map((pool) => pool.destroy()))),
   };
 }
