@@ -9,8 +9,8 @@ import type { Names } from '@/src/hooks/useNames';
 import { useRange } from '@/src/hooks/useRange';
 import { useRow } from '@/src/hooks/useRecords';
 
-function StopButtons({ stop, order, names }: StopOnRoute & { names: Names }): ReactNode {
-  const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order }, names);
+function StopButtons({ stop, order }: StopOnRoute): ReactNode {
+  const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order });
   const isPending = stop.outcome === 'pending';
   return (
     <>
@@ -53,7 +53,7 @@ export function OrderDelivery({ order, names }: { order: Order; names: Names }):
           <Button variant="link" label={isOpen ? t('Assign') : t('Reassign')} onPress={() => setAssigning(true)} />
         )}
       </Inline>
-      {stop && <StopButtons stop={stop} order={order} names={names} />}
+      {stop && <StopButtons stop={stop} order={order} />}
       {stop?.corrections?.map((was, index) => (
         <ListRow
           key={index}

@@ -1,6 +1,6 @@
 import { dayOf, placeOnRoute, showDay, t, totalGoods, type Customer, type Day } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
 import {
   Button,
@@ -16,7 +16,7 @@ import {
   Tag,
 } from '@/components';
 import type { StopOnRoute } from '@/src/hooks/useMarkStop';
-import { useNames, type Names } from '@/src/hooks/useNames';
+import { useNames } from '@/src/hooks/useNames';
 import { useRows, useRowsById } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { StopTags } from './StopTags';
@@ -24,16 +24,17 @@ import { useStopActions } from './useStopActions';
 
 type RouteRow = StopOnRoute & { customer: Customer | undefined };
 
-function Stop({ stop, order, customer, today, names }: RouteRow & { today: Day; names: Names }): ReactNode {
-  const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order }, names);
+// Marking one stop changes its products' stock, which must not draw every other row again.
+const Stop = memo(function Stop({ stop, order, customer, today, goods }: RouteRow & { today: Day; goods: string }): ReactNode {
+  const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order });
   const isPending = stop.outcome === 'pending';
   const overdue = stop.date < today && <Tag danger label={t('Overdue since {{date, day}}', { date: stop.date })} />;
-  const name = names.customer(order.customerId);
+  const name = customer?.name ?? t('Customer');
   return (
     <Column testID="stop" gap={0}>
       <ListRow
         title={customer?.stop == null ? name : `${customer.stop} · ${name}`}
-        detail={names.lines(order.lines)}
+        detail={goods}
         note={customer?.address}
         chevron={false}
         onPress={changeQuantity}
@@ -61,7 +62,7 @@ function Stop({ stop, order, customer, today, names }: RouteRow & { today: Day; 
       {problem}
     </Column>
   );
-}
+});
 
 export function MyRoute(): ReactNode {
   const { local, syncNow } = useWork();
@@ -93,7 +94,7 @@ export function MyRoute(): ReactNode {
         data={stops}
         keyOf={({ stop }) => stop.id}
         onRefresh={syncNow}
-        renderRow={(row) => <Stop {...row} today={today} names={names} />}
+        renderRow={(row) => <Stop {...row} today={today} goods={names.lines(row.order.lines)} />}
         header={
           stops.length > 0 && (
             <Notice

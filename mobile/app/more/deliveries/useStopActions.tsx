@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Notice } from '@/components';
 import { useMarkStop, type StopOnRoute } from '@/src/hooks/useMarkStop';
-import type { Names } from '@/src/hooks/useNames';
+import { useNames } from '@/src/hooks/useNames';
 import { useRowsById } from '@/src/hooks/useRecords';
 
 interface StopActions {
@@ -15,7 +15,8 @@ interface StopActions {
   problem: ReactNode;
 }
 
-function Problem({ reason, order, names }: Pick<StopOnRoute, 'order'> & { reason: string; names: Names }): ReactNode {
+function Problem({ reason, order }: Pick<StopOnRoute, 'order'> & { reason: string }): ReactNode {
+  const names = useNames();
   const products = useRowsById('products');
   const held = totalGoods(order.lines).map(({ productId }) => ({
     productId,
@@ -24,7 +25,7 @@ function Problem({ reason, order, names }: Pick<StopOnRoute, 'order'> & { reason
   return <Notice danger text={`${reason}\n${t('In stock: {{goods}}', { goods: names.lines(held) })}`} />;
 }
 
-export function useStopActions(seen: StopOnRoute, names: Names): StopActions {
+export function useStopActions(seen: StopOnRoute): StopActions {
   const navigation = useNavigation();
   const { mark, refusal } = useMarkStop(seen);
   // Rows are recycled, so a failure names its stop.
@@ -37,6 +38,6 @@ export function useStopActions(seen: StopOnRoute, names: Names): StopActions {
     undo: markAs('pending'),
     fail: () => navigation.navigate('FailedStopForm', seen),
     changeQuantity: () => navigation.navigate('HandedOverForm', seen),
-    problem: !!reason && <Problem reason={reason} order={seen.order} names={names} />,
+    problem: !!reason && <Problem reason={reason} order={seen.order} />,
   };
 }
