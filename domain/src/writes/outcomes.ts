@@ -22,7 +22,7 @@ const MOST_CORRECTIONS = 20;
 
 const report = z.object({
   reason: optionalText(msg('Reason')),
-  saw: seenOrder.optional(),
+  saw: seenOrder.omit({ payMethod: true, due: true }).optional(),
   /** The driver has said that the goods are there, whatever stock the phone last saw. The server still checks. */
   despiteStock: z.boolean().optional(),
 });

@@ -45,7 +45,9 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
   const { skipped, leftOut } = made ?? plan;
   const toMake = made ? [] : plan.orders;
   const going = [...waiting, ...toMake];
-  const loads = Object.entries(groupBy(going, ({ driverId }) => driverId ?? '')).map(([driverId, stops]) => ({
+  // Tomorrow's load leaves out what still goes today, though both need stock.
+  const onBoard = [...waiting.filter((order) => order.date === date || order.date < today), ...toMake];
+  const loads = Object.entries(groupBy(onBoard, ({ driverId }) => driverId ?? '')).map(([driverId, stops]) => ({
     name: driverId ? names.member(driverId) : t('Not assigned'),
     stops,
   }));

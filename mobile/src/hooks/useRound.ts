@@ -12,7 +12,7 @@ export function useDriverOf(): (order: Order) => string {
 }
 
 /** The standing orders that a day still lacks, and the orders that are already waiting to go out by then. */
-export function useRound(date: Day): { plan: Round; waiting: { driverId: string; lines: Goods[] }[] } {
+export function useRound(date: Day): { plan: Round; waiting: { date: Day; driverId: string; lines: Goods[] }[] } {
   const [customers, products, prices, members] = [
     useRows('customers'),
     useRows('products'),
@@ -32,7 +32,7 @@ export function useRound(date: Day): { plan: Round; waiting: { driverId: string;
           .filter((order) =>
             order.status === 'assigned' ? order.date <= date : order.status === 'open' && order.date === date,
           )
-          .map((order) => ({ driverId: driverOf(order), lines: order.lines })),
+          .map((order) => ({ date: order.date, driverId: driverOf(order), lines: order.lines })),
       [unsettled, driverOf, date],
     ),
   };

@@ -25,7 +25,13 @@ import { useStopActions } from './useStopActions';
 type RouteRow = StopOnRoute & { customer: Customer | undefined };
 
 // Marking one stop changes its products' stock, which must not draw every other row again.
-const Stop = memo(function Stop({ stop, order, customer, today, goods }: RouteRow & { today: Day; goods: string }): ReactNode {
+const Stop = memo(function Stop({
+  stop,
+  order,
+  customer,
+  today,
+  goods,
+}: RouteRow & { today: Day; goods: string }): ReactNode {
   const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order });
   const isPending = stop.outcome === 'pending';
   const overdue = stop.date < today && <Tag danger label={t('Overdue since {{date, day}}', { date: stop.date })} />;
