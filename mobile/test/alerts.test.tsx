@@ -78,7 +78,7 @@ test('an alert notifies once: not again for the server’s copy, or after a rest
   await app.spill();
   expect(notified()).toEqual([{ title: 'Milk is low', body: 'Fell to 2 L. Low at 5 L.' }]);
 
-  await app.local.remote.takeAnswers([app.local.state.getState().writes[0].id], []);
+  await app.local.remote.takeAnswers({ accepted: [{ id: app.local.state.getState().writes[0].id }], refused: [] });
   await app.pull(app.channel.list());
   app.stop();
   const again = await startApp();

@@ -32,7 +32,7 @@ import {
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
-import { PAID_BY_NAMES } from './OrderRow';
+import { PAID_BY_NAMES } from './names';
 
 const soFar = quantityField(msg('Quantity'));
 

@@ -9,7 +9,8 @@ import { useRecent } from '@/src/hooks/useRecent';
 import { useRows, useUnsettled } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { customerTexts } from '../more/customers/CustomerField';
-import { OrderRow, ORDER_STATUS_NAMES } from './OrderRow';
+import { ORDER_STATUS_NAMES } from './names';
+import { OrderRow } from './OrderRow';
 
 const FILTERS = { all: msg('All'), ...ORDER_STATUS_NAMES };
 

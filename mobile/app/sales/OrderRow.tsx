@@ -1,18 +1,9 @@
-import { isPaidDirectly, isSold, msg, showDay, showMoney, t, toApi, type Order } from '@dairy/domain';
+import { isPaidDirectly, isSold, showDay, showMoney, t, toApi, type Order } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { DisputedTag, ListRow, SyncBadge, Tag, type ListRowProps } from '@/components';
 import type { Names } from '@/src/hooks/useNames';
-
-export const PAID_BY_NAMES = { cash: msg('Cash'), upi: msg('UPI') };
-export const PAY_METHOD_NAMES = { ...PAID_BY_NAMES, credit: msg('Credit') };
-export const ORDER_STATUS_NAMES = {
-  open: msg('Open'),
-  assigned: msg('Assigned'),
-  delivered: msg('Delivered'),
-  failed: msg('Failed'),
-  cancelled: msg('Cancelled'),
-};
+import { ORDER_STATUS_NAMES, PAY_METHOD_NAMES } from './names';
 
 export const countOrders = (count: number): string => t('{{count}} orders', { count, one: '{{count}} order' });
 

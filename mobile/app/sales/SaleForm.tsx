@@ -5,7 +5,7 @@ import { Choice, FormPage, Gone, Notice, optionsOf, Toggle, Txt, Working } from 
 import { useNames } from '@/src/hooks/useNames';
 import { useRow, useRows } from '@/src/hooks/useRecords';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
-import { PAID_BY_NAMES, PAY_METHOD_NAMES } from './OrderRow';
+import { PAID_BY_NAMES, PAY_METHOD_NAMES } from './names';
 
 export function SaleForm({ route: { params } }: ScreenProps<'SaleForm'>): ReactNode {
   const names = useNames();

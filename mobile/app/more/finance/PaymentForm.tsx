@@ -1,7 +1,7 @@
 import { balanceLabel, moneyField, msg, readTyped, showMoney, showTyped, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { PAID_BY_NAMES } from '@/app/sales/OrderRow';
+import { PAID_BY_NAMES } from '@/app/sales/names';
 import { Choice, DateField, FormPage, Gone, optionsOf, TextField, Working } from '@/components';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';

@@ -1,5 +1,5 @@
 import { msg, showDay, showMoney, showQuantity, t, type Order } from '@dairy/domain';
-import { ORDER_STATUS_NAMES, PAY_METHOD_NAMES } from '@/app/sales/OrderRow';
+import { ORDER_STATUS_NAMES, PAY_METHOD_NAMES } from '@/app/sales/names';
 import type { Names } from '@/src/hooks/queuedWrites';
 import { productAmount, type AreaRows, type AreaWrites, type Facts } from './kinds';
 
