@@ -43,12 +43,24 @@ test('a PDF is A4, and its name cannot leave the cache folder', async () => {
 });
 
 test('a picked file is read up to the limit and refused past it', async () => {
+  // A phone has no Buffer, and with one the libraries would take Expo's UTF-8 decoder for Node's full one.
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    await readsAsOnAPhone();
+  } finally {
+    globalThis.Buffer = Buffer;
+  }
+});
+
+async function readsAsOnAPhone() {
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'suppliers.csv', uri: 'cache/copy' }] });
   const [sheet] = await readFile((await pickFile()).bytes);
   expect(sheet.rows).toEqual([['name', 'village']]);
   expect((await readFile(await tableXlsx([['नाम', 7]], 'List')))[0].rows).toEqual([['नाम', '7']]);
+  expect((await readFile(Uint8Array.of(0xff, 0xfe, 0x28, 0x09)))[0].rows).toEqual([['न']]);
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'film.mp4', uri: 'cache/large' }] });
   await expect(pickFile()).rejects.toThrow('The limit is 5 MB.');
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await pickFile()).toBeNull();
-});
+}

@@ -64,6 +64,6 @@ jest.mock('expo-file-system', () => ({
     get size() {
       return this.uri.includes('large') ? 5_000_001 : 12;
     }
-    arrayBuffer = async () => Uint8Array.from(Buffer.from('name,village')).buffer;
+    arrayBuffer = async () => Uint8Array.from('name,village', (letter) => letter.charCodeAt(0)).buffer;
   },
 }));
