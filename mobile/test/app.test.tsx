@@ -28,10 +28,10 @@ test('a new owner goes from the server’s address to a shared report', async ()
   await fill({ 'Business name': 'Gokul Dairy', City: 'Anand' });
   await press('Create business');
 
-  await press('Add your first supplier');
+  await open('Add your first supplier');
   await fill({ Name: 'लक्ष्मी त्रिपाठी' });
   await press('Save');
-  await press('Set a milk rate');
+  await open('Set a milk rate');
   await fill({ 'Base rate': '40', 'Base fat %': '3.5', 'Rate per fat point': '2' });
   await press('Save');
   await openCounter();
