@@ -41,9 +41,10 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
   const form = useForm({ date: String(fix?.payload.date ?? today), milk: {} as Record<string, string> });
   const { date, milk } = form.values;
   const { plan, waiting } = useRound(date);
-  const [made, setMade] = useState<Round>();
-  const { skipped, leftOut } = made ?? plan;
-  const toMake = made ? [] : plan.orders;
+  // From the press on, the screen keeps to the plan that was pressed. The live one would list everybody as skipped.
+  const [pressed, setPressed] = useState<{ plan: Round; isMade?: boolean }>();
+  const { orders: planned, skipped, leftOut } = pressed?.plan ?? plan;
+  const toMake = pressed?.isMade ? [] : plan.orders;
   const going = [...waiting, ...toMake];
   // Tomorrow's load leaves out what still goes today, though both need stock.
   const onBoard = [...waiting.filter((order) => order.date === date || order.date < today), ...toMake];
@@ -62,6 +63,8 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
   const batches = short.filter(({ litres }) => litres.trim());
 
   async function createOrders(): Promise<void> {
+    if (toMake.length === 0) return;
+    setPressed({ plan });
     for (const [index, part] of chunk(toMake, ORDERS_A_WRITE).entries()) {
       const orders = part.map(({ lines, ...order }) => ({
         lines: lines.map((line) => ({ ...line, qty: toFixed(line.qty, 2) })),
@@ -76,7 +79,7 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
       )
         return;
     }
-    if (!made) setMade(plan);
+    setPressed({ plan, isMade: true });
   }
 
   async function createWithBatches(): Promise<void> {
@@ -102,11 +105,13 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
     toMake.length > 0
       ? { label: t('Create orders'), onPress: createOrders }
       : { label: t('Done'), onPress: navigation.goBack };
-  const counts = { orders: countOrders((made ?? plan).orders.length), skipped: skipped.length };
+  const counts = { orders: countOrders(planned.length), skipped: skipped.length };
   return (
     <Page
       title={t('Standing orders')}
-      subtitle={made ? t('{{orders}} created, {{skipped}} skipped.', counts) : t('{{orders}} to create', counts)}
+      subtitle={
+        pressed?.isMade ? t('{{orders}} created, {{skipped}} skipped.', counts) : t('{{orders}} to create', counts)
+      }
       scroll={false}
       footer={
         <>
@@ -144,7 +149,7 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
               {...form.field('date')}
               onChange={(day) => {
                 form.reset({ date: day, milk: {} });
-                setMade(undefined);
+                setPressed(undefined);
               }}
             />
             {short.length > 0 && <Heading title={t('Short of stock')} />}
