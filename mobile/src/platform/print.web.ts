@@ -1,5 +1,9 @@
 import { withoutPdfEnding, type HtmlDocument } from './documents';
 
+// Not translated: CSS.
+/** Laying out hundreds of statements for a frame that nobody sees would take many seconds. They are all printed. */
+const FIRST_SHEET_ONLY = '<style>@media screen { article + article { display: none } }</style>';
+
 let lastFrame: HTMLIFrameElement | undefined;
 
 /** On the web expo-print ignores its HTML and prints the app, so the document gets a hidden frame. */
@@ -10,7 +14,7 @@ export async function printHtml({ html, fileName }: HtmlDocument): Promise<void>
   lastFrame = frame;
   frame.setAttribute('aria-hidden', 'true');
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
-  frame.srcdoc = html;
+  frame.srcdoc = html.replace('</head>', `${FIRST_SHEET_ONLY}</head>`);
   await new Promise((loaded) => {
     frame.onload = loaded;
     document.body.append(frame);
