@@ -166,7 +166,7 @@ describe('eviction', () => {
     expect(phone.rows('collections')).toHaveLength(121);
   });
 
-  test('it never takes suppliers, cards, prices, or open, assigned, failed or unpaid orders', async () => {
+  test('it never takes suppliers, cards, prices, what customers owe, or open, assigned or failed orders', async () => {
     const { dairy, phone, order, entry } = await withHistory();
     const [open, assigned, failed, unpaid, paid, cancelled] = await dairy.create(
       '/orders',
@@ -188,7 +188,8 @@ describe('eviction', () => {
     phone.store.capacity = 0;
     await phone.local.save('addCollection', entry(1));
     await phone.start();
-    expect(new Set(phone.rows('orders').map(({ id }) => id))).toEqual(new Set([open, assigned, failed, unpaid]));
+    expect(new Set(phone.rows('orders').map(({ id }) => id))).toEqual(new Set([open, assigned, failed]));
+    expect(phone.rows('customers')).toMatchObject([{ balance: 12_000 }]);
     expect(phone.rows('assignments')).toMatchObject([{ id: stop.id }]);
     const held = (['suppliers', 'rateCards', 'prices', 'collections'] as const).map(
       (table) => phone.rows(table).length,
