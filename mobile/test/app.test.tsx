@@ -121,9 +121,16 @@ test('a keychain that cannot be read is no sign-out', async () => {
 
 test('storage that cannot be read at the start is said so, and is never taken for a sign-out', async () => {
   const phone = await phoneOf(await Account.owner(SERVER));
-  AsyncStorage.multiGet.mockRejectedValueOnce(new Error('The disk is failing.'));
-  phone.restart();
-  await see('The phone’s storage cannot be read');
+  const read = AsyncStorage.multiGet.getMockImplementation();
+  AsyncStorage.multiGet.mockImplementation((keys) =>
+    keys.includes('dairy/identity') ? Promise.reject(new Error('The disk is failing.')) : read(keys),
+  );
+  try {
+    phone.restart();
+    await see('The phone’s storage cannot be read');
+  } finally {
+    AsyncStorage.multiGet.mockImplementation(read);
+  }
   await press('Try again');
   await press('More');
   await open('Settings');
