@@ -70,14 +70,9 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
         lines: lines.map((line) => ({ ...line, qty: toFixed(line.qty, 2) })),
         ...order,
       }));
-      if (
-        !(await form.save(
-          'addStandingOrders',
-          { date, orders, planned: true },
-          { replaces: index ? undefined : fixId },
-        ))
-      )
-        return;
+      const replaces = index ? undefined : fixId;
+      const saved = await form.save('addStandingOrders', { date, orders, planned: true }, { replaces });
+      if (!saved) return setPressed(undefined);
     }
     setPressed({ plan, isMade: true });
   }
@@ -87,16 +82,10 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
       const { error } = milkUsed.safeParse(readTyped(litres));
       if (error) return form.setErrors({ [`milk.${product.id}`]: firstProblem(error) });
     }
-    for (const {
-      product: { id: productId, unit },
-      qty,
-      litres,
-    } of batches) {
+    for (const { product, qty, litres } of batches) {
+      const batch = { id: nextId(), date: date < today ? date : today, productId: product.id, unit: product.unit };
       const amounts = { milkLitresUsed: readTyped(litres), qtyProduced: toFixed(qty, 2) };
-      if (
-        !(await form.save('addBatch', { id: nextId(), date: date < today ? date : today, productId, unit, ...amounts }))
-      )
-        return;
+      if (!(await form.save('addBatch', { ...batch, ...amounts }))) return;
     }
     await createOrders();
   }
