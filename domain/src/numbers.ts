@@ -84,8 +84,3 @@ export function showPercent(percent: Percent | null): string {
 export function showTyped(whole: number, places: Places): string {
   return dropZeros(toFixed(whole, places));
 }
-
-/** `1 entry`, `3 entries` */
-export function showCount(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
-}

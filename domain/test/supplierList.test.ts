@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { v4 as uuid } from 'uuid';
 import { beforeEach, expect, test } from 'vitest';
+import hindi from '../../mobile/src/language/hi.json';
 import {
+  addTranslations,
+  inLanguage,
   listRows,
   matchColumns,
   planSuppliers,
@@ -100,10 +103,11 @@ test('a bad row is named with its cause, and holds up no other', async () => {
   ]);
 });
 
-test('the exported list imports again, here and in a new business', async () => {
+test.each(['en', 'hi'])('the list exported in %s imports again, here and in a new business', async (language) => {
+  addTranslations('hi', hindi);
   const first = await dairy.supplier({ number: 8, name: '=1+1', phone: '+91 91234-56789', village: 'A; B' });
   await dairy.supplier({ number: 3, name: 'लक्ष्मी', phone: '0912', milkType: 'buffalo', paidWith: first.id });
-  const table = supplierTable(dairy.all('suppliers'));
+  const table = inLanguage(language, () => supplierTable(dairy.all('suppliers')));
   for (const bytes of [Buffer.from(tableCsv(table)), await tableXlsx(table, 'Suppliers')]) {
     const [[sheet], other] = [await readFile(bytes), new Dairy()];
     expect(await bring(sheet)).toEqual(['known', 'known']);

@@ -43,7 +43,8 @@ describe('the check of texts', () => {
     "const NAMES = { cow: 'Cow' }",
     "function Sheet({ close = 'Close' }) {}",
     'toast(`${count} entries`)',
-    "t(paid ? 'Paid' : name)",
+    "() => t(paid ? 'Paid' : name)",
+    "const TITLE = t('Save')",
   ])('finds the bare text in %s', (code) => expect(scanFile('mobile/a.tsx', code).bare).toHaveLength(1));
 
   test('finds a bare refusal on the server, and lets its other words be', () => {
@@ -52,11 +53,12 @@ describe('the check of texts', () => {
   });
 
   test('names what a translation lacks', () => {
-    const code = "t('Hello {{name}}'); navigate('Sync'); t('{{count}} cans', { count, one: 'One can' })";
+    const code = "() => [t('Hello {{name}}'), navigate('Sync'), t('{{count}} cans', { count, one: 'One can' })]";
     const { texts, bare } = scanFile('mobile/a.ts', code);
     expect(bare).toEqual([]);
     expect(faultsIn({ Gone: 'गया', 'Hello {{name}}': 'नमस्ते', '{{count}} cans_one': '{{count}} डिब्बा' }, texts)).toEqual(
       ['Unused: Gone', 'Other parameters: Hello {{name}}', 'Missing: {{count}} cans_other'],
     );
+    expect(faultsIn({ '{{count}} cans_one': 'एक डिब्बा' }, texts)).toContain('Other parameters: {{count}} cans_one');
   });
 });

@@ -6,12 +6,12 @@ import type { Phone } from './phone';
 export class Counter {
   constructor(readonly phone: Phone) {}
 
-  /** From anywhere in the app. */
-  async open(shift: 'Morning' | 'Evening' = 'Morning') {
-    await this.phone.tab('Collection');
-    await this.phone.press('Add collection');
-    await this.phone.choose(shift);
-    await this.phone.field('Supplier').click();
+  /** From anywhere in the app. `say` gives a name in the phone's language. */
+  async open(shift: 'Morning' | 'Evening' = 'Morning', say = (english: string) => english) {
+    await this.phone.tab(say('Collection'));
+    await this.phone.press(say('Add collection'));
+    await this.phone.choose(say(shift));
+    await this.phone.field(say('Supplier')).click();
     return this;
   }
 

@@ -1,4 +1,4 @@
-import { showDay, t, type Day } from '@dairy/domain';
+import { currentLanguage, showDay, t, type Day } from '@dairy/domain';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -30,7 +30,9 @@ export function DateInput({ label, value, onChange, min, max, error }: DateField
 
   function show(): void {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...calendar, mode: 'date' });
+    // Android's calendar is in the phone's language, and takes no other. Only its buttons can follow the app's.
+    const buttons = { positiveButton: { label: t('OK') }, negativeButton: { label: t('Cancel') } };
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...calendar, ...buttons, mode: 'date' });
     else setOpen(true);
   }
 
@@ -45,6 +47,7 @@ export function DateInput({ label, value, onChange, min, max, error }: DateField
           {...calendar}
           mode="date"
           display="inline"
+          locale={`${currentLanguage()}-IN`}
           themeVariant={mode}
           accentColor={mode === 'dark' ? undefined : palette.action}
           style={{ alignSelf: 'center' }}

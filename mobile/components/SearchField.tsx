@@ -1,9 +1,10 @@
+import { t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 export function SearchField({
-  label = 'Search',
+  label = t('Search'),
   ...field
 }: Omit<TextFieldProps, 'label'> & { label?: string }): ReactNode {
   return (
@@ -15,7 +16,7 @@ export function SearchField({
       placeholder={label}
       autoCapitalize="none"
       returnKeyType="search"
-      trailing={field.value !== '' && <IconButton icon="close" label="Clear" onPress={() => field.onChange('')} />}
+      trailing={field.value !== '' && <IconButton icon="close" label={t('Clear')} onPress={() => field.onChange('')} />}
       {...field}
     />
   );

@@ -15,6 +15,8 @@ const MARKERS = /^(t|msg|phrase|fieldError)$/;
 const REFUSALS = /^(Refusal|brokenRule|conflict)$/;
 /** Their arguments are the names of screens, or are read only by developers. */
 const NOT_FOR_USERS = /^(\w*\.)*(navigate|push|replace|popTo|require|import|Error|RegExp|format)$/;
+/** Their values are CSS, or the name of a screen. */
+const UNSHOWN_PROPERTIES = /^(boxShadow|fix)$/;
 /** A comment that starts with this exempts the declaration or property below it. */
 const EXEMPT = /(\/\/|\/\*\*) Not translated/;
 /** A capitalised word, or a word beside a space. */
@@ -39,9 +41,17 @@ export function scanFile(file: string, code: string, found: Found = { texts: new
   const source = ts.createSourceFile(file, code, ts.ScriptTarget.Latest, true);
   const marked = new Set<ts.Node | undefined>();
 
+  function report(node: ts.Node, words: string): void {
+    const { line } = source.getLineAndCharacterOfPosition(node.getStart());
+    found.bare.push(`${file}:${line + 1}: ${words.trim().slice(0, 80)}`);
+  }
+
   function visit(node: ts.Node, isShown: boolean): void {
     if (ts.isImportDeclaration(node) || ts.isExportDeclaration(node) || ts.isLiteralTypeNode(node)) return;
+    if (ts.isPropertyAssignment(node) && UNSHOWN_PROPERTIES.test(node.name.getText())) return;
     const callee = calleeOf(node);
+    // It would be translated once, before the language is known.
+    if (callee === 't' && !ts.findAncestor(node, ts.isFunctionLike)) report(node, node.getText());
     if (ts.isCallExpression(node) && MARKERS.test(callee)) {
       const [text, one] = [node.arguments[0], singularOf(node)];
       if (text && ts.isStringLiteralLike(text)) {
@@ -52,10 +62,7 @@ export function scanFile(file: string, code: string, found: Found = { texts: new
     }
     if (ts.isStringLiteral(node) || ts.isTemplateLiteralToken(node) || ts.isJsxText(node)) {
       const isWords = ts.isJsxText(node) ? /[A-Za-z]/.test(node.text) : WORDS.test(node.text);
-      if (isShown && isWords && !marked.has(node) && !isCompared(node)) {
-        const { line } = source.getLineAndCharacterOfPosition(node.getStart());
-        found.bare.push(`${file}:${line + 1}: ${node.text.trim().slice(0, 80)}`);
-      }
+      if (isShown && isWords && !marked.has(node) && !isCompared(node)) report(node, node.text);
     }
     const isExempt = node !== source && EXEMPT.test(code.slice(node.pos, node.getStart()));
     const areShown = REFUSALS.test(callee) || (isShown && !isExempt && !NOT_FOR_USERS.test(callee));

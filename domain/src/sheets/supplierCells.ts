@@ -41,7 +41,7 @@ export const SUPPLIER_COLUMNS: ListColumns<SupplierKey> = {
       'milk|दूध',
     ),
   },
-  paidWith: { label: msg('Paid with'), headings: headings('paidwith') },
+  paidWith: { label: msg('Paid with'), headings: headings('paidwith|साथपेमेंट') },
 };
 
 export function numberCell(cell: string): number | undefined {

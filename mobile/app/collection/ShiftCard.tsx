@@ -10,7 +10,7 @@ import { MilkFigures } from './MilkFigures';
 export function ShiftCard({ slot, summary }: { slot: ShiftSlot; summary: ShiftSummary }): ReactNode {
   const { business } = useWork();
   const label = slot.shift === 'morning' ? t('Share the morning’s summary') : t('Share the evening’s summary');
-  const share = (): Promise<void> => offerText(t('Summary'), shiftText(business, slot, summary));
+  const share = (): Promise<void> => offerText(shiftText(business, slot, summary));
   return (
     <MilkFigures testID={`${slot.shift}-summary`} parts={summary.byMilkType}>
       <Inline style={{ marginTop: -space.xs, marginRight: -space.sm }}>

@@ -40,9 +40,7 @@ export function useSlip(): SlipActions {
       return openMessage(slip.phone, text).catch(() => toast(t('This device cannot send an SMS.')));
     },
     share: (entry) =>
-      offerText(
-        t('Slip'),
-        forFarmers(() => slipText(slipOf(entry))),
+      offerText(forFarmers(() => slipText(slipOf(entry))),
       ),
   };
 }

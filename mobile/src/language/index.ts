@@ -1,5 +1,6 @@
 import { addTranslations, ENGLISH, inLanguage, setLanguage } from '@dairy/domain';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { deviceStorage } from '@/src/platform/storage';
@@ -32,6 +33,8 @@ async function apply(chosen: LanguageChoice): Promise<void> {
     if (file) addTranslations(code, file.default);
   }
   setLanguage(screens);
+  // A browser's screen reader picks its voice by this.
+  if (Platform.OS === 'web') document.documentElement.lang = screens;
   useLanguage.setState({ screens, documents, chosen });
 }
 

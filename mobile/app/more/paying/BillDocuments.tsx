@@ -100,9 +100,7 @@ export function Statements({
       return { fileName, html: billStatementsHtml(statements(), heading, fileName) };
     });
   const sendText = (): Promise<void> =>
-    offerText(
-      t('Bill statement'),
-      forFarmers(() => billStatementText(statements()[0]!, heading)),
+    offerText(forFarmers(() => billStatementText(statements()[0]!, heading)),
     );
   return (
     <>

@@ -37,7 +37,7 @@ export function MeasuringSetting(): ReactNode {
             ...factorsOf(terms),
             snf: showPercent(snfFromClr(280, 45, terms)),
           })}
-          action={isOwner ? { label: t('Change'), onPress: () => setChanging(true) } : undefined}
+          action={isOwner ? { label: t('Edit'), onPress: () => setChanging(true) } : undefined}
         />
       )}
       {changing && <Factors terms={terms} onClose={() => setChanging(false)} />}

@@ -50,7 +50,7 @@ export function LeftBehind(): ReactNode {
         <Button
           icon="share-variant-outline"
           label={t('Share as text')}
-          onPress={() => offerText('List', queueAsText(queue))}
+          onPress={() => offerText(queueAsText(queue))}
         />
       }
     >

@@ -47,7 +47,7 @@ export function Sync(): ReactNode {
   const queue = useQueue();
   const isNotAllBack = useSyncStatus(({ restore }) => !!restore?.notBack);
   const lines = useMemo(() => linesOf(queue), [queue]);
-  const share = (): Promise<void> => offerText('List', queueAsText({ ...queue, writes: queue.unsent }));
+  const share = (): Promise<void> => offerText(queueAsText({ ...queue, writes: queue.unsent }));
 
   return (
     <PageBanner value={null}>

@@ -65,7 +65,7 @@ function PassOn({ invited, onDone }: { invited: Invited; onDone: () => void }): 
     <Page
       title={t('Pass on this invite')}
       subtitle={t('To {{name}}', { name: invited.name })}
-      footer={<Button icon="share-variant-outline" label={t('Share')} onPress={() => offerText('Invite', message)} />}
+      footer={<Button icon="share-variant-outline" label={t('Share')} onPress={() => offerText(message)} />}
       actions={<Button variant="link" label={t('Done')} onPress={onDone} />}
     >
       <Notice

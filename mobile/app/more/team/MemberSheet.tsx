@@ -63,7 +63,7 @@ export function MemberSheet({ member, lastSync, isAlone, onClose, onChanged }: M
         <Button
           icon="share-variant-outline"
           label={t('Share')}
-          onPress={() => offerText('Code', codeMessage(issued, steps))}
+          onPress={() => offerText(codeMessage(issued, steps))}
         />
       </Sheet>
     );
