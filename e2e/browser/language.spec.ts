@@ -35,14 +35,19 @@ test.describe('on a phone that is set to Hindi', () => {
     await phone.setOffline(false);
     await phone.open();
     await phone.more('Settings');
-    await expect(phone.page.getByRole('radio', { checked: true, name: /English|हिन्दी/ })).toHaveText(['English', 'हिन्दी']);
+    await expect(phone.page.getByRole('radio', { checked: true, name: /English|हिन्दी/ })).toHaveText([
+      'English',
+      'हिन्दी',
+    ]);
   });
 });
 
 test.describe('on a phone that is set to English', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('the page loads no Hindi until it is chosen, which works offline and keeps what was typed', async ({ phone }) => {
+  test('the page loads no Hindi until it is chosen, which works offline and keeps what was typed', async ({
+    phone,
+  }) => {
     const hindiFiles: string[] = [];
     phone.page.on('request', (request) => /\/hi-\w+\.js$/.test(request.url()) && hindiFiles.push(request.url()));
     await phone.open();

@@ -39,8 +39,6 @@ export function useSlip(): SlipActions {
       const text = forFarmers(() => slipText(slip));
       return openMessage(slip.phone, text).catch(() => toast(t('This device cannot send an SMS.')));
     },
-    share: (entry) =>
-      offerText(forFarmers(() => slipText(slipOf(entry))),
-      ),
+    share: (entry) => offerText(forFarmers(() => slipText(slipOf(entry)))),
   };
 }

@@ -99,9 +99,7 @@ export function Statements({
       );
       return { fileName, html: billStatementsHtml(statements(), heading, fileName) };
     });
-  const sendText = (): Promise<void> =>
-    offerText(forFarmers(() => billStatementText(statements()[0]!, heading)),
-    );
+  const sendText = (): Promise<void> => offerText(forFarmers(() => billStatementText(statements()[0]!, heading)));
   return (
     <>
       {!only && <Figure label={t('A page for each farmer')} value={showFarmers(lines.length)} />}

@@ -47,11 +47,7 @@ export function LeftBehind(): ReactNode {
       actions={<IconButton danger icon="delete-outline" label={t('Discard all')} onPress={askToDiscard} />}
       scroll={false}
       footer={
-        <Button
-          icon="share-variant-outline"
-          label={t('Share as text')}
-          onPress={() => offerText(queueAsText(queue))}
-        />
+        <Button icon="share-variant-outline" label={t('Share as text')} onPress={() => offerText(queueAsText(queue))} />
       }
     >
       <RowList

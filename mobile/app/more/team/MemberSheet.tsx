@@ -60,11 +60,7 @@ export function MemberSheet({ member, lastSync, isAlone, onClose, onChanged }: M
       <Sheet open title={name} onClose={onClose}>
         <CodeCard issued={issued} />
         <Txt size={14}>{steps}</Txt>
-        <Button
-          icon="share-variant-outline"
-          label={t('Share')}
-          onPress={() => offerText(codeMessage(issued, steps))}
-        />
+        <Button icon="share-variant-outline" label={t('Share')} onPress={() => offerText(codeMessage(issued, steps))} />
       </Sheet>
     );
   }
