@@ -11,8 +11,8 @@ export interface Reader {
   get<T extends Table>(table: T, id: string): Promise<Row<T> | undefined>;
   /** Live rows whose fields equal those of `where`. */
   find<T extends Table>(table: T, where: Partial<Row<T>>, limit?: number): Promise<readonly Row<T>[]>;
-  /** Live rows dated in the range. */
-  between<T extends DatedTable>(table: T, range: DayRange): Promise<readonly Row<T>[]>;
+  /** Live rows dated in the range. Given `only`, which names plain text and number fields, the others may be left out. */
+  between<T extends DatedTable>(table: T, range: DayRange, only?: readonly string[]): Promise<readonly Row<T>[]>;
   /** The highest value of a number among live rows, or 0. */
   highest<T extends Table>(table: T, field: keyof Row<T> & string): Promise<number>;
   /** The days whose entries may have changed since a bill was closed. Only the server can tell. */

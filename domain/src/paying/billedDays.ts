@@ -11,6 +11,8 @@ export type BilledDay = Pick<Row<'billedDays'>, 'date' | 'entries' | 'correction
 export type BilledEntry = BilledDay['entries'][number];
 export type Correction = BilledDay['corrections'][number];
 
+const BILLED = ['date', 'supplierId', 'shift', 'milkType', 'litres', 'fatPct', 'snfPct', 'clr', 'rate', 'amount'];
+
 function copyOf({ supplierId, shift, milkType, litres, fatPct, snfPct, clr, rate, amount }: BilledEntry): BilledEntry {
   return { supplierId, shift, milkType, litres, fatPct, snfPct, clr, rate, amount };
 }
@@ -32,12 +34,12 @@ export async function daysToBill(read: Reader, range: DayRange, last: Bill | und
   const days: BilledDay[] = [];
   for (const date of [...new Set(touched)].sort()) {
     if (date < last!.start || date > last!.to) continue;
-    const entries = (await read.between('collections', { from: date, to: date })).map(copyOf);
+    const entries = (await read.between('collections', { from: date, to: date }, BILLED)).map(copyOf);
     const billed = maxBy(await read.find('billedDays', { date }), 'billNumber');
     const corrections = correctionsBetween(billed?.entries ?? [], entries);
     if (corrections.length > 0) days.push({ date, entries, corrections });
   }
-  for (const [date, entries] of Object.entries(groupBy(await read.between('collections', range), 'date')))
+  for (const [date, entries] of Object.entries(groupBy(await read.between('collections', range, BILLED), 'date')))
     days.push({ date, entries: entries.map(copyOf), corrections: [] });
   return days;
 }

@@ -105,10 +105,12 @@ export function readerOf(scope: Scope): Reader {
         return limit ? query.limit(sql.lit(limit)) : query;
       });
     },
-    between: (table, { from, to }) =>
-      select(table, 'between', [from, to], () =>
-        liveRows(scope, table).where('date', '>=', from).where('date', '<=', to),
-      ),
+    between(table, { from, to }, only) {
+      const build = (): RecordQuery => liveRows(scope, table).where('date', '>=', from).where('date', '<=', to);
+      if (!only) return select(table, 'between', [from, to], build);
+      const name = `${table} between ${only}`;
+      return runCached(scope.tx, name, [scope.businessId, from, to], () => build().select(only)) as Promise<never[]>;
+    },
     daysTouchedSince: (billId) => daysTouchedSince(scope, billId),
     pause: () => nextTurn(),
     arrivedAfter: (table, at) => fetchRows(table, everyRow(scope, table).where('arrivedAt', '>', at)),
