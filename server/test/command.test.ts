@@ -65,9 +65,10 @@ it('adds a demo business whose printed sign-ins work', async () => {
   for (const [, role, login, password] of output.matchAll(/^ +(\w+) +(\S+) +(\S+)$/gm)) {
     users[role] = server.as((await server.guest.signIn(login, password)).body);
   }
-  expect((await users.owner.get('/finance')).outstanding).toHaveLength(1);
+  // Six households and the milk plant buy on account.
+  expect((await users.owner.get('/finance')).outstanding).toHaveLength(7);
   expect((await users.operator.get('/reports/collections')).days).toHaveLength(14);
-  expect((await users.delivery.list('/assignments')).filter(({ outcome }) => outcome === 'pending')).toHaveLength(2);
+  expect((await users.delivery.list('/assignments')).filter(({ outcome }) => outcome === 'pending')).toHaveLength(5);
 });
 
 it('tells phones of a restore, even once the counter has caught up', async () => {
