@@ -51,10 +51,10 @@ export function ChartGrid({ chart }: { chart: RateChart }): ReactNode {
 
   return (
     <View testID="chart-grid" style={[styles.frame, { borderColor: palette.hairline }]}>
-      <View style={[styles.line, { height, backgroundColor: palette.tile }]}>
+      <View style={[styles.line, { alignItems: 'center', backgroundColor: palette.tile }]}>
         <View style={[side, styles.centred]}>
-          <Txt size={14} muted>
-            {second ? `${t('Fat')}\\${secondName}` : t('Fat')}
+          <Txt size={14} muted align="center">
+            {second ? `${t('Fat')} \\ ${secondName}` : t('Fat')}
           </Txt>
         </View>
         <ScrollView
@@ -64,7 +64,7 @@ export function ChartGrid({ chart }: { chart: RateChart }): ReactNode {
           showsHorizontalScrollIndicator={false}
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
         >
-          <View style={{ width: width * count }}>
+          <View style={{ width: width * count, height }}>
             {columns.map((column) => {
               const step = second ? toFixed(second[column]!, 1) : t('Rate');
               return cell(0, column, step, second ? `${secondName} ${step}` : step, true);
