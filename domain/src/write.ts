@@ -18,7 +18,10 @@ export interface Reader {
   /** The days whose entries may have changed since a bill was closed. Only the server can tell. */
   daysTouchedSince?(billId: string): Promise<Day[]>;
   /** Rows that first reached the server after a time, tombstones too. It reads the whole table. */
-  arrivedAfter?<T extends 'collections' | 'collectionChanges'>(table: T, at: Instant): Promise<readonly Row<T>[]>;
+  arrivedAfter?<T extends 'collections' | 'collectionChanges' | 'suppliers'>(
+    table: T,
+    at: Instant,
+  ): Promise<readonly Row<T>[]>;
   /** In a long loop, lets the server answer other businesses. */
   pause?(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { addDays, t, type BodyOf, type Mutation } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { resolveRefusals } from '@/src/offline/conflicts';
 import { PASSWORD } from '../support/api';
 import { checkAgreement } from './simulation/agreement';
 import { clear, losingReplies, offline, on } from './support/network';
@@ -130,6 +131,40 @@ describe('after a restore the business ends as it was, in whatever order the pho
     await does(phone, 'addCollection', entry(1));
     await expectAllBack(dairy, restore, phone, owner);
     expect(await dairy.ask('GET', `/bills/${bill.id}`)).toMatchObject({ totals: { net: '420.00' } });
+  });
+
+  test('a late correction that the owner upheld, and a second that is still open', async () => {
+    const { dairy, phone, owner, entry, backUp } = await openRestorable();
+    const restore = await backUp();
+    const entries = [await does(phone, 'addCollection', entry(0)), await does(phone, 'addCollection', entry(1))];
+    for (const { id } of entries) await saved(phone, 'editCollection', { litres: '12', ifRev: 1 }, { targetId: id });
+    dairy.time += 2 * DAY;
+    await phone.sync();
+    await resolveRefusals(phone.local);
+    for (const each of [phone, owner]) await each.sync();
+    const { id, recordId } = owner.rows('disputes')[0]!;
+    await does(owner, 'ruleOnDispute', { ruling: 'apply', seen: [{ id: recordId, rev: 1 }] }, id);
+    await expectAllBack(dairy, restore, phone, owner);
+    expect([litresIn(owner.state.records), owner.rows('disputes').length]).toEqual([2200, 2]);
+  });
+
+  test('a delivery of an order that had been cancelled, which the owner upheld', async () => {
+    const { dairy, owner, backUp } = await openRestorable();
+    const driver = await dairy.hire('dev', 'delivery');
+    const van = await Phone.of(dairy, driver);
+    const { order, stockIn } = await openShop(dairy);
+    const restore = await backUp();
+    const { id } = await does(owner, 'addOrder', made(order()) as never);
+    const stop = await does(owner, 'assignOrder', made({ memberId: driver.memberId }), id);
+    await van.sync();
+    await saved(van, 'closeStop', { outcome: 'delivered' }, { targetId: stop.id });
+    await does(owner, 'cancelOrder', {}, id);
+    await van.sync();
+    await resolveRefusals(van.local);
+    for (const each of [van, owner]) await each.sync();
+    await does(owner, 'ruleOnDispute', { ruling: 'apply' }, owner.rows('disputes')[0]!.id);
+    await expectAllBack(dairy, restore, van, owner);
+    expect(stockIn(owner.state.records)).toBe(800);
   });
 
   test('an operator’s edit is accepted again ten days later, and after a sign-out', async () => {
@@ -287,16 +322,19 @@ describe('while a phone has yet to return', () => {
     expect((await dairy.rows('collections')).map(({ rate }) => rate).sort()).toEqual([4200, 5200]);
   });
 
-  test('a supplier whose number was given out again in the meantime gets another, and their phone says so', async () => {
-    const { dairy, phone, backUp } = await openRestorable();
+  test('lost suppliers keep their numbers; one who was given such a number since moves, and phones say so', async () => {
+    const { dairy, phone, owner, backUp } = await openRestorable();
     const restore = await backUp();
-    await does(phone, 'addSupplier', made({ name: 'Ramesh', milkType: 'cow' as const }));
+    for (const name of ['Ramesh', 'Meena', 'Gita'])
+      await does(phone, 'addSupplier', made({ name, milkType: 'cow' as const }));
     await restore();
-    await dairy.create('/suppliers', { name: 'Suresh', milkType: 'cow' });
-    await phone.sync();
-    expect(phone.status.notices.map((notice) => t(notice))).toContainEqual(
-      expect.stringMatching(/^Number 6 .*7.*Ramesh/),
-    );
+    await does(owner, 'addSupplier', made({ name: 'Suresh', milkType: 'cow' as const }));
+    for (const each of [phone, owner]) await each.sync();
+    const numbers = Object.fromEntries((await dairy.rows('suppliers')).map(({ name, number }) => [name, number]));
+    expect(numbers).toMatchObject({ Ramesh: 6, Meena: 7, Gita: 8, Suresh: 9 });
+    const told = ({ status }: Phone) =>
+      status.notices.map((notice) => t(notice)).filter((text) => /^Number/.test(text));
+    expect([told(phone), told(owner)]).toEqual([[], [expect.stringMatching(/^Number 6 .*9.*Suresh/)]]);
   });
 
   test('an edit waits for an entry whose reply was lost, which comes from its phone’s queue', async () => {

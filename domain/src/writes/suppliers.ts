@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import { z } from 'zod';
 import { COUNTER_STAFF } from '../access';
 import { choiceField, idField, ifRev, LIMITS, nameField, optionalText, ownId } from '../fields';
@@ -35,6 +36,18 @@ async function freeNumber({ read }: Context, wanted: number | undefined): Promis
   const number = highest < LIMITS.supplierNumber ? highest + 1 : nextSupplierNumber(await read.find('suppliers', {}));
   if (number > LIMITS.supplierNumber)
     throw brokenRule('no_free_number', msg('Every supplier number is taken.'), 'number');
+  return number;
+}
+
+/** After a restore a supplier gets the number that they had. Anybody who has been given it since moves to the end. */
+async function numberAsBefore(context: Context, wanted: number | undefined): Promise<number> {
+  const { read, now } = context;
+  const later = (await read.arrivedAfter!('suppliers', now)).filter(({ deleted }) => !deleted);
+  if (later.length === 0) return freeNumber(context, wanted);
+  const earlier = differenceBy(await read.find('suppliers', {}), later, 'id');
+  const number = wanted && earlier.every((other) => other.number !== wanted) ? wanted : nextSupplierNumber(earlier);
+  const holder = later.find((other) => other.number === number);
+  if (holder) revise(context, 'suppliers', holder, { number: await freeNumber(context, undefined) });
   return number;
 }
 
@@ -83,7 +96,7 @@ export const addSupplier = defineRule({
       paidWith,
       phone,
       village,
-      number: await freeNumber(context, number),
+      number: await (context.resent ? numberAsBefore : freeNumber)(context, number),
       archived: false,
       rev: 1,
     });

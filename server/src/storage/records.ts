@@ -126,7 +126,7 @@ export function readerOf(scope: Scope): Reader {
 const ROWS_A_STATEMENT = 100;
 
 /** These also store when each row first reached the server. Phones are not told, which keeps their pages small. */
-const TIMED: readonly Table[] = ['collections', 'collectionChanges'];
+const TIMED: readonly Table[] = ['collections', 'collectionChanges', 'suppliers'];
 
 const valueIn = (row: Row, name: string): unknown => row[name as keyof Row];
 

@@ -3,6 +3,7 @@ import type { Step } from '../steps';
 
 export const suppliers: Step[] = [
   `alter table suppliers add column "paidWith" text`,
+  `alter table suppliers add column "arrivedAt" bigint`,
   `create index "suppliersByFarmer" on suppliers ("businessId", "paidWith")`,
   `alter table "rateCards" add column "effectiveShift" text not null default 'morning'`,
   `alter table "collectionChanges" add column "supplierId" text not null default ''`,
