@@ -128,6 +128,24 @@ describe('a push', () => {
     expect(statusesOf(await owner.push([first, waiting]))).toEqual([201, 201]);
   });
 
+  it('runs a write once that it holds twice, and refuses its id or slot under another key', async () => {
+    const write = { ...posting('/collections', entry), key };
+    const sameSlot = posting('/collections', { ...entry, id: randomUUID() });
+    const results = await owner.push([
+      write,
+      { ...write, key: key.toUpperCase() },
+      posting('/collections', entry),
+      sameSlot,
+    ]);
+    expect(results.map(({ status, error }) => error?.code ?? status)).toEqual([
+      201,
+      201,
+      'already_exists',
+      'slot_taken',
+    ]);
+    expect(await owner.list('/collections')).toHaveLength(1);
+  });
+
   it('undoes only a write that crashes half-way, which can then be sent again', async () => {
     const write = { ...posting('/collections', entry), key };
     vi.mocked(idempotency.keepAnswer).mockImplementationOnce(({ tx }) =>

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { msg, Refusal, type Change, type Instant, type PhoneMarks, type Reader } from '@dairy/domain';
+import { msg, Refusal, type Change, type Instant, type PhoneMarks } from '@dairy/domain';
 import { sql } from 'kysely';
-import { readerOf, storeChanges, type Scope } from './records';
-import { remembering } from './remembering';
+import { storeChanges, type Scope } from './records';
+import { remembering, type Remembering } from './remembering';
 import { runCached } from './statements';
 
 /**
@@ -63,7 +63,7 @@ export async function refuseLostMark(scope: Scope, marks: PhoneMarks | string | 
 export interface BusinessTx extends Scope {
   /** The number of this commit. */
   seq: number;
-  read: Reader;
+  read: Remembering;
   store(changes: readonly Change[]): Promise<void>;
 }
 
@@ -86,7 +86,7 @@ export async function withBusinessTx<Result>(
 ): Promise<{ result: Result; point: Point }> {
   const { tx, businessId } = scope;
   const seq = await moveCounter(scope, 1);
-  const read = remembering(readerOf(scope));
+  const read = remembering(scope);
   let changed = false;
   const result = await work({
     tx,
@@ -94,7 +94,7 @@ export async function withBusinessTx<Result>(
     seq,
     read,
     async store(changes) {
-      for (const { table } of changes) read.forget(table);
+      read.forget(changes);
       await storeChanges(scope, seq, changes);
       changed ||= changes.length > 0;
     },

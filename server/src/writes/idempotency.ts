@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import type { Scope } from '../storage/records';
 import { runCached } from '../storage/statements';
 
@@ -11,7 +12,32 @@ export interface KeptAnswer {
   receipt?: string | null;
 }
 
-async function lookUp({ tx, businessId }: Scope, key: string): Promise<KeptAnswer | undefined> {
+/** Keys that are known to have no answer, while their business is locked. */
+const newKeys = new WeakMap<Scope, Set<string>>();
+
+export async function noteNewKeys(scope: Scope, keys: string[]): Promise<void> {
+  if (keys.length === 0) return;
+  const { tx, businessId } = scope;
+  const used = await tx
+    .selectFrom('answers')
+    .select('key')
+    .where('businessId', '=', businessId)
+    .where('key', 'in', keys)
+    .execute();
+  newKeys.set(
+    scope,
+    new Set(
+      difference(
+        keys,
+        used.map(({ key }) => key),
+      ),
+    ),
+  );
+}
+
+async function lookUp(scope: Scope, key: string): Promise<KeptAnswer | undefined> {
+  if (newKeys.get(scope)?.has(key)) return undefined;
+  const { tx, businessId } = scope;
   const [kept] = await runCached(tx, 'find answer', [businessId, key], () =>
     tx
       .selectFrom('answers')
@@ -33,7 +59,9 @@ export async function hasSucceeded(scope: Scope, key: string): Promise<boolean> 
 }
 
 /** The first answer under a key stands. */
-export async function keepAnswer({ tx, businessId }: Scope, key: string, answer: KeptAnswer): Promise<void> {
+export async function keepAnswer(scope: Scope, key: string, answer: KeptAnswer): Promise<void> {
+  newKeys.get(scope)?.delete(key);
+  const { tx, businessId } = scope;
   const { fingerprint, status, body, receipt = null } = answer;
   await runCached(tx, 'keep answer', [businessId, key, fingerprint, status, body, receipt], () =>
     tx

@@ -22,6 +22,7 @@ import type { App, Services } from '../services';
 import { markOf, refuseLostMark } from '../storage/history';
 import { isolated } from '../storage/statements';
 import { applyWrite, type Answer } from './apply';
+import { readAhead } from './readAhead';
 import { keyField, routeOf, type AskedWrite } from './request';
 
 const writeHeaders = z.object({ 'idempotency-key': keyField, 'made-at': z.string().optional() });
@@ -86,6 +87,7 @@ export function addWriteRoutes(app: App, services: Services): void {
         const phone = isFromApp(request)
           ? new PhonePush(business, digestOf(session.refreshHash).slice(0, 8))
           : undefined;
+        await readAhead(business, body.writes);
         const results: PushReply['results'] = [];
         for (const write of body.writes) {
           const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now(), phone));
