@@ -40,6 +40,11 @@ export function orNull<Value>({ holds, api, show }: Column<Value>): Column<Value
   return { holds, api: api.nullable(), show: show && ((value) => (value === null ? null : show(value))) };
 }
 
+/** A queued write can hold a record as an earlier version showed it. Where that lacks this field, it has `value`. */
+export function addedLater<Value>(column: Column<Value>, value: NoInfer<Value>): Column<Value> {
+  return { ...column, api: column.api.default(value as never) };
+}
+
 export function listOf<Value>({ api, show }: Column<Value>): Column<Value[]> {
   return { holds: 'json', api: z.array(api), show: show && ((values) => values.map(show)) };
 }

@@ -152,6 +152,8 @@ describe('storage never fills', { timeout: 300_000 }, () => {
   test('orders that are never even delivered give way too, and the phone says from when it has them', async () => {
     const { scene, dairy, sample } = await openBusyScene();
     const { phone, othersSell } = await openBusyShop(scene);
+    await saved(scene.phone, 'disputeEntry', { ...scene.entry(1), entryId: randomUUID() });
+    await scene.phone.sync();
     for (let day = 1; day <= 90; day++) {
       dairy.time += DAY;
       await othersSell('assigned');
@@ -168,6 +170,7 @@ describe('storage never fills', { timeout: 300_000 }, () => {
       expect(each.state.records.between('orders', { from: floor, to: dairy.today })).toHaveLength(
         300 * countDays({ from: floor, to: dairy.today }),
       );
+      expect(each.rows('disputes')).toHaveLength(1);
       expect(each.store.overflows).toBe(0);
     }
   });

@@ -221,6 +221,24 @@ describe('people, after a restore', () => {
     expect(await wholeBusiness(dairy)).toEqual(before);
   });
 
+  test('a removed member is not let in by a used code that the backup has as open', async () => {
+    const { dairy, owner, backUp } = await openRestorable();
+    const login = 'chetan@example.com';
+    const { code } = await dairy.ask('POST', '/invites', { login, name: 'Chetan', role: 'operator' });
+    const restore = await backUp();
+    async function join() {
+      const phone = new Phone(dairy);
+      await phone.start();
+      await phone.session.enter('/auth/signup', { login, password: PASSWORD, name: 'Chetan' });
+      await phone.session.join('/invites/accept', { code });
+      return (await dairy.rows('members')).find(({ name }) => name === 'Chetan')!;
+    }
+    await does(owner, 'removeMember', {}, (await join()).id);
+    await restore();
+    await owner.sync();
+    expect(await join()).toMatchObject({ active: false });
+  });
+
   test('an operator whose account was lost joins again, and has their sent and unsent entries back', async () => {
     const { dairy, entry, backUp } = await openRestorable();
     const restore = await backUp();

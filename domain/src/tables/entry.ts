@@ -1,4 +1,16 @@
-import { flag, instant, integer, money, objectOf, oneOf, orNull, percent, quantity, text } from '../columns';
+import {
+  addedLater,
+  flag,
+  instant,
+  integer,
+  money,
+  objectOf,
+  oneOf,
+  orNull,
+  percent,
+  quantity,
+  text,
+} from '../columns';
 import { base, editable, MILK_TYPES, SHIFTS } from './common';
 
 export const CHANGE_KINDS = ['edit', 'delete', 'reprice'] as const;
@@ -13,8 +25,8 @@ const reading = {
   litres: quantity,
   fatPct: percent,
   snfPct: orNull(percent),
-  /** The corrected lactometer reading, in tenths. Entries that older phones have stored lack it. */
-  clr: { ...orNull(percent), api: orNull(percent).api.default(null) },
+  /** The corrected lactometer reading, in tenths. */
+  clr: addedLater(orNull(percent), null),
   rate: money,
   amount: money,
 };
@@ -30,7 +42,7 @@ export const entryTables = {
     createdAt: instant,
     syncedLate: flag,
     /** The day on which it reached the server, if that was after its own. */
-    receivedOn: { ...orNull(text), api: orNull(text).api.default(null) },
+    receivedOn: addedLater(orNull(text), null),
   },
   collectionChanges: {
     ...base,

@@ -1,4 +1,17 @@
-import { flag, instant, integer, listOf, money, objectOf, oneOf, orNull, percent, quantity, text } from '../columns';
+import {
+  addedLater,
+  flag,
+  instant,
+  integer,
+  listOf,
+  money,
+  objectOf,
+  oneOf,
+  orNull,
+  percent,
+  quantity,
+  text,
+} from '../columns';
 import { base, editable, MILK_TYPES, scheduled } from './common';
 
 export const UNITS = ['litre', 'kg', 'piece'] as const;
@@ -58,11 +71,11 @@ export const salesTables = {
     assignmentId: orNull(text),
     createdAt: instant,
     /** Cash or UPI taken for this very order, and not refunded. */
-    received: money,
+    received: addedLater(money, 0),
     /** What was ordered, where `lines` is another quantity that was really handed over. */
-    ordered: orNull(pricedLines),
+    ordered: addedLater(orNull(pricedLines), null),
     /** Customers and products that it named while a driver had it, so that their lists can report them as gone. */
-    formerIds: orNull(listOf(text)),
+    formerIds: addedLater(orNull(listOf(text)), null),
   },
   assignments: {
     ...base,
@@ -120,9 +133,9 @@ export const salesTables = {
     orderId: orNull(text),
     note: orNull(text),
     /** With a customer and no order, it is a payment on account, or the refund of one. */
-    customerId: orNull(text),
-    payMethod: orNull(oneOf(['cash', 'upi'])),
-    takenBack: flag,
+    customerId: addedLater(orNull(text), null),
+    payMethod: addedLater(orNull(oneOf(['cash', 'upi'])), null),
+    takenBack: addedLater(flag, false),
   },
   alerts: { ...base, productId: text, date: text, at: instant, onHand: quantity, threshold: quantity },
 };

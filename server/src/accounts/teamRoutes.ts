@@ -15,6 +15,7 @@ import {
 } from '@dairy/domain';
 import { describe, recordReply } from '../http/openapi';
 import { idParams, present } from '../http/records';
+import { putBack } from '../restore/putBack';
 import type { App, Services } from '../services';
 import { withBusinessTx } from '../storage/history';
 import type { Scope } from '../storage/records';
@@ -93,6 +94,8 @@ export function addTeamRoutes(app: App, services: Services): void {
           return join(business, userId, invite.role, now(), invite.name);
         }),
       );
+      // A restore can bring back a code that was used. If its user was removed since, that is waiting for them.
+      await putBack(services, businessId);
       return result;
     },
   );

@@ -66,12 +66,15 @@ export function keepingFrom(snapshot: Snapshot, keep: Day): Snapshot {
   return { ...snapshot, records, floor };
 }
 
-/** Drops the oldest unsettled records that do not fit in `room` characters, but never today's. */
+/**
+ * Drops the oldest unsettled records that do not fit in `room` characters, but never today's. Disputes take their room
+ * first, since no screen reads them from the server.
+ */
 export function withUnsettledIn(snapshot: Snapshot, room: number, today: Day): Snapshot {
   const records = new Draft(snapshot.records);
   let { unsettledFrom, floor } = snapshot;
   const parts = listParts(snapshot.records).filter(({ name }) => isUnsettledPart(name));
-  for (const { table, name, part } of sortBy(parts, 'name').reverse()) {
+  for (const { table, name, part } of sortBy(parts, [({ table }) => table === 'disputes', 'name']).reverse()) {
     room -= part.text.length;
     const nextDay = addDays(name.slice(0, today.length), 1);
     if (room >= 0 || nextDay > today) continue;

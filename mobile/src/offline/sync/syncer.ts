@@ -98,11 +98,13 @@ export class Syncer {
     const { snapshot, keepFrom } = remote;
     const head = await remote.sentLog.head();
     const { sent, cursor } = marksOf(head, snapshot.cursor);
+    const goesOn = cursor && snapshot.schema === SCHEMA;
     const query = {
-      ...(cursor && snapshot.schema === SCHEMA && { since: cursor, floor: snapshot.floor }),
+      ...(goesOn && { since: cursor, floor: snapshot.floor }),
       // A phone with a wild clock must still get an answer, since that is what corrects it.
       keep: [FIRST_DAY, keepFrom, LAST_DAY].sort()[1],
-      mark: sent,
+      // An earlier app's cache is fetched again, but its cursor can still show a restore.
+      mark: sent ?? (goesOn ? undefined : cursor),
     };
     const page = await client.call('GET', '/sync/pull', pullReply, { query, timeoutMs });
     if (!page.protocol) throw serverTooOld();
