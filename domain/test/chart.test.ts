@@ -51,6 +51,7 @@ test.each([
   ['exponents', CSV.replace('28.84', '2.884E+01')],
   ['trailing zeros', ',8.00,8.800\n6.00,28.840,37.6200\n6.50,31.100,0.00'],
   ['fat across', ',6.0,6.5\n8.0,28.84,31.10\n8.8,37.62,'],
+  ['a title for both milks', 'Cow and buffalo rates\nFat/SNF 8.0 8.8\n6.0  28.84 37.62\n6.5 31.10 -'],
   ['only spaces', 'Fat/SNF 8.0 8.8\n6.0  28.84 37.62\n6.5 31.10 -'],
   ['labels beside and above', ',,SNF,\n,,8.0,8.8\nFAT,6.0,28.84,37.62\n,6.5,31.10,'],
   ['computed cells', ',7.999999999999999,8.8\n6.0,28.8366,37.615\n6.500000000000001,31.1,'],
@@ -285,4 +286,48 @@ describe('any chart', () => {
       { numRuns: 3000 },
     );
   });
+});
+
+test.each([
+  'Cow,,,Buffalo,\nFat,Rate,,Fat,Rate\n3.5,30,,5.5,44\n4,32,,6,48',
+  'Cow rates, 2027\nFat,Rate\n3.5,30\n4,32\nभैंस\nFat,Rate\n5.5,44\n6,48',
+  'Buffalo milk\nFat/SNF,8,8.5\n5.5,43,44\n6,47,48\n\nCow milk\nFat/SNF,8,8.5\n3.5,29,30\n4,31,32',
+  'Cow chart,,,Buffalo chart,,\nFat/SNF,8,8.5,Fat/SNF,8.5,9\n3.5,29,30,5.5,44,45\n4,31,32,6,48,49',
+  'Type,Fat,Rate\nCow,3.5,30\n,4,32\nBuffalo,5.5,44\n,6,48',
+  'Cow fat,Cow rate,Buffalo fat,Buffalo rate\n3.5,30,5.5,44\n4,32,6,48',
+])('of cow and buffalo rates on one sheet, each milk gets only its own (%#)', (text) => {
+  const ratesFor = (milkType) => [40, 60].map((fat) => rateAt(text, fat, { snfPct: 85 }, { milkType }));
+  expect(ratesFor('cow')).toEqual([3200, undefined]);
+  expect(ratesFor('buffalo')).toEqual([undefined, 4800]);
+  expect(read(text, { milkType: 'mixed' }).problem).toMatch('no rates for the milk type');
+});
+
+test.each([
+  'Fat,Rate\n3.5,30\n4,32\nBuffalo\n5.5,44\n6,48',
+  'SNF,Rate\n8,30\n8.5,32',
+  'Fat up to,Rate\n3.5,30\n4,32',
+  'Fat,Rate per kg fat\n4,700\n5,710',
+  'Fat,Rate/Fat\n5,7.1\n5.5,7.2',
+  ',Cow,,Buffalo,\nFat,8,8.5,9,9.5\n4,30,31,40,41\n5,33,34,44,45',
+])('figures that are not rates for a litre from a fat upwards are refused (%#)', (text) => {
+  expect(readChart(text)).toEqual({ problem: expect.any(String) });
+});
+
+test.each([
+  ['Buffalo rate chart\nFat,Rate\n5.5,44\n6,48', ['title says “Buffalo”']],
+  ['Fat,Rate\n5,6.80\n5.5,6.90', ['not look like rates for a litre']],
+  ['4,700\n5,710', ['not look like rates for a litre']],
+  ['Cow rate chart\nFat,Rate\n2,12\n4,32\nBuffalo rates are on the next page', []],
+])('a chart that may be another is doubted (%#)', (text, doubts) => {
+  expect(read(text)).toMatchObject({ chart: {}, doubts: doubts.map((words) => expect.stringContaining(words)) });
+});
+
+test('reads "From" and "To" in a second row of headings', () => {
+  const text = 'Fat,,Rate\nFrom,To,\n3,3.4,31\n3.8,4,34';
+  expect([34, 35, 40].map((fat) => rateAt(text, fat))).toEqual([3100, undefined, 3400]);
+});
+
+test.each(['0,1,2,3,4,5,6,7,8,9', '.0,.1,.2,.3,.4,.5,.6,.7,.8,.9'])('reads tenths of fat across the top: %s', (top) => {
+  const text = `Fat,${top}\n3,30,31,32,33,34,35,36,37,38,39\n4,40,41,42,43,44,45,46,47,48,49`;
+  expect([30, 37, 49].map((fat) => rateAt(text, fat))).toEqual([3000, 3700, 4900]);
 });

@@ -52,6 +52,26 @@ test.each([
   expect(held()).toEqual(['7 Ram 9123456789 Wadgaon cow', '42 सीता buffalo']);
 });
 
+test.each([
+  'Code,Name,Village,Milk,,Code,Name,Village,Milk\n1,Ram,Mogri,C,,2,Sita,Mogri,B',
+  'Code,Name,Village\nCOW\n1,Ram,Mogri\nList of buffalo members\n2,Sita,-do-',
+  'भैंस के सदस्य\nName (father),Name,Regd No,Village,Species\nOm,Ram,1,Mogri,Cow\nOm,Sita,2,"""",',
+  'Name,Village,Milk,Phone\nRoute: North\nRam,Mogri,C,0\nSita,Mogri,B,000\nTotal no. of farmers (2)\nकुल किसान संख्या 2',
+])('nobody is dropped, invented or given the wrong milk (%#)', async (list) => {
+  await bring(list);
+  expect(held()).toEqual(['1 Ram Mogri cow', '2 Sita Mogri buffalo']);
+});
+
+test('a workbook’s sheet "Buffalo" adds that milk to a farmer of the sheet "Cow"', async () => {
+  for (const name of ['Cow', 'Buffalo']) await bring({ ...readText('Code,Name\n1,Ram'), name });
+  expect(held()).toEqual(['1 Ram cow', '2 Ram buffalo with 1']);
+});
+
+test.each(['0', '9999999999'])('namesakes are not paid as one for having %s as their phone', async (phone) => {
+  await bring(`Code,Name,Phone,Milk\n1,Ram,${phone},C\n2,Ram,${phone},B`);
+  expect(dairy.all('suppliers').map(({ paidWith }) => paidWith)).toEqual([null, null]);
+});
+
 test('a serial number is not the farmer’s, and those without one take the next free', async () => {
   await dairy.supplier({ number: 20 });
   await bring('S.No,Name\n1,Sita\n2,Gita');

@@ -32,7 +32,7 @@ export const READING_NAMES: Record<Reading, string> = { fat: msg('Fat'), snf: ms
 const READING_WORDS: [Reading, RegExp][] = [
   ['fat', /(?<![a-z])fat(?![a-z])|फैट|फॅट|फेट|वसा/],
   ['snf', /s\.?n\.?f|एस\.?एन\.?एफ/],
-  ['clr', /(?<![a-z])c?\.?l\.?r(?![a-z])|lacto|सीएलआर|लैक्टो|डिग्री/],
+  ['clr', /(?<![a-z])c?\.?l\.?r(?![a-z])|lacto|degree|सीएलआर|लैक्टो|डिग्री/],
 ];
 
 /** The readings that a label names, in its order. */
@@ -103,7 +103,8 @@ export class Figures {
     let rate = Math.round(cell.number * 100);
     if (rate / 100 !== cell.number) {
       // A spreadsheet shows 15 digits, so to its user 38.664999999999996 is 38.665.
-      rate = scale(Number(cell.number.toPrecision(15)), 100, 1);
+      const isNearHalf = Math.abs(cell.number * 100 - rate) > 0.49;
+      if (isNearHalf) rate = scale(Number(cell.number.toPrecision(15)), 100, 1);
       this.rounded++;
     }
     if (rate < 0 || rate > HIGHEST_RATE)

@@ -19,6 +19,7 @@ import {
 } from './cells';
 import { CUT_AT_COMMA } from './grid';
 import { isStep } from './layout';
+import { NO_RATES_FOR_MILK } from './milk';
 import { refuseHugeTable, type RateTable } from './table';
 
 type Role = 'fat' | 'fatTo' | 'second' | 'secondTo' | 'rate' | 'milk';
@@ -73,8 +74,20 @@ function groupsIn({ cells }: ChartLine, milkType: MilkType): Columns[] {
   return groups.filter(({ fat, rate }) => fat && rate);
 }
 
+/** "Fat" may stand over "From" and "To" in the next row. */
+function withLowerHeadings(line: ChartLine, next: ChartLine | undefined): ChartLine {
+  if (!next || next.cells.some(isFigure) || !next.cells.some(({ text }) => TO.test(folded(text)))) return line;
+  const joined = next.cells.map((cell) => {
+    const upper = line.cells.filter((each) => placeOf(each) <= placeOf(cell)).at(-1);
+    return { ...cell, text: `${upper?.text ?? ''} ${cell.text}` };
+  });
+  const cells = [...joined, ...line.cells.filter((cell) => !cellAt(next, placeOf(cell)))];
+  return { ...line, cells: cells.sort((a, b) => placeOf(a) - placeOf(b)) as ChartLine['cells'] };
+}
+
 export function headedList(lines: readonly ChartLine[], milkType: MilkType): RateList | undefined {
-  for (const [index, line] of lines.slice(0, 30).entries()) {
+  for (const [index, upper] of lines.slice(0, 30).entries()) {
+    const line = withLowerHeadings(upper, lines[index + 1]);
     const roles = line.cells.some(isFigure) ? [] : line.cells.map(({ text }) => roleOf(text));
     if (!roles.includes('fat') || !roles.includes('rate')) continue;
     const body = lines.slice(index + 1);
@@ -83,7 +96,7 @@ export function headedList(lines: readonly ChartLine[], milkType: MilkType): Rat
     const isGrid = !roles.includes('second') && first && !cellAt(first, placeOf(line.cells[roles.indexOf('fat')]!));
     if (!first || isGrid) return undefined;
     const groups = groupsIn(line, milkType);
-    if (groups.length === 0) throw new SheetFault(msg('This list has no rates for the milk type chosen above.'));
+    if (groups.length === 0) throw new SheetFault(NO_RATES_FOR_MILK);
     const [label] = readingsIn(cellAt(line, groups[0]!.second)?.text ?? '');
     return { groups, label, body, width: line.width };
   }
@@ -98,7 +111,12 @@ export function unheadedList(lines: readonly ChartLine[]): RateList | undefined 
   const body = lines.slice(start);
   const rows = body.filter(({ cells }) => isStep(cells[0]));
   const isClipped = lines.slice(0, start).some(({ cells }) => cells.length > 1 && /^\d+[.,]\d/.test(cells[0].text));
-  if (start < 0 || isClipped || rows.some(({ cells }) => cells.length > columns.length)) return undefined;
+  // Headings such as "SNF", "Fat up to" or "Rate per kg fat" say that the figures are something else.
+  const above = lines[start - 1];
+  const [overFat = '', overRate = ''] = [fat, columns.at(-1)].map((column) => above && cellAt(above, column)?.text);
+  const isOther = !!overRate && ((roleOf(overFat) ?? 'fat') !== 'fat' || readingsIn(overRate).length > 0);
+  if (start < 0 || isClipped || (isOther && !above!.cells.some(isFigure))) return undefined;
+  if ( rows.some(({ cells }) => cells.length > columns.length)) return undefined;
   if (columns.length === 2) return rows.length > 1 ? { groups: [{ fat, rate: middle }], body } : undefined;
   if (columns.length > 3 || rows.length < 2 || !rows.every(({ cells }) => isStep(cells[1]))) return undefined;
   const pairs = rows.map(({ cells }) => [cells[0].number!, cells[1]!.number!] as const);
@@ -140,12 +158,15 @@ const keyOf = (step: Step | undefined): string => `${step?.from} ${step?.to}`;
 export function readList({ groups, label, body, width }: RateList, milkType: MilkType, figures: Figures): RateTable {
   const wide = body.find(({ cells }) => placeOf(cells.at(-1)!) > (width ?? Infinity) && cells.every(isFigure));
   if (wide) throw new SheetFault(CUT_AT_COMMA, wide.cells.at(-1));
-  const points = groups.flatMap((columns) =>
-    body
-      .filter((line) => !isForOtherMilk(cellAt(line, columns.milk), milkType))
-      .flatMap((line) => pointIn(line, columns, figures) ?? []),
-  );
-  if (points.length === 0) throw new SheetFault(msg('This list has no rates for the milk type chosen above.'));
+  const points = groups.flatMap((columns) => {
+    // A merged cell names the milk only on its first row.
+    let milk: ChartCell | undefined;
+    return body.flatMap((line) => {
+      milk = cellAt(line, columns.milk) ?? milk;
+      return isForOtherMilk(milk, milkType) ? [] : (pointIn(line, columns, figures) ?? []);
+    });
+  });
+  if (points.length === 0) throw new SheetFault(NO_RATES_FOR_MILK);
 
   const fat = uniqBy(
     points.map((point) => point.fat),

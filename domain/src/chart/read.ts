@@ -1,19 +1,24 @@
 // A chart is a grid or a list. Either becomes a RateTable, and that becomes a card's chart. Nothing is guessed: what the
 // sheet leaves open is a question for the user.
 import unzip from 'lodash/unzip';
+import { MILK_TYPE_NAMES } from '../counter';
 import { LIMITS } from '../fields';
-import { msg } from '../language/translate';
+import { msg, t } from '../language/translate';
+import type { Paise } from '../numbers';
 import { faultText, SheetFault, type Sheet } from '../sheets/sheet';
+import { milkTypesIn } from '../sheets/supplierCells';
 import type { MilkType, RateChart } from '../tables';
 import { checkChart, reaches } from '../writes/rateCards';
-import { Figures, linesOf, type ChartLine } from './cells';
-import { readGrid, refuseCutDecimals, refuseDisorder } from './grid';
+import { Figures, linesOf, readingsIn, type ChartLine } from './cells';
+import { readGrid, refuseCutDecimals, refuseDisorder, type Grid } from './grid';
 import { findLayout } from './layout';
 import { headedList, readList, unheadedList, type RateList } from './list';
+import { milkNamedBy, partFor } from './milk';
 import { orient, type Way } from './orientation';
 import { risingSteps, type RateTable } from './table';
 
 export { READING_NAMES } from './cells';
+export { milkNamedBy };
 export * from './outliers';
 
 export interface ChartAnswers {
@@ -30,6 +35,8 @@ export interface ChartReading {
   rounded: number;
   /** What the user has to say. There is no chart until each has its answer. */
   questions: ('way' | 'asClr')[];
+  /** Why the chart may not be what the user takes it for. It must then be confirmed. */
+  doubts: string[];
   problem?: string;
 }
 
@@ -51,15 +58,21 @@ function lyingList(lines: readonly ChartLine[], milkType: MilkType): RateList | 
   return headedList(turned, milkType);
 }
 
+/** A chart of fat alone may have whole per cents down the side, and the tenths 0 to 9 across the top. */
+function tenthsTable({ side, top, rates }: Grid): RateTable | undefined {
+  const areTenths = (unit: number): boolean => top.length === 10 && top.every(({ from }, at) => from === at * unit);
+  if (![1, 10].some(areTenths) || side.some(({ from }) => from % 10 > 0)) return undefined;
+  const fat = side.flatMap((step) => top.map((_, tenths) => ({ ...step, from: step.from + tenths })));
+  return { fat, rates: rates.flat().map((rate) => [rate]) };
+}
+
 function tableIn(
   sheet: Sheet,
+  lines: ChartLine[],
   answers: ChartAnswers,
   figures: Figures,
   ask: (question: 'way') => void,
 ): RateTable | undefined {
-  // Text copied from a PDF or a chat has only spaces between its figures.
-  const isSpaced = sheet.separator && sheet.rows.every((row) => row.length < 2);
-  const lines = linesOf(isSpaced ? sheet.rows.map(([text = '']) => text.split(/\s+/)) : sheet.rows);
   const layout = findLayout(lines);
   const list =
     headedList(lines, answers.milkType) ??
@@ -73,6 +86,8 @@ function tableIn(
   if (sheet.separator === ',') refuseCutDecimals(layout);
   const grid = readGrid(layout, figures);
   const { way, label } = orient(lines, layout, grid);
+  const byTenths = !label && tenthsTable(grid);
+  if (byTenths) return byTenths;
   if (!way) ask('way');
   const chosen = way ?? answers.way;
   if (chosen === 'down') return { fat: grid.side, second: grid.top, rates: grid.rates, label };
@@ -81,11 +96,12 @@ function tableIn(
 
 function chartFrom(
   sheet: Sheet,
+  lines: ChartLine[],
   answers: ChartAnswers,
   figures: Figures,
   questions: ChartReading['questions'],
 ): RateChart | undefined {
-  const table = tableIn(sheet, answers, figures, (question) => questions.push(question));
+  const table = tableIn(sheet, lines, answers, figures, (question) => questions.push(question));
   if (!table) return undefined;
   const rows = risingSteps(table.fat, LIMITS.chartRows);
   const columns = table.second && risingSteps(table.second, LIMITS.chartColumns);
@@ -103,12 +119,40 @@ function chartFrom(
   return chart;
 }
 
+/** Text copied from a PDF or a chat has only spaces between its figures. "Cow and buffalo rates" stays one title. */
+function cellsOf({ rows, separator }: Sheet): string[][] {
+  if (!separator || rows.some((row) => row.length > 1)) return rows;
+  const isTitle = (text: string): boolean => milkTypesIn(text).length > 1 && readingsIn(text).length === 0;
+  return rows.map(([text = '']) => (isTitle(text) ? [text] : text.split(/\s+/)));
+}
+
+/** A rate for one per cent of fat is below these, and one for a kilogram of it is above. */
+const LITRE_RATES: Record<'least' | 'most', Paise> = { least: 1500, most: 20_000 };
+
+function doubtsAbout({ rates }: RateChart, titled: MilkType | undefined, chosen: MilkType): string[] {
+  const isForALitre = (rate: Paise | null): boolean => !!rate && rate >= LITRE_RATES.least && rate <= LITRE_RATES.most;
+  const doubts: string[] = [];
+  if (titled && titled !== chosen)
+    doubts.push(
+      t('The chart’s title says “{{titled, word}}”, but the milk type chosen is “{{chosen, word}}”.', {
+        titled: MILK_TYPE_NAMES[titled],
+        chosen: MILK_TYPE_NAMES[chosen],
+      }),
+    );
+  if (!rates.some((row) => row.some(isForALitre)))
+    doubts.push(t('These do not look like rates for a litre. If you pay for each per cent of fat, use a formula.'));
+  return doubts;
+}
+
 export function readChart(sheet: Sheet, answers: ChartAnswers): ChartReading {
   const figures = new Figures();
   const questions: ChartReading['questions'] = [];
   try {
-    return { chart: chartFrom(sheet, answers, figures, questions), rounded: figures.rounded, questions };
+    const { lines, titled } = partFor(linesOf(cellsOf(sheet)), answers.milkType);
+    const chart = chartFrom(sheet, lines, answers, figures, questions);
+    const doubts = chart ? doubtsAbout(chart, titled, answers.milkType) : [];
+    return { chart, rounded: figures.rounded, questions, doubts };
   } catch (error) {
-    return { problem: faultText(error), rounded: 0, questions };
+    return { problem: faultText(error), rounded: 0, questions, doubts: [] };
   }
 }

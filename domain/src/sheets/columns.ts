@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { msg, t } from '../language/translate';
 import { folded } from '../search';
 import type { Sheet } from './sheet';
@@ -8,6 +9,8 @@ export interface ListColumn {
   /** Likeliest first. Each is tried on a heading in lower case, with no spaces, signs or nukta, and ं for ँ. */
   headings: RegExp[];
   needed?: boolean;
+  /** Whether a line such as "Buffalo members", or a sheet's name, gives this column for the rows under it. */
+  isTitle?(text: string): boolean;
 }
 
 export type ListColumns<Key extends string> = Record<Key, ListColumn>;
@@ -44,16 +47,17 @@ export const PHONE_COLUMN: ListColumn = {
 function spellings(heading: string): string[] {
   const text = folded(heading.slice(0, 80));
   const parts = [text, text.replace(/[^ -~]/g, ''), text.replace(/[ -~]/g, ''), text.replace(/\(.*/s, '')];
-  return parts.map((part) => part.replace(/[^a-z0-9#\u0900-\u0963]/g, ''));
+  return [...new Set(parts.map((part) => part.replace(/[^a-z0-9#\u0900-\u0963]/g, '')))];
 }
 
-function placesIn<Key extends string>(row: string[], columns: ListColumns<Key>): ColumnMatch<Key>['places'] {
+function placesIn<Key extends string>(row: string[], patterns: Record<Key, RegExp[]>): ColumnMatch<Key>['places'] {
   const spelt = row.map(spellings);
   const places: ColumnMatch<Key>['places'] = {};
-  for (const key in columns) {
-    // The app's own exports have their headings in the language in use.
-    for (const pattern of [...columns[key].headings, ...headings(spellings(t(columns[key].label))[0]!)]) {
-      const place = spelt.findIndex((ways) => ways.some((way) => pattern.test(way)));
+  for (const key in patterns) {
+    for (const pattern of patterns[key]) {
+      // "Name" goes before "Name (father's)".
+      const whole = spelt.findIndex(([way = '']) => pattern.test(way));
+      const place = whole >= 0 ? whole : spelt.findIndex((ways) => ways.some((way) => pattern.test(way)));
       if (place < 0) continue;
       places[key] = place;
       spelt[place] = [];
@@ -68,9 +72,11 @@ const HEADER_WITHIN = 30;
 
 /** The headings are the row that names most columns. */
 export function matchColumns<Key extends string>({ rows }: Sheet, columns: ListColumns<Key>): ColumnMatch<Key> {
+  // The app's own exports have their headings in the language in use.
+  const patterns = mapValues(columns, (column) => [...column.headings, ...headings(spellings(t(column.label))[0]!)]);
   let best: ColumnMatch<Key> = { headerRow: -1, places: {} };
   for (const [headerRow, row] of rows.slice(0, HEADER_WITHIN).entries()) {
-    const places = placesIn(row, columns);
+    const places = placesIn<Key>(row, patterns);
     const found = Object.keys(places) as Key[];
     const isHeader = found.length > 1 || found.some((key) => columns[key].needed);
     if (isHeader && found.length > Object.keys(best.places).length) best = { headerRow, places };

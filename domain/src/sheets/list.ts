@@ -1,5 +1,6 @@
 // A list becomes ordinary writes, a few for each row, so it is queued, synced and refused as if it had been typed.
 import mapValues from 'lodash/mapValues';
+import range from 'lodash/range';
 import { msg, phrase } from '../language/translate';
 import { readDigits } from '../numbers';
 import { parseInput } from '../refusal';
@@ -41,22 +42,52 @@ export type RowFate = RowPlan & { row: number; fate: 'saved' | 'known' | 'remark
 
 const TOTAL =
   /^(?:(?:grand|sub) ?)?(?:totals?|count|कुल(?: योग)?|योग|एकूण)(?: (?:farmers|members|suppliers|customers|किसान|सदस्य|ग्राहक))?[\s:=\-\d]*$/i;
-const NOTE = /^(?:[*#]|(?:notes?|source|generated|printed|prepared|exported|page|end of)\b|नोट)/i;
+const TOTAL_IN_WORDS = /^(?:(?:grand|sub) ?)?(?:totals?\b|कुल\s|एकूण\s).*[\d०-९]/i;
+const NOTE = /^(?:[*#]|(?:notes?|source|generated|printed|prepared|exported|page|end of)\b|नोट|[^:]+:)/i;
+const DITTO = /^(?:["”〃]|''|,,|-+ ?(?:do|"|''|,,) ?-+|ditto)$/i;
+
+/** A long list may be folded into several side by side, each under the same headings. This is the width of one. */
+function foldWidth(header: readonly string[]): number {
+  const start = header.findIndex(Boolean);
+  const width = header.indexOf(header[start]!, start + 2) - start;
+  return width > 0 && header.slice(width).every((text, at) => !text || text === header[at]) ? width : Infinity;
+}
 
 /** The rows under the headings, less empty ones and the headings again at the top of a page. */
 export function listRows<Key extends string>(
-  { rows }: Sheet,
+  { name, rows }: Sheet,
   columns: ListColumns<Key>,
   { headerRow, places }: ColumnMatch<Key>,
 ): ListRow<Key>[] {
-  const header = rows[headerRow]?.filter(Boolean).join(' · ');
-  return rows.flatMap((row, index) => {
-    const filled = row.filter(Boolean);
-    const text = filled.join(' · ');
-    if (index <= headerRow || /^[-–—=_`·\s]*$/.test(text) || text === header) return [];
-    const cells = mapValues(columns, (_, key) => row[places[key as Key] ?? -1] ?? '');
-    const isRemark = filled.some((cell) => TOTAL.test(cell)) || (filled.length === 1 && NOTE.test(text));
-    return { row: index + 1, cells, isRemark, text };
+  const heads = rows[headerRow] ?? [];
+  const fold = foldWidth(heads);
+  const width = Object.values<number | undefined>(places).some((place = 0) => place >= fold) ? Infinity : fold;
+  const header = heads.slice(0, width).filter(Boolean).join(' · ');
+  const keys = Object.keys(columns) as Key[];
+  const starts = width < heads.length ? range(0, heads.length, width) : [0];
+
+  return starts.flatMap((start) => {
+    const titles: Partial<Record<Key, string>> = {};
+    // In its own column, the word is one row's value.
+    const takeTitle = (text: string, row: string[] = []): boolean =>
+      keys.some((key) => !row[places[key] ?? -1] && columns[key].isTitle?.(text) && (titles[key] = text));
+    takeTitle(name);
+    let above: Record<Key, string> | undefined;
+    return rows.flatMap((whole, index) => {
+      const row = whole.slice(start, start + width);
+      const filled = row.filter(Boolean);
+      const text = filled.join(' · ');
+      const isTitle = filled.length === 1 && takeTitle(text, row);
+      if (index <= headerRow || /^[-–—=_`·\s]*$/.test(text) || text === header) return [];
+      const cells = mapValues(columns, (_, key) => {
+        const cell = row[places[key as Key] ?? -1];
+        return (cell && DITTO.test(cell) ? above?.[key as Key] : cell) || (titles[key as Key] ?? '');
+      });
+      const isTotal = filled.some((cell) => TOTAL.test(cell)) || TOTAL_IN_WORDS.test(filled[0]!);
+      const isRemark = isTitle || isTotal || (filled.length === 1 && NOTE.test(text));
+      if (!isRemark) above = cells;
+      return { row: index + 1, cells, isRemark, text };
+    });
   });
 }
 
@@ -76,7 +107,7 @@ export function digitsCell(cell: string): string {
         cell: excerpt(cell),
       }),
     );
-  if (/^(?:[-–—]+|n\/?a|nil|null|none)$/i.test(cell)) return '';
+  if (/^(?:[-–—]+|0+|n\/?a|nil|null|none)$/i.test(cell)) return '';
   const digits = readDigits(cell).replace(/^(\d+)[.,]0{1,2}$/, '$1');
   return /^\d{1,3}(?:[.,\u00a0]\d{2,3}){2,}$/.test(digits) ? digits.replace(/\D/g, '') : digits;
 }

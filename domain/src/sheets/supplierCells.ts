@@ -18,7 +18,7 @@ export const SUPPLIER_COLUMNS: ListColumns<SupplierKey> = {
   number: {
     label: msg('Number'),
     headings: headings(
-      `(?:${FARMER}|membership|mem|can)s?(?:code|id|कोड|${NUMBER_WORD})${NUMBER_WORD}?`,
+      `(?:${FARMER}|membership|mem|can|regd?|registration)s?(?:code|id|कोड|${NUMBER_WORD})${NUMBER_WORD}?`,
       `(?:code|कोड)${NUMBER_WORD}?`,
       'number|नंबर|नम्बर|id',
       'no|num|नं|संख्या',
@@ -36,10 +36,11 @@ export const SUPPLIER_COLUMNS: ListColumns<SupplierKey> = {
   milkType: {
     label: msg('Milk type'),
     headings: headings(
-      '(?:milk|animal|cattle)(?:type|kind)|typeofmilk|cowbuff(?:alo)?|cb|cbm|(?:दूध|पशु)(?:का)?प्रकार|गायभैंस',
+      '(?:milk|animal|cattle)(?:type|kind|category)|species|typeofmilk|cowbuff(?:alo)?|cb|cbm|(?:दूध|पशु)(?:का)?प्रकार|गायभैंस',
       'animal|cattle|type|पशु|प्रकार',
       'milk|दूध',
     ),
+    isTitle: isMilkTitle,
   },
   paidWith: { label: msg('Paid with'), headings: headings('paidwith|साथपेमेंट') },
 };
@@ -59,10 +60,19 @@ const MILK_WORDS: [RegExp, MilkType[]][] = [
   [/^(?:both|दोनों|दोनो)$/, ['cow', 'buffalo']],
 ];
 
+const wordsIn = (text: string): string[] => folded(text).split(/[^a-z\u0900-\u0963]+/);
+
 /** The kinds of milk that a cell or a sheet's name speaks of. Other words are passed over. */
 export function milkTypesIn(text: string): MilkType[] {
-  const words = folded(text).split(/[^a-z\u0900-\u0963]+/);
-  return [...new Set(words.flatMap((word) => MILK_WORDS.find(([pattern]) => pattern.test(word))?.[1] ?? []))];
+  return [...new Set(wordsIn(text).flatMap((word) => MILK_WORDS.find(([pattern]) => pattern.test(word))?.[1] ?? []))];
+}
+
+const LIST_WORD = new RegExp(`^(?:(?:${FARMER})(?:s|ों)?|list|of|milk|सूची|दूध|का|के|की|)$`);
+
+/** "Buffalo" or "List of cow milk members", but not the name of the Holy Cow Dairy. */
+function isMilkTitle(text: string): boolean {
+  const [word = '', ...others] = wordsIn(text).filter((each) => !LIST_WORD.test(each));
+  return others.length === 0 && word.length > 2 && milkTypesIn(word).length === 1;
 }
 
 export function milkCell(cell: string): MilkType[] {

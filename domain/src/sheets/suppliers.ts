@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { MILK_TYPE_NAMES, showSupplier } from '../counter';
 import { farmerIdOf, personKey } from '../farmers';
 import { LIMITS } from '../fields';
@@ -20,7 +21,8 @@ export interface SupplierImport<Key extends string> {
 }
 
 const nameKey = ({ name }: Person): string => personKey({ name });
-const lastDigits = ({ phone }: Person): string => phone?.replace(/\D/g, '').slice(-10) ?? '';
+/** 9999999999 only fills the cell, and says nothing about who is who. */
+const lastDigits = ({ phone }: Person): string => (phone ?? '').replace(/\D/g, '').slice(-10).replace(/^(\d)\1{9}$/, '');
 const mayShareAPhone = (a: Person, b: Person): boolean =>
   !lastDigits(a) || !lastDigits(b) || lastDigits(a) === lastDigits(b);
 
@@ -109,6 +111,7 @@ export function planSuppliers<Key extends string>(
 ): RowFate[] {
   const listed = new Set<number>();
   planRows(rows, (cells) => (listed.add(numberCell(cells.number) ?? 0), { title: '', writes: [] }));
+  const milkNames = mapValues(MILK_TYPE_NAMES, (name) => t(name));
   const roll = new Roll(suppliers, listed);
   const hasLinks = rows.some(({ cells }) => cells.paidWith);
 
@@ -158,7 +161,7 @@ export function planSuppliers<Key extends string>(
     ];
     return {
       title: showSupplier(shown),
-      detail: [...types.map((type) => t(MILK_TYPE_NAMES[type])), shown.phone].filter(Boolean).join(' · '),
+      detail: [...types.map((type) => milkNames[type]), shown.phone].filter(Boolean).join(' · '),
       note: notes.filter(Boolean).join(' · '),
       writes: [...writes, ...(extra?.writes ?? [])],
     };

@@ -11,7 +11,7 @@ export const loadWorkbookLibrary = (): Promise<Library> => import('@e965/xlsx');
 /** A piece unpacks to a thousand times its size at most. */
 const PIECE = 8192;
 const NEEDED_PARTS =
-  /^(?:\[Content_Types\]\.xml|_rels\/\.rels|xl\/(?!media|drawings|printerSettings).*\.(?:xml|rels))$/i;
+  /^(?:\[Content_Types\]\.xml|_rels\/\.rels|xl\/(?!media|drawings|printerSettings|theme).*\.(?:xml|rels))$/i;
 
 /** The workbook with nothing left to unpack. Bytes are counted as they come, since a zip can lie about its sizes. */
 export function unpacked(zip: Uint8Array): Uint8Array {
@@ -54,17 +54,20 @@ function cellText(cell: CellObject, { SSF, utils }: Library): string {
   if (format.endsWith('%')) return `${Number((value * 100).toPrecision(15))}%`;
   if (Math.abs(value) >= EXACT_BELOW) return value.toExponential(5).toUpperCase();
   const isPadded = /^0{2,}$/.test(format) && Number.isInteger(value);
-  return isPadded || SSF.is_date(format) ? utils.format_cell(cell) : String(value);
+  return isPadded || (/[dmyhs]/i.test(format) && SSF.is_date(format)) ? utils.format_cell(cell) : String(value);
 }
 
 function rowsOf(sheet: WorkSheet, library: Library): string[][] {
   const rows: string[][] = [];
-  for (const address in sheet) {
-    const text = address.startsWith('!') ? '' : cellText(sheet[address], library);
-    if (!text) continue;
-    const { r: row, c: column } = library.utils.decode_cell(address);
-    refuseFarCell(row, column);
-    (rows[row] ??= [])[column] = text;
+  // By key, since a cell may claim to be a billion rows down.
+  const data: Record<string, Record<string, CellObject>> = (sheet['!data'] as never) ?? {};
+  for (const row in data) {
+    for (const column in data[row]) {
+      const text = cellText(data[row][column]!, library);
+      if (!text) continue;
+      refuseFarCell(Number(row), Number(column));
+      (rows[Number(row)] ??= [])[Number(column)] = text;
+    }
   }
   const width = rows.reduce((most, row) => Math.max(most, row.length), 0);
   return Array.from(rows, (row) => (row ? Array.from({ length: width }, (_, column) => row[column] ?? '') : []));
@@ -73,7 +76,7 @@ function rowsOf(sheet: WorkSheet, library: Library): string[][] {
 /** The sheets that are not hidden. Text is a table in HTML or XML, which some programs save as `.xls`. */
 export function readWorkbook(content: Uint8Array | string, library: Library): Sheet[] {
   const type = typeof content === 'string' ? 'string' : 'array';
-  const book = library.read(content, { type, raw: true, cellNF: true, cellText: false, cellHTML: false });
+  const book = library.read(content, { type, dense: true, raw: true, cellNF: true, cellText: false, cellHTML: false });
   const limit = SHEET_LIMITS.sheets;
   if (book.SheetNames.length > limit)
     throw new SheetFault(phrase('A workbook can have at most {{limit}} sheets.', { limit }));

@@ -63,7 +63,9 @@ export function ImportList<Key extends string>({
     return sheet && match && !(Object.keys(columns) as Key[]).some(lacks) ? listRows(sheet, columns, match) : [];
   }, [sheet, columns, match]);
   const isTooLong = rows.length > MOST_LIST_ROWS;
-  const fates = useMemo(() => (isTooLong ? [] : plan(rows)), [plan, rows, isTooLong]);
+  // The rows that are being saved are not planned again as they arrive.
+  const [saving, setSaving] = useState<RowFate[]>();
+  const fates = useMemo(() => saving ?? (isTooLong ? [] : plan(rows)), [saving, plan, rows, isTooLong]);
   const lines = useMemo(
     () =>
       Object.entries(FATES).flatMap(([kind, heading]): Line[] => {
@@ -76,8 +78,12 @@ export function ImportList<Key extends string>({
   const leave = useLeaveGuard(count > 0);
 
   async function save(): Promise<void> {
+    setSaving(fates);
     const refused = await local.saveAll(fates.flatMap(({ writes }) => writes));
-    if (refused) return setFailure(reasonOf(refused.error));
+    if (refused) {
+      setSaving(undefined);
+      return setFailure(reasonOf(refused.error));
+    }
     toast(t('{{count}} rows saved', { count, one: '{{count}} row saved' }));
     leave();
   }
@@ -104,7 +110,7 @@ export function ImportList<Key extends string>({
     >
       <RowList
         data={lines}
-        keyOf={(line) => ('heading' in line ? line.heading : String(line.row))}
+        keyOf={(line) => ('heading' in line ? line.heading : `${line.row} ${line.title}`)}
         typeOf={(line) => ('heading' in line ? 'heading' : 'row')}
         renderRow={renderLine}
         header={

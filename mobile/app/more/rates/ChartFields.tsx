@@ -1,4 +1,4 @@
-import { msg, showChartCell, t, type OddCell, type RateChart } from '@dairy/domain';
+import { msg, oddCells, showChartCell, t, type ChartReading } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { SheetSource } from '@/app/more/imports/SheetSource';
 import { Choice, Notice, optionsOf, Toggle } from '@/components';
@@ -7,9 +7,13 @@ import type { ChartInput } from '@/src/hooks/useChartInput';
 const WAYS = { down: msg('Down the side'), across: msg('Across the top') };
 const ODD_CELLS_SHOWN = 6;
 
-export function showOddCells(chart: RateChart, odd: OddCell[]): string {
+/** What the user must confirm before the chart is saved, or nothing. */
+export function showDoubts({ chart, doubts }: ChartReading): string {
+  const odd = chart ? oddCells(chart) : [];
   const count = odd.length;
+  if (!chart || count === 0) return doubts.join('\n');
   return [
+    ...doubts,
     t('{{count}} rates are far from their neighbours:', { count, one: '{{count}} rate is far from its neighbours:' }),
     ...odd.slice(0, ODD_CELLS_SHOWN).map(({ row, column }) => showChartCell(chart, row, column)),
     ...(count > ODD_CELLS_SHOWN ? ['…'] : []),
@@ -17,7 +21,7 @@ export function showOddCells(chart: RateChart, odd: OddCell[]): string {
 }
 
 /** Takes a chart, asks what it leaves open, and says what was changed or looks wrong. */
-export function ChartFields({ input, reading, answers, answer, odd }: ChartInput & { odd: OddCell[] }): ReactNode {
+export function ChartFields({ input, reading, answers, answer, doubts }: ChartInput & { doubts: string }): ReactNode {
   return (
     <>
       <SheetSource
@@ -51,7 +55,7 @@ export function ChartFields({ input, reading, answers, answer, odd }: ChartInput
           })}
         />
       )}
-      {reading?.chart && odd.length > 0 && <Notice danger text={showOddCells(reading.chart, odd)} />}
+      {!!doubts && <Notice danger text={doubts} />}
     </>
   );
 }

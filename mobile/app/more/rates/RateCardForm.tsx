@@ -2,9 +2,8 @@ import {
   cardInEffect,
   firstProblem,
   MILK_TYPE_NAMES,
-  milkTypesIn,
+  milkNamedBy,
   msg,
-  oddCells,
   raisedTerms,
   rateTermsInput,
   readTyped,
@@ -30,19 +29,13 @@ import { useToday } from '@/src/hooks/useSession';
 import { nextId } from '@/src/services/ids';
 import { EndNotice, useUnmeasured } from './CardNotes';
 import { formulaBody, raiseField, valuesOfBody, valuesOfCard, type CardValues, type TermValues } from './cardValues';
-import { ChartFields, showOddCells } from './ChartFields';
+import { ChartFields, showDoubts } from './ChartFields';
 import { FormulaFields } from './FormulaFields';
 import { MeasuringSetting } from './MeasuringSetting';
 import { RatePreview } from './RatePreview';
 
 const KINDS = { formula: msg('Formula'), chart: msg('Chart') };
 const RAISE_UNITS = { rupees: msg('Rupees'), percent: msg('Per cent') };
-
-/** The milk that a workbook's sheet is named for. */
-function milkOfSheet({ name }: { name: string }): MilkType | undefined {
-  const types = milkTypesIn(name.replace(/\b\w\b/g, ''));
-  return types.length === 1 ? types[0] : undefined;
-}
 
 /** A new card. Cards are never edited, so it starts from the one in effect. */
 export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode {
@@ -78,11 +71,11 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
   const [sheet, setSheet] = useState(input.sheet);
   if (sheet !== input.sheet) {
     setSheet(input.sheet);
-    form.set({ milkType: (input.sheet && milkOfSheet(input.sheet)) ?? milkType });
+    form.set({ milkType: (input.sheet && milkNamedBy(input.sheet.name)) ?? milkType });
   }
 
   const chart = kind === 'chart' ? reading?.chart : undefined;
-  const odd = useMemo(() => (chart ? oddCells(chart) : []), [chart]);
+  const doubts = useMemo(() => (kind === 'chart' && reading ? showDoubts(reading) : ''), [kind, reading]);
   const raise = raiseField.safeParse(readTyped(form.values.raise) || '0');
   const plain =
     kind === 'chart'
@@ -115,7 +108,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
       confirmLabel: t('Yes, save them'),
       cancelLabel: t('Go back'),
     };
-    if (chart && odd.length > 0 && !(await confirm({ ...question, message: showOddCells(chart, odd), danger: true })))
+    if (doubts && !(await confirm({ ...question, message: doubts, danger: true })))
       return;
     const body = {
       id,
@@ -132,7 +125,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
 
   async function goOnToNextSheet(done: RateCard[]): Promise<boolean> {
     const isLeft = (type: MilkType | undefined): boolean => !!type && !done.some((card) => card.milkType === type);
-    const index = chart ? input.sheets.findIndex((other) => other !== sheet && isLeft(milkOfSheet(other))) : -1;
+    const index = chart ? input.sheets.findIndex((other) => other !== sheet && isLeft(milkNamedBy(other.name))) : -1;
     const next = input.sheets[index];
     if (!next) return false;
     const title = t('Read the sheet “{{name}}” too?', { name: next.name });
@@ -185,7 +178,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
       <Choice label={t('First shift')} options={optionsOf(SHIFT_NAMES)} {...form.field('effectiveShift')} />
       <EndNotice card={form.values} />
       <Choice label={t('Kind of rate')} options={optionsOf(KINDS)} {...form.field('kind')} />
-      {kind === 'chart' ? <ChartFields {...brought} answer={answer} odd={odd} /> : <FormulaFields form={form} />}
+      {kind === 'chart' ? <ChartFields {...brought} answer={answer} doubts={doubts} /> : <FormulaFields form={form} />}
       <Notice danger text={unmeasured} />
       {unmeasured && !isFirst && <MeasuringSetting />}
       {!isFirst && (

@@ -12,7 +12,7 @@ import {
 } from '@dairy/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ImportList } from '@/app/more/imports/ImportList';
-import { Choice, optionsOf } from '@/components';
+import { Choice, Notice, optionsOf } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { nextId } from '@/src/services/ids';
@@ -45,15 +45,18 @@ export function ImportSuppliers(): ReactNode {
         .join(' ')}
       columns={isOwner ? OWNERS_COLUMNS : (SUPPLIER_COLUMNS as typeof OWNERS_COLUMNS)}
       plan={plan}
-      fields={(rows) =>
-        rows.some(({ cells, isRemark }) => !isRemark && !cells.milkType) && (
+      fields={(rows) => (<>
+        {rows.every(({ cells, isRemark }) => isRemark || !cells.number) && (
+          <Notice text={t('No column of farmers’ numbers was found, so they get new ones. If the list has one, change the columns.')} />
+        )}
+        {rows.some(({ cells, isRemark }) => !isRemark && !cells.milkType) && (
           <Choice
             label={t('Milk type, where a row has none')}
             options={optionsOf(MILK_TYPE_NAMES)}
             value={milkType}
             onChange={setMilkType}
           />
-        )
+        )}</>)
       }
     />
   );
