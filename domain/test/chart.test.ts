@@ -102,7 +102,7 @@ test.each([
   ['unquoted decimal commas in a list', 'Fat,Rate\n4,5,42\n5,5,46', 'split at its comma'],
   ['two columns of rates', 'Fat,Old rate,New rate\n4,40,42', 'Row 1, column 3: “New rate” is a second column'],
   ['rates for a kilogram of fat', 'Fat,Rate per kg fat,Note\n4,700,x\n5,710,x', 'No chart was found'],
-  ['a second chart', `${CSV}\n\nBuffalo\n${CSV}`, 'Row 6, column 1'],
+  ['a second chart', `${CSV}\n\nBuffalo\n${CSV}`, 'Row 5, column 1: It is not clear which rates'],
   ['an open quotation mark', CSV.replace('6.5', '"6.5'), 'Row 3: a quotation mark'],
   ['no header', BODY, 'No chart was found.'],
   ['no usable SNF', ',3.5,4.0\n3.0,30,31', 'These headings are not SNF'],

@@ -116,7 +116,7 @@ export function unheadedList(lines: readonly ChartLine[]): RateList | undefined 
   const [overFat = '', overRate = ''] = [fat, columns.at(-1)].map((column) => above && cellAt(above, column)?.text);
   const isOther = !!overRate && ((roleOf(overFat) ?? 'fat') !== 'fat' || readingsIn(overRate).length > 0);
   if (start < 0 || isClipped || (isOther && !above!.cells.some(isFigure))) return undefined;
-  if ( rows.some(({ cells }) => cells.length > columns.length)) return undefined;
+  if (rows.some(({ cells }) => cells.length > columns.length)) return undefined;
   if (columns.length === 2) return rows.length > 1 ? { groups: [{ fat, rate: middle }], body } : undefined;
   if (columns.length > 3 || rows.length < 2 || !rows.every(({ cells }) => isStep(cells[1]))) return undefined;
   const pairs = rows.map(({ cells }) => [cells[0].number!, cells[1]!.number!] as const);

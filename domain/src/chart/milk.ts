@@ -47,7 +47,10 @@ export function partFor(lines: ChartLine[], milkType: MilkType): { lines: ChartL
       return line;
     }
     if (second ? line.cells[0].column < first.cell.column : hasRates && untitledRows > 1)
-      throw faultIn((second ?? first).cell, msg('It is not clear which rates are under “{{cell}}”. Paste one chart at a time.'));
+      throw faultIn(
+        (second ?? first).cell,
+        msg('It is not clear which rates are under “{{cell}}”. Paste one chart at a time.'),
+      );
     const cells = line.cells.filter((cell) => {
       const title = second ? titles.filter((each) => each.cell.column <= cell.column).at(-1)! : first;
       if (hasRates) kinds.add(title.milkType);

@@ -71,7 +71,7 @@ export function listRows<Key extends string>(
     // In its own column, the word is one row's value.
     const takeTitle = (text: string, row: string[] = []): boolean =>
       keys.some((key) => !row[places[key] ?? -1] && columns[key].isTitle?.(text) && (titles[key] = text));
-    takeTitle(name);
+    if (name) takeTitle(name);
     let above: Record<Key, string> | undefined;
     return rows.flatMap((whole, index) => {
       const row = whole.slice(start, start + width);

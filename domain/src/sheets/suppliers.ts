@@ -22,7 +22,11 @@ export interface SupplierImport<Key extends string> {
 
 const nameKey = ({ name }: Person): string => personKey({ name });
 /** 9999999999 only fills the cell, and says nothing about who is who. */
-const lastDigits = ({ phone }: Person): string => (phone ?? '').replace(/\D/g, '').slice(-10).replace(/^(\d)\1{9}$/, '');
+const lastDigits = ({ phone }: Person): string =>
+  (phone ?? '')
+    .replace(/\D/g, '')
+    .slice(-10)
+    .replace(/^(\d)\1{9}$/, '');
 const mayShareAPhone = (a: Person, b: Person): boolean =>
   !lastDigits(a) || !lastDigits(b) || lastDigits(a) === lastDigits(b);
 

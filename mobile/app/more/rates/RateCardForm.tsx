@@ -108,8 +108,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
       confirmLabel: t('Yes, save them'),
       cancelLabel: t('Go back'),
     };
-    if (doubts && !(await confirm({ ...question, message: doubts, danger: true })))
-      return;
+    if (doubts && !(await confirm({ ...question, message: doubts, danger: true }))) return;
     const body = {
       id,
       milkType,

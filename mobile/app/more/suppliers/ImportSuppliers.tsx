@@ -45,19 +45,25 @@ export function ImportSuppliers(): ReactNode {
         .join(' ')}
       columns={isOwner ? OWNERS_COLUMNS : (SUPPLIER_COLUMNS as typeof OWNERS_COLUMNS)}
       plan={plan}
-      fields={(rows) => (<>
-        {rows.every(({ cells, isRemark }) => isRemark || !cells.number) && (
-          <Notice text={t('No column of farmers’ numbers was found, so they get new ones. If the list has one, change the columns.')} />
-        )}
-        {rows.some(({ cells, isRemark }) => !isRemark && !cells.milkType) && (
-          <Choice
-            label={t('Milk type, where a row has none')}
-            options={optionsOf(MILK_TYPE_NAMES)}
-            value={milkType}
-            onChange={setMilkType}
-          />
-        )}</>)
-      }
+      fields={(rows) => (
+        <>
+          {rows.every(({ cells, isRemark }) => isRemark || !cells.number) && (
+            <Notice
+              text={t(
+                'No column of farmers’ numbers was found, so they get new ones. If the list has one, change the columns.',
+              )}
+            />
+          )}
+          {rows.some(({ cells, isRemark }) => !isRemark && !cells.milkType) && (
+            <Choice
+              label={t('Milk type, where a row has none')}
+              options={optionsOf(MILK_TYPE_NAMES)}
+              value={milkType}
+              onChange={setMilkType}
+            />
+          )}
+        </>
+      )}
     />
   );
 }
