@@ -4,16 +4,14 @@ process.env.TZ = 'America/Los_Angeles';
 /** Packages that ship only ES modules, beyond those that the preset already transforms. */
 const esModules = ['uuid', '@shopify/flash-list', '@exodus/bytes'];
 
-/** Every file runs on Android. These reach code that differs by platform, so they run on iOS too. */
-const onBoth = ['alerts', 'app', 'kit', 'platform', 'screens', 'native/*'];
-
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [untransformed, ...otherPatterns] = preset.transformIgnorePatterns;
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: (platform === 'ios' ? onBoth : ['**/*']).map((name) => `<rootDir>/test/${name}.test.{ts,tsx}`),
+    // Every file runs on Android. What differs by platform is in native/, which runs on iOS too.
+    testMatch: [`<rootDir>/test/${platform === 'ios' ? 'native' : '**'}/*.test.{ts,tsx}`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     globalSetup: '<rootDir>/test/support/startServer.ts',
     globalTeardown: '<rootDir>/test/support/stopServer.ts',

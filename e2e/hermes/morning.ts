@@ -4,14 +4,18 @@ import {
   amountFor,
   dayOf,
   derivedId,
+  figure,
   inLanguage,
   monthOf,
   packRows,
+  readFile,
   readTyped,
   search,
   showInstant,
   showMoney,
   t,
+  tableCsv,
+  tableXlsx,
   unpackRows,
 } from '@dairy/domain';
 import { gzipSync, strToU8 } from 'fflate';
@@ -36,6 +40,18 @@ function words() {
       t('{{name}} (you)', { name: '$t(Save)' }),
     ]),
   };
+}
+
+/** A workbook, a CSV, UTF-16 text, and the HTML that some programs save as `.xls`. */
+async function sheets() {
+  const rows = [['नाम', figure(33_083)]];
+  const files = [
+    await tableXlsx(rows, 'सूची'),
+    strToU8(tableCsv(rows)),
+    Uint8Array.of(0xff, 0xfe, 0x28, 0x09),
+    strToU8('<table><tr><td>नाम</td><td>7</td></tr></table>'),
+  ];
+  return Promise.all(files.map(async (file) => (await readFile(file))[0].rows[0]));
 }
 
 /** Signs in, records with no signal, restarts, and sends. */
@@ -93,5 +109,5 @@ export async function morning(transport, signIn) {
     pushed.push(...(request.body?.writes ?? []).map(({ path, body, madeAt }) => ({ path, body, madeAt })));
     return transport(request);
   };
-  return { ...words(), ...(await shift(listening, signIn)), pushed };
+  return { ...words(), sheets: await sheets(), ...(await shift(listening, signIn)), pushed };
 }

@@ -3,6 +3,7 @@ import { isAccepted, readInviteLink, writeInviteLink } from '@/src/auth/inviteLi
 import { PASSWORD } from '../support/api';
 import { clear, losingReplies, offline, on } from './support/network';
 import { Phone } from './support/phone';
+import { openRestorable, wholeBusiness } from './support/restorable';
 import { openDairy, openScene, saved } from './support/scene';
 import { ADDRESS, HOUR } from './support/server';
 
@@ -106,4 +107,48 @@ test('an invite’s link carries its details after the #, and knows when it has 
   expect([readInviteLink(ADDRESS), readInviteLink(link.replace('code', 'kode'))]).toEqual([undefined, undefined]);
   const me = (id) => ({ user: { login: invite.login }, business: { id } }) as any;
   expect([me('0a1b2c3d-1'), me('ffffffff-1'), null].map((it) => isAccepted(invite, it))).toEqual([true, false, false]);
+});
+
+describe('after a restore', () => {
+  test.each([
+    ['owner', 'operator'],
+    ['operator', 'owner'],
+  ])('a role is changed again, and the work done before it comes back: %s first, then %s', async (...order) => {
+    const { dairy, phone, owner, operator, entry, backUp } = await openRestorable();
+    const restore = await backUp();
+    await saved(phone, 'addCollection', entry(0));
+    await phone.sync();
+    await saved(phone, 'addCollection', entry(1));
+    dairy.time += HOUR;
+    await saved(owner, 'changeRole', { role: 'delivery' }, { targetId: operator.memberId });
+    await owner.sync();
+    await phone.session.refresh();
+    const before = await wholeBusiness(dairy);
+
+    await restore();
+    for (const who of [...order, ...order]) {
+      const each = { owner, operator: phone }[who];
+      await each.session.refresh();
+      await each.sync();
+    }
+    expect((await wholeBusiness(dairy)).members).toEqual(before.members);
+    expect(await dairy.rows('collections')).toMatchObject(Array(2).fill({ enteredBy: operator.memberId }));
+    expect([phone.local.actor.role, phone.state.writes, phone.rows('collections')]).toEqual(['delivery', [], []]);
+  });
+
+  test('an owner who was made an operator does not get the role back, nor a removed one their place', async () => {
+    const { dairy, owner, backUp } = await openRestorable();
+    const [demoted, removed] = [await dairy.hire('dev', 'owner'), await dairy.hire('esha', 'owner')];
+    const phones = [await Phone.of(dairy, demoted), await Phone.of(dairy, removed)];
+    const restore = await backUp();
+    await owner.sync();
+    await saved(owner, 'changeRole', { role: 'operator' }, { targetId: demoted.memberId });
+    await saved(owner, 'removeMember', {}, { targetId: removed.memberId });
+    await owner.sync();
+
+    await restore();
+    await owner.sync();
+    for (const phone of phones) await phone.session.refresh();
+    expect(phones.map((phone) => meOn(phone).member?.role)).toEqual(['operator', undefined]);
+  });
 });

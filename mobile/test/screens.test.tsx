@@ -1,6 +1,6 @@
 import { fromApi } from '@dairy/domain';
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { screens } from '@/app/screens';
 import { Account, today } from '../../e2e/support/api';
 import { eventually, phoneOf } from './support/app';
@@ -47,14 +47,34 @@ async function busyDairy() {
   return { accounts: { owner, operator, delivery }, params };
 }
 
-const everyone = ['Settings', 'ChangePassword', 'ServerAddress', 'Sync', 'LeftBehind'];
+/** What a screen must show of that dairy. */
+const SHOWN = {
+  'लक्ष्मी त्रिपाठी': ['SupplierList', 'EntryDetail', 'Statement', 'ClosedBill', 'FarmerAccount', 'BankForm'],
+  Gita: [
+    'CustomerList',
+    'CustomerDetail',
+    'CustomerAccount',
+    'PaymentForm',
+    'OrderDetail',
+    'SaleForm',
+    'Deliveries',
+    'FailedStopForm',
+    'HandedOverForm',
+  ],
+  Milk: ['StockHome', 'ProductDetail', 'Prices', 'Production'],
+  '₹40.00': ['MilkRates', 'RateCardDetail'],
+  '₹100.00': ['Finance'],
+  Suresh: ['Team'],
+};
+
+const everyone = ['Settings', 'EditMyName', 'ChangePassword', 'ServerAddress', 'Sync', 'LeftBehind'];
 const reachable = {
   owner: Object.keys(screens),
   operator: ['EntryForm', 'EntryDetail', 'SupplierList', 'SupplierForm', 'MilkRates', 'RateCardDetail', ...everyone],
   delivery: ['FailedStopForm', 'HandedOverForm', ...everyone],
 };
 
-test.each(Object.keys(reachable))('every screen of the %s opens, with a way back', async (role) => {
+test.each(Object.keys(reachable))('every screen of the %s shows its records, and Back leaves it', async (role) => {
   const { accounts, params } = await busyDairy();
   await phoneOf(accounts[role]);
   const [home] = screen.UNSAFE_root.findAll(({ type, props }) => type === screens[props.route?.name]);
@@ -62,8 +82,12 @@ test.each(Object.keys(reachable))('every screen of the %s opens, with a way back
 
   for (const name of reachable[role]) {
     await act(async () => navigation.push(name, params[name]));
-    await eventually(() => expect([name, screen.queryAllByLabelText('Back').length]).toEqual([name, 1]));
-    expect(navigation.getState().routes.at(-1).name).toBe(name);
-    await act(async () => navigation.pop());
+    // Its own part of the tree, so that the screen beneath cannot answer for it.
+    const page = within(screen.UNSAFE_getAllByType(screens[name]).at(-1));
+    const text = Object.keys(SHOWN).find((each) => SHOWN[each].includes(name)) ?? '';
+    const has = (words) => page.queryAllByText(words, { exact: false }).length > 0;
+    await eventually(() => expect([name, has(text), has('No longer here')]).toEqual([name, true, false]));
+    await act(async () => fireEvent.press(page.getByLabelText('Back')));
+    expect([name, navigation.getState().routes.length]).toEqual([name, 1]);
   }
 });

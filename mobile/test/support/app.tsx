@@ -1,4 +1,4 @@
-import { beforeEach } from '@jest/globals';
+import { beforeEach, expect } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -45,10 +45,11 @@ export async function fill(fields) {
 export const enter = (label) => fire(label, 'submitEditing');
 
 /** The whole app on a phone with empty storage. All but the network is the app's own platform code, over its mocks. */
-export async function newPhone(defaultAddress = SERVER) {
+export async function newPhone(device = {}) {
   await AsyncStorage.clear();
   const network = new Network();
-  const start = () => render(<App device={{ ...thisDevice(), transport: network.transport, defaultAddress }} />);
+  const own = { ...thisDevice(), transport: network.transport, defaultAddress: SERVER, ...device };
+  const start = () => render(<App device={own} />);
   start();
   return {
     network,
@@ -59,16 +60,23 @@ export async function newPhone(defaultAddress = SERVER) {
   };
 }
 
-/** A new phone that is signed in and has had its first page. */
-export async function phoneOf({ login }) {
-  const phone = await newPhone();
+/** Ends when the phone has had its first page. */
+export async function signIn({ login }) {
   await fill({ 'Phone or e-mail': login, Password: PASSWORD });
   await press('Sign in');
   await eventually(async () => {
     if (!(await AsyncStorage.getAllKeys()).some((key) => key.endsWith('/status'))) throw new Error('No sync yet.');
   });
+}
+
+export async function phoneOf(account) {
+  const phone = await newPhone();
+  await signIn(account);
   return phone;
 }
+
+export const expectOnServer = (owner, entries) =>
+  eventually(async () => expect(await owner.list('/collections')).toMatchObject(entries));
 
 export async function openCounter() {
   await press('Add collection');

@@ -20,7 +20,10 @@ jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {
     getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
-    setItemAsync: jest.fn(async (key, value) => void secrets.set(key, value)),
+    setItemAsync: jest.fn(async (key, value) => {
+      if (!/^[\w.-]+$/.test(key) || Buffer.byteLength(value) > 2048) throw new Error('A phone would refuse this.');
+      secrets.set(key, value);
+    }),
     deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
   };
 });
@@ -52,7 +55,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/random.pdf' })) }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(async () => {}),
+  printToFileAsync: jest.fn(async () => ({ uri: 'cache/random.pdf' })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
@@ -60,6 +66,8 @@ jest.mock('expo-file-system', () => ({
     constructor(...parts) {
       this.uri = parts.join('/');
     }
+    create() {}
+    write() {}
     move = async () => {};
     get size() {
       return this.uri.includes('large') ? 5_000_001 : 12;

@@ -1,4 +1,5 @@
 import { dayOf, addDays, toApi } from '@dairy/domain';
+import { expect, test } from 'vitest';
 import { Draft, RecordSet } from '@/src/offline/store/recordSet';
 import { unsentInRange } from '@/src/offline/replay/unsent';
 import { replay } from '@/src/offline/replay/replay';
@@ -11,7 +12,16 @@ const REFUSAL = { status: 409, error: { code: 'slot_taken', message: 'Taken.' } 
 
 const entry = (entryId, date): any => ({
   ...{ id: entryId, deleted: false, rev: 1, supplierId: RAM, date, shift: 'morning', milkType: 'cow' },
-  ...{ litres: 1000, fatPct: 45, snfPct: 85, rate: 4000, amount: 40000, rateOverride: 4000, rateCardId: null },
+  ...{
+    litres: 1000,
+    fatPct: 45,
+    snfPct: 85,
+    clr: null,
+    rate: 4000,
+    amount: 40000,
+    rateOverride: 4000,
+    rateCardId: null,
+  },
   ...{ enteredBy: id(9), changedBy: null, createdAt: NOW, syncedLate: false },
 });
 const stored = new Draft(RecordSet.empty);
