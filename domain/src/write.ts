@@ -1,4 +1,4 @@
-import { v5 as uuidFromName } from 'uuid';
+import { parse as uuidBytes, v5 as uuidFromName } from 'uuid';
 import type { z } from 'zod';
 import { dayOf, type Day, type DayRange, type Instant } from './dates';
 import { msg } from './language/translate';
@@ -148,7 +148,7 @@ export function revise<T extends EditableTable>(
   return context.update(table, row, { ...changes, rev: (row.rev as number) + 1 });
 }
 
-const DERIVED_IDS = '6f0d4a52-3c1e-4b7a-9d58-2a7e5c90b1f4';
+const DERIVED_IDS = uuidBytes('6f0d4a52-3c1e-4b7a-9d58-2a7e5c90b1f4');
 
 /** An id for a row that a write makes on the side. The phone and the server arrive at the same one. */
 export function derivedId(...parts: (string | number)[]): string {
