@@ -16,6 +16,12 @@ const notInHermes = [
   { object: 'Intl', allowProperties: ['Collator', 'NumberFormat', 'DateTimeFormat'] },
 ].map((use) => ({ ...use, message: 'The phone’s engine lacks this.' }));
 
+const unshieldedPresses = [
+  'ImportSpecifier[imported.name=/Pressable$|^Touchable/]',
+  'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/Button$|^(Switch|FAB|Chip)$/]',
+  'JSXOpeningElement[name.name=/^(Txt|Text)$/] > JSXAttribute[name.name="onPress"]',
+].map((selector) => ({ selector, message: 'Use Touch, or the second tap of a double tap lands on the next screen.' }));
+
 /** Imports run one way: screens, then hooks, then offline, then services, then domain. */
 const mayNotImport = (files, group) => ({
   files,
@@ -49,6 +55,11 @@ export default defineConfig([
   {
     files: ['domain/src/**', 'mobile/{app,components,src}/**'],
     rules: { 'no-restricted-properties': ['error', ...notInHermes] },
+  },
+  {
+    files: ['mobile/{app,components,src}/**'],
+    ignores: ['mobile/components/TapShield.tsx'],
+    rules: { 'no-restricted-syntax': ['error', ...unshieldedPresses] },
   },
   mayNotImport(['domain/src/**'], [...server, ...ui, 'node:*', '@/*', '**/mobile/**']),
   mayNotImport(['server/src/**'], [...ui, '@/*', '@dairy/mobile*', '**/mobile/**']),

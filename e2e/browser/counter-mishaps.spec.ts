@@ -38,6 +38,10 @@ test('Save tapped twice gives one entry and no complaint', async ({ owner, phone
   await phone.button('Save').evaluate((button: HTMLElement) => [button.click(), button.click()]);
   await expectEntries(owner, [{ litres: '5.00' }, { litres: '6.00' }]);
   await expect(phone.page.getByRole('alert')).toHaveCount(0);
+  // A second tap on the tab would close the form.
+  await phone.tab('Stock');
+  await phone.page.getByRole('tab', { name: 'Collection' }).dblclick({ delay: 50 });
+  await phone.field('Litres').click();
 });
 
 test('a half-typed entry survives a kill, and never comes back once saved', async ({ owner, phone }) => {

@@ -59,9 +59,14 @@ export class Phone {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }
 
+  /** A tab's first screen. The second press has no place, so it need not wait for the double-tap shield to lift. */
+  async home(name: string) {
+    await this.tab(name);
+    await this.page.getByRole('tab', { name, exact: true }).dispatchEvent('click');
+  }
+
   async more(row: string) {
-    await this.tab('More');
-    await this.tab('More');
+    await this.home('More');
     await this.press(row);
   }
 

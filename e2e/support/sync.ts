@@ -4,8 +4,7 @@ import { Counter } from './counter';
 import type { Phone } from './phone';
 
 export async function openSettings(phone: Phone) {
-  await phone.tab('Collection');
-  await phone.tab('Collection');
+  await phone.home('Collection');
   if (await phone.page.getByRole('tab', { name: 'More' }).count()) await phone.more('Settings');
   else await phone.press('Settings');
 }

@@ -6,6 +6,7 @@ import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components';
+import { Shielded } from '@/components/TapShield';
 import { typeface } from '@/constants/tokens';
 import { useLanguage } from '@/src/language';
 import { usePalette } from '@/src/theme';
@@ -66,6 +67,8 @@ export function Tabs({ role }: { role: Role }): ReactNode {
       screenOptions={({ route }) => ({
         headerShown: false,
         freezeOnBlur: true,
+        // A second tap on a tab would close every screen that is open in it.
+        tabBarButton: ({ href, ...button }) => <Shielded {...button} />,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: palette.text,

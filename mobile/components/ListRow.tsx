@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 import { Avatar, AVATAR_SIZE, type AvatarProps } from './Avatar';
 import { Icon } from './Icon';
-import { shieldTap } from './TapShield';
+import { Shielded } from './TapShield';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
@@ -86,17 +86,14 @@ export function ListRow({
         {trailing}
       </View>
       {tags ? (
-        <Pressable
+        <Shielded
           accessible={false}
           tabIndex={-1}
-          onPress={(event) => {
-            shieldTap(event);
-            onPress?.();
-          }}
+          onPress={() => onPress?.()}
           style={[styles.tags, avatar && { paddingLeft: AVATAR_SIZE + GAP }]}
         >
           {tags}
-        </Pressable>
+        </Shielded>
       ) : null}
     </View>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenOverlay } from '@/src/hooks/useUnfinished';
 import { usePalette } from '@/src/theme';
 import { KeyboardRoom } from './KeyboardRoom';
-import { shieldTap, TapShield } from './TapShield';
+import { Shielded, TapShield } from './TapShield';
 
 interface OverlayProps {
   name: string;
@@ -33,14 +33,11 @@ export function Overlay({ name, onDismiss, style, children }: OverlayProps): Rea
         <View collapsable={false} style={[{ flex: 1, marginTop: insets.top }, style]}>
           {children}
           {/* Last, so that a browser gives the first focus to the content. */}
-          <Pressable
+          <Shielded
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={(event) => {
-              shieldTap(event);
-              onDismiss();
-            }}
+            onPress={() => onDismiss()}
             style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
           />
         </View>

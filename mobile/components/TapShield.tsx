@@ -1,7 +1,7 @@
 // The second tap of a double tap would land on whatever the first one brought up. So for a moment after each press, an
 // invisible square lies where the thumb was and takes it. Everywhere else the screen stays live.
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, View, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { create } from 'zustand';
 import { touchTarget } from '@/constants/tokens';
 
@@ -12,9 +12,22 @@ const SIZE = 1.5 * touchTarget;
 const useSpot = create<{ spot: { left: number; top: number } | null }>(() => ({ spot: null }));
 
 /** A press by keyboard or screen reader has no place, and needs no shield. */
-export function shieldTap(event: GestureResponderEvent | undefined): void {
+function shieldTap(event: GestureResponderEvent | undefined): void {
   const { pageX, pageY } = event?.nativeEvent ?? {};
   if (pageX && pageY) useSpot.setState({ spot: { left: pageX - SIZE / 2, top: pageY - SIZE / 2 } });
+}
+
+/** The app's only Pressable, so that no press goes unshielded. */
+export function Shielded({ onPress, ...rest }: PressableProps): ReactNode {
+  return (
+    <Pressable
+      onPress={(event) => {
+        shieldTap(event);
+        onPress?.(event);
+      }}
+      {...rest}
+    />
+  );
 }
 
 // In a browser, a press on the shield would otherwise take the cursor out of a field.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { touchTarget } from '@/constants/tokens';
-import { shieldTap } from './TapShield';
+import { Shielded } from './TapShield';
 
 interface TouchProps extends Omit<PressableProps, 'style' | 'onPress' | 'children' | 'hitSlop'> {
   onPress?: () => unknown;
@@ -18,13 +18,10 @@ export function Touch({ onPress, style, disabled, ...rest }: TouchProps): ReactN
       </View>
     );
   return (
-    <Pressable
+    <Shielded
       role="button"
       disabled={disabled}
-      onPress={(event) => {
-        shieldTap(event);
-        onPress();
-      }}
+      onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
