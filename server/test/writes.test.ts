@@ -165,6 +165,27 @@ describe('a push', () => {
     expect(statusesOf(results)).toEqual([500, 200, 409, 200]);
     expect(await owner.list('/collections')).toMatchObject([{ litres: '14.00', rev: 3 }]);
   });
+
+  it('lets another business write between refusals that are slow, and still answers every write', async () => {
+    const [other, started] = [await server.guest.startBusiness(), server.time];
+    const taken = () => posting('/collections', { ...entry, id: randomUUID() });
+    await record();
+    const keep = vi.mocked(idempotency.keepAnswer);
+    const { keepAnswer } = await vi.importActual<typeof idempotency>('../src/writes/idempotency');
+    let theirs;
+    keep.mockClear().mockImplementation((...call) => {
+      server.time += 1000;
+      theirs ??= other.send('POST', '/suppliers', farmer().body);
+      return keepAnswer(...call);
+    });
+    const results = await owner.push([...Array.from({ length: 20 }, taken), farmer()]);
+    await theirs;
+    const businesses = keep.mock.calls.map(([{ businessId }]) => businessId);
+    keep.mockReset();
+    server.time = started;
+    expect(statusesOf(results)).toEqual([...Array(20).fill(409), 201]);
+    expect([new Set(businesses).size, businesses.at(-1)]).toEqual([2, businesses[0]]);
+  });
 });
 
 describe('writes at the same moment', () => {

@@ -25,6 +25,12 @@ import { applyWrite, type Answer } from './apply';
 import { readAhead } from './readAhead';
 import { keyField, routeOf, type AskedWrite } from './request';
 
+/**
+ * A write can read a month of entries and then be refused, and a push holds 1,000. So a refusal that comes after this
+ * long ends the commit, and other businesses write before the push goes on.
+ */
+const TURN_MS = 250;
+
 const writeHeaders = z.object({ 'idempotency-key': keyField, 'made-at': z.string().optional() });
 const deleteQuery = z.object({ ifRev: z.int().optional() });
 
@@ -82,29 +88,38 @@ export function addWriteRoutes(app: App, services: Services): void {
     },
     async (request): Promise<PushReply> => {
       const { caller, body, log, session } = request;
-      const pushed = writeAs(services, caller, async (business, member) => {
-        await refuseLostMark(business, body.mark);
-        const phone = isFromApp(request)
-          ? new PhonePush(business, digestOf(session.refreshHash).slice(0, 8))
-          : undefined;
-        await readAhead(business, body.writes);
-        const results: PushReply['results'] = [];
-        for (const write of body.writes) {
-          const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now(), phone));
-          if (outcome.status === 'fulfilled') {
-            results.push(pushResult(write, outcome.value));
-          } else if (outcome.reason instanceof Refusal) {
-            results.push(outcome.reason.refused);
-          } else {
-            log.error(outcome.reason);
-            results.push(SERVER_FAULT);
+      const commit = (writes: typeof body.writes) =>
+        writeAs(services, caller, async (business, member) => {
+          const turnEnds = now() + TURN_MS;
+          await refuseLostMark(business, body.mark);
+          const phone = isFromApp(request)
+            ? new PhonePush(business, digestOf(session.refreshHash).slice(0, 8))
+            : undefined;
+          await readAhead(business, writes);
+          const results: PushReply['results'] = [];
+          for (const write of writes) {
+            const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now(), phone));
+            if (outcome.status === 'fulfilled') {
+              results.push(pushResult(write, outcome.value));
+            } else if (outcome.reason instanceof Refusal) {
+              results.push(outcome.reason.refused);
+            } else {
+              log.error(outcome.reason);
+              results.push(SERVER_FAULT);
+            }
+            if (results.at(-1)!.status >= 300 && now() > turnEnds) break;
           }
-        }
-        return { results, wasAwaited: await phone?.finish() };
-      });
-      const [{ result, point }] = await Promise.all([pushed, lastSyncs.note(caller)]);
-      if (result.wasAwaited) await putBack(services, caller.businessId);
-      return { results: result.results, mark: markOf(point), now: now() };
+          return { results, wasAwaited: await phone?.finish() };
+        });
+      const [first] = await Promise.all([commit(body.writes), lastSyncs.note(caller)]);
+      const commits = [first];
+      const results = [...first.result.results];
+      while (results.length < body.writes.length) {
+        commits.push(await commit(body.writes.slice(results.length)));
+        results.push(...commits.at(-1)!.result.results);
+      }
+      if (commits.some(({ result }) => result.wasAwaited)) await putBack(services, caller.businessId);
+      return { results, mark: markOf(commits.at(-1)!.point), now: now() };
     },
   );
 }
