@@ -241,6 +241,16 @@ describe('bank details', () => {
     expect(await owner.list('/bank-details')).toMatchObject([{ accountNumber: '00123456789', ifsc: 'SBIN0001234' }]);
   });
 
+  it('are not replaced from a screen that showed older ones, or none', async () => {
+    const first = await owner.create('/bank-details', { supplierId: ram, accountNumber: '999999999', replaces: null });
+    await owner.create('/bank-details', { supplierId: ram, replaces: first.id, ...details });
+    for (const replaces of [first.id, null]) {
+      const stale = { id: randomUUID(), supplierId: ram, accountNumber: '999999999', replaces };
+      expect(await owner.send('POST', '/bank-details', stale)).toMatchObject({ status: 409 });
+    }
+    expect(await owner.list('/bank-details')).toMatchObject([{ accountNumber: '00123456789' }]);
+  });
+
   it.each([{ accountNumber: '1.23457E+15' }, { ifsc: 'SBIN1001234' }, { upiId: 'ram' }])('refuse %j', async (bad) => {
     const sent = await owner.send('POST', '/bank-details', { id: randomUUID(), supplierId: ram, ...details, ...bad });
     expect(sent).toMatchObject(refusal(422, 'bad_value', Object.keys(bad)[0]));

@@ -96,7 +96,8 @@ export function moneyPlanner({
     }
     if ((accountNumber || upiId) && !banked.has(supplierId)) {
       banked.set(supplierId, accountNumber);
-      writes.push(planned('setBankDetails', { id: newId(), supplierId, ...bank, ifsc: accountNumber && ifsc }));
+      const details = { ...bank, ifsc: accountNumber && ifsc };
+      writes.push(planned('setBankDetails', { id: newId(), supplierId, replaces: null, ...details }));
       notes.push([accountNumber, accountNumber && ifsc, upiId].filter(Boolean).join(' '));
     } else if (accountNumber && accountNumber !== banked.get(supplierId)) {
       notes.push(t('The bank details in the app differ, and are kept.'));

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
-import { LIMITS, optionalText, ownId } from '../fields';
+import { idField, LIMITS, optionalText, ownId } from '../fields';
 import { msg } from '../language/translate';
 import { readDigits } from '../numbers';
 import type { BankDetails } from '../paying/accounts';
-import { brokenRule } from '../refusal';
+import { brokenRule, conflict } from '../refusal';
 import { defineRule } from '../write';
 import { supplierField } from './accountSteps';
 import { supplierForEntry } from './suppliers';
@@ -42,13 +42,21 @@ export const setBankDetails = defineRule({
   roles: OWNER,
   table: 'bankDetails',
   creates: true,
-  input: bankInput.extend({ id: ownId, supplierId: supplierField.nullable() }),
-  async run(context, { holder = null, ...details }): Promise<BankDetails> {
+  input: bankInput.extend({
+    id: ownId,
+    supplierId: supplierField.nullable(),
+    /** The details that the user saw, or null if there were none. An old screen must not bring back an old account. */
+    replaces: idField(msg('Name the record.')).nullish(),
+  }),
+  async run(context, { holder = null, replaces, ...details }): Promise<BankDetails> {
     const { supplierId, accountNumber, ifsc } = details;
     if (ifsc && !accountNumber) throw brokenRule('bad_value', msg('Give the account number too.'), 'accountNumber');
     if (supplierId) await supplierForEntry(context, supplierId);
-    for (const old of await context.read.find('bankDetails', { supplierId }))
+    for (const old of await context.read.find('bankDetails', { supplierId })) {
+      if (replaces !== undefined && replaces !== old.id)
+        throw conflict('changed', msg('Somebody else changed this first.'), 'bankDetails', old);
       context.update('bankDetails', old, { deleted: true, ...BLANK });
+    }
     return context.insert('bankDetails', { holder, ...details });
   },
 });

@@ -90,6 +90,8 @@ export const deleteCollection = defineRule({
   },
 });
 
+type Swapped = Collection & { other: Collection };
+
 /**
  * For two entries that were made under each other's numbers. They exchange what was typed, so each keeps its slot, its
  * milk type and its card. One that gives up a typed rate has no card, and the request may name one.
@@ -104,7 +106,7 @@ export const swapCollections = defineRule({
     rateCardId: entryInput.shape.rateCardId,
     otherCardId: entryInput.shape.rateCardId,
   }),
-  async run(context, { ifRev: rev, otherId, otherRev, rateCardId, otherCardId }): Promise<Collection> {
+  async run(context, { ifRev: rev, otherId, otherRev, rateCardId, otherCardId }): Promise<Swapped> {
     if (otherId === context.targetId) throw brokenRule('bad_value', msg('Name the other entry.'), 'otherId');
     const entry = await entryToChange(context, rev);
     const other = await entryToChange({ ...context, targetId: otherId }, otherRev);
@@ -113,7 +115,6 @@ export const swapCollections = defineRule({
       const next = { ...own, litres, fatPct, snfPct, clr, rateOverride };
       return changeEntry(context, own, 'edit', { ...next, ...(await price(context, next, cardId, own)) });
     };
-    await take(other, entry, otherCardId);
-    return take(entry, other, rateCardId);
+    return { other: await take(other, entry, otherCardId), ...(await take(entry, other, rateCardId)) };
   },
 });

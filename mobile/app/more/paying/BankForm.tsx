@@ -1,5 +1,5 @@
 import { showSupplier, t } from '@dairy/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { FormPage, TextField } from '@/components';
 import { useRow, useRows } from '@/src/hooks/useRecords';
@@ -8,7 +8,7 @@ import { useWriteForm } from '@/src/hooks/useWriteForm';
 export function BankForm({ route: { params } }: ScreenProps<'BankForm'>): ReactNode {
   const { supplierId } = params;
   const supplier = useRow('suppliers', supplierId);
-  const saved = useRows('bankDetails').find((details) => details.supplierId === supplierId);
+  const [saved] = useState(useRows('bankDetails').find((details) => details.supplierId === supplierId));
   const form = useWriteForm('bankDetails', {}, () => ({
     holder: saved?.holder ?? '',
     accountNumber: saved?.accountNumber ?? '',
@@ -16,7 +16,11 @@ export function BankForm({ route: { params } }: ScreenProps<'BankForm'>): ReactN
     upiId: saved?.upiId ?? '',
   }));
   const save = (): Promise<boolean> =>
-    form.finish('setBankDetails', { id: form.newId, supplierId, ...form.values }, t('Bank details saved'));
+    form.finish(
+      'setBankDetails',
+      { id: form.newId, supplierId, replaces: saved?.id ?? null, ...form.values },
+      t('Bank details saved'),
+    );
 
   return (
     <FormPage
