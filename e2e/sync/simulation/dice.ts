@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { createHash } from 'node:crypto';
 import { v4 as uuid } from 'uuid';
 
@@ -7,7 +8,7 @@ const MODULUS = 2 ** 31 - 1;
 export class Dice {
   private state: number;
 
-  constructor(seed: number) {
+  constructor(seed: number | string) {
     // Hashed, since near seeds would otherwise start alike.
     this.state = (createHash('sha256').update(String(seed)).digest().readUInt32BE() % (MODULUS - 1)) + 1;
   }
@@ -36,7 +37,15 @@ export class Dice {
     return entries.find(([, weight]) => (left -= weight) < 0)![0] as Name;
   }
 
+  shuffled<Item>(items: readonly Item[]): Item[] {
+    return sortBy(items, () => this.fraction());
+  }
+
+  bytes(size: number) {
+    return Buffer.alloc(size).map(() => this.between(0, 255)) as Buffer;
+  }
+
   id() {
-    return uuid({ random: Uint8Array.from({ length: 16 }, () => this.between(0, 255)) });
+    return uuid({ random: this.bytes(16) });
   }
 }

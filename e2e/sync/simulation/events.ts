@@ -5,6 +5,7 @@ import type { Phone } from '../support/phone';
 import type { Dairy } from '../support/server';
 import type { StoreCall, StoreFault } from '../support/store';
 import type { Dice } from './dice';
+import type { Versions } from './versions';
 
 export type Counts = Record<string, number>;
 
@@ -27,15 +28,16 @@ export class Events {
   /** While false, nothing goes wrong. */
   stormy = false;
   readonly outOfRange = new Set<Phone>();
-  onAnswer: (request: HttpRequest, reply: Reply) => Promise<void> = async () => {};
+  onAnswer: (request: HttpRequest, reply: Reply) => void = () => {};
   private readonly waiting: (() => unknown)[] = [];
   /** Requests that their phone has given up on, and that can still reach the server. */
-  private readonly strays: HttpRequest[] = [];
+  private readonly strays: (() => Promise<Reply>)[] = [];
   private restarts = 0;
 
   constructor(
     private readonly dice: Dice,
     private readonly dairy: Dairy,
+    private readonly versions: Versions,
   ) {}
 
   count(name: string, times = 1) {
@@ -47,7 +49,8 @@ export class Events {
   }
 
   attach(phone: Phone) {
-    phone.store.intercept = (call) => new Promise((go) => this.waiting.push(() => go(this.storeFate(call))));
+    phone.store.intercept = (call) =>
+      this.stormy ? new Promise((go) => this.waiting.push(() => go(this.storeFate(call)))) : undefined;
     phone.transport = (request) =>
       new Promise((resolve, reject) => {
         const { restarts } = this;
@@ -78,10 +81,10 @@ export class Events {
 
   /** False if there was none. */
   async landStray() {
-    const [request] = this.strays.splice(this.dice.between(0, this.strays.length - 1), 1);
-    if (!request) return false;
+    const [deliver] = this.strays.splice(this.dice.between(0, this.strays.length - 1), 1);
+    if (!deliver) return false;
     this.count('landedLate');
-    await this.deliver(request);
+    await deliver();
     return true;
   }
 
@@ -91,8 +94,14 @@ export class Events {
     await this.dairy.restart();
   }
 
+  /** For a restore. No request outlasts that. */
+  stopServer() {
+    this.restarts++;
+    this.strays.length = 0;
+  }
+
   private storeFate({ kind, keys }: StoreCall): StoreFault | undefined {
-    if (!this.stormy || !this.dice.chance(kind === 'write' ? 0.04 : 0.01)) return;
+    if (!this.stormy || !this.dice.chance(kind === 'write' ? 0.03 : 0.005)) return;
     const midway = keys.length > 1 ? 6 : 0;
     const fault =
       kind === 'read' ? 'fail' : this.dice.weighted({ fail: 1, killBefore: 1, killAfter: 1, killMidway: midway });
@@ -100,21 +109,21 @@ export class Events {
     return fault;
   }
 
-  private async deliver(request: HttpRequest) {
-    const reply = await this.dairy.answer(request);
-    await this.onAnswer(request, reply);
+  private async deliver(phone: Phone, request: HttpRequest) {
+    const reply = await this.versions.answer(phone, request, (sent) => this.dairy.answer(sent));
+    this.onAnswer(request, reply);
     return reply;
   }
 
   private async carry(phone: Phone, request: HttpRequest): Promise<Reply> {
-    const deliver = () => this.deliver(request);
+    const deliver = () => this.deliver(phone, request);
     if (!this.stormy) return deliver();
     if (this.outOfRange.has(phone)) throw new CallFailure('offline');
     const fate = this.dice.weighted(NETWORK_FATES);
     this.count(fate);
     if (fate === 'loginPage') return loginPage(request, deliver);
     if (fate === 'serverBusy') return refusing(this.dice.pick([429, 500, 503])!)(request, deliver);
-    if (fate === 'delayedRequest' || fate === 'duplicate') this.strays.push(request);
+    if (fate === 'delayedRequest' || fate === 'duplicate') this.strays.push(deliver);
     if (fate === 'duplicate' || fate === 'droppedReply') await deliver();
     if (fate === 'duplicate' || fate === 'answered') return deliver();
     throw new CallFailure('timeout');

@@ -1,6 +1,8 @@
+import './seededCrypto';
 import { Command, InvalidArgumentError } from 'commander';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { Dairy } from '../support/server';
 import type { Counts } from './events';
 import { addCounts, simulate } from './simulate';
@@ -17,7 +19,7 @@ const { from, seeds, workers } = new Command('simulate')
   .description('Runs three phones against the real server, through seeded faults.')
   .option('--seeds <count>', 'how many seeds to run', count, 200)
   .option('--from <seed>', 'the first seed', count, 1)
-  .option('--workers <count>', 'how many processes to run them in', count, 2)
+  .option('--workers <count>', 'how many processes to run them in', count, availableParallelism())
   .parse()
   .opts();
 

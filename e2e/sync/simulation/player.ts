@@ -1,33 +1,40 @@
-import { fromApi } from '@dairy/domain';
+import { writeRoutes, type Rule } from '@dairy/domain';
+import assert from 'node:assert/strict';
+import { z } from 'zod';
 import { shiftSlotAt } from '@/src/counter/typed';
+import { judge, maySendAgain, resolveRefusals, settle } from '@/src/offline/conflicts';
+import type { LocalStore, SaveOptions } from '@/src/offline/localStore';
 import type { PendingWrite } from '@/src/offline/store/queue';
 import type { Phone } from '../support/phone';
 import type { User } from '../support/server';
-import { editEntry, nextDeed, type Deed, type Scene } from './deeds';
-import type { Events } from './events';
-import type { Oracle, Seat } from './oracle';
+import { nextDeed } from './deeds';
+import { NothingToDo, type Scene } from './deeds/scene';
+import { claimOf, type Asked } from './oracle/claims';
+import type { Seat } from './oracle/promise';
+import type { World } from './world';
 
-type Props = Omit<Scene, 'records' | 'today' | 'role'>;
+/** The app shows these failures, and the user tries again later. */
+const shrug = () => undefined;
 
 /** Whoever is holding one phone. They do one thing at a time, while its syncing goes on beside them. */
 export class Player {
   readonly seats = new Map<string, Seat>();
+  /** Somebody who is waiting for their turn on this phone. */
+  nextUser?: User;
   /** The run of the app that the player is waiting on. */
   private waitingOn: object | undefined;
 
   constructor(
+    private readonly world: World,
     readonly phone: Phone,
     private readonly name: string,
-    private readonly users: User[],
-    private readonly props: Props,
-    private readonly oracle: Oracle,
-    private readonly events: Events,
+    private readonly products: Scene['products'],
   ) {}
 
   get seat(): Seat {
     const { login } = this.phone.session.state.getState().me!.user;
-    const user = this.users.find((it) => it.login === login)!;
-    if (!this.seats.has(login)) this.seats.set(login, { name: `${login} on ${this.name}`, user, seen: new Map() });
+    const user = this.world.team.find(login);
+    if (!this.seats.has(login)) this.seats.set(login, { name: `${login} on ${this.name}`, user });
     return this.seats.get(login)!;
   }
 
@@ -36,14 +43,17 @@ export class Player {
     return this.phone.run.alive && phase === 'ready' && work !== null;
   }
 
-  restart() {
-    for (const seat of this.seats.values()) this.oracle.noteKill(seat);
-    return this.phone.start();
-  }
-
   async switchTo(user: User) {
     await this.phone.session.signOut();
     await this.phone.signIn(user);
+  }
+
+  /** As the app does it: refusals that need no choice are settled after each sync. */
+  async sync() {
+    const store = this.watched(true);
+    const wentThrough = await this.phone.sync();
+    if (wentThrough) await resolveRefusals(store);
+    return wentThrough;
   }
 
   /** Starts the next thing, unless the last is still going on. */
@@ -53,62 +63,111 @@ export class Player {
     const job = this.choose();
     const { run } = phone;
     this.waitingOn = run;
-    void job.finally(() => this.waitingOn === run && (this.waitingOn = undefined));
+    void job
+      .catch((error) => this.world.oracle.guard(() => assert.ifError(error)))
+      .finally(() => this.waitingOn === run && (this.waitingOn = undefined));
   }
 
-  private async choose() {
-    const { phone, users, events } = this;
-    const { dice } = this.props;
-    // The app shows these failures, and the user tries again later.
-    const shrug = () => undefined;
-    if (!phone.run.alive) return this.restart();
+  private async choose(): Promise<unknown> {
+    const { phone } = this;
+    const { dice, team, events, theme } = this.world;
+    if (!phone.run.alive) return phone.start();
     if (phone.session.state.getState().phase !== 'ready') return phone.session.start();
-    if (!phone.work) return phone.signIn(dice.pick(users)!).catch(shrug);
-    if (dice.chance(0.025)) {
-      events.count('userSwitch');
-      if (phone.state.writes.length > 0) events.count('userSwitchWithQueue');
-      return this.switchTo(dice.pick(users)!).catch(shrug);
+    if (!phone.work) return phone.signIn(team.anybody()).catch(shrug);
+    if (this.nextUser ?? dice.chance(0.015)) {
+      const user = this.nextUser ?? team.anybody();
+      this.nextUser = undefined;
+      events.count(phone.state.writes.length > 0 ? 'userSwitchWithQueue' : 'userSwitch');
+      return this.switchTo(user).catch(shrug);
     }
     const { clock } = phone.session;
     // The user takes the phone's word for the date, so that wrong dates still reach the server.
     if (clock.hasJumped && dice.chance(0.5)) return clock.setByUser(shiftSlotAt(clock.reading()));
-    const refused = dice.pick(phone.needingAttention);
-    if (refused && dice.chance(0.25)) return this.attendTo(refused).catch(shrug);
-    const deed = nextDeed(this.scene);
-    if (deed) await this.save(deed);
+    const store = this.watched();
+    const { writes, putOff } = phone.state;
+    const stuck = dice.pick(writes.filter(({ id, refusal }) => refusal ?? putOff.has(id)));
+    if (stuck && dice.chance(0.25)) return this.attendTo(store, stuck).catch(shrug);
+    const deed = await nextDeed(this.scene, theme);
+    if (!deed) return;
+    const { mutation, payload, targetId } = deed;
+    // The app has said that there is no need to do it again.
+    if (needsNetwork(deed) && writes.some((write) => write.mutation === mutation && write.targetId === targetId)) return;
+    return store.save(mutation, payload as never, { targetId });
   }
 
   private get scene(): Scene {
-    const { state, local } = this.phone;
-    return { ...this.props, records: state.records, today: local.today, role: local.actor.role };
+    const { state, local, session } = this.phone;
+    const { dice, fresh, dairy } = this.world;
+    const ask: Scene['ask'] = (path, query) =>
+      session.state
+        .getState()
+        .client.call('GET', path, z.looseObject({}), { query })
+        .catch(() => Promise.reject(new NothingToDo()));
+    const seen = { records: state.records, today: local.today, role: local.actor.role };
+    return { dice, fresh, ask, products: this.products, founderId: dairy.owner.memberId, ...seen };
   }
 
-  private async save(deed: Deed, options = {}) {
-    const { mutation, payload, targetId, effect } = deed;
-    const ended = this.oracle.begin(this.seat, deed, effect);
-    const saved = await this.phone.local.save(mutation, payload as never, { targetId, ...options });
-    const result: any = saved.ok ? saved.result : {};
-    const isPriced = /^(add|edit)Collection$|^add(Order|Income)$/.test(mutation);
-    ended(saved.ok, isPriced ? (result.amount ?? result.total) : undefined);
-    this.events.count(saved.ok ? mutation : saved.status === 507 ? 'saveNotStored' : 'saveRefused');
-    return saved.ok;
+  private async attendTo(store: LocalStore, write: PendingWrite) {
+    const { dice, events } = this.world;
+    if (!write.refusal) return dice.chance(0.3) && store.discard(write.id);
+    const { chain, ...ways } = judge(store, write);
+    const choice = dice.weighted({
+      useMine: ways.useMine ? 3 : 0,
+      secondCan: ways.secondCan ? 2 : 0,
+      sendAgain: maySendAgain(write) ? 2 : 0,
+      discard: 1,
+    });
+    events.count(choice);
+    if (choice === 'sendAgain') return store.sendAgain([write.id]);
+    return choice === 'discard' ? store.discard(write.id) : settle(store, chain, ways[choice]!);
   }
 
-  private async attendTo(write: PendingWrite) {
+  /** The phone's store, with the oracle looking over the shoulder of the user, or of the app where it acts `byItself`. */
+  private watched(byItself = false): LocalStore {
+    const { oracle, events } = this.world;
+    const { seat } = this;
     const { local } = this.phone;
-    const { current } = write.refusal!;
-    const isEntryConflict = current && !current.deleted && 'litres' in current;
-    const choice = this.props.dice.weighted({ useMine: isEntryConflict ? 3 : 0, sendAgain: 1, discard: 1 });
-    this.events.count(choice);
-    if (choice === 'sendAgain') return local.sendAgain([write.id]);
-    const ended = this.oracle.dismiss(write);
-    if (choice === 'useMine') {
-      const deed = editEntry(this.scene, fromApi('collections', current))!;
-      return ended(await this.save(deed, { replaces: write.id, basis: current }));
-    }
-    await local.discard(write.id).then(
-      () => ended(true),
-      () => ended(false),
-    );
+    const claimFor = (write: Asked) => claimOf(seat.user.memberId, write);
+
+    const dismissing = (id?: string) => {
+      const { writes } = local.state.getState();
+      const index = writes.findIndex((write) => write.id === id);
+      const write = writes[index];
+      if (!write) return () => {};
+      const step = oracle.promise.dismissing(claimFor(write), write.key);
+      return (isGone: boolean) => {
+        // A write that has had no answer may yet turn out to be on the server.
+        if (write.refusal) step.outcome = isGone ? 'yes' : 'no';
+        if (!byItself || !isGone) return;
+        events.count('settledByItself');
+        oracle.lastWords.drop(write, writes.slice(index + 1));
+      };
+    };
+
+    const save = async (mutation, payload, options: SaveOptions) => {
+      const asked = { mutation, payload, targetId: options.targetId };
+      const step = oracle.promise.saving(seat, claimFor(asked));
+      const returned = oracle.figures.saving(seat, claimFor(asked));
+      const dismissed = dismissing(options.replaces);
+      if (byItself) oracle.lastWords.restate(asked);
+      const saved = await local.save(mutation, payload, options);
+      const code = saved.ok ? undefined : saved.error.code;
+      const isSaved = !code || code === 'unanswered';
+      if (code !== 'not_stored' || !needsNetwork(asked)) step.outcome = isSaved ? 'yes' : 'no';
+      returned(step.outcome !== 'no');
+      dismissed(isSaved);
+      events.count(isSaved ? 'saved' : code === 'not_stored' ? 'saveNotStored' : 'saveRefused');
+      return saved;
+    };
+
+    const discard = async (id: string) => {
+      const dismissed = dismissing(id);
+      const [result] = await Promise.allSettled([local.discard(id)]);
+      dismissed(result.status === 'fulfilled');
+      if (result.status === 'rejected') throw result.reason;
+    };
+    return Object.assign(Object.create(local), { save, discard });
   }
 }
+
+const needsNetwork = ({ mutation }: Asked) => (writeRoutes[mutation].rule as Rule).needsNetwork;

@@ -1,9 +1,10 @@
 import { dayOf, type Role, type Row, type Table } from '@dairy/domain';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { HttpRequest } from '@/src/services/transport';
 import { buildApp, CHEAPEST_HASH, openDatabase, type Database, type DatabaseSource } from '../../../server/src';
 import { everyRow, fromStored, withColumns } from '../../../server/src/storage/records';
+import type { Tx } from '../../../server/src/storage/schema';
 import { runCached } from '../../../server/src/storage/statements';
 import { createByPush, PASSWORD } from '../../support/api';
 
@@ -46,15 +47,34 @@ export class Dairy {
     this.owner = { login, role: 'owner', memberId: member.id };
   }
 
+  private async eachTable(tx: Tx, ...statements: ((table: string) => string)[]) {
+    const tables = await sql<{ name: string }>`select name from main.sqlite_master where type = 'table'`.execute(tx);
+    await sql`pragma defer_foreign_keys = on`.execute(tx);
+    for (const statement of statements)
+      for (const { name } of tables.rows)
+        if (name !== 'schemaVersion') await tx.executeQuery(CompiledQuery.raw(statement(name)));
+  }
+
   /** Empties every table and starts afresh, which is quicker than opening another server. */
   async reset() {
-    await this.database.write(async (tx) => {
-      await sql`pragma defer_foreign_keys = on`.execute(tx);
-      const tables = await sql<{ name: string }>`select name from sqlite_master where type = 'table'`.execute(tx);
-      for (const { name } of tables.rows)
-        if (name !== 'schemaVersion') await sql`delete from ${sql.table(name)}`.execute(tx);
-    });
+    await this.database.write((tx) => this.eachTable(tx, (table) => `delete from "${table}"`));
     await this.found();
+  }
+
+  /** Copies every table of a database in memory, and gives the function that puts the copy in their place. */
+  async backUp() {
+    const copy = (from: string, to: string) => (tx: Tx) =>
+      this.eachTable(
+        tx,
+        (table) => `create temp table if not exists "copy ${table}" as select * from "${table}" limit 0`,
+        (table) => `delete from "${to}${table}"`,
+        (table) => `insert into "${to}${table}" select * from "${from}${table}"`,
+      );
+    await this.database.write(copy('', 'copy '));
+    return async () => {
+      await this.database.write(copy('copy ', ''));
+      this.ownerToken.at = -Infinity;
+    };
   }
 
   get today() {
@@ -95,7 +115,9 @@ export class Dairy {
   }
 
   private async signUp(login: string): Promise<string> {
-    return (await this.call('', 'POST', '/auth/signup', { login, password: PASSWORD, name: login })).accessToken;
+    const enter = (path: string) => this.call('', 'POST', path, { login, password: PASSWORD, name: login });
+    // Somebody who is hired again has an account already.
+    return (await enter('/auth/signup').catch(() => enter('/auth/signin'))).accessToken;
   }
 
   /** A call by the owner, from no phone. It throws on anything but success. */

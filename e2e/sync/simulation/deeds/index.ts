@@ -1,0 +1,35 @@
+import { writeRoutes, type Mutation } from '@dairy/domain';
+import mapValues from 'lodash/mapValues';
+import type { Asked } from '../oracle/claims';
+import { COUNTER } from './counter';
+import { MANAGING } from './managing';
+import { PAYING } from './paying';
+import { NothingToDo, type Deeds, type Scene } from './scene';
+import { SELLING } from './selling';
+import { STOCK } from './stock';
+
+/** A new write fails to compile here until it is played. */
+const DEEDS: Deeds = { ...COUNTER, ...PAYING, ...STOCK, ...SELLING, ...MANAGING };
+
+/** Each run leans towards one part of the business, so that writes build on one another and collide. */
+export const THEMES = { counter: COUNTER, paying: PAYING, stock: STOCK, selling: SELLING };
+export type Theme = keyof typeof THEMES;
+
+const TRIES = 5;
+
+/** Something that this user might save next, from what their phone shows. */
+export async function nextDeed(scene: Scene, theme: Theme): Promise<Asked | undefined> {
+  const weights = mapValues(DEEDS, ([weight], mutation: Mutation) => {
+    if (!writeRoutes[mutation].rule.roles.includes(scene.role)) return 0;
+    return weight * (mutation in THEMES[theme] ? 12 : mutation in MANAGING ? 6 : 1);
+  }) as Record<Mutation, number>;
+  for (let tries = 0; tries < TRIES; tries++) {
+    const mutation = scene.dice.weighted(weights);
+    try {
+      const [payload, targetId] = await DEEDS[mutation][1](scene);
+      return { mutation, payload, targetId };
+    } catch (error) {
+      if (!(error instanceof NothingToDo)) throw error;
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import { writeRoutes, type Rule } from '@dairy/domain';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import assert from 'node:assert/strict';
+import type { Books } from './books';
+import { fieldsOf, nameOf, type Edit, type Run, type Values } from './witness';
+
+/** Sums that many writes add to, in any order. */
+const RUNNING = ['onHand', 'balance', 'due'];
+
+/** What follows from the order of writes, and so may differ when new work has come first. */
+const FOLLOWS: Record<string, string[] | 'all'> = {
+  alerts: 'all',
+  products: ['alertArmed', 'unitFixed'],
+  orders: ['paid'],
+  bills: ['unsettledDays'],
+  // The phones that knew the old number say so.
+  suppliers: ['number'],
+};
+
+const mattersIn = (edit: Edit) =>
+  fieldsOf(edit).filter((field) => FOLLOWS[edit.table] !== 'all' && !FOLLOWS[edit.table]?.includes(field));
+
+/** What a run did, by row and field. */
+function effectOf({ edits }: Run) {
+  const effect: Values = {};
+  for (const edit of edits) {
+    for (const field of mattersIn(edit)) {
+      const value = edit.after[field];
+      effect[`${nameOf(edit)} ${field}`] = RUNNING.includes(field) ? value - (edit.before?.[field] ?? 0) : value;
+    }
+  }
+  return effect;
+}
+
+const isSameWrite = (one: Run, other: Run) =>
+  one.claim === other.claim && one.madeAt === other.madeAt && one.now === other.now;
+
+const isTeamWrite = ({ mutation }: Run) => (writeRoutes[mutation].rule as Rule).table === 'members';
+
+/** The runs that made the server's data what it is. A restore cuts them back to those of its backup. */
+export class History {
+  runs: Run[] = [];
+  /** Those that a restore has undone too. */
+  readonly everyRun: Run[] = [];
+
+  add(run: Run) {
+    // A removal takes away access at once, and is run again in its turn.
+    if (run.resent && isTeamWrite(run)) this.runs = this.runs.filter((early) => !isSameWrite(early, run));
+    else if (run.resent) this.checkPutBack(run);
+    this.runs.push(run);
+    this.everyRun.push(run);
+  }
+
+  /** Gives the runs that are lost. */
+  restore(backedUp: Run[]) {
+    const lost = this.runs.filter((run) => !backedUp.includes(run));
+    this.runs = [...backedUp];
+    return lost;
+  }
+
+  /** Changes to the team that are still listed as not back have not had their turn. */
+  dropEarly(listed: string[]) {
+    this.runs = this.runs.filter((run) => !(run.resent && isTeamWrite(run) && listed.includes(run.claim)));
+  }
+
+  private checkPutBack(run: Run) {
+    const firsts = this.everyRun.filter((first) => !first.resent && isSameWrite(first, run));
+    assert(firsts.length > 0, `Put back with another author or time: ${run.claim}`);
+    const [was, is] = [firsts.map(effectOf), effectOf(run)];
+    if (!was.some((effect) => isEqual(effect, is))) {
+      const differing = Object.keys({ ...was[0], ...is }).filter((name) => !isEqual(was[0]![name], is[name]));
+      assert.deepEqual(pick(is, differing), pick(was[0], differing));
+    }
+  }
+
+  /** The database holds just what the runs made of it. People join by other calls, so `members` is left out. */
+  checkStored(everyRow: Books) {
+    const rows = new Map(this.runs.flatMap(({ edits }) => edits.map((edit) => [nameOf(edit), edit.after])));
+    for (const [table, stored] of Object.entries(everyRow)) {
+      for (const row of stored) {
+        const name = `${table} ${row.id}`;
+        if (table !== 'members') assert.deepEqual(row, pick(rows.get(name), Object.keys(row)));
+        rows.delete(name);
+      }
+    }
+    assert.deepEqual([...rows.keys()], [], 'Rows are missing from the database');
+  }
+}

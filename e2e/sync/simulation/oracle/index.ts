@@ -1,0 +1,98 @@
+import { addDays, TABLE_NAMES, type PushedWrite } from '@dairy/domain';
+import mapValues from 'lodash/mapValues';
+import assert from 'node:assert/strict';
+import type { LocalState } from '@/src/offline/localStore';
+import type { Dairy } from '../../support/server';
+import { checkBillsStand, checkCustomers, checkFarmers, checkStock, type Books } from './books';
+import { askedBy, claimOf } from './claims';
+import { Figures } from './figures';
+import { History } from './history';
+import { LastWords } from './lastWords';
+import { PromiseKept, type Seat } from './promise';
+import type { Run } from './witness';
+
+export async function everyRowOf(dairy: Dairy) {
+  const books = {};
+  for (const table of TABLE_NAMES) books[table] = await dairy.everyRow(table);
+  return books as Books;
+}
+
+/** Knows only what users did and were told, what crossed the wire, which rules ran, and what the database holds. */
+export class Oracle {
+  readonly promise = new PromiseKept();
+  readonly figures = new Figures();
+  readonly lastWords = new LastWords();
+  readonly history = new History();
+  /** Until then, the business is being set up by a script. */
+  isOpen = false;
+  /** Members whose role has changed, and with it what their phones hold. */
+  private readonly moved = new Set<string>();
+  private violation: unknown;
+
+  /** For checks inside the product's own code, which might catch what they throw. */
+  guard(check: () => void) {
+    try {
+      check();
+    } catch (error) {
+      this.violation ??= error;
+    }
+  }
+
+  throwIfBroken() {
+    if (this.violation) throw this.violation;
+  }
+
+  readonly hear = (run: Run) =>
+    this.guard(() => {
+      if (run.stage === 'server') this.history.add(run);
+      if (!this.isOpen) return this.figures.startFrom(run);
+      for (const { table, after } of run.edits) if (table === 'members') this.moved.add(after.id);
+      checkBillsStand(run);
+      this.promise.hear(run);
+      this.figures.hear(run);
+    });
+
+  checkPush(memberId: string, writes: PushedWrite[], results: { status: number }[]) {
+    writes.forEach((write, index) => {
+      const claim = claimOf(memberId, askedBy(write));
+      assert(this.promise.seatsOf(claim).size > 0, `Another user's write was sent: ${claim}`);
+      if (results[index]!.status >= 400) this.figures.spoil(claim);
+    });
+  }
+
+  checkState(seat: Seat, state: LocalState, isCacheStale: boolean) {
+    const { memberId, role } = seat.user;
+    for (const claim of state.writes.map((write) => claimOf(memberId, write)))
+      assert(this.promise.seatsOf(claim).has(seat), `${seat.name} sees another's write: ${claim}`);
+    for (const { name, onHand } of state.records.all('products'))
+      assert(onHand >= 0, `${seat.name} shows ${name} below zero`);
+    if (role !== 'delivery' && !this.moved.has(memberId) && !isCacheStale) this.figures.checkState(seat, state);
+  }
+
+  /** Once every phone has synced. `shown` and `leftBehind` are the claims on their screens. */
+  async checkAtRest(dairy: Dairy, shown: string[], leftBehind: string[]) {
+    const { history } = this;
+    const notBack = await dairy.ask('GET', '/sync/restore');
+    const listed = notBack.writes.map((write) => claimOf(write.memberId, { ...write, payload: write.body }));
+    history.dropEarly(listed);
+    this.promise.check(history.runs, [...shown, ...listed], leftBehind);
+    this.throwIfBroken();
+    this.figures.check();
+    this.lastWords.check(history.everyRun);
+
+    const everyRow = await everyRowOf(dairy);
+    history.checkStored(everyRow);
+    const books = mapValues(everyRow, (rows) => rows.filter(({ deleted }) => !deleted)) as Books;
+    checkStock(books);
+    checkCustomers(books);
+    const links = history.everyRun.flatMap(({ edits }) => edits.filter(({ after }) => after.paidWith));
+    const linked = new Set(links.flatMap(({ after }) => [after.id, after.paidWith]));
+    checkFarmers(books, linked, await previewNextBill(dairy, books));
+    return listed.length;
+  }
+}
+
+async function previewNextBill(dairy: Dairy, { bills }: Books) {
+  if (bills.some(({ to }) => to === dairy.today)) dairy.time += 24 * 3_600_000;
+  return (await dairy.ask('GET', `/bills/preview?from=${addDays(dairy.today, -999)}&to=${dairy.today}`)).lines;
+}
