@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 import assert from 'node:assert/strict';
 import { setImmediate as quiet } from 'node:timers/promises';
-import { readLeftBehind } from '@/src/offline/store/queue';
+import { readLeftBehind, type StoredQueue } from '@/src/offline/store/queue';
 import type { User } from '../support/server';
 import { ANDROID_TOTAL } from '../support/store';
 import { checkAgreement } from './agreement';
@@ -74,7 +74,7 @@ export class Calm {
     for (const visit of visits) {
       const [player, user] = visit;
       const { phone } = player;
-      const claimsIn = ({ writes }) => writes.map((write) => claimOf(user.memberId, write));
+      const claimsIn = ({ writes }: StoredQueue) => writes.map((write) => claimOf(user.memberId, write));
       if (await this.open(visit)) {
         await checkAgreement(dairy, phone, player.seat.name);
         shown.push(...claimsIn(phone.state));

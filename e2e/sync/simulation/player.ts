@@ -1,4 +1,4 @@
-import { writeRoutes, type Rule } from '@dairy/domain';
+import { writeRoutes, type Mutation, type Rule } from '@dairy/domain';
 import assert from 'node:assert/strict';
 import { z } from 'zod';
 import { shiftSlotAt } from '@/src/counter/typed';
@@ -144,13 +144,13 @@ export class Player {
       };
     };
 
-    const save = async (mutation, payload, options: SaveOptions) => {
+    const save = async (mutation: Mutation, payload: Asked['payload'], options: SaveOptions) => {
       const asked = { mutation, payload, targetId: options.targetId };
       const step = oracle.promise.saving(seat, claimFor(asked));
       const returned = oracle.figures.saving(seat, claimFor(asked));
       const dismissed = dismissing(options.replaces);
       if (byItself) oracle.lastWords.restate(asked);
-      const saved = await local.save(mutation, payload, options);
+      const saved = await local.save(mutation, payload as never, options);
       const code = saved.ok ? undefined : saved.error.code;
       const isSaved = !code || code === 'unanswered';
       if (code !== 'not_stored' || !needsNetwork(asked)) step.outcome = isSaved ? 'yes' : 'no';

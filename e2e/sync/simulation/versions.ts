@@ -31,7 +31,7 @@ export class Versions {
     const unknown = this.dice.pick(['collections', 'suppliers', 'orders', this.dice.pick(TABLE_NAMES)]);
     for (const key of phone.store.keys('/cache/manifest')) {
       const { checksum, ...manifest } = JSON.parse(phone.store.items.get(key)!);
-      const older = { ...manifest, schema: OLDER_SCHEMA, parts: manifest.parts.filter(([table]) => table !== unknown) };
+      const older = { ...manifest, schema: OLDER_SCHEMA, parts: manifest.parts.filter(([table]: string[]) => table !== unknown) };
       const { capacity } = phone.store;
       phone.store.capacity = Infinity;
       phone.store.set(key, JSON.stringify({ ...older, checksum: checksumOf(JSON.stringify(older)) }));

@@ -39,7 +39,7 @@ export class World {
     const [operator, driver] = [await team.hire('bhavna', 'operator'), await team.hire('chetan', 'delivery')];
     await team.hire('dinesh', dice.pick(ROLES)!);
     const [shared, ...products] = await this.stockUp(driver);
-    oracle.isOpen = true;
+    oracle.given = oracle.history.runs.length;
     this.listen();
 
     const staff = { counter: operator, paying: operator, stock: team.anybody(), selling: driver }[theme];

@@ -1,7 +1,7 @@
 import type { Table } from '@dairy/domain';
 import { Session } from '@/src/auth/session';
 import type { LocalState } from '@/src/offline/localStore';
-import type { Transport } from '@/src/services/transport';
+import type { HttpRequest, Transport } from '@/src/services/transport';
 import { PASSWORD } from '../../support/api';
 import { Network } from './network';
 import { ADDRESS, type Dairy, type User } from './server';
@@ -40,8 +40,8 @@ export class Phone {
     this.run.alive = false;
     const run = (this.run = { alive: true });
     const whileAlive =
-      <Input extends unknown[], Result>(act: (...input: Input) => Result) =>
-      async (...input: Input) =>
+      <Input extends unknown[], Result>(act: (...input: Input) => Result | Promise<Result>) =>
+      async (...input: Input): Promise<Result> =>
         run.alive ? act(...input) : new Promise<never>(() => {});
     this.session = new Session({
       store: this.store.connect(run),
@@ -50,7 +50,7 @@ export class Phone {
         set: whileAlive((key, value) => void this.secrets.set(key, value)),
         remove: whileAlive((key) => void this.secrets.delete(key)),
       },
-      transport: whileAlive((request) => this.transport(request)),
+      transport: whileAlive((request: HttpRequest) => this.transport(request)),
       phoneTime: () => this.dairy.time + this.skew,
       defaultAddress: this.address,
     });

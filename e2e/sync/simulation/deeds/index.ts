@@ -19,10 +19,10 @@ const TRIES = 5;
 
 /** Something that this user might save next, from what their phone shows. */
 export async function nextDeed(scene: Scene, theme: Theme): Promise<Asked | undefined> {
-  const weights = mapValues(DEEDS, ([weight], mutation: Mutation) => {
-    if (!writeRoutes[mutation].rule.roles.includes(scene.role)) return 0;
+  const weights = mapValues(DEEDS, ([weight], mutation) => {
+    if (!writeRoutes[mutation as Mutation].rule.roles.includes(scene.role)) return 0;
     return weight * (mutation in THEMES[theme] ? 12 : mutation in MANAGING ? 6 : 1);
-  }) as Record<Mutation, number>;
+  });
   for (let tries = 0; tries < TRIES; tries++) {
     const mutation = scene.dice.weighted(weights);
     try {

@@ -31,7 +31,7 @@ export const PAYING = {
   ],
   setBankDetails: [
     2,
-    (scene) => [{ id: scene.dice.id(), supplierId: farmerId(scene), upiId: `farmer${scene.fresh()}@bank` }],
+    (scene) => [{ id: scene.dice.id(), supplierId: farmerId(scene), accountNumber: null, ifsc: null, upiId: `farmer${scene.fresh()}@bank` }],
   ],
   closeBill: [
     6,

@@ -57,6 +57,20 @@ export function checkFarmers(books: Books, linked: ReadonlySet<string>, nextBill
   }
 }
 
+/** Of two cards, prices or settings that start together, the one that the server first took later holds. */
+export function checkRanks(runs: Run[]) {
+  const ranked = new Map<string, { now: number; rank: number; start: string }>();
+  for (const { now, edits } of runs) {
+    for (const { table, after } of edits.filter((edit) => 'rank' in edit.after)) {
+      const start = [table, after.productId, after.effectiveFrom].join(' ');
+      ranked.set(after.id, { now: ranked.get(after.id)?.now ?? now, rank: after.rank, start });
+    }
+  }
+  for (const [id, { now, rank, start }] of ranked)
+    for (const other of ranked.values())
+      assert(other.start !== start || other.now <= now || other.rank > rank, `${id} outranks a newer one of ${start}`);
+}
+
 /** Only reopening touches a closed bill, and that removes it. */
 export function checkBillsStand({ mutation, claim, edits }: Run) {
   for (const edit of edits.filter(({ table, before }) => before && /^bill/.test(table)))

@@ -13,7 +13,8 @@ const TELLING = ['id', 'ifRev', 'supplierId', 'outcome', 'ruling', 'role'];
  * it alike. It uses none of the sync code's ids or keys, so two saves can share a claim, and are then counted.
  */
 export function claimOf(memberId: string, { mutation, targetId, payload }: Asked) {
-  return [mutation, targetId, ...TELLING.map((field) => payload[field]), 'by', memberId].filter(Boolean).join(' ');
+  const target = writeRoutes[mutation].path.includes(':id') && targetId;
+  return [mutation, target, ...TELLING.map((field) => payload[field]), 'by', memberId].filter(Boolean).join(' ');
 }
 
 const BY_ROUTE = new Map(Object.entries(writeRoutes).map(([name, { method, path }]) => [method + path, name]));

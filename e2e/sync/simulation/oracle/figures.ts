@@ -54,7 +54,7 @@ export class Figures {
   private readonly oddities: { message: string; saves: Save[] }[] = [];
 
   startFrom({ edits }: Run) {
-    for (const [name, move] of movesOf(edits)) this.figure(name).values[0] += move;
+    for (const [name, move] of movesOf(edits)) this.figure(name).values[0]! += move;
   }
 
   /** Save was pressed. Call the result when it has returned. */

@@ -33,6 +33,12 @@ function effectOf({ edits }: Run) {
   return effect;
 }
 
+const isAddedTo = (name: string) => [...RUNNING, 'rev', 'advances'].includes(name.split(' ').at(-1)!);
+
+/** Leaves out rows in which only a running sum moved. */
+const rowsOf = ({ edits }: Run) =>
+  edits.filter((edit) => mattersIn(edit).some((field) => !RUNNING.includes(field))).map(nameOf);
+
 const isSameWrite = (one: Run, other: Run) =>
   one.claim === other.claim && one.madeAt === other.madeAt && one.now === other.now;
 
@@ -47,9 +53,9 @@ export class History {
   add(run: Run) {
     // A removal takes away access at once, and is run again in its turn.
     if (run.resent && isTeamWrite(run)) this.runs = this.runs.filter((early) => !isSameWrite(early, run));
-    else if (run.resent) this.checkPutBack(run);
     this.runs.push(run);
     this.everyRun.push(run);
+    if (run.resent) this.checkPutBack(run);
   }
 
   /** Gives the runs that are lost. */
@@ -64,14 +70,26 @@ export class History {
     this.runs = this.runs.filter((run) => !(run.resent && isTeamWrite(run) && listed.includes(run.claim)));
   }
 
+  /** A write comes back as it first was, except where newer work has changed the same things. That work stands. */
   private checkPutBack(run: Run) {
     const firsts = this.everyRun.filter((first) => !first.resent && isSameWrite(first, run));
     assert(firsts.length > 0, `Put back with another author or time: ${run.claim}`);
-    const [was, is] = [firsts.map(effectOf), effectOf(run)];
-    if (!was.some((effect) => isEqual(effect, is))) {
-      const differing = Object.keys({ ...was[0], ...is }).filter((name) => !isEqual(was[0]![name], is[name]));
-      assert.deepEqual(pick(is, differing), pick(was[0], differing));
-    }
+    const effect = effectOf(run);
+    const newer = this.runs.filter(({ now }) => now > run.now);
+    for (const name of newer.flatMap((other) => Object.keys(effectOf(other))))
+      assert(!(name in effect) || isAddedTo(name), `${run.claim} was put back over newer work: ${name}`);
+    if (firsts.some((first) => isEqual(effectOf(first), effect))) return;
+
+    const first = firsts[0]!;
+    const notBack = this.everyRun
+      .slice(0, this.everyRun.indexOf(first))
+      .filter((older) => !this.runs.some((other) => isSameWrite(older, other)));
+    const disturbed = new Set([...newer, ...notBack].flatMap(rowsOf));
+    if (run.mutation !== 'closeBill' && [first, run].flatMap(rowsOf).some((row) => disturbed.has(row))) return;
+    const was = effectOf(first);
+    const differing = Object.keys({ ...was, ...effect }).filter((name) => !isEqual(was[name], effect[name]));
+    const [then, now] = [was, effect].map((each) => JSON.stringify(pick(each, differing.slice(0, 3))));
+    assert.fail(`${run.claim} came back changed: ${then} became ${now}`);
   }
 
   /** The database holds just what the runs made of it. People join by other calls, so `members` is left out. */

@@ -1,18 +1,18 @@
-import { addDays, TABLE_NAMES, type PushedWrite } from '@dairy/domain';
+import { addDays, TABLE_NAMES, type PushedWrite, type RestoreReply } from '@dairy/domain';
 import mapValues from 'lodash/mapValues';
 import assert from 'node:assert/strict';
 import type { LocalState } from '@/src/offline/localStore';
 import type { Dairy } from '../../support/server';
-import { checkBillsStand, checkCustomers, checkFarmers, checkStock, type Books } from './books';
+import { checkBillsStand, checkCustomers, checkFarmers, checkRanks, checkStock, type Books } from './books';
 import { askedBy, claimOf } from './claims';
 import { Figures } from './figures';
 import { History } from './history';
 import { LastWords } from './lastWords';
 import { PromiseKept, type Seat } from './promise';
-import type { Run } from './witness';
+import type { Run, Values } from './witness';
 
 export async function everyRowOf(dairy: Dairy) {
-  const books = {};
+  const books: Record<string, unknown> = {};
   for (const table of TABLE_NAMES) books[table] = await dairy.everyRow(table);
   return books as Books;
 }
@@ -23,8 +23,8 @@ export class Oracle {
   readonly figures = new Figures();
   readonly lastWords = new LastWords();
   readonly history = new History();
-  /** Until then, the business is being set up by a script. */
-  isOpen = false;
+  /** How many runs set the business up, by script. Undefined while that goes on. */
+  given?: number;
   /** Members whose role has changed, and with it what their phones hold. */
   private readonly moved = new Set<string>();
   private violation: unknown;
@@ -45,7 +45,7 @@ export class Oracle {
   readonly hear = (run: Run) =>
     this.guard(() => {
       if (run.stage === 'server') this.history.add(run);
-      if (!this.isOpen) return this.figures.startFrom(run);
+      if (this.given === undefined) return this.figures.startFrom(run);
       for (const { table, after } of run.edits) if (table === 'members') this.moved.add(after.id);
       checkBillsStand(run);
       this.promise.hear(run);
@@ -72,10 +72,10 @@ export class Oracle {
   /** Once every phone has synced. `shown` and `leftBehind` are the claims on their screens. */
   async checkAtRest(dairy: Dairy, shown: string[], leftBehind: string[]) {
     const { history } = this;
-    const notBack = await dairy.ask('GET', '/sync/restore');
-    const listed = notBack.writes.map((write) => claimOf(write.memberId, { ...write, payload: write.body }));
+    const notBack: RestoreReply = await dairy.ask('GET', '/sync/restore');
+    const listed = notBack.writes.map((write) => claimOf(write.memberId, { ...write, payload: write.body as Values }));
     history.dropEarly(listed);
-    this.promise.check(history.runs, [...shown, ...listed], leftBehind);
+    this.promise.check(history.runs.slice(this.given), [...shown, ...listed], leftBehind);
     this.throwIfBroken();
     this.figures.check();
     this.lastWords.check(history.everyRun);
@@ -83,6 +83,7 @@ export class Oracle {
     const everyRow = await everyRowOf(dairy);
     history.checkStored(everyRow);
     const books = mapValues(everyRow, (rows) => rows.filter(({ deleted }) => !deleted)) as Books;
+    checkRanks(history.runs);
     checkStock(books);
     checkCustomers(books);
     const links = history.everyRun.flatMap(({ edits }) => edits.filter(({ after }) => after.paidWith));

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import countBy from 'lodash/countBy';
-import { isDeepStrictEqual } from 'node:util';
 import pick from 'lodash/pick';
 import type { User } from '../../support/server';
 import type { Run } from './witness';
@@ -24,7 +23,7 @@ interface Account {
   /** The user's or the app's tries at taking each refused write out of the queue, by its key. */
   dismissals: Map<string, Step[]>;
   /** The sums that the phone showed at each save. */
-  told: object[];
+  told: string[];
 }
 
 const QUOTED: Record<string, string[]> = {
@@ -42,7 +41,7 @@ const LEFT_TO_THE_SERVER = ['addStandingOrders', 'assignOrder', 'assignOrders', 
 /** The litres and money in the rows that a write names or makes. */
 function sumsOf({ edits, claim }: Run) {
   const named = edits.filter(({ table, before, after }) => QUOTED[table] && (!before || claim.includes(after.id)));
-  return named.map(({ table, after }) => pick(after, QUOTED[table]!));
+  return named.map(({ table, after }) => JSON.stringify(pick(after, QUOTED[table]!))).sort().join();
 }
 
 /** Each confirmed save took effect once, as its author and at the sums that they saw, or is in front of a user. */
@@ -75,8 +74,8 @@ export class PromiseKept {
     if (run.stage === 'first') account.told.push(sums);
     else if (account.told.length > 0 && !LEFT_TO_THE_SERVER.includes(run.mutation))
       assert(
-        account.told.some((told) => isDeepStrictEqual(told, sums)),
-        `The amount changed: ${run.claim} came to ${JSON.stringify(sums)}, not ${JSON.stringify(account.told)}`,
+        account.told.includes(sums),
+        `The amount changed: ${run.claim} came to ${sums}, not ${account.told.join(' or ')}`,
       );
   }
 
