@@ -12,7 +12,7 @@ import {
   type AccountItem,
   type AdvancePart,
 } from '../paying/accounts';
-import { brokenRule } from '../refusal';
+import { brokenRule, Refusal } from '../refusal';
 import { PAYOUT_METHODS } from '../tables';
 import { defineRule, derivedId, type Context } from '../write';
 import { accountsOf, insertItem, supplierField, type NewItem } from './accountSteps';
@@ -128,16 +128,25 @@ export const openingInput = z.object({
   instalment,
 });
 
-/** Brings in balances from the dairy's earlier books. Each account takes them once, so a repeat adds nothing. */
+/**
+ * Brings in balances from the dairy's earlier books. Each account takes them once, so a repeat adds nothing. If the user
+ * was told that these were added, and others got there first, that is a conflict.
+ */
 export const openAccount = defineRule({
   roles: OWNER,
-  input: openingInput.extend({ supplierId: supplierField, date: dayField }),
-  async run(context, { supplierId, date, due, advance, instalment }): Promise<{ added: boolean }> {
+  input: openingInput.extend({ supplierId: supplierField, date: dayField, wasUnopened: z.boolean().optional() }),
+  async run(context, { supplierId, date, due, advance, instalment, wasUnopened }): Promise<{ added: boolean }> {
     refuseFuture(context, date);
     await supplierForEntry(context, supplierId);
     const postings = new Postings(await accountsOf(context, [supplierId]));
     const account = postings.account(supplierId);
-    if (account.opened) return { added: false };
+    if (account.opened) {
+      const stored = async (kind: string): Promise<number> =>
+        (await context.read.get('accountItems', derivedId(supplierId, kind)))?.amount ?? 0;
+      if (wasUnopened && context.stage === 'server' && ((await stored('opening')) !== due || (await stored('advance')) !== advance))
+        throw new Refusal(409, 'changed', msg('Somebody else changed this first.'));
+      return { added: false };
+    }
     const items = [
       { kind: 'opening', amount: due } as const,
       { kind: 'advance', amount: advance, instalment } as const,
@@ -146,4 +155,5 @@ export const openAccount = defineRule({
     noteItems(context, postings, items);
     return { added: account.opened };
   },
+  pin: ({ added }) => ({ wasUnopened: added }),
 });

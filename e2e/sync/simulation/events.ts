@@ -28,7 +28,7 @@ export class Events {
   /** While false, nothing goes wrong. */
   stormy = false;
   readonly outOfRange = new Set<Phone>();
-  onAnswer: (request: HttpRequest, reply: Reply) => void = () => {};
+  onAnswer: (request: HttpRequest, reply: Reply) => Promise<void> = async () => {};
   private readonly waiting: (() => unknown)[] = [];
   /** Requests that their phone has given up on, and that can still reach the server. */
   private readonly strays: (() => Promise<Reply>)[] = [];
@@ -111,7 +111,7 @@ export class Events {
 
   private async deliver(phone: Phone, request: HttpRequest) {
     const reply = await this.versions.answer(phone, request, (sent) => this.dairy.answer(sent));
-    this.onAnswer(request, reply);
+    await this.onAnswer(request, reply);
     return reply;
   }
 

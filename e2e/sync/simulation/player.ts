@@ -131,8 +131,7 @@ export class Player {
 
     const dismissing = (id?: string) => {
       const { writes } = local.state.getState();
-      const index = writes.findIndex((write) => write.id === id);
-      const write = writes[index];
+      const write = writes.find((queued) => queued.id === id);
       if (!write) return () => {};
       const step = oracle.promise.dismissing(claimFor(write), write.key);
       return (isGone: boolean) => {
@@ -140,7 +139,7 @@ export class Player {
         if (write.refusal) step.outcome = isGone ? 'yes' : 'no';
         if (!byItself || !isGone) return;
         events.count('settledByItself');
-        oracle.lastWords.drop(write, writes.slice(index + 1));
+        oracle.lastWords.drop(write, local.state.getState().writes.filter((later) => later.order > write.order && later.id !== id));
       };
     };
 
@@ -160,9 +159,9 @@ export class Player {
       return saved;
     };
 
-    const discard = async (id: string) => {
+    const discard = async (id: string, handOn?: boolean) => {
       const dismissed = dismissing(id);
-      const [result] = await Promise.allSettled([local.discard(id)]);
+      const [result] = await Promise.allSettled([local.discard(id, handOn)]);
       dismissed(result.status === 'fulfilled');
       if (result.status === 'rejected') throw result.reason;
     };

@@ -61,6 +61,7 @@ export async function storm(world: World, turns: number, restoresAt: number[]) {
     const happening = dice.weighted(WEIGHTS);
     events.count(happening);
     await HAPPENINGS[happening][1](world, player);
+    await oracle.checkPutBack(dairy);
     await quiet();
     for (let steps = dice.between(0, 16); steps > 0 && events.busy; steps--) await events.next();
     dairy.time += dice.between(1, 4000);

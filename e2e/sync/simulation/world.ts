@@ -80,7 +80,8 @@ export class World {
   private listen() {
     const { events, oracle, team } = this;
     const logins = new Map<string, string>();
-    events.onAnswer = ({ url, headers, body }: any, reply: any) => {
+    events.onAnswer = async ({ url, headers, body }: any, reply: any) => {
+      await oracle.checkPutBack(this.dairy);
       if (reply.body?.accessToken) {
         const login = body.login ?? logins.get(body.refreshToken);
         logins.set(`Bearer ${reply.body.accessToken}`, login).set(reply.body.refreshToken, login);

@@ -1,6 +1,5 @@
 import {
   msg,
-  toApi,
   writeRoutes,
   type ApiRow,
   type BodyOf,
@@ -21,7 +20,7 @@ import { QueueAndCache, type LocalState } from './store/queueAndCache';
 import { ApplyRemote } from './sync/applyRemote';
 import { saveOnline } from './sync/onlineWrite';
 import type { KeyValueStore } from '@/src/services/storage';
-import type { NewWrite, PendingWrite } from './store/queue';
+import { onTopOf, type NewWrite, type PendingWrite } from './store/queue';
 import type { Status } from './store/status';
 import { Replay, type Actor } from './replay/replay';
 
@@ -144,13 +143,13 @@ export class LocalStore {
     draft: Omit<NewWrite, 'format' | 'after'>,
   ): Promise<NotSaved | (Extract<Outcome, { ok: true }> & { write: NewWrite })> {
     if (this.isDateInDoubt()) return CHECK_DATE;
-    const { outcome, after } = await view.apply(draft, { ...this.actor, now: this.now(), stage: 'first' });
+    const { outcome, after, found } = await view.apply(draft, { ...this.actor, now: this.now(), stage: 'first' });
     if (!outcome.ok) return outcome;
     const rule: Rule = writeRoutes[draft.mutation].rule;
     const payload = { ...draft.payload, ...(rule.pin?.(outcome.result, draft.payload) as object) };
     const before = outcome.changes.find(({ row }) => row.id === draft.targetId)?.before;
     const outline = outlineOf(draft.mutation, payload, outcome.result, view.records, before);
-    return { write: { format: 1, ...draft, payload, after, outline }, ...outcome };
+    return { write: { format: 1, ...draft, payload, after, found, outline }, ...outcome };
   }
 
   private async saveNow<M extends Mutation>(
@@ -160,7 +159,6 @@ export class LocalStore {
   ): Promise<Saved<M>> {
     const { held } = this;
     const { records, overlays, writes } = this.state.getState();
-    const rule: Rule = writeRoutes[mutation].rule;
     const asked: PendingWrite['payload'] = body;
     const old = replaces ? writes.find(({ id, refusal }) => id === replaces && refusal) : undefined;
     // A form opened on the refused edit names a `rev` that is now somebody else's, and would overwrite theirs unseen.
@@ -173,9 +171,6 @@ export class LocalStore {
     // A fixed entry still counts as made when it first was, so an operator can fix yesterday's.
     const createdAt =
       mutation === 'addCollection' && old && old.payload.date === asked.date ? Math.min(old.createdAt, now) : now;
-    // A change to a batch moves today's stock, so it must still replay once the batch's day has been evicted.
-    const batch = rule.table === 'batches' && targetId ? records.get('batches', targetId) : undefined;
-    basis ??= batch && toApi('batches', batch);
     const draft = { id: old?.id ?? uuid(), mutation, targetId, basis, payload: asked, createdAt };
     const view = new Replay(records, overlays);
     const outcome = await this.tryOut(view, draft);
@@ -207,17 +202,18 @@ export class LocalStore {
   /**
    * Drops a refused or unreadable write, and hands those that waited for it to the user. A write that the server
    * keeps putting off is withdrawn, and leaves at the next sync. Any other may be on the server already, and stays.
+   * With `handOn`, later edits of its record take over the fields that it had set.
    */
-  discard(id: string): Promise<void> {
+  discard(id: string, handOn = false): Promise<void> {
     return this.held.exclusively(async () => {
       const { writes, putOff } = this.state.getState();
-      const isRefused = writes.some((write) => write.id === id && write.refusal);
+      const refused = writes.find((write) => write.id === id && write.refusal);
       const waiting = writes.filter(({ refusal }) => !refusal);
       const unanswered = waiting.find((write) => write.id === id);
       if (unanswered) return this.held.putAll(putOff.has(id) ? [{ ...unanswered, withdrawn: true }] : []);
       // Those that build on an unreadable write were never held back, so the server may have them too.
-      const heldBack = isRefused ? waiting.filter(({ after }) => after.includes(id)) : [];
-      await this.held.putAll(heldBack.map((write) => ({ ...write, refusal: LOST_BASIS })));
+      const heldBack = refused ? waiting.filter(({ after }) => after.includes(id)) : [];
+      await this.held.putAll(heldBack.map((write) => ({ ...(handOn ? onTopOf(refused!, write) : write), refusal: LOST_BASIS })));
       await this.held.remove(id);
     });
   }

@@ -4,6 +4,7 @@
 //
 // A row and a slot are topics of their own. For the rest, a write leaves marks on whole tables, which err towards waiting.
 import type { Change, Collection, Reader, Table } from '@dairy/domain';
+import isEqual from 'lodash/isEqual';
 
 /** A table in which a write got a row by its id, searched, wrote any row, or updated one. */
 export type Mark = `${'got' | 'searched' | 'wrote' | 'updated'}:${Table}`;
@@ -12,7 +13,18 @@ export interface Footprint {
   marks: Mark[];
   /** Rows and slots. */
   read: string[];
-  changed: string[];
+  /** For a row, with the fields that the write set. */
+  changed: Map<string, string[]>;
+}
+
+/** These are added to, or follow from sums, so writes that change them can come in any order. */
+const RUNNING = ['onHand', 'alertArmed', 'unitFixed', 'balance', 'paid', 'due', 'advances'];
+
+/** Only its removal can undo the making of a row. */
+export function fieldsSet({ row, before }: Change): string[] {
+  if (!before) return ['deleted'];
+  const fields = Object.keys(row) as (keyof typeof row)[];
+  return fields.filter((field) => !RUNNING.includes(field) && !isEqual(row[field], before[field]));
 }
 
 const MUST_FOLLOW: Record<string, string> = { searched: 'wrote', wrote: 'searched', updated: 'got' };
@@ -67,17 +79,18 @@ export function watch(reader: Reader): Watched {
   };
 
   function footprint(changes: readonly Change[]): Footprint {
-    const changed = new Set<string>();
-    for (const { table, row, before, isNew } of changes) {
+    const changed = new Map<string, string[]>();
+    for (const change of changes) {
+      const { table, row, before, isNew } = change;
       marks.add(`wrote:${table}`);
       if (!isNew) marks.add(`updated:${table}`);
       // New entries are too many to note. A write that names a missing one is refused, and waits for that reason.
-      if (!isNew || (missing.has(row.id) && table !== 'collections')) changed.add(row.id);
+      if (!isNew || (missing.has(row.id) && table !== 'collections')) changed.set(row.id, fieldsSet(change));
       if (table === 'collections' && before && (row.deleted || slotOf(row) !== slotOf(before)))
-        changed.add(slotOf(before)).add(slotOf(row));
+        changed.set(slotOf(before), []).set(slotOf(row), []);
     }
     for (const [id, table] of got) if (!changed.has(id)) marks.add(`got:${table}`);
-    return { marks: [...marks], read: [...got.keys(), ...slots], changed: [...changed] };
+    return { marks: [...marks], read: [...got.keys(), ...slots], changed };
   }
 
   return { read, footprint, missedRow: (ownId) => [...missing].some((id) => id !== ownId) };

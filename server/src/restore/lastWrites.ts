@@ -1,19 +1,18 @@
-import { SENT_LOG_MS, type Instant } from '@dairy/domain';
+import { SENT_LOG_MS, type Change, type Instant } from '@dairy/domain';
 import type { Scope } from '../storage/records';
 import { runCached } from '../storage/statements';
-import { marksToFollow, type Footprint } from './footprints';
+import { fieldsSet, marksToFollow, type Footprint } from './footprints';
+import type { Receipt } from './receipts';
 
 interface LastWrite {
   key: string;
   at: Instant;
 }
 
-/** By topic, and then by phone. */
+/** By topic, and then by phone for a mark, or by the fields that were set for a row. */
 type Writes = Map<string, Map<string, LastWrite>>;
 
 const TOPICS_A_QUERY = 20;
-/** Each write to a row follows the one before it, so one stands for every phone. */
-const ANY_PHONE = '';
 
 /** The last writes on each topic of footprints.ts, for the length of one transaction. */
 export class LastWrites {
@@ -25,16 +24,33 @@ export class LastWrites {
   /** The keys of the writes that one with this footprint builds on, if a phone may still have them. */
   async before({ marks, read }: Footprint, now: Instant): Promise<string[]> {
     const topics = [...read, ...marksToFollow(marks)];
-    await this.load(topics.filter((topic) => !this.stored.has(topic)));
-    const writes = topics.flatMap((topic) => [
-      ...new Map([...this.stored.get(topic)!, ...(this.unsaved.get(topic) ?? [])]).values(),
-    ]);
+    await this.load(topics);
+    const writes = topics.flatMap((topic) => [...this.on(topic).values()]);
     return [...new Set(writes.filter(({ at }) => at > now - SENT_LOG_MS).map(({ key }) => key))];
   }
 
+  /** Whether a write that is being put back would undo one that was made after it. */
+  async wouldUndo(changes: readonly Change[], { at, after }: Receipt): Promise<boolean> {
+    const edits = changes.filter(({ isNew }) => !isNew);
+    await this.load(edits.map(({ row }) => row.id));
+    return edits.some((edit) =>
+      [...this.on(edit.row.id)].some(
+        // One that it built on has a later time if it came back from its phone's queue.
+        ([fields, last]) =>
+          last.at > at && !after.includes(last.key) && fieldsSet(edit).some((set) => fields.split(',').includes(set)),
+      ),
+    );
+  }
+
   note({ marks, changed }: Footprint, phone: string, write: LastWrite): void {
-    for (const mark of marks) this.unsaved.set(mark, (this.unsaved.get(mark) ?? new Map()).set(phone, write));
-    for (const topic of changed) this.unsaved.set(topic, new Map([[ANY_PHONE, write]]));
+    const put = (topic: string, kind: string): unknown =>
+      this.unsaved.set(topic, (this.unsaved.get(topic) ?? new Map()).set(kind, write));
+    for (const mark of marks) put(mark, phone);
+    for (const [topic, fields] of changed) put(topic, String(fields));
+  }
+
+  private on(topic: string): Map<string, LastWrite> {
+    return new Map([...this.stored.get(topic)!, ...(this.unsaved.get(topic) ?? [])]);
   }
 
   async save(): Promise<void> {
@@ -57,8 +73,9 @@ export class LastWrites {
     }
   }
 
-  private async load(topics: string[]): Promise<void> {
+  private async load(wanted: readonly string[]): Promise<void> {
     const { tx, businessId } = this.scope;
+    const topics = wanted.filter((topic) => !this.stored.has(topic));
     while (topics.length > 0) {
       const some = topics.splice(0, TOPICS_A_QUERY);
       const found = await runCached(tx, `last writes ${some.length}`, [businessId, ...some], () =>

@@ -1,6 +1,7 @@
 // Runs the writes of resent.ts, each as its first author and at its first time. A write waits while one that it built
-// on is missing or waiting. Work done since the restore stands: a write that it now blocks is left for the owner.
-import { runRule, type Outcome, type Reader, type Row, type Table } from '@dairy/domain';
+// on is missing or waiting. Work done since the restore stands: a write that it now blocks, or that would undo it,
+// is left for the owner.
+import { msg, Refusal, runRule, type Change, type Outcome, type Reader, type Row, type Rule, type Table } from '@dairy/domain';
 import { noSuchRoute, SERVER_FAULT } from '../http/errors';
 import type { Services } from '../services';
 import { withBusinessTx, type BusinessTx } from '../storage/history';
@@ -15,11 +16,20 @@ import { latestRestore } from './restores';
 /** Other requests wait for a transaction, so a long gap is put back in several. */
 const WRITES_A_COMMIT = 1000;
 
-async function run(read: Reader, { rule, targetId, body, receipt, authorId }: Resent): Promise<Outcome> {
+/** A removal holds whatever was done since, and stops follow their driver's role. */
+function mustGiveWay(rule: Rule, { table, row }: Change): boolean {
+  return rule.table !== 'members' || (table === 'members' && row.active);
+}
+
+async function run(read: Reader, lastWrites: LastWrites, write: Resent): Promise<Outcome> {
+  const { rule, targetId, body, receipt, authorId } = write;
   if (!rule) return { ok: false, ...noSuchRoute().refused };
   const { role, madeAt, at } = receipt;
   const occasion = { memberId: authorId, role, madeAt, now: at, stage: 'server', resent: true } as const;
-  return runRule(rule, read, occasion, targetId, body);
+  const outcome = await runRule(rule, read, occasion, targetId, body);
+  const yielding = outcome.ok ? outcome.changes.filter((change) => mustGiveWay(rule, change)) : [];
+  if (!(await lastWrites.wouldUndo(yielding, receipt))) return outcome;
+  return { ok: false, ...new Refusal(409, 'changed', msg('Somebody else changed this first.')).refused };
 }
 
 /** Hides the changes to members that were made early. */
@@ -34,8 +44,8 @@ function asFirstSeen(read: Reader, early: ReadonlySet<Resent>): Reader {
 }
 
 /** A removal may have to wait for the removed member's own phone. They lose their access at once all the same. */
-async function changeMemberEarly(business: BusinessTx, write: Resent): Promise<void> {
-  const outcome = await run(business.read, write);
+async function changeMemberEarly(business: BusinessTx, lastWrites: LastWrites, write: Resent): Promise<void> {
+  const outcome = await run(business.read, lastWrites, write);
   const change = outcome.ok && outcome.changes.find(({ table }) => table === 'members');
   if (!change || change.table !== 'members') return;
   await business.store([change]);
@@ -61,7 +71,7 @@ async function putBackSome(business: BusinessTx): Promise<boolean> {
   async function attempt(write: Resent): Promise<Outcome> {
     const { sent, receipt, fingerprint } = write;
     const watched = watch(asFirstSeen(business.read, early));
-    const outcome = await run(watched.read, write);
+    const outcome = await run(watched.read, lastWrites, write);
     if (!outcome.ok) return outcome;
     const answer = await storeOutcome(business, write.rule!, receipt.role, outcome);
     await keepAnswer(business, sent.key, { fingerprint, receipt: sent.receipt, ...answer });
@@ -90,7 +100,7 @@ async function putBackSome(business: BusinessTx): Promise<boolean> {
       waiting.keys.add(key);
       for (const mark of write.receipt.marks) waiting.marks.add(mark);
       await changeResent(business, write, 'refusal', null);
-      if (write.rule?.table === 'members' && !write.memberBefore) await changeMemberEarly(business, write);
+      if (write.rule?.table === 'members' && !write.memberBefore) await changeMemberEarly(business, lastWrites, write);
     }
   }
   await lastWrites.save();

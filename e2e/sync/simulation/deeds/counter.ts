@@ -1,4 +1,4 @@
-import { addDays, entryBody, MEASURED, planRepricing, SHIFTS, toFixed } from '@dairy/domain';
+import { addDays, cardForEntry, entryBody, MEASURED, planRepricing, SHIFTS, toFixed } from '@dairy/domain';
 import { any, changing, figure, lately, NothingToDo, type Deeds, type Scene } from './scene';
 
 function reading(scene: Scene) {
@@ -36,7 +36,8 @@ export const COUNTER = {
     (scene) => {
       const entry = anyEntry(scene);
       const other = anyEntry(scene, entry.id);
-      return changing(entry, { otherId: other.id, otherRev: other.rev });
+      const [rateCardId, otherCardId] = [entry, other].map((it) => cardForEntry(scene.records.all('rateCards'), it, it)?.id);
+      return changing(entry, { otherId: other.id, otherRev: other.rev, rateCardId, otherCardId });
     },
   ],
   disputeEntry: [

@@ -1,61 +1,42 @@
-import { writeRoutes, type Rule } from '@dairy/domain';
-import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import assert from 'node:assert/strict';
 import type { Books } from './books';
-import { fieldsOf, nameOf, type Edit, type Run, type Values } from './witness';
-
-/** Sums that many writes add to, in any order. */
-const RUNNING = ['onHand', 'balance', 'due'];
-
-/** What follows from the order of writes, and so may differ when new work has come first. */
-const FOLLOWS: Record<string, string[] | 'all'> = {
-  alerts: 'all',
-  products: ['alertArmed', 'unitFixed'],
-  orders: ['paid'],
-  bills: ['unsettledDays'],
-  // The phones that knew the old number say so.
-  suppliers: ['number'],
-};
-
-const mattersIn = (edit: Edit) =>
-  fieldsOf(edit).filter((field) => FOLLOWS[edit.table] !== 'all' && !FOLLOWS[edit.table]?.includes(field));
-
-/** What a run did, by row and field. */
-function effectOf({ edits }: Run) {
-  const effect: Values = {};
-  for (const edit of edits) {
-    for (const field of mattersIn(edit)) {
-      const value = edit.after[field];
-      effect[`${nameOf(edit)} ${field}`] = RUNNING.includes(field) ? value - (edit.before?.[field] ?? 0) : value;
-    }
-  }
-  return effect;
-}
-
-const isAddedTo = (name: string) => [...RUNNING, 'rev', 'advances'].includes(name.split(' ').at(-1)!);
-
-/** Leaves out rows in which only a running sum moved. */
-const rowsOf = ({ edits }: Run) =>
-  edits.filter((edit) => mattersIn(edit).some((field) => !RUNNING.includes(field))).map(nameOf);
-
-const isSameWrite = (one: Run, other: Run) =>
-  one.claim === other.claim && one.madeAt === other.madeAt && one.now === other.now;
-
-const isTeamWrite = ({ mutation }: Run) => (writeRoutes[mutation].rule as Rule).table === 'members';
+import { checkPutBack, isSameWrite } from './putBack';
+import { nameOf, type Run } from './witness';
 
 /** The runs that made the server's data what it is. A restore cuts them back to those of its backup. */
 export class History {
   runs: Run[] = [];
   /** Those that a restore has undone too. */
   readonly everyRun: Run[] = [];
+  /** Runs of writes that were sent again. After its rule has run, the server may still leave one for the owner. */
+  private tried: Run[] = [];
 
   add(run: Run) {
-    // A removal takes away access at once, and is run again in its turn.
-    if (run.resent && isTeamWrite(run)) this.runs = this.runs.filter((early) => !isSameWrite(early, run));
-    this.runs.push(run);
-    this.everyRun.push(run);
-    if (run.resent) this.checkPutBack(run);
+    // Each try takes the place of the one before.
+    const earlier = this.tried.filter((other) => run.resent && isSameWrite(other, run));
+    this.runs = [...this.runs.filter((other) => !earlier.includes(other)), run];
+    if (run.resent) this.tried = [...this.tried.filter((other) => !earlier.includes(other)), run];
+    else this.everyRun.push(run);
+  }
+
+  get hasTries() {
+    return this.tried.length > 0;
+  }
+
+  /** A try has taken effect unless the owner is told that its write is not back. */
+  settleTries(notBack: Pick<Run, 'claim' | 'madeAt'>[]) {
+    const left = [...notBack];
+    for (const run of this.tried.splice(0).reverse()) {
+      const index = left.findIndex(({ claim, madeAt }) => claim === run.claim && madeAt === run.madeAt);
+      if (index < 0) continue;
+      left.splice(index, 1);
+      this.runs = this.runs.filter((other) => other !== run);
+    }
+    const back = this.runs.filter((run) => !this.everyRun.includes(run));
+    this.everyRun.push(...back);
+    for (const run of back) checkPutBack(run, this.runs.slice(0, this.runs.indexOf(run)), this.everyRun);
+    return back;
   }
 
   /** Gives the runs that are lost. */
@@ -63,33 +44,6 @@ export class History {
     const lost = this.runs.filter((run) => !backedUp.includes(run));
     this.runs = [...backedUp];
     return lost;
-  }
-
-  /** Changes to the team that are still listed as not back have not had their turn. */
-  dropEarly(listed: string[]) {
-    this.runs = this.runs.filter((run) => !(run.resent && isTeamWrite(run) && listed.includes(run.claim)));
-  }
-
-  /** A write comes back as it first was, except where newer work has changed the same things. That work stands. */
-  private checkPutBack(run: Run) {
-    const firsts = this.everyRun.filter((first) => !first.resent && isSameWrite(first, run));
-    assert(firsts.length > 0, `Put back with another author or time: ${run.claim}`);
-    const effect = effectOf(run);
-    const newer = this.runs.filter(({ now }) => now > run.now);
-    for (const name of newer.flatMap((other) => Object.keys(effectOf(other))))
-      assert(!(name in effect) || isAddedTo(name), `${run.claim} was put back over newer work: ${name}`);
-    if (firsts.some((first) => isEqual(effectOf(first), effect))) return;
-
-    const first = firsts[0]!;
-    const notBack = this.everyRun
-      .slice(0, this.everyRun.indexOf(first))
-      .filter((older) => !this.runs.some((other) => isSameWrite(older, other)));
-    const disturbed = new Set([...newer, ...notBack].flatMap(rowsOf));
-    if (run.mutation !== 'closeBill' && [first, run].flatMap(rowsOf).some((row) => disturbed.has(row))) return;
-    const was = effectOf(first);
-    const differing = Object.keys({ ...was, ...effect }).filter((name) => !isEqual(was[name], effect[name]));
-    const [then, now] = [was, effect].map((each) => JSON.stringify(pick(each, differing.slice(0, 3))));
-    assert.fail(`${run.claim} came back changed: ${then} became ${now}`);
   }
 
   /** The database holds just what the runs made of it. People join by other calls, so `members` is left out. */

@@ -17,6 +17,14 @@ export async function everyRowOf(dairy: Dairy) {
   return books as Books;
 }
 
+/** What the owner is shown as not back since a restore. */
+export async function notBackOn(dairy: Dairy) {
+  const { writes }: RestoreReply = await dairy.ask('GET', '/sync/restore');
+  return writes.map(({ memberId, madeAt, body, error, ...write }) => {
+    return { claim: claimOf(memberId, { ...write, payload: body as Values }), madeAt, reason: error?.code };
+  });
+}
+
 /** Knows only what users did and were told, what crossed the wire, which rules ran, and what the database holds. */
 export class Oracle {
   readonly promise = new PromiseKept();
@@ -47,10 +55,19 @@ export class Oracle {
       if (run.stage === 'server') this.history.add(run);
       if (this.given === undefined) return this.figures.startFrom(run);
       for (const { table, after } of run.edits) if (table === 'members') this.moved.add(after.id);
-      checkBillsStand(run);
-      this.promise.hear(run);
-      this.figures.hear(run);
+      if (!run.resent) this.checkRun(run);
     });
+
+  private checkRun(run: Run) {
+    checkBillsStand(run);
+    this.promise.hear(run);
+    this.figures.hear(run);
+  }
+
+  /** Call it after each request. */
+  async checkPutBack(dairy: Dairy) {
+    if (this.history.hasTries) for (const run of this.history.settleTries(await notBackOn(dairy))) this.checkRun(run);
+  }
 
   checkPush(memberId: string, writes: PushedWrite[], results: { status: number }[]) {
     writes.forEach((write, index) => {
@@ -72,10 +89,8 @@ export class Oracle {
   /** Once every phone has synced. `shown` and `leftBehind` are the claims on their screens. */
   async checkAtRest(dairy: Dairy, shown: string[], leftBehind: string[]) {
     const { history } = this;
-    const notBack: RestoreReply = await dairy.ask('GET', '/sync/restore');
-    const listed = notBack.writes.map((write) => claimOf(write.memberId, { ...write, payload: write.body as Values }));
-    history.dropEarly(listed);
-    this.promise.check(history.runs.slice(this.given), [...shown, ...listed], leftBehind);
+    const listed = (await notBackOn(dairy)).map(({ claim }) => claim);
+    this.promise.check(history.runs.slice(this.given), shown, [...leftBehind, ...listed]);
     this.throwIfBroken();
     this.figures.check();
     this.lastWords.check(history.everyRun);

@@ -79,9 +79,12 @@ export class PromiseKept {
       );
   }
 
-  /** `shown` are the claims on users' screens. A former member's phone cannot tell which of its own got through. */
-  check(runs: Run[], shown: string[], leftBehind: string[]) {
-    const [found, left] = [countBy([...runs.map(({ claim }) => claim), ...shown]), countBy(leftBehind)];
+  /**
+   * `shown` are the claims on users' sync screens. `alsoShown` may repeat one: the owner's list after a restore, and a
+   * former member's phone, which cannot tell what got through.
+   */
+  check(runs: Run[], shown: string[], alsoShown: string[]) {
+    const [found, left] = [countBy([...runs.map(({ claim }) => claim), ...shown]), countBy(alsoShown)];
     for (const [claim, { saves, dismissals }] of this.accounts) {
       const all = (steps: Step[], ...outcomes: Outcome[]) => steps.filter(({ outcome }) => outcomes.includes(outcome));
       const dismissed = (...outcomes: Outcome[]) =>

@@ -35,7 +35,7 @@ export async function settle(local: LocalStore, chain: Chain, steps: Step[]): Pr
   // The other half of a double tap, or another tab, may have settled it.
   if (!local.state.getState().writes.some(({ id, key }) => id === chain[0].id && key === chain[0].key))
     return undefined;
-  for (const { id } of steps.length > 0 ? chain.slice(0, -1) : chain) await local.discard(id);
+  for (const { id } of steps.length > 0 ? chain.slice(0, -1) : chain) await local.discard(id, steps.length > 0);
   for (const [index, { mutation, body, ...options }] of steps.entries()) {
     const replaces = index === 0 ? lastOf(chain).id : undefined;
     const saved = await local.save(mutation, body as never, { ...options, replaces, settling: true });
@@ -48,7 +48,8 @@ export async function settle(local: LocalStore, chain: Chain, steps: Step[]): Pr
 export async function resolveRefusals(local: LocalStore): Promise<void> {
   for (const write of local.state.getState().writes.filter(({ refusal }) => refusal)) {
     try {
-      const { chain, automatic } = judge(local, write, true);
+      // After a restore, what the server lacks may only have yet to come back.
+      const { chain, automatic } = judge(local, write, !local.status.state.getState().restore);
       if (automatic) await settle(local, chain, automatic);
     } catch {
       // One write must not keep the others from the owner.

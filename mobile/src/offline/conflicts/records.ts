@@ -13,7 +13,7 @@ const MERGED: readonly Table[] = ['suppliers', 'customers', 'products'];
 /** The fields that a chain of edits changed, as they were before it and after it. */
 function changesOf(chain: Chain): { was: Values; now: Values } | undefined {
   const last = lastOf(chain);
-  if (isDelete(last) || !chain.every(({ outline }) => outline?.was)) return undefined;
+  if (chain.some(isDelete) || !chain.every(({ outline }) => outline?.was)) return undefined;
   const was: Values = Object.assign({}, ...chain.map(({ outline }) => outline!.was).reverse());
   return { was, now: pick(readOutline(last, last.outline!).result, Object.keys(was)) };
 }

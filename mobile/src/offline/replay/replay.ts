@@ -1,13 +1,20 @@
 // The phone never edits its cache. It runs each queued write's rule over a draft of it, as the server will, and shows the
 // draft. A save adds one write to the draft. A new page or a refusal builds the draft again from the cache.
 import {
+  FIRST_DAY,
   fromApi,
+  isDated,
+  rowSchemas,
   runRule,
+  toApi,
   writeRoutes,
   type ApiRow,
+  type Change,
+  type Day,
   type Occasion,
   type Outcome,
   type Reader,
+  type Row,
   type Rule,
   type Table,
 } from '@dairy/domain';
@@ -28,6 +35,16 @@ export function isNewerThanHeld(
   return held ? 'rev' in held && held.rev < Number(rev) : !overlays.has(id);
 }
 
+/** A step over more records than this, such as a re-price, replays over those that are held. */
+const MOST_FOUND = 4;
+
+/** The cached records under a write's changes that leave the phone with their day. */
+function evictable(changes: readonly Change[], overlays: Overlays): PendingWrite['found'] {
+  const edits = changes.filter(({ table, row, before }) => before && isDated(table) && !overlays.has(row.id));
+  if (edits.length === 0 || edits.length > MOST_FOUND) return undefined;
+  return edits.map(({ table, before }) => [table, toApi(table, before!)]);
+}
+
 /** What the screens show: the server's rows with the queued writes replayed on top. */
 export class Replay {
   readonly records: Draft;
@@ -38,8 +55,20 @@ export class Replay {
     this.overlays = overlays.copy();
   }
 
+  /** Puts back the records that a write found, if their day has been evicted since. */
+  bringBack({ found = [] }: PendingWrite, floor: Day): void {
+    for (const [table, stored] of found) {
+      if (String(stored.date) >= floor || !isNewerThanHeld(this, table, stored)) continue;
+      const row = rowSchemas[table].safeParse(stored).data;
+      if (row) this.records.put(table, row as Row);
+    }
+  }
+
   /** Runs a write's rule and applies its changes. `after` names the queued writes that it turned out to build on. */
-  async apply(write: Runnable, occasion: Omit<Occasion, 'madeAt'>): Promise<{ outcome: Outcome; after: string[] }> {
+  async apply(
+    write: Runnable,
+    occasion: Omit<Occasion, 'madeAt'>,
+  ): Promise<{ outcome: Outcome } & Pick<PendingWrite, 'after' | 'found'>> {
     const { records, overlays } = this;
     const rule: Rule = writeRoutes[write.mutation].rule;
     // A basis may bring rows of other tables that its rule needs, such as a stop's order.
@@ -63,7 +92,10 @@ export class Replay {
       write.targetId ?? '',
       write.payload,
     );
-    for (const change of outcome.ok ? outcome.changes : []) {
+    const changes = outcome.ok ? outcome.changes : [];
+    // A driver's phone evicts nothing.
+    const found = occasion.stage === 'first' && occasion.role !== 'delivery' ? evictable(changes, overlays) : undefined;
+    for (const change of changes) {
       records.put(change.table, change.row, change.isNew);
       overlays.set(change.row.id, {
         ...change,
@@ -71,16 +103,17 @@ export class Replay {
         makerId: change.isNew ? write.id : overlays.get(change.row.id)?.makerId,
       });
     }
-    return { outcome, after: [...after].filter((id) => id !== undefined) };
+    return { outcome, found, after: [...after].filter((id) => id !== undefined) };
   }
 }
 
 /** A write that no longer fits the cache is left out of the view but still sent: only the server can refuse it now. */
-export async function replay(base: RecordSet, writes: readonly PendingWrite[], actor: Actor): Promise<Replay> {
+export async function replay(base: RecordSet, writes: readonly PendingWrite[], actor: Actor, floor: Day = FIRST_DAY): Promise<Replay> {
   const view = new Replay(base);
   const leftOut = new Set<string>();
   for (const write of sendable(writes)) {
     if ((writeRoutes[write.mutation].rule as Rule).needsNetwork) continue;
+    view.bringBack(write, floor);
     const fits =
       !write.after.some((id) => leftOut.has(id)) &&
       (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' }).then(

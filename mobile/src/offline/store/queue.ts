@@ -1,9 +1,11 @@
 // The writes that the server has not yet been seen to include, each under a storage key of its own.
-import { errorReply, writeRoutes, type ApiRow, type Mutation } from '@dairy/domain';
+import { errorReply, TABLE_NAMES, writeRoutes, type ApiRow, type Mutation } from '@dairy/domain';
 import { z } from 'zod';
 import { keysWhere, parseStored, type KeyValueStore } from '@/src/services/storage';
 import { QUEUE, userScope } from './keys';
 import { outline } from './outline';
+
+const apiRow = z.looseObject({ id: z.string() }) as z.ZodType<ApiRow>;
 
 const pendingWrite = z.object({
   format: z.literal(1),
@@ -23,7 +25,9 @@ const pendingWrite = z.object({
   /** In place of the outline, the first release stored English words. */
   summary: z.string().optional(),
   /** The version of the target that the user saw, where the cache may not hold it. */
-  basis: (z.looseObject({ id: z.string() }) as z.ZodType<ApiRow>).optional(),
+  basis: apiRow.optional(),
+  /** The dated records that it changed, as it found them. It must still count once their day has been evicted. */
+  found: z.array(z.tuple([z.enum(TABLE_NAMES), apiRow])).optional(),
   /** The phone's count of failed syncs when this was saved. Attempts are the failures since. */
   failuresBefore: z.int(),
   /** With a refusal, the write needs attention and is neither sent nor counted. */
@@ -86,6 +90,13 @@ export function storeWrite(store: KeyValueStore, scope: string, write: PendingWr
 
 export function removeWrites(store: KeyValueStore, scope: string, ids: readonly string[]): Promise<void> {
   return store.multiRemove(ids.map((id) => scope + QUEUE + id));
+}
+
+/** Two edits of one record as one. Any other pair gives the later write. */
+export function onTopOf(earlier: PendingWrite, later: PendingWrite): PendingWrite {
+  const isEdit = writeRoutes[later.mutation].method === 'PATCH';
+  if (!isEdit || earlier.mutation !== later.mutation || earlier.targetId !== later.targetId) return later;
+  return { ...later, payload: { ...earlier.payload, ...later.payload } };
 }
 
 /** The writes that can go: oldest first, but each after those it builds on, and none that builds on a refused one. */

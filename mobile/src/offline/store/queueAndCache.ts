@@ -109,7 +109,7 @@ export class QueueAndCache {
     );
   }
 
-  /** Syncing goes on if the log cannot be stored. It then stays in memory until there is room. */
+  /** Sending goes on if the log cannot be stored. It then stays in memory until the next commit. */
   async saveSentLog(): Promise<void> {
     await withRoom(
       () => this.sentLog.save(this.today),
@@ -161,7 +161,11 @@ export class QueueAndCache {
       return true;
     };
     try {
-      await withRoom(() => cache.commit(next, done, this.today), makeRoom);
+      await withRoom(async () => {
+        // Until the log has them, the queue is all that could bring these writes back after a restore.
+        await this.sentLog.save(this.today);
+        await cache.commit(next, done, this.today);
+      }, makeRoom);
     } catch (error) {
       await this.show();
       throw error;
@@ -181,7 +185,7 @@ export class QueueAndCache {
   async show(changes: Partial<LocalState> = {}): Promise<void> {
     const { snapshot } = this.cache;
     const writes = changes.writes ?? this.state.getState().writes;
-    const { records, overlays } = await replay(snapshot.records, writes, this.actor);
+    const { records, overlays } = await replay(snapshot.records, writes, this.actor, snapshot.floor);
     this.state.setState({ ...changes, ...snapshot, records, overlays });
   }
 

@@ -34,7 +34,8 @@ export class ApplyRemote {
     const { held } = this;
     return held.exclusively(async () => {
       const sent = newly.flatMap((write) => write.sent ?? []);
-      if (mark && newly.length > 0) held.sentLog.add(sent, mark);
+      // A refusal too names records that a restore could lose.
+      if (mark && newly.length + refused.length > 0) held.sentLog.add(sent, mark);
       await held.saveSentLog();
       for (const { id, reply } of newly) if (reply) held.replies.set(id, reply);
       const accepted = new Set([...held.state.getState().accepted, ...newly.map(({ id }) => id)]);

@@ -1,0 +1,83 @@
+// A lost write comes back as it first was, except where newer work has changed the same records. That work stands.
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
+import assert from 'node:assert/strict';
+import { fieldsOf, nameOf, type Edit, type Run, type Values } from './witness';
+
+/** Sums that many writes add to, in any order. */
+const RUNNING = ['onHand', 'balance', 'due', 'advances'];
+const sumIn = (value: number | { amount: number }[] = 0) => (Array.isArray(value) ? sumBy(value, 'amount') : value);
+
+/** What follows from the order of writes, and so may differ when new work has come first. */
+const FOLLOWS: Record<string, string[]> = {
+  products: ['alertArmed', 'unitFixed'],
+  orders: ['paid'],
+  accounts: ['id', 'deleted', 'supplierId', 'opened'],
+  bills: ['unsettledDays'],
+  // The phones that knew the old number say so.
+  suppliers: ['number'],
+};
+
+const mattersIn = (edit: Edit) =>
+  edit.table === 'alerts' ? [] : fieldsOf(edit).filter((field) => !FOLLOWS[edit.table]?.includes(field));
+
+const setIn = (edit: Edit) => mattersIn(edit).filter((field) => !RUNNING.includes(field));
+
+/** What a run did, by row and field. */
+function effectOf({ edits }: Run) {
+  const effect: Values = {};
+  for (const edit of edits) {
+    for (const field of mattersIn(edit)) {
+      const [name, value] = [`${nameOf(edit)} ${field}`, edit.after[field]];
+      if (!RUNNING.includes(field)) effect[name] = value;
+      else if (sumIn(value) !== sumIn(edit.before?.[field])) effect[name] = sumIn(value) - sumIn(edit.before?.[field]);
+    }
+  }
+  return effect;
+}
+
+/** The records that a run set, and for an order also its customer's day, which takes one standing order. */
+const recordsOf = ({ edits }: Run) =>
+  edits.flatMap((edit) => {
+    if (setIn(edit).length === 0) return [];
+    return edit.table === 'orders' ? [nameOf(edit), `${edit.after.customerId} ${edit.after.date}`] : nameOf(edit);
+  });
+
+/** The fields that a user's choice set. Making a row chooses that it is there. */
+const choicesOf = ({ edits }: Run) =>
+  edits.flatMap((edit) => {
+    const fields = edit.before ? setIn(edit) : ['deleted'];
+    return fields.map((field) => `${nameOf(edit)} ${field}`);
+  });
+
+export const isSameWrite = (one: Run, other: Run) =>
+  one.claim === other.claim && one.madeAt === other.madeAt && one.now === other.now;
+
+/** `standing` are the runs that the server had by then. */
+export function checkPutBack(run: Run, standing: Run[], everyRun: Run[]) {
+  const firsts = everyRun.filter((first) => !first.resent && isSameWrite(first, run));
+  const [first] = firsts;
+  assert(first, `Put back with another author or time: ${run.claim}`);
+  const older = everyRun.slice(0, everyRun.indexOf(first));
+  const newer = standing.filter(({ now }) => now > run.now);
+
+  // A write whose reply was lost comes back from its queue, at a later time.
+  const isRepeat = (other: Run) => older.some((old) => old.claim === other.claim && !standing.includes(old));
+  const chosen = newer.filter((other) => !isRepeat(other)).flatMap(choicesOf);
+  // A removal holds whatever was done since, and stops follow their driver's role.
+  const mustHold = (name: string) =>
+    run.mutation === 'removeMember' || (run.mutation === 'changeRole' && !name.startsWith('members'));
+  for (const name of choicesOf(run))
+    assert(!chosen.includes(name) || mustHold(name), `${run.claim} was put back over newer work: ${name}`);
+
+  const effect = effectOf(run);
+  if (firsts.some((each) => isEqual(effectOf(each), effect))) return;
+  const notBack = older.filter((old) => !standing.some((other) => isSameWrite(old, other)));
+  const disturbed = new Set([...newer, ...notBack].flatMap(recordsOf));
+  if (run.mutation !== 'closeBill' && [first, run].flatMap(recordsOf).some((record) => disturbed.has(record))) return;
+  const was = effectOf(first);
+  const differing = Object.keys({ ...was, ...effect }).filter((name) => !isEqual(was[name], effect[name]));
+  const [then, now] = [was, effect].map((each) => JSON.stringify(pick(each, differing.slice(0, 3))));
+  assert.fail(`${run.claim} came back changed: ${then} became ${now}`);
+}
