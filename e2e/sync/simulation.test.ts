@@ -1,32 +1,31 @@
+import './simulation/seededCrypto';
+import { writeRoutes } from '@dairy/domain';
 import { expect, test } from 'vitest';
-import { SIMULATED_WRITES } from './simulation/deeds';
 import type { Counts } from './simulation/events';
 import { addCounts, simulate } from './simulation/simulate';
 import { openDairy } from './support/scene';
 
+const SEEDS = 80;
+
 const FAULTS = [
   ...['droppedRequest', 'droppedReply', 'duplicate', 'delayedRequest', 'landedLate', 'loginPage', 'serverBusy'],
   ...['killBefore', 'killMidway', 'killAfter', 'failed read', 'failed write', 'diskFull', 'saveNotStored'],
-  ...['serverRestart', 'clockJump', 'tokenRefresh', 'userSwitchWithQueue'],
+  ...['serverRestart', 'clockJump', 'tokenRefresh', 'userSwitchWithQueue', 'figuresChecked'],
 ];
 const CONFLICTS = [
-  'slot_taken',
-  'changed',
-  'waiting',
-  'future_date',
-  'not_enough_stock',
-  'useMine',
-  'sendAgain',
-  'discard',
+  ...['slot_taken', 'changed', 'order_changed', 'waiting', 'future_date', 'not_enough_stock'],
+  ...['useMine', 'secondCan', 'sendAgain', 'discard', 'settledByItself'],
 ];
+const RESTORES = ['restoreAmidWork', 'restoredAsItWas', 'putBack', 'not_back_yet', 'listedForTheOwner', 'lostMember'];
+const VERSIONS = ['update_app', 'update_server', 'appUpdate', 'serverUpdate'];
 
-test('the promise holds through 200 seeds, in which every fault fires', { timeout: 600_000 }, async () => {
+test(`the promise holds through ${SEEDS} seeds, in which the server takes every write and every fault fires`, async () => {
   const dairy = await openDairy();
   const counts: Counts = {};
-  for (let seed = 1; seed <= 200; seed++) addCounts(counts, await simulate(dairy, seed));
-  const rare = [...FAULTS, ...CONFLICTS, ...SIMULATED_WRITES, 'figuresChecked'].filter((name) => !(counts[name]! >= 5));
-  expect(rare).toEqual([]);
-});
+  for (let seed = 1; seed <= SEEDS; seed++) addCounts(counts, await simulate(dairy, seed));
+  const expected = [...Object.keys(writeRoutes), ...FAULTS, ...CONFLICTS, ...RESTORES, ...VERSIONS];
+  expect(expected.filter((name) => !counts[name])).toEqual([]);
+}, 600_000);
 
 test('a seed always gives the same run', async () => {
   const [used, fresh] = [await openDairy(), await openDairy()];

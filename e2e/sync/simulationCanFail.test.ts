@@ -1,6 +1,11 @@
+import './simulation/seededCrypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { Cache } from '@/src/offline/store/cache';
+import { SentLog } from '@/src/offline/store/sentLog';
+import { SCHEMA } from '@/src/offline/store/snapshot';
 import { ApplyRemote } from '@/src/offline/sync/applyRemote';
+import * as protocol from '../../server/src/http/protocol';
+import { LastWrites } from '../../server/src/restore/lastWrites';
 import * as idempotency from '../../server/src/writes/idempotency';
 import { simulate } from './simulation/simulate';
 import { openDairy } from './support/scene';
@@ -32,4 +37,31 @@ test('it fails when a write leaves the queue before the cache includes it', asyn
     for (const { id } of answers.accepted) await this.held.exclusively(() => this.held.remove(id));
   });
   await expect(runSeeds()).rejects.toThrow('A total dipped or doubled');
+});
+
+test('it fails when a phone leaves a write out of its sent log', async () => {
+  const { add } = SentLog.prototype;
+  vi.spyOn(SentLog.prototype, 'add').mockImplementation(function (this: SentLog, writes, mark) {
+    return add.call(this, writes.slice(1), mark);
+  });
+  await expect(runSeeds()).rejects.toThrow(/A save was lost|Not back after a restore|A restore changed the business/);
+});
+
+test('it fails when lost writes are put back without waiting for those that they built on', async () => {
+  vi.spyOn(LastWrites.prototype, 'before').mockResolvedValue([]);
+  await expect(runSeeds()).rejects.toThrow(/came back changed|Not back after a restore|A restore changed the business/);
+});
+
+test('it fails when the server serves an app of another version', async () => {
+  vi.spyOn(protocol, 'refuseOtherProtocol').mockImplementation(async () => {});
+  await expect(runSeeds()).rejects.toThrow('Another version was served');
+});
+
+test('it fails when an updated app goes on from the cache of the one before', async () => {
+  const { load } = Cache.prototype;
+  vi.spyOn(Cache.prototype, 'load').mockImplementation(async function (this: Cache) {
+    await load.call(this);
+    this.snapshot = { ...this.snapshot, schema: SCHEMA };
+  });
+  await expect(runSeeds()).rejects.toThrow(/differs from the server|A total dipped or doubled/);
 });

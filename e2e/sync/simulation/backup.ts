@@ -13,10 +13,11 @@ export async function backUp({ dairy, oracle }: World): Promise<Backup> {
   return { putInPlace: await dairy.backUp(), runs: [...oracle.history.runs] };
 }
 
-export async function restore({ events, oracle }: World, { putInPlace, runs }: Backup) {
+export async function restore({ events, oracle, team }: World, { putInPlace, runs }: Backup) {
   events.stopServer();
   await putInPlace();
   const lost = oracle.history.restore(runs);
   oracle.figures.forget(lost);
   events.count('lostInRestore', lost.length);
+  events.count('lostMember', (await team.absent()).lost.length);
 }

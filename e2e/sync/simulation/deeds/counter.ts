@@ -68,7 +68,7 @@ export const COUNTER = {
     },
   ],
   repriceCollections: [
-    3,
+    8,
     ({ records, today }) => {
       const range = { from: addDays(today, -4), to: today };
       const { changes, difference } = planRepricing(records.between('collections', range), records.all('rateCards'));

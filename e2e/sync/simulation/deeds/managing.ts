@@ -14,7 +14,7 @@ export const MANAGING = {
   changeRole: [0.5, (scene) => [{ role: scene.dice.pick(ROLES)! }, staffId(scene)]],
   removeMember: [0.5, (scene) => [{}, staffId(scene)]],
   ruleOnDispute: [
-    6,
+    15,
     (scene) => {
       const dispute = any(scene, 'disputes', ({ ruling }) => ruling === 'open');
       const seen = sidesOf(scene, dispute).flatMap((row) => (row ? { id: row.id, rev: row.rev } : []));

@@ -42,7 +42,7 @@ export const PAYING = {
       return [{ id: dice.id(), from, to, net: totals.net, digest }];
     },
   ],
-  reopenBill: [1.5, (scene) => [{}, latestBillId(scene)]],
+  reopenBill: [4, (scene) => [{}, latestBillId(scene)]],
   payBill: [
     4,
     (scene) => {

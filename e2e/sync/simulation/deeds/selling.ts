@@ -65,7 +65,7 @@ export const SELLING = {
     },
   ],
   disputeDelivery: [
-    0.3,
+    0.15,
     (scene) => {
       const { id, orderId } = any(scene, 'assignments');
       const saw = goodsSeen(any(scene, 'orders', (order) => order.id === orderId));
@@ -83,7 +83,7 @@ export const SELLING = {
     1.5,
     (scene) => changing(any(scene, 'dispatches'), { customerId: customerId(scene), amount: figure(scene, 1000, 50_000) }),
   ],
-  deleteDispatch: [1, (scene) => changing(any(scene, 'dispatches'))],
+  deleteDispatch: [2.5, (scene) => changing(any(scene, 'dispatches'))],
   takePayment: [
     3,
     (scene) => [
@@ -91,5 +91,5 @@ export const SELLING = {
       customerId(scene),
     ],
   ],
-  takeBackPayment: [1.5, (scene) => [{}, any(scene, 'income', mayTakeBack).id]],
+  takeBackPayment: [3, (scene) => [{}, any(scene, 'income', mayTakeBack).id]],
 } satisfies Partial<Deeds>;

@@ -37,11 +37,13 @@ function effectOf({ edits }: Run) {
   return effect;
 }
 
-/** The records that a run set, and for an order also its customer's day, which takes one standing order. */
-const recordsOf = ({ edits }: Run) =>
+/** The records that a run set. A standing order is for a customer who is not away, and has no order that day. */
+const recordsOf = ({ mutation, edits }: Run) =>
   edits.flatMap((edit) => {
     if (setIn(edit).length === 0) return [];
-    return edit.table === 'orders' ? [nameOf(edit), `${edit.after.customerId} ${edit.after.date}`] : nameOf(edit);
+    if (edit.table !== 'orders') return nameOf(edit);
+    const { customerId, date } = edit.after;
+    return [nameOf(edit), `${customerId} ${date}`, mutation === 'addStandingOrders' ? `customers ${customerId}` : []].flat();
   });
 
 /** The fields that a user's choice set. Making a row chooses that it is there. */

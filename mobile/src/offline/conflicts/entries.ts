@@ -70,8 +70,11 @@ export function judgeEntry(chain: Chain, scene: Scene): Verdict {
   const isKnownGone = isNew || code === 'not_found' || entry.date >= scene.floor;
   if (deletes ? !own && isKnownGone : own && isEqual(entryBody(own), entryBody(entry))) return { automatic: [] };
   const isUntouched = isNew ? !own : own && own.rev === (first.payload.ifRev ?? own.rev);
-  if (code === 'slot_taken' && !rival && isUntouched)
+  if (code === 'slot_taken' && !rival && isUntouched) {
+    // The write that frees the slot has yet to be taken, so this one would be refused again and again.
+    if (scene.overlays.has(first.refusal!.current?.id ?? '')) return {};
     return { automatic: steps().map((step) => ({ ...step, madeAt: (isNew ? first : last).createdAt })) };
+  }
 
   const sides = { table: 'collections', theirs: rival ?? own, deletes } as const;
   if (scene.role !== 'owner' && (entry.date !== scene.today || code === 'too_late'))
