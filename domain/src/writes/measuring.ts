@@ -5,7 +5,6 @@ import { msg, phrase } from '../language/translate';
 import { measuringInEffect, snfFromClr, type Quality } from '../measuring';
 import { showPercent } from '../numbers';
 import { brokenRule } from '../refusal';
-import { nextRank } from '../schedule';
 import { MEASURED, type Measuring } from '../tables';
 import { defineRule } from '../write';
 import { SNF_RANGE } from './entryInput';
@@ -28,7 +27,7 @@ export const setMeasuring = defineRule({
       reading,
       fatFactor: fatFactor ?? before.fatFactor,
       constant: constant ?? before.constant,
-      rank: nextRank(settings, context),
+      rank: (await context.read.highest('measuring', 'rank')) + 1,
     });
   },
 });

@@ -15,6 +15,8 @@ export async function checkAgreement(dairy: Dairy, phone: Phone, name: string) {
     writes.every(({ id }) => isStuck(id)),
     `${name} has a write that neither left nor needs attention`,
   );
+  // A write that is put off still counts on the screen.
+  const { records } = putOff.size > 0 ? phone.local.cache.snapshot : phone.state;
   assert(floor <= dairy.today, `${name} does not hold today`);
 
   for (const table of TABLE_NAMES.filter((it) => isPulled(role, it) && (role !== 'delivery' || it === 'assignments'))) {
@@ -22,7 +24,7 @@ export async function checkAgreement(dairy: Dairy, phone: Phone, name: string) {
       role === 'delivery' ? isUnsettled(table, row) : !row.date || row.date >= floor || isUnsettled(table, row);
     const visible = (await dairy.rows(table)).filter((row: any) => role === 'delivery' ? row.memberId === memberId : isShownTo(role, table, row));
     assert.deepEqual(
-      inOrder(phone.rows(table).filter(matters)),
+      inOrder(records.all(table).filter(matters)),
       inOrder(visible.filter(matters)),
       `${name} differs from the server in ${table}`,
     );

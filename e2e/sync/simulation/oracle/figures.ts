@@ -72,11 +72,12 @@ export class Figures {
     };
   }
 
-  hear({ claim, stage, edits }: Run) {
+  hear({ mutation, claim, stage, edits }: Run) {
     const moves = movesOf(edits);
     const saves = this.saves.get(claim) ?? [];
     const save = saves.at(-1)!;
-    if (saves.length !== 1 || (stage === 'server' && !isEqual(moves, save.moves))) {
+    // Paying everybody hangs on every farmer's due, whichever phone changes that.
+    if (mutation === 'payBill' || saves.length !== 1 || (stage === 'server' && !isEqual(moves, save.moves))) {
       this.spoil(claim);
       for (const name of moves.keys()) this.figure(name).isKnown = false;
     } else if (stage === 'server') save.wentAsShown ??= true;

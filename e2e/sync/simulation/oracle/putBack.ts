@@ -73,6 +73,8 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[]) {
   for (const name of choicesOf(run))
     assert(!chosen.includes(name) || mustHold(name), `${run.claim} was put back over newer work: ${name}`);
 
+  // What these do also depends on who has joined again, and that does not come back.
+  if (run.mutation === 'removeMember' || run.mutation === 'changeRole') return;
   const effect = effectOf(run);
   if (firsts.some((each) => isEqual(effectOf(each), effect))) return;
   const notBack = older.filter((old) => !standing.some((other) => isSameWrite(old, other)));
