@@ -143,7 +143,11 @@ export const openAccount = defineRule({
     if (account.opened) {
       const stored = async (kind: string): Promise<number> =>
         (await context.read.get('accountItems', derivedId(supplierId, kind)))?.amount ?? 0;
-      if (wasUnopened && context.stage === 'server' && ((await stored('opening')) !== due || (await stored('advance')) !== advance))
+      if (
+        wasUnopened &&
+        context.stage === 'server' &&
+        ((await stored('opening')) !== due || (await stored('advance')) !== advance)
+      )
         throw new Refusal(409, 'changed', msg('Somebody else changed this first.'));
       return { added: false };
     }

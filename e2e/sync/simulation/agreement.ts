@@ -10,7 +10,9 @@ const inOrder = (rows: Row[]) => sortBy(rows, 'id').map((row) => ({ ...row, user
 export async function checkAgreement(dairy: Dairy, phone: Phone, name: string) {
   const { role, memberId } = phone.local.actor;
   const { floor, writes, putOff } = phone.state;
-  const isStuck = (id: string): boolean => putOff.get(id)?.error.code === 'not_back_yet' || writes.some((it) => it.id === id && (it.refusal || it.after.some(isStuck)));
+  const isStuck = (id: string): boolean =>
+    putOff.get(id)?.error.code === 'not_back_yet' ||
+    writes.some((it) => it.id === id && (it.refusal || it.after.some(isStuck)));
   assert(
     writes.every(({ id }) => isStuck(id)),
     `${name} has a write that neither left nor needs attention`,
@@ -22,7 +24,9 @@ export async function checkAgreement(dairy: Dairy, phone: Phone, name: string) {
   for (const table of TABLE_NAMES.filter((it) => isPulled(role, it) && (role !== 'delivery' || it === 'assignments'))) {
     const matters = (row: any) =>
       role === 'delivery' ? isUnsettled(table, row) : !row.date || row.date >= floor || isUnsettled(table, row);
-    const visible = (await dairy.rows(table)).filter((row: any) => role === 'delivery' ? row.memberId === memberId : isShownTo(role, table, row));
+    const visible = (await dairy.rows(table)).filter((row: any) =>
+      role === 'delivery' ? row.memberId === memberId : isShownTo(role, table, row),
+    );
     assert.deepEqual(
       inOrder(records.all(table).filter(matters)),
       inOrder(visible.filter(matters)),

@@ -30,7 +30,9 @@ export class Calm {
 
   /** Those who are signed in come first, so that the caches which went through the storm are the ones compared. */
   private get visits(): Visit[] {
-    const all = this.world.players.flatMap((player) => [...player.seats.values()].map(({ user }): Visit => [player, user]));
+    const all = this.world.players.flatMap((player) =>
+      [...player.seats.values()].map(({ user }): Visit => [player, user]),
+    );
     return sortBy(all, (visit) => !isSignedIn(visit));
   }
 
@@ -46,7 +48,8 @@ export class Calm {
       const { local } = phone;
       const sent = new Set(phone.state.writes.map(({ key }) => key));
       const wentThrough = await events.finish(player.sync());
-      if (wentThrough && phone.work?.local === local && phone.state.writes.every(({ key }) => sent.has(key))) return true;
+      if (wentThrough && phone.work?.local === local && phone.state.writes.every(({ key }) => sent.has(key)))
+        return true;
     }
     assert.fail(`${player.seat.name} cannot sync: ${phone.status.problem}`);
   }

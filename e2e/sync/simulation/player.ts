@@ -91,7 +91,8 @@ export class Player {
     if (!deed) return;
     const { mutation, payload, targetId } = deed;
     // The app has said that there is no need to do it again.
-    if (needsNetwork(deed) && writes.some((write) => write.mutation === mutation && write.targetId === targetId)) return;
+    if (needsNetwork(deed) && writes.some((write) => write.mutation === mutation && write.targetId === targetId))
+      return;
     return store.save(mutation, payload as never, { targetId });
   }
 
@@ -139,7 +140,10 @@ export class Player {
         if (write.refusal) step.outcome = isGone ? 'yes' : 'no';
         if (!byItself || !isGone) return;
         events.count('settledByItself');
-        oracle.lastWords.drop(write, local.state.getState().writes.filter((later) => later.order > write.order && later.id !== id));
+        oracle.lastWords.drop(
+          write,
+          local.state.getState().writes.filter((later) => later.order > write.order && later.id !== id),
+        );
       };
     };
 

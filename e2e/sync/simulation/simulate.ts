@@ -12,7 +12,9 @@ const TURNS = 120;
 async function play(world: World) {
   const { dice, dairy, events, oracle } = world;
   const restores = dice.weighted({ never: 3, atRest: 3, once: 3, twice: 1 });
-  const restoresAt = Array.from({ length: { never: 0, atRest: 0, once: 1, twice: 2 }[restores] }, () => dice.between(TURNS / 2, TURNS - 1));
+  const restoresAt = Array.from({ length: { never: 0, atRest: 0, once: 1, twice: 2 }[restores] }, () =>
+    dice.between(TURNS / 2, TURNS - 1),
+  );
   events.count('restoreAmidWork', restoresAt.length);
   await world.setUp();
   await storm(world, TURNS, restoresAt);
@@ -25,7 +27,8 @@ async function play(world: World) {
   if (restores === 'atRest' && !world.backup!.lacksRejoining && leftBehind.length === 0) await calm.restoreAtRest();
   events.count('listedForTheOwner', await oracle.checkAtRest(dairy, shown, leftBehind));
 
-  for (const { mutation, resent } of oracle.history.everyRun.slice(oracle.given)) events.count(resent ? 'putBack' : mutation);
+  for (const { mutation, resent } of oracle.history.everyRun.slice(oracle.given))
+    events.count(resent ? 'putBack' : mutation);
   events.count('figuresChecked', oracle.figures.checked);
   for (const { phone } of world.players) events.count('diskFull', phone.store.overflows);
   return events.counts;

@@ -15,7 +15,8 @@ const HAPPENINGS = {
   stray: [5, ({ events }) => events.landStray()],
   signalChange: [
     4,
-    ({ dice, events: { outOfRange } }, { phone }) => !outOfRange.delete(phone) && dice.chance(0.6) && outOfRange.add(phone),
+    ({ dice, events: { outOfRange } }, { phone }) =>
+      !outOfRange.delete(phone) && dice.chance(0.6) && outOfRange.add(phone),
   ],
   diskChange: [
     3,

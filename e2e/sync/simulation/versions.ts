@@ -31,7 +31,11 @@ export class Versions {
     const unknown = this.dice.pick(['collections', 'suppliers', 'orders', this.dice.pick(TABLE_NAMES)]);
     for (const key of phone.store.keys('/cache/manifest')) {
       const { checksum, ...manifest } = JSON.parse(phone.store.items.get(key)!);
-      const older = { ...manifest, schema: OLDER_SCHEMA, parts: manifest.parts.filter(([table]: string[]) => table !== unknown) };
+      const older = {
+        ...manifest,
+        schema: OLDER_SCHEMA,
+        parts: manifest.parts.filter(([table]: string[]) => table !== unknown),
+      };
       const { capacity } = phone.store;
       phone.store.capacity = Infinity;
       phone.store.set(key, JSON.stringify({ ...older, checksum: checksumOf(JSON.stringify(older)) }));
@@ -50,7 +54,10 @@ export class Versions {
   /** A server of another release must refuse the call, and say which of the two to update. */
   async answer(phone: Phone, request: HttpRequest, serve: (request: HttpRequest) => Promise<Reply>) {
     const lead = this.leadOf(phone);
-    const reply: any = await serve({ ...request, headers: { ...request.headers, [PROTOCOL_HEADER]: `${PROTOCOL + lead}` } });
+    const reply: any = await serve({
+      ...request,
+      headers: { ...request.headers, [PROTOCOL_HEADER]: `${PROTOCOL + lead}` },
+    });
     if (lead !== 0)
       assert.equal(reply.body?.error?.code, lead > 0 ? 'update_server' : 'update_app', 'Another version was served');
     return reply as Reply;

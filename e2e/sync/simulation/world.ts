@@ -59,17 +59,30 @@ export class World {
     const { dice, dairy } = this;
     const some = (count: number, body: (index: number) => object) => Array.from({ length: count }, (_, at) => body(at));
     const effectiveFrom = '2020-01-01';
-    await dairy.create('/rate-cards', { milkType: 'cow', effectiveFrom, baseRate: '40.10', baseFat: '3.5', perFatPoint: '2' });
+    await dairy.create('/rate-cards', {
+      milkType: 'cow',
+      effectiveFrom,
+      baseRate: '40.10',
+      baseFat: '3.5',
+      perFatPoint: '2',
+    });
     const farmers = some(dice.between(4, 12), (index) => ({ name: `Farmer ${index}`, milkType: 'cow' }));
     const suppliers = await dairy.create('/suppliers', ...farmers);
     const milk = { shift: 'morning', litres: '5', fatPct: '4', snfPct: '8.5' };
-    const entries = some(3, (index) => ({ supplierId: suppliers[index], date: addDays(dairy.today, -index - 1), ...milk }));
+    const entries = some(3, (index) => ({
+      supplierId: suppliers[index],
+      date: addDays(dairy.today, -index - 1),
+      ...milk,
+    }));
     await dairy.create('/collections', ...entries);
 
     const goods = some(4, (index) => ({ name: `Product ${index}`, unit: 'kg', lowStockThreshold: '2' }));
     const products = await dairy.create('/products', ...goods);
     await dairy.create('/prices', ...products.map((productId) => ({ productId, price: '60', effectiveFrom })));
-    await dairy.create('/stock/adjust', ...products.map((productId) => ({ productId, change: '7', reason: 'Opening' })));
+    await dairy.create(
+      '/stock/adjust',
+      ...products.map((productId) => ({ productId, change: '7', reason: 'Opening' })),
+    );
     const lines = [{ productId: products[0], qty: '3' }];
     const customer = { name: 'Hotel Sagar', address: 'Station Road', standingOrder: lines, driverId: driver.memberId };
     await dairy.create('/customers', ...some(3, () => customer));

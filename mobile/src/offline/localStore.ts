@@ -213,7 +213,9 @@ export class LocalStore {
       if (unanswered) return this.held.putAll(putOff.has(id) ? [{ ...unanswered, withdrawn: true }] : []);
       // Those that build on an unreadable write were never held back, so the server may have them too.
       const heldBack = refused ? waiting.filter(({ after }) => after.includes(id)) : [];
-      await this.held.putAll(heldBack.map((write) => ({ ...(handOn ? onTopOf(refused!, write) : write), refusal: LOST_BASIS })));
+      await this.held.putAll(
+        heldBack.map((write) => ({ ...(handOn ? onTopOf(refused!, write) : write), refusal: LOST_BASIS })),
+      );
       await this.held.remove(id);
     });
   }

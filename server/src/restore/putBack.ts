@@ -1,7 +1,17 @@
 // Runs the writes of resent.ts, each as its first author and at its first time. A write waits while one that it built
 // on is missing or waiting. Work done since the restore stands: a write that it now blocks, or that would undo it,
 // is left for the owner.
-import { msg, Refusal, runRule, type Change, type Outcome, type Reader, type Row, type Rule, type Table } from '@dairy/domain';
+import {
+  msg,
+  Refusal,
+  runRule,
+  type Change,
+  type Outcome,
+  type Reader,
+  type Row,
+  type Rule,
+  type Table,
+} from '@dairy/domain';
 import { noSuchRoute, SERVER_FAULT } from '../http/errors';
 import type { Services } from '../services';
 import { withBusinessTx, type BusinessTx } from '../storage/history';

@@ -36,7 +36,9 @@ export const COUNTER = {
     (scene) => {
       const entry = anyEntry(scene);
       const other = anyEntry(scene, entry.id);
-      const [rateCardId, otherCardId] = [entry, other].map((it) => cardForEntry(scene.records.all('rateCards'), it, it)?.id);
+      const [rateCardId, otherCardId] = [entry, other].map(
+        (it) => cardForEntry(scene.records.all('rateCards'), it, it)?.id,
+      );
       return changing(entry, { otherId: other.id, otherRev: other.rev, rateCardId, otherCardId });
     },
   ],

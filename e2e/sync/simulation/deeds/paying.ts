@@ -21,7 +21,9 @@ export const PAYING = {
     (scene) => {
       const { dice, today } = scene;
       const farmers = [{ supplierId: farmerId(scene), litres: figure(scene, 100, 5000) }];
-      return [{ id: dice.id(), date: today, kind: dice.pick(['bonus', 'deduction'] as const)!, perLitre: '1.5', farmers }];
+      return [
+        { id: dice.id(), date: today, kind: dice.pick(['bonus', 'deduction'] as const)!, perLitre: '1.5', farmers },
+      ];
     },
   ],
   undoItemGroup: [1.5, (scene) => [{}, any(scene, 'accountItems', ({ groupId }) => groupId).groupId!]],
@@ -31,7 +33,15 @@ export const PAYING = {
   ],
   setBankDetails: [
     2,
-    (scene) => [{ id: scene.dice.id(), supplierId: farmerId(scene), accountNumber: null, ifsc: null, upiId: `farmer${scene.fresh()}@bank` }],
+    (scene) => [
+      {
+        id: scene.dice.id(),
+        supplierId: farmerId(scene),
+        accountNumber: null,
+        ifsc: null,
+        upiId: `farmer${scene.fresh()}@bank`,
+      },
+    ],
   ],
   closeBill: [
     6,
@@ -48,7 +58,13 @@ export const PAYING = {
     (scene) => {
       const { dice, records, today } = scene;
       const dues = balancesOf(records.all('accounts'), records.all('suppliers'));
-      const total = toFixed(sumOf(dues.map(({ due }) => ({ paid: payableOf(due, 1000) })), 'paid'), 2);
+      const total = toFixed(
+        sumOf(
+          dues.map(({ due }) => ({ paid: payableOf(due, 1000) })),
+          'paid',
+        ),
+        2,
+      );
       return [{ id: dice.id(), date: today, method: 'cash', roundTo: '10', total }, latestBillId(scene)];
     },
   ],

@@ -27,7 +27,10 @@ export const SELLING = {
     },
   ],
   deleteCustomer: [0.7, (scene) => changing(any(scene, 'customers'))],
-  addOrder: [4, (scene) => [{ id: scene.dice.id(), customerId: customerId(scene), date: scene.today, lines: lines(scene) }]],
+  addOrder: [
+    4,
+    (scene) => [{ id: scene.dice.id(), customerId: customerId(scene), date: scene.today, lines: lines(scene) }],
+  ],
   editOrder: [
     2,
     (scene) =>
@@ -37,14 +40,19 @@ export const SELLING = {
   assignOrder: [3, (scene) => [{ id: scene.dice.id(), memberId: driverId(scene) }, openOrder(scene).id]],
   assignOrders: [
     1.5,
-    (scene) => [{ id: scene.dice.id(), memberId: driverId(scene), orderIds: [openOrder(scene).id, openOrder(scene).id] }],
+    (scene) => [
+      { id: scene.dice.id(), memberId: driverId(scene), orderIds: [openOrder(scene).id, openOrder(scene).id] },
+    ],
   ],
   addCounterSale: [1.5, (scene) => [{ id: scene.dice.id(), lines: lines(scene), payMethod: 'upi' }]],
   recordSale: [
     3,
     (scene) => {
       const { id, status } = any(scene, 'orders', (order) => !order.paid && order.status !== 'cancelled');
-      return [{ payMethod: scene.dice.pick(PAY_METHODS)!, handedOver: status === 'open' && scene.dice.chance(0.7) }, id];
+      return [
+        { payMethod: scene.dice.pick(PAY_METHODS)!, handedOver: status === 'open' && scene.dice.chance(0.7) },
+        id,
+      ];
     },
   ],
   cancelOrder: [1.2, (scene) => [{}, any(scene, 'orders', mayCancel).id]],
@@ -81,7 +89,8 @@ export const SELLING = {
   ],
   editDispatch: [
     1.5,
-    (scene) => changing(any(scene, 'dispatches'), { customerId: customerId(scene), amount: figure(scene, 1000, 50_000) }),
+    (scene) =>
+      changing(any(scene, 'dispatches'), { customerId: customerId(scene), amount: figure(scene, 1000, 50_000) }),
   ],
   deleteDispatch: [2.5, (scene) => changing(any(scene, 'dispatches'))],
   takePayment: [

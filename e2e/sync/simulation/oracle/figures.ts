@@ -68,7 +68,11 @@ export class Figures {
         else figure.saves = figure.saves.filter((other) => other !== save);
         figure.coming = undefined;
       }
-      if (!isSaved) this.saves.set(claim, this.saves.get(claim)!.filter((other) => other !== save));
+      if (!isSaved)
+        this.saves.set(
+          claim,
+          this.saves.get(claim)!.filter((other) => other !== save),
+        );
     };
   }
 

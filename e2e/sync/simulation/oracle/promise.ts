@@ -41,7 +41,10 @@ const LEFT_TO_THE_SERVER = ['addStandingOrders', 'assignOrder', 'assignOrders', 
 /** The litres and money in the rows that a write names or makes. */
 function sumsOf({ edits, claim }: Run) {
   const named = edits.filter(({ table, before, after }) => QUOTED[table] && (!before || claim.includes(after.id)));
-  return named.map(({ table, after }) => JSON.stringify(pick(after, QUOTED[table]!))).sort().join();
+  return named
+    .map(({ table, after }) => JSON.stringify(pick(after, QUOTED[table]!)))
+    .sort()
+    .join();
 }
 
 /** Each confirmed save took effect once, as its author and at the sums that they saw, or is in front of a user. */
@@ -50,7 +53,8 @@ export class PromiseKept {
 
   /** Save was pressed. Give the result its outcome when there is one. */
   saving(seat: Seat, claim: string): Step {
-    if (!this.accounts.has(claim)) this.accounts.set(claim, { seats: new Set(), saves: [], dismissals: new Map(), told: [] });
+    if (!this.accounts.has(claim))
+      this.accounts.set(claim, { seats: new Set(), saves: [], dismissals: new Map(), told: [] });
     const { seats, saves } = this.accounts.get(claim)!;
     seats.add(seat);
     return saves[saves.push({ outcome: 'unsure' }) - 1]!;

@@ -43,7 +43,11 @@ const recordsOf = ({ mutation, edits }: Run) =>
     if (setIn(edit).length === 0) return [];
     if (edit.table !== 'orders') return nameOf(edit);
     const { customerId, date } = edit.after;
-    return [nameOf(edit), `${customerId} ${date}`, mutation === 'addStandingOrders' ? `customers ${customerId}` : []].flat();
+    return [
+      nameOf(edit),
+      `${customerId} ${date}`,
+      mutation === 'addStandingOrders' ? `customers ${customerId}` : [],
+    ].flat();
   });
 
 /** The fields that a user's choice set. Making a row chooses that it is there. */

@@ -108,7 +108,12 @@ export class Replay {
 }
 
 /** A write that no longer fits the cache is left out of the view but still sent: only the server can refuse it now. */
-export async function replay(base: RecordSet, writes: readonly PendingWrite[], actor: Actor, floor: Day = FIRST_DAY): Promise<Replay> {
+export async function replay(
+  base: RecordSet,
+  writes: readonly PendingWrite[],
+  actor: Actor,
+  floor: Day = FIRST_DAY,
+): Promise<Replay> {
   const view = new Replay(base);
   const leftOut = new Set<string>();
   for (const write of sendable(writes)) {
