@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { v4 as uuid } from 'uuid';
 import { beforeEach, expect, test } from 'vitest';
 import hindi from '../../mobile/src/language/hi.json';
 import {
@@ -26,7 +25,7 @@ beforeEach(() => {
 async function bring(list, into = dairy) {
   const sheet = typeof list === 'string' ? readText(list) : list;
   const rows = listRows(sheet, SUPPLIER_COLUMNS, matchColumns(sheet, SUPPLIER_COLUMNS));
-  const fates = planSuppliers(rows, { suppliers: into.all('suppliers'), milkType: 'cow', newId: uuid });
+  const fates = planSuppliers(rows, { suppliers: into.all('suppliers'), milkType: 'cow' });
   for (const { mutation, body } of fates.flatMap(({ writes }) => writes))
     await into.write(mutation, body, { stage: 'first' });
   return fates.map(({ fate, note }) => (fate === 'bad' ? note : fate));

@@ -33,10 +33,10 @@ export function DisputedTag({ entry, stopId }: { entry?: Collection; stopId?: st
 }
 
 /** Names the entries of a range whose figures may still change by the owner's ruling. */
-export function DisputedNotice({ range, supplierId }: { range: DayRange; supplierId?: string }): ReactNode {
+export function DisputedNotice({ range, supplierIds }: { range: DayRange; supplierIds?: string[] }): ReactNode {
   const navigation = useNavigation();
   const suppliers = useRowsById('suppliers');
-  const entries = disputedMilk(useOpenDisputes(), range).filter((it) => !supplierId || it.supplierId === supplierId);
+  const entries = disputedMilk(useOpenDisputes(), range).filter((it) => !supplierIds || supplierIds.includes(it.supplierId));
   if (entries.length === 0) return null;
   const named = entries.slice(0, MOST_NAMED).map((entry) => {
     const supplier = suppliers.get(entry.supplierId);

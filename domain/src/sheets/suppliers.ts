@@ -4,6 +4,7 @@ import { farmerIdOf, personKey } from '../farmers';
 import { LIMITS } from '../fields';
 import { phrase, t } from '../language/translate';
 import type { MilkType, Supplier } from '../tables';
+import { derivedId } from '../write';
 import { digitsCell, planned, planRows, type ListRow, type PlannedWrite, type RowFate, type RowPlan } from './list';
 import { SheetFault } from './sheet';
 import { milkCell, numberCell, type SupplierKey } from './supplierCells';
@@ -15,7 +16,6 @@ export interface SupplierImport<Key extends string> {
   suppliers: readonly Supplier[];
   /** For a row that names none. */
   milkType: MilkType;
-  newId(): string;
   /** What a row's further cells add for the farmer with this first record. It may throw a `SheetFault`. */
   more?(cells: Record<Key, string>, farmerId: string): Pick<RowPlan, 'writes' | 'note'>;
 }
@@ -37,6 +37,7 @@ class Roll {
   readonly rows = new Map<string, number>();
   private readonly byPerson = new Map<string, Known[]>();
   private readonly byFarmer = new Map<string, Known[]>();
+  private readonly ids = new Set<string>();
   private highest: number;
 
   /** The list's own numbers are kept clear for their rows. */
@@ -49,6 +50,7 @@ class Roll {
   }
 
   add(record: Known): void {
+    this.ids.add(record.id);
     this.byNumber.set(record.number, record);
     this.byPerson.set(personKey(record), [...this.namesakes(record), record]);
     this.byFarmer.set(farmerIdOf(record), [...this.recordsOf(record), record]);
@@ -61,6 +63,14 @@ class Roll {
 
   recordsOf(record: Known): Known[] {
     return this.byFarmer.get(farmerIdOf(record)) ?? [];
+  }
+
+  /** The same on every phone, so that two which import one list with no signal add each farmer once. */
+  idFor(person: Person, listedNumber: number | undefined, milkType: MilkType): string {
+    let id = derivedId(listedNumber ?? lastDigits(person), personKey(person), milkType);
+    // Its holder has been renamed or renumbered since.
+    while (this.ids.has(id)) id = derivedId(id);
+    return id;
   }
 
   /** As on the form: one past the highest, or else the lowest gap. */
@@ -111,7 +121,7 @@ const showRecord = ({ number, milkType }: Known): string => `${number} ${t(MILK_
 /** What each row of a list of farmers comes to. Nobody who is there already is changed. */
 export function planSuppliers<Key extends string>(
   rows: readonly ListRow<Key | SupplierKey>[],
-  { suppliers, newId, more, ...defaults }: SupplierImport<Key | SupplierKey>,
+  { suppliers, more, ...defaults }: SupplierImport<Key | SupplierKey>,
 ): RowFate[] {
   const listed = new Set<number>();
   planRows(rows, (cells) => (listed.add(numberCell(cells.number) ?? 0), { title: '', writes: [] }));
@@ -140,7 +150,7 @@ export function planSuppliers<Key extends string>(
     for (const milkType of missing) {
       const first = linked ?? added[0];
       added.push({
-        id: newId(),
+        id: roll.idFor(person, number, milkType),
         number: number && !own && added.length === 0 ? number : roll.freeNumber(added),
         name: person.name,
         phone: person.phone || (own?.phone ?? null),
@@ -149,7 +159,7 @@ export function planSuppliers<Key extends string>(
         paidWith: first ? farmerIdOf(first) : null,
       });
     }
-    const writes: PlannedWrite[] = added.map((record) => planned('addSupplier', record));
+    const writes: PlannedWrite[] = added.map((record) => planned('addSupplier', { fromList: true, ...record }));
     const shown = added[0] ?? meant[0]!;
     const extra = more?.(cells, farmerIdOf(shown));
     const [namesake] = added.length > 0 && !linked ? roll.namesakes(person) : [];

@@ -86,20 +86,26 @@ export const addSupplier = defineRule({
   roles: COUNTER_STAFF,
   table: 'suppliers',
   creates: true,
-  input: details.extend({ id: ownId, paidWith: link }),
-  async run(context, { number, phone = null, village = null, paidWith = null, ...input }): Promise<Supplier> {
+  // With `fromList`, the id follows from a list's row, which another phone may have imported too.
+  input: details.extend({ id: ownId, paidWith: link, fromList: z.boolean().optional() }),
+  mayExist: ({ fromList }) => !!fromList,
+  async run(context, { fromList, number, phone = null, village = null, paidWith = null, ...input }): Promise<Supplier> {
+    const earlier = fromList ? await context.read.get('suppliers', input.id) : undefined;
+    if (earlier && !earlier.deleted) return earlier;
     // Only the form can ask for another number. Later on, the supplier is kept and renumbered.
     if (number && context.stage === 'first') await refuseTakenNumber(context, number);
     if (paidWith) await checkLink(context, input.id, await context.need('suppliers', paidWith, 'paidWith'));
-    return context.insert('suppliers', {
+    const values = {
       ...input,
       paidWith,
       phone,
       village,
       number: await (context.resent ? numberAsBefore : freeNumber)(context, number),
       archived: false,
-      rev: 1,
-    });
+    };
+    return earlier
+      ? revise(context, 'suppliers', earlier, { ...values, deleted: false })
+      : context.insert('suppliers', { ...values, rev: 1 });
   },
   pin: ({ number }) => ({ number }),
 });

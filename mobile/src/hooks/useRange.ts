@@ -92,22 +92,22 @@ export type RangeRows<T extends DatedTable> = Omit<OlderDays<unknown>, 'data'> &
 export function useRange<T extends DatedTable>(
   table: T,
   range: DayRange,
-  { isNeeded, ...only }: { supplierId?: string; customerId?: string; isNeeded?: () => boolean } = {},
+  { supplierIds, customerId, isNeeded }: { supplierIds?: readonly string[]; customerId?: string; isNeeded?: () => boolean } = {},
 ): RangeRows<T> {
-  const { supplierId, customerId } = only;
   const held = useCachedRange(table, range, isNeeded);
-  const { data, ...rest } = useOlderDays(`${table} ${supplierId} ${customerId}`, range, (client, older) =>
-    fetchList(client, table, { ...older, ...only }),
-  );
+  const { data, ...rest } = useOlderDays(`${table} ${supplierIds} ${customerId}`, range, async (client, older) => {
+    const lists = (supplierIds ?? [undefined]).map((supplierId) => fetchList(client, table, { ...older, supplierId, customerId }));
+    return (await Promise.all(lists)).flat() as Row<T>[];
+  });
   const overlays = useLocal((state) => (data ? state.overlays : null));
   const rows = useMemo(() => {
     const matches = (row: object): boolean =>
-      (!supplierId || ('supplierId' in row && row.supplierId === supplierId)) &&
+      (!supplierIds || ('supplierId' in row && supplierIds.includes(row.supplierId as string))) &&
       (!customerId || ('customerId' in row && row.customerId === customerId));
     if (!data) return held.filter(matches);
     // The phone's version stands over the server's, and so does its word that a row was moved or deleted.
     const heldIds = new Set(held.map(({ id }) => id));
     return [...data.filter(({ id }) => !heldIds.has(id) && !overlays?.has(id)), ...held.filter(matches)];
-  }, [data, held, overlays, supplierId, customerId]);
+  }, [data, held, overlays, supplierIds, customerId]);
   return { ...rest, rows };
 }

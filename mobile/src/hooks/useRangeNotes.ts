@@ -58,7 +58,7 @@ function unsentNotes(kind: RangeNote['kind'], unsent: UnsentCount, words: Counte
 
 /** Every reason why a range's milk figures may be short or may yet change. A clean, freshly synced range has none. */
 export function useRangeNotes(
-  { range: { from, to }, supplierId, summed }: UnsentScope,
+  { range: { from, to }, supplierIds, summed }: UnsentScope,
   {
     incomplete,
     older,
@@ -76,8 +76,8 @@ export function useRangeNotes(
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
   const isOld = useClock((now) => Number(lastSyncAt !== null && now - lastSyncAt > SYNCED_LATELY_MS));
   const { included, beyondCache, leftOut } = useMemo(
-    () => unsentInRange(queue, local.cache.snapshot.records, { range: { from, to }, supplierId, summed }),
-    [queue, local, from, to, supplierId, summed],
+    () => unsentInRange(queue, local.cache.snapshot.records, { range: { from, to }, supplierIds, summed }),
+    [queue, local, from, to, supplierIds, summed],
   );
 
   const notes: RangeNote[] = [];
@@ -118,9 +118,9 @@ export function useRangeNotes(
 }
 
 /** The notes for a document, which has no other place to say that entries are disputed. */
-export function usePrintedNotes(notes: readonly RangeNote[], { range, supplierId }: UnsentScope): () => string[] {
+export function usePrintedNotes(notes: readonly RangeNote[], { range, supplierIds }: UnsentScope): () => string[] {
   const disputed = disputedMilk(useOpenDisputes(), range).filter(
-    (entry) => !supplierId || entry.supplierId === supplierId,
+    (entry) => !supplierIds || supplierIds.includes(entry.supplierId),
   );
   const count = disputed.length;
   return () => [

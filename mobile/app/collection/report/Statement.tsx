@@ -1,6 +1,10 @@
 import {
   buildReport,
   byShiftSlot,
+  farmerIdOf,
+  MILK_TYPE_NAMES,
+  MILK_TYPES,
+  otherRecords,
   SHIFT_NAMES,
   SHIFTS,
   showAverages,
@@ -26,7 +30,7 @@ import { space } from '@/constants/tokens';
 import { aimAt } from '@/src/counter/start';
 import { useRange } from '@/src/hooks/useRange';
 import { usePrintedNotes, useRangeNotes } from '@/src/hooks/useRangeNotes';
-import { useRow } from '@/src/hooks/useRecords';
+import { useRow, useRows } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { forFarmers } from '@/src/language';
 import type { HtmlDocument } from '@/src/platform/documents';
@@ -36,16 +40,23 @@ import { NoEntries } from './NoEntries';
 import { RangeNotes } from './RangeNotes';
 import { SummaryTiles } from './SummaryTiles';
 
-/** One supplier's entries for a range: a line a day, with morning and evening side by side. */
+/** One farmer's entries for a range, from all their records: a line a day, with morning and evening side by side. */
 export function Statement({ route }: ScreenProps<'Statement'>): ReactNode {
   const { supplierId, range } = route.params;
   const { business, syncNow } = useWork();
-  const supplier = useRow('suppliers', supplierId);
-  const { rows: entries, ...olderDays } = useRange('collections', range, { supplierId });
-  const notes = useRangeNotes({ range, supplierId }, olderDays);
+  const suppliers = useRows('suppliers');
+  const opened = useRow('suppliers', supplierId);
+  const supplier = useRow('suppliers', opened ? farmerIdOf(opened) : supplierId) ?? opened;
+  const supplierIds = useMemo(
+    () => (opened ? [opened, ...otherRecords(suppliers, opened)].map(({ id }) => id) : [supplierId]),
+    [suppliers, opened, supplierId],
+  );
+  const { rows: entries, ...olderDays } = useRange('collections', range, { supplierIds });
+  const notes = useRangeNotes({ range, supplierIds }, olderDays);
   const days = useMemo(() => Object.values(groupBy([...entries].sort(byShiftSlot), 'date')), [entries]);
-  const printedNotes = usePrintedNotes(notes, { range, supplierId });
+  const printedNotes = usePrintedNotes(notes, { range, supplierIds });
   const hasMilk = entries.length > 0;
+  const namesMilk = entries.some(({ milkType }) => milkType !== entries[0]!.milkType);
 
   if (!supplier) {
     return (
@@ -72,13 +83,13 @@ export function Statement({ route }: ScreenProps<'Statement'>): ReactNode {
       <RowList
         data={days}
         keyOf={([first]) => first!.date}
-        renderRow={(day) => <DayLine entries={day} />}
+        renderRow={(day) => <DayLine entries={day} namesMilk={namesMilk} />}
         onRefresh={syncNow}
         header={
           <>
             <Txt semibold>{showSupplier(supplier)}</Txt>
             <RangeNotes notes={notes} />
-            <DisputedNotice range={range} supplierId={supplierId} />
+            <DisputedNotice range={range} supplierIds={supplierIds} />
             {hasMilk && <SummaryTiles {...buildReport(tallyEntries(entries), [])} />}
             {hasMilk && <ColumnNames />}
           </>
@@ -104,7 +115,7 @@ function ColumnNames(): ReactNode {
   );
 }
 
-function DayLine({ entries }: { entries: Collection[] }): ReactNode {
+function DayLine({ entries, namesMilk }: { entries: Collection[]; namesMilk: boolean }): ReactNode {
   const palette = usePalette();
   const [day, month] = showDay(entries[0]!.date).split(' ');
   return (
@@ -118,12 +129,13 @@ function DayLine({ entries }: { entries: Collection[] }): ReactNode {
         </Txt>
       </View>
       {SHIFTS.map((shift) => {
-        // Two can share a slot on an old day, until the server has refused the one that is waiting.
-        const inSlot = entries.filter((entry) => entry.shift === shift);
+        const inSlot = entries
+          .filter((entry) => entry.shift === shift)
+          .sort((a, b) => MILK_TYPES.indexOf(a.milkType) - MILK_TYPES.indexOf(b.milkType));
         return (
           <View key={shift} style={styles.shift}>
             {inSlot.map((entry) => (
-              <EntryCell key={entry.id} entry={entry} />
+              <EntryCell key={entry.id} entry={entry} namesMilk={namesMilk} />
             ))}
             {inSlot.length === 0 && (
               <Txt muted align="right" aria-label={t('{{shift, word}}: no milk', { shift: SHIFT_NAMES[shift] })}>
@@ -137,10 +149,10 @@ function DayLine({ entries }: { entries: Collection[] }): ReactNode {
   );
 }
 
-function EntryCell({ entry }: { entry: Collection }): ReactNode {
+function EntryCell({ entry, namesMilk }: { entry: Collection; namesMilk: boolean }): ReactNode {
   const navigation = useNavigation();
   const { local } = useWork();
-  const amount = showMoney(entry.amount);
+  const amount = [namesMilk && t(MILK_TYPE_NAMES[entry.milkType]), showMoney(entry.amount)].filter(Boolean).join(' · ');
   const working = `${showQuantity(entry.litres)} × ${showMoney(entry.rate)}`;
   // Without the per cent signs, two shifts fit side by side.
   const reading = showAverages(entry).replace(/%/g, '');

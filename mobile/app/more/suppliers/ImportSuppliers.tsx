@@ -28,7 +28,7 @@ export function ImportSuppliers(): ReactNode {
   const plan = useCallback(
     (rows: ListRow<SupplierKey | MoneyKey>[]) => {
       const more = isOwner ? moneyPlanner({ accounts, bankDetails, today, newId: nextId }) : undefined;
-      return planSuppliers(rows, { suppliers, milkType, newId: nextId, more });
+      return planSuppliers(rows, { suppliers, milkType, more });
     },
     [suppliers, milkType, isOwner, accounts, bankDetails, today],
   );

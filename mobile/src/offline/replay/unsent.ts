@@ -21,7 +21,7 @@ export interface UnsentInRange {
 
 export interface UnsentScope {
   range: DayRange;
-  supplierId?: string;
+  supplierIds?: readonly string[];
   /** Days older than the cache come as the server's sums. Otherwise they come as rows, with the queue's laid over them. */
   summed?: boolean;
 }
@@ -44,7 +44,7 @@ function placesOf(
 export function unsentInRange(
   { writes, accepted, overlays, floor }: Queue,
   stored: RecordSet,
-  { range, supplierId, summed }: UnsentScope,
+  { range, supplierIds, summed }: UnsentScope,
 ): UnsentInRange {
   const none = (): UnsentCount => ({ entries: 0, changes: 0 });
   const unsent = { included: none(), beyondCache: none(), leftOut: none() };
@@ -65,7 +65,7 @@ export function unsentInRange(
       // An edit of an entry that is itself unsent is counted with that entry.
       if (isApplied && overlay.makerId && overlay.makerId !== write.id && !accepted.has(overlay.makerId)) continue;
       const days = placesOf(write, stored, overlay?.row as Collection | undefined)
-        .filter((place) => !supplierId || place.supplierId === supplierId)
+        .filter((place) => !supplierIds || supplierIds.includes(place.supplierId ?? ''))
         .flatMap(({ date }) => (date && date >= range.from && date <= range.to ? [date] : []));
       if (days.length > 0) count(write, isApplied, !!summed && days.some((day) => day < floor));
     }
