@@ -62,6 +62,8 @@ export interface Rule<Schema extends z.ZodType = z.ZodType, Result = unknown> {
   table?: Table;
   /** The input's `id` is that of a new row in `table`. */
   creates?: boolean;
+  /** Whether a row that has this `id` already is left to `run`, instead of being a conflict. */
+  mayExist?(input: z.output<Schema>): boolean;
   /** Only the server runs it. Saving it needs the network, and waits for the server's answer. */
   needsNetwork?: boolean;
   run(context: Context, input: z.output<Schema>): Promise<Result>;
@@ -114,7 +116,7 @@ export async function runRule(
   try {
     if (!rule.roles.includes(occasion.role)) throw wrongRole();
     const input = parseInput(rule.input, body ?? {});
-    if (rule.creates && rule.table && occasion.stage === 'server') {
+    if (rule.creates && rule.table && occasion.stage === 'server' && !rule.mayExist?.(input)) {
       const existing = await read.get(rule.table, (input as { id: string }).id);
       if (existing) throw conflict('already_exists', msg('The server already has this record.'), rule.table, existing);
     }

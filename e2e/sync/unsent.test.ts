@@ -51,7 +51,7 @@ async function unsent(queued, [from, to], { accepted = [] as string[], ...scope 
 test('a waiting entry counts for its own day and supplier, until the server accepts it', async () => {
   expect(await unsent([add(day(1))], [1, 1])).toEqual(['included entries 1']);
   expect(await unsent([add(day(1))], [0, 0])).toEqual([]);
-  expect(await unsent([add(day(1))], [1, 1], { supplierId: SITA })).toEqual([]);
+  expect(await unsent([add(day(1))], [1, 1], { supplierIds: [SITA] })).toEqual([]);
   expect(await unsent([add(day(1))], [1, 1], { accepted: ['w0'] })).toEqual([]);
 });
 
@@ -65,8 +65,8 @@ test('an unsent entry that was then moved or undone counts once, where it now st
 
 test('a change counts where the entry was and where it goes', async () => {
   const moved = [edit(CACHED, { date: day(5), supplierId: SITA })];
-  expect(await unsent(moved, [2, 2], { supplierId: RAM })).toEqual(['included changes 1']);
-  expect(await unsent(moved, [5, 5], { supplierId: SITA })).toEqual(['included changes 1']);
+  expect(await unsent(moved, [2, 2], { supplierIds: [RAM] })).toEqual(['included changes 1']);
+  expect(await unsent(moved, [5, 5], { supplierIds: [SITA] })).toEqual(['included changes 1']);
   expect(await unsent(moved, [4, 3])).toEqual([]);
   expect(await unsent([remove(CACHED)], [2, 2])).toEqual(['included changes 1']);
 });

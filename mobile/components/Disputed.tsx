@@ -36,7 +36,9 @@ export function DisputedTag({ entry, stopId }: { entry?: Collection; stopId?: st
 export function DisputedNotice({ range, supplierIds }: { range: DayRange; supplierIds?: string[] }): ReactNode {
   const navigation = useNavigation();
   const suppliers = useRowsById('suppliers');
-  const entries = disputedMilk(useOpenDisputes(), range).filter((it) => !supplierIds || supplierIds.includes(it.supplierId));
+  const entries = disputedMilk(useOpenDisputes(), range).filter(
+    (it) => !supplierIds || supplierIds.includes(it.supplierId),
+  );
   if (entries.length === 0) return null;
   const named = entries.slice(0, MOST_NAMED).map((entry) => {
     const supplier = suppliers.get(entry.supplierId);

@@ -92,11 +92,17 @@ export type RangeRows<T extends DatedTable> = Omit<OlderDays<unknown>, 'data'> &
 export function useRange<T extends DatedTable>(
   table: T,
   range: DayRange,
-  { supplierIds, customerId, isNeeded }: { supplierIds?: readonly string[]; customerId?: string; isNeeded?: () => boolean } = {},
+  {
+    supplierIds,
+    customerId,
+    isNeeded,
+  }: { supplierIds?: readonly string[]; customerId?: string; isNeeded?: () => boolean } = {},
 ): RangeRows<T> {
   const held = useCachedRange(table, range, isNeeded);
   const { data, ...rest } = useOlderDays(`${table} ${supplierIds} ${customerId}`, range, async (client, older) => {
-    const lists = (supplierIds ?? [undefined]).map((supplierId) => fetchList(client, table, { ...older, supplierId, customerId }));
+    const lists = (supplierIds ?? [undefined]).map((supplierId) =>
+      fetchList(client, table, { ...older, supplierId, customerId }),
+    );
     return (await Promise.all(lists)).flat() as Row<T>[];
   });
   const overlays = useLocal((state) => (data ? state.overlays : null));
