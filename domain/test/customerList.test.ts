@@ -36,3 +36,21 @@ test('a list brings every detail, a bad row holds up no other, and a second impo
   expect(await bring(dairy, ...list)).toEqual(['saved', 'known', 'known', 'bad', 'bad']);
   expect(dairy.all('customers')).toMatchObject([{ driverId: memberId, balance: 120_000 }, {}]);
 });
+
+test.each([
+  ['1,250.50', 125_050],
+  ['1,250.00', 125_000],
+  ['1,23,456.78', 12_345_678],
+  ['Rs. 1,200/-', 120_000],
+  ['1,250.50 Dr', 125_050],
+  ['₹ 1,200.00 Cr', -120_000],
+  ['(200)', -20_000],
+  ['−200', -20_000],
+  ['Nil', 0],
+  ['1.250,50', undefined],
+  ['-200 Cr', undefined],
+])('an opening balance of %s is read as %s paise, or is a bad row', async (cell, paise) => {
+  const dairy = new Dairy();
+  await bring(dairy, ['Name', 'Address', 'Opening balance'], ['Kiran', '4 Lane', cell]);
+  expect(dairy.all('customers')[0]?.balance).toBe(paise);
+});

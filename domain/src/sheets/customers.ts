@@ -46,9 +46,15 @@ export const CUSTOMER_COLUMNS: ListColumns<CustomerKey> = {
   },
 };
 
+const BESIDE_A_FIGURE = /₹|^rs\.?|\/-$|(?:dr|l|ltr?s?|litres?|liters?|लीटर)\.?$/gi;
+/** How account books write money that a customer is ahead by: `200 Cr` or `(200)`. */
+const IN_CREDIT = /^(.+?)\s*cr\.?$|^\((.+)\)$/i;
+
 /** A figure without the ₹ or the unit beside it. Blank if it is none or zero. */
 function figureCell(cell: string): string {
-  const figure = readTyped(digitsCell(cell).replace(/₹|^rs\.?|\/-$|\s*(?:l|ltrs?|litres?|liters?|लीटर)\.?$/gi, ''));
+  // Only to tell "nil" or a dash: it would take the point of 1,250.50 for a mark between groups of digits.
+  if (!digitsCell(cell)) return '';
+  const figure = readTyped(cell.replace(BESIDE_A_FIGURE, '').replace(IN_CREDIT, '-$1$2').replace(/^[-−]\s*/, '-'));
   return Number(figure) === 0 ? '' : figure;
 }
 
@@ -100,7 +106,7 @@ export function planCustomers(
     const [qty, openingBalance, stop] = [
       figureCell(cells.qty),
       figureCell(cells.openingBalance),
-      figureCell(cells.stop),
+      figureCell(digitsCell(cells.stop)),
     ];
     if (qty && !product) throw new SheetFault(msg('Choose the product that the quantities are of.'));
     if (stop && typedNumber(stop) === undefined)
