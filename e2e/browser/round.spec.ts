@@ -139,8 +139,8 @@ test('last month’s statements are one PDF, a sheet each, cut at the month’s 
   const month = monthOf(today(), today() === monthOf(today()).to ? 0 : 1);
   const meera = await shop.customer('<b>Meera & Sons</b>', { openingBalance: '100' });
   await shop.customer('Nobody');
-  for (const date of [month.from, month.to, addDays(month.to, 1)])
-    await shop.sell(await shop.order(meera, milk, '2', date), 'credit');
+  for (let back = -1; back < 28; back++)
+    await shop.sell(await shop.order(meera, milk, '2', addDays(month.to, -back)), 'credit');
   await shop.sell(await shop.order(await shop.customer('Kiran'), milk, '1', month.to), 'credit');
   await phone.signIn(owner);
   await phone.more('Finance');
@@ -148,7 +148,7 @@ test('last month’s statements are one PDF, a sheet each, cut at the month’s 
   await expect(phone.part('statement')).toHaveCount(2);
   const { pages } = await new Report(phone).pdf();
   expect(pages).toEqual([
-    expect.stringMatching(/<b>Meera & Sons<\/b>.*Brought forward\s+₹100.00.*To pay\s+₹340.00/s),
+    expect.stringMatching(/<b>Meera & Sons<\/b>.*Brought forward\s+₹100.00.*To pay\s+₹3,460.00/s),
     expect.stringMatching(/Kiran.*To pay\s+₹60.00/s),
   ]);
 });

@@ -34,6 +34,7 @@ function pageOf(
       orBlank(line.paid),
     ]),
     totals: [t('Total'), '', showMoney(sold), showMoney(paid)],
+    dense: true,
     footnote: t('Anything bought or paid after these days is on the next statement.'),
   };
 }

@@ -23,6 +23,8 @@ export interface PrintedPage extends PrintedTable {
   tiles: { label: string; value: string }[];
   /** Tables under the first. One with no rows is left out. */
   further?: PrintedTable[];
+  /** Small, close rows, so that a month fits one sheet. A page with `further` tables always has them. */
+  dense?: boolean;
   footnote: string;
 }
 
@@ -85,7 +87,7 @@ function articleHtml({ business, range, notes }: DocumentHeading, page: PrintedP
   const tiles = page.tiles.map(({ label, value }) => `<p class="quiet">${escape(label)}<b>${escape(value)}</b></p>`);
   const tables = [page, ...(page.further ?? [])].filter(({ rows }) => rows.length > 0);
   const isSigned = page.columns.some(({ holds }) => holds === 'signature');
-  return `<article class="${isSigned ? 'dense signed' : page.further ? 'dense' : ''}">
+  return `<article class="${isSigned ? 'dense signed' : page.dense || page.further ? 'dense' : ''}">
 <header>
 <div><h1>${escape(business.name)}</h1><p class="quiet">${escape(business.city)}</p></div>
 <div class="about"><p><b>${escape(page.kind)}</b></p><p>${escape(showRange(range))}</p></div>
