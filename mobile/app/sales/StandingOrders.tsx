@@ -25,7 +25,7 @@ import { useForm } from '@/src/hooks/useForm';
 import { useNames } from '@/src/hooks/useNames';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useRound } from '@/src/hooks/useRound';
-import { useToday } from '@/src/hooks/useSession';
+import { useToday, useWork } from '@/src/hooks/useSession';
 import { nextId } from '@/src/services/ids';
 import { countOrders } from './OrderRow';
 
@@ -37,6 +37,7 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
   const navigation = useNavigation();
   const names = useNames();
   const today = useToday();
+  const { local } = useWork();
   const fix = useWriteToFix(fixId);
   const form = useForm({ date: String(fix?.payload.date ?? today), milk: {} as Record<string, string> });
   const { date, milk } = form.values;
@@ -64,6 +65,7 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
 
   async function createOrders(): Promise<void> {
     if (toMake.length === 0) return;
+    form.setErrors({});
     setPressed({ plan });
     for (const [index, part] of chunk(toMake, ORDERS_A_WRITE).entries()) {
       const orders = part.map(({ lines, ...order }) => ({
@@ -71,8 +73,11 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
         ...order,
       }));
       const replaces = index ? undefined : fixId;
-      const saved = await form.save('addStandingOrders', { date, orders, planned: true }, { replaces });
-      if (!saved) return setPressed(undefined);
+      // Nothing here was typed, so the form need not check it as well.
+      const saved = await local.save('addStandingOrders', { date, orders, planned: true }, { replaces });
+      if (saved.ok) continue;
+      form.setErrors({ '': reasonOf(saved.error) });
+      return setPressed(undefined);
     }
     setPressed({ plan, isMade: true });
   }

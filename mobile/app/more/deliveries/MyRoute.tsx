@@ -1,6 +1,6 @@
-import { dayOf, placeOnRoute, showDay, t, totalGoods, type Customer, type Day } from '@dairy/domain';
+import { dayOf, placeOnRoute, showDay, t, totalGoods, type Assignment, type Customer, type Day } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
 import {
   Button,
@@ -16,22 +16,16 @@ import {
   Tag,
 } from '@/components';
 import type { StopOnRoute } from '@/src/hooks/useMarkStop';
-import { useNames } from '@/src/hooks/useNames';
-import { useRows, useRowsById } from '@/src/hooks/useRecords';
+import { useShownLines } from '@/src/hooks/useNames';
+import { useRow, useRows, useRowsById } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { StopTags } from './StopTags';
 import { useStopActions } from './useStopActions';
 
 type RouteRow = StopOnRoute & { customer: Customer | undefined };
 
-// Marking one stop changes its products' stock, which must not draw every other row again.
-const Stop = memo(function Stop({
-  stop,
-  order,
-  customer,
-  today,
-  goods,
-}: RouteRow & { today: Day; goods: string }): ReactNode {
+function Stop({ stop, order, customer, today }: RouteRow & { today: Day }): ReactNode {
+  const goods = useShownLines(order.lines);
   const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order });
   const isPending = stop.outcome === 'pending';
   const overdue = stop.date < today && <Tag danger label={t('Overdue since {{date, day}}', { date: stop.date })} />;
@@ -68,11 +62,17 @@ const Stop = memo(function Stop({
       {problem}
     </Column>
   );
-});
+}
+
+/** It reads its own records, so that marking one stop draws no other row again. */
+function StopRow({ stop, today }: { stop: Assignment; today: Day }): ReactNode {
+  const order = useRow('orders', stop.orderId);
+  const customer = useRow('customers', order?.customerId);
+  return order && <Stop stop={stop} order={order} customer={customer} today={today} />;
+}
 
 export function MyRoute(): ReactNode {
   const { local, syncNow } = useWork();
-  const names = useNames();
   const today = useToday();
   const [assignments, orders, customers] = [useRows('assignments'), useRowsById('orders'), useRowsById('customers')];
   // A stop closed here keeps its place. Those closed well before the screen opened go last, which leaves the next on top.
@@ -88,7 +88,8 @@ export function MyRoute(): ReactNode {
     return sortBy(rows, [isDone, ({ customer }) => placeOnRoute(customer), 'stop.date', 'stop.assignedAt', 'stop.id']);
   }, [assignments, orders, customers, today, longAgo]);
   const left = stops.filter(({ stop }) => stop.outcome === 'pending');
-  const load = totalGoods(left.flatMap(({ order }) => order.lines));
+  const load = useShownLines(totalGoods(left.flatMap(({ order }) => order.lines)));
+  const renderRow = useCallback((stop: Assignment) => <StopRow stop={stop} today={today} />, [today]);
   return (
     <Page
       title={t('My route')}
@@ -97,15 +98,15 @@ export function MyRoute(): ReactNode {
       scroll={false}
     >
       <RowList
-        data={stops}
-        keyOf={({ stop }) => stop.id}
+        data={stops.map(({ stop }) => stop)}
+        keyOf={({ id }) => id}
         onRefresh={syncNow}
-        renderRow={(row) => <Stop {...row} today={today} goods={names.lines(row.order.lines)} />}
+        renderRow={renderRow}
         header={
           stops.length > 0 && (
             <Notice
               icon="truck-outline"
-              text={left.length > 0 ? t('Load: {{goods}}', { goods: names.lines(load) }) : t('Nothing left to deliver')}
+              text={left.length > 0 ? t('Load: {{goods}}', { goods: load }) : t('Nothing left to deliver')}
             />
           )
         }

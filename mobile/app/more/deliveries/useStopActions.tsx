@@ -30,8 +30,10 @@ export function useStopActions(seen: StopOnRoute): StopActions {
   const { mark, refusal } = useMarkStop(seen);
   // Rows are recycled, so a failure names its stop.
   const [failure, setFailure] = useState<{ stopId: string; reason: string | undefined }>();
-  const markAs = (outcome: BodyOf<'correctStop'>['outcome']) => async (): Promise<void> =>
-    setFailure({ stopId: seen.stop.id, reason: reasonOf(await mark({ outcome })) });
+  const markAs = (outcome: BodyOf<'correctStop'>['outcome']) => async (): Promise<void> => {
+    const error = await mark({ outcome });
+    if (error || failure) setFailure(error && { stopId: seen.stop.id, reason: reasonOf(error) });
+  };
   const reason = (failure?.stopId === seen.stop.id && failure.reason) || refusal;
   return {
     deliver: markAs('delivered'),
