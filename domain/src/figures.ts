@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { scale, type Paise, type Percent, type Quantity } from './numbers';
 import type { Batch, Collection, Customer, Dispatch, Order, Product } from './tables';
 
@@ -34,9 +35,20 @@ export function isLowOnStock(product: Product): boolean {
   return isOnSale(product) && product.onHand <= product.lowStockThreshold;
 }
 
-/** Largest debt first. */
-export function debtors(customers: readonly Customer[]): Customer[] {
-  return customers.filter(({ balance }) => balance > 0).sort((a, b) => b.balance - a.balance);
+/** Money for a failed order waits for that order, to be delivered again or refunded, and settles no other. */
+export function heldForFailed(orders: readonly Order[]): Paise {
+  return orders.reduce((sum, { status, received }) => sum + (status === 'failed' ? received : 0), 0);
+}
+
+export type Debtor = Customer & { owed: Paise };
+
+/** What is sold and unpaid, largest debt first. `orders` has every failed order. */
+export function debtors(customers: readonly Customer[], orders: readonly Order[]): Debtor[] {
+  const byCustomer = groupBy(orders, 'customerId');
+  return customers
+    .map((customer) => ({ owed: customer.balance + heldForFailed(byCustomer[customer.id] ?? []), ...customer }))
+    .filter(({ owed }) => owed > 0)
+    .sort((a, b) => b.owed - a.owed);
 }
 
 export interface DayFigures {

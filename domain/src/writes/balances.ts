@@ -1,7 +1,7 @@
 // A customer's account is one number, `balance`. Since money settles the oldest charges first, what is still unpaid is
 // the newest charges that add up to the balance. So a phone can tell which orders are paid without holding the old ones.
 import orderBy from 'lodash/orderBy';
-import { isPaidDirectly, isSold, sumOf } from '../figures';
+import { heldForFailed, isPaidDirectly, isSold } from '../figures';
 import type { Paise } from '../numbers';
 import type { Dispatch, Order } from '../tables';
 import type { Context } from '../write';
@@ -15,13 +15,7 @@ const isOnAccount = (order: Order): boolean => isSold(order) && !isPaidDirectly(
 
 /** What is still to pay on each of a customer's orders that is on account, by id. */
 function duesOf(balance: Paise, orders: readonly Order[], dispatches: readonly Dispatch[]): Map<string, Paise> {
-  // Money for a failed order waits for that order, and settles no other.
-  let left =
-    balance +
-    sumOf(
-      orders.filter(({ status }) => status === 'failed'),
-      'received',
-    );
+  let left = balance + heldForFailed(orders);
   const dues = new Map<string, Paise>();
   const charges = [...orders.filter(isOnAccount), ...dispatches];
   for (const charge of orderBy(charges, ['date', 'createdAt', 'id'], ['desc', 'desc', 'desc'])) {

@@ -16,8 +16,9 @@ const LOW_STOCK_SHOWN = 10;
 function ToDo(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const stops = useUnsettled('orders').filter(({ date }) => date <= today).length;
-  const owed = sumOf(debtors(useRows('customers')), 'balance');
+  const orders = useUnsettled('orders');
+  const stops = orders.filter(({ date }) => date <= today).length;
+  const owed = sumOf(debtors(useRows('customers'), orders), 'owed');
   if (!stops && !owed) return null;
   return (
     <Column gap={0}>

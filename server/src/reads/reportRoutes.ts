@@ -126,8 +126,9 @@ export function addReportRoutes(app: App, services: Services): void {
           .where('date', '>=', query.from)
           .where('date', '<=', query.to)
           .executeTakeFirstOrThrow();
-        const owing = debtors(await readerOf({ tx, businessId }).find('customers', {}));
-        const outstanding = owing.map(({ id, balance }) => ({ customerId: id, amount: balance }));
+        const read = readerOf({ tx, businessId });
+        const owing = debtors(await read.find('customers', {}), await read.find('orders', { status: 'failed' }));
+        const outstanding = owing.map(({ id, owed }) => ({ customerId: id, amount: owed }));
         return financeReply.encode({ income, outstanding });
       }),
   );

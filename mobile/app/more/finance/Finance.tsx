@@ -8,7 +8,7 @@ import {
   sumOf,
   t,
   toApi,
-  type Customer,
+  type Debtor,
   type IncomeEntry,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -32,7 +32,7 @@ import {
 } from '@/components';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRange } from '@/src/hooks/useRange';
-import { useRow, useRows } from '@/src/hooks/useRecords';
+import { useRow, useRows, useUnsettled } from '@/src/hooks/useRecords';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { customerTexts } from '../customers/CustomerField';
 import { TakeBack } from './TakeBack';
@@ -74,25 +74,25 @@ export function Finance(): ReactNode {
   const [view, setView] = useState('owed');
   const [typed, setTyped] = useState('');
   const income = useRange('income', range);
-  const debts = debtors(useRows('customers'));
+  const debts = debtors(useRows('customers'), useUnsettled('orders'));
   const entries = useMemo(() => orderBy(income.rows, ['date', 'id'], ['desc']), [income.rows]);
   return (
     <Page
       title={t('Finance')}
       scroll={false}
-      fab={{ label: t('Add other income'), onPress: () => navigation.navigate('IncomeForm') }}
+      add={{ label: t('Add other income'), onPress: () => navigation.navigate('IncomeForm') }}
     >
-      <RowList<Customer | IncomeEntry>
+      <RowList<Debtor | IncomeEntry>
         data={view === 'owed' ? search(debts, typed, customerTexts) : entries}
         keyOf={({ id }) => id}
         onRefresh={syncNow}
         renderRow={(item) =>
-          'balance' in item ? (
+          'owed' in item ? (
             <ListRow
               testID="debt"
               title={item.name}
               detail={item.address}
-              value={showMoney(item.balance)}
+              value={showMoney(item.owed)}
               chevron
               onPress={() => navigation.navigate('CustomerAccount', { customerId: item.id })}
             />
@@ -108,7 +108,7 @@ export function Finance(): ReactNode {
               items={[
                 {
                   label: t('Outstanding'),
-                  value: showMoney(sumOf(debts, 'balance')),
+                  value: showMoney(sumOf(debts, 'owed')),
                   note: t('As of now'),
                   testID: 'outstanding',
                 },
