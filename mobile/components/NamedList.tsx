@@ -36,7 +36,7 @@ interface NamedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
   empty: ReactElement;
-  fab?: NextStep;
+  add?: NextStep;
 }
 
 /** A page of records by name, with search. Archived ones are kept apart. */

@@ -5,7 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, corner, floatingButtonSize, space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
 import type { NextStep } from './Notice';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
@@ -29,8 +30,10 @@ interface PageProps extends PageHeaderProps {
   onRefresh?: () => unknown;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** The round floating button. */
-  fab?: NextStep & { icon?: IconName };
+  /** A plus in the header, where it covers no row. */
+  add?: NextStep;
+  /** The round floating plus, kept for adding a collection. */
+  fab?: NextStep;
   children?: ReactNode;
 }
 
@@ -40,6 +43,8 @@ export function Page({
   centred,
   onRefresh,
   footer,
+  add,
+  actions,
   fab,
   children,
   ...header
@@ -61,7 +66,19 @@ export function Page({
   return (
     <KeyboardRoom style={[styles.fill, { backgroundColor: palette.page }]}>
       <View style={[styles.fill, safeArea]}>
-        <PageHeader {...header} />
+        <PageHeader
+          {...header}
+          actions={
+            add ? (
+              <>
+                {actions}
+                <IconButton filled icon="plus" {...add} />
+              </>
+            ) : (
+              actions
+            )
+          }
+        />
         {banner || above ? (
           <View style={styles.above}>
             {banner}
@@ -92,13 +109,13 @@ export function Page({
   );
 }
 
-function RoundButton({ label, icon = 'plus', onPress }: NonNullable<PageProps['fab']>): ReactNode {
+function RoundButton({ label, onPress }: NextStep): ReactNode {
   const palette = usePalette();
   // A browser keeps the other tabs in the page, where two buttons would answer to one name.
   const name = useIsFocused() ? label : undefined;
   return (
     <Touch aria-label={name} onPress={onPress} style={[styles.fab, { backgroundColor: palette.action }]}>
-      <Icon name={icon} size={28} color={palette.onFill} />
+      <Icon name="plus" size={28} color={palette.onFill} />
     </Touch>
   );
 }

@@ -54,7 +54,12 @@ const IN_CREDIT = /^(.+?)\s*cr\.?$|^\((.+)\)$/i;
 function figureCell(cell: string): string {
   // Only to tell "nil" or a dash: it would take the point of 1,250.50 for a mark between groups of digits.
   if (!digitsCell(cell)) return '';
-  const figure = readTyped(cell.replace(BESIDE_A_FIGURE, '').replace(IN_CREDIT, '-$1$2').replace(/^[-−]\s*/, '-'));
+  const figure = readTyped(
+    cell
+      .replace(BESIDE_A_FIGURE, '')
+      .replace(IN_CREDIT, '-$1$2')
+      .replace(/^[-−]\s*/, '-'),
+  );
   return Number(figure) === 0 ? '' : figure;
 }
 

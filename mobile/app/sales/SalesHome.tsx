@@ -15,7 +15,7 @@ export function SalesHome(): ReactNode {
       title={t('Sales')}
       scroll={false}
       above={<Choice variant="tabs" label={t('View')} options={optionsOf(VIEWS)} value={view} onChange={setView} />}
-      fab={view === 'orders' ? { label: t('New order'), onPress: () => navigation.navigate('OrderForm') } : undefined}
+      add={view === 'orders' ? { label: t('New order'), onPress: () => navigation.navigate('OrderForm') } : undefined}
     >
       {view === 'orders' ? <OrderList /> : <Revenue />}
     </Page>

@@ -23,7 +23,7 @@ export function StockHome({ route: { params: { lowOnly } = {} } }: ScreenProps<'
     <NamedList
       title={lowOnly ? t('Low stock') : t('Stock')}
       items={items}
-      fab={{ label: t('Add a product'), onPress: () => navigation.navigate('ProductForm') }}
+      add={{ label: t('Add a product'), onPress: () => navigation.navigate('ProductForm') }}
       renderRow={(product) => (
         <ListRow
           testID="product"

@@ -14,7 +14,7 @@ export function CustomerList(): ReactNode {
       title={t('Customers')}
       items={customers}
       moreWords={(customer) => customerTexts(customer).more!}
-      fab={{ label: t('Add a customer'), onPress: () => navigation.navigate('CustomerForm') }}
+      add={{ label: t('Add a customer'), onPress: () => navigation.navigate('CustomerForm') }}
       header={customers.length > 0 && <Button variant="link" {...importing} />}
       renderRow={({ id, name, address, balance }) => (
         <ListRow

@@ -20,7 +20,7 @@ export function PayDay(): ReactNode {
       subtitle={latest ? t('Billed up to {{to, day}}', { to: latest.to }) : t('No bill yet')}
       above={<Choice variant="tabs" label={t('View')} options={views} value={view} onChange={setView} />}
       scroll={false}
-      fab={{ label: t('Add to an account'), onPress: () => navigation.navigate('ItemForm') }}
+      add={{ label: t('Add to an account'), onPress: () => navigation.navigate('ItemForm') }}
     >
       {view === 'farmers' ? <Farmers hasBill={!!latest} /> : <Bills />}
     </Page>

@@ -16,7 +16,7 @@ export function Prices(): ReactNode {
     <NamedList
       title={t('Prices')}
       items={products}
-      fab={
+      add={
         products.length > 0 ? { label: t('Set a price'), onPress: () => navigation.navigate('PriceForm') } : undefined
       }
       header={

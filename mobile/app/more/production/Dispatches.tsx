@@ -85,7 +85,7 @@ export function Dispatches(): ReactNode {
       title={t('Dispatches')}
       subtitle={t('Milk sent in bulk')}
       scroll={false}
-      fab={{ label: t('New dispatch'), onPress: () => navigation.navigate('DispatchForm') }}
+      add={{ label: t('New dispatch'), onPress: () => navigation.navigate('DispatchForm') }}
     >
       <RowList
         data={days}

@@ -17,7 +17,7 @@ export function Production(): ReactNode {
     <Page
       title={t('Production')}
       scroll={false}
-      fab={{ label: t('New batch'), onPress: () => navigation.navigate('BatchForm') }}
+      add={{ label: t('New batch'), onPress: () => navigation.navigate('BatchForm') }}
     >
       <RowList
         data={batches}

@@ -44,7 +44,7 @@ export function SupplierList(): ReactNode {
         )
       }
       scroll={false}
-      fab={{ label: t('Add supplier'), onPress: () => navigation.navigate('SupplierForm') }}
+      add={{ label: t('Add supplier'), onPress: () => navigation.navigate('SupplierForm') }}
     >
       <RowList
         data={lines}
