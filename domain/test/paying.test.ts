@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { describe, expect, it } from 'vitest';
 import {
+  forBankSheet,
   listRows,
   matchColumns,
   MONEY_COLUMNS,
@@ -62,12 +63,35 @@ describe('a supplier list with money in it', () => {
   });
 });
 
-it('puts on the latest bill’s sheets what is still due, also to a farmer whose earlier payment came back', () => {
-  const who = (supplierId) => ({ supplierId, linked: [], number: 1, name: supplierId, village: null });
-  const lines = ['paid', 'part'].map((id) => ({ ...who(id), ...totalsOf([]), net: 185_740, payable: 185_740 }));
-  const dues = { paid: 740, part: 85_740, returned: 42_000, settled: 0 };
-  const farmers = Object.entries(dues).map(([id, due]) => ({ ...who(id), due, advanceLeft: 0 }));
-  const sums = (payouts) => Object.fromEntries(payouts.map(({ name, toPay }) => [name, toPay]));
-  expect(sums(payoutsOf(lines, 5000, farmers))).toEqual({ paid: 0, part: 85_000, returned: 40_000 });
-  expect(sums(payoutsOf(lines, 1000))).toEqual({ paid: 185_000, part: 185_000 });
+it('puts each sum on its farmer’s line of a sheet, also for a farmer who has none on the bill', () => {
+  const who = (supplierId, linked = []) => ({ supplierId, linked, number: 1, name: supplierId, village: null });
+  const lines = ['twice', 'unpaid'].map((id) => ({ ...who(id), ...totalsOf([]) }));
+  const farmers = [who('twice'), who('unpaid'), who('returned', ['buffalo']), who('settled')];
+  const sums = [
+    ['twice', 100],
+    ['twice', 50],
+    ['returned', 7],
+    ['buffalo', 2],
+    ['settled', 0],
+  ];
+  const payouts = payoutsOf(
+    lines,
+    farmers,
+    sums.map(([supplierId, amount]) => ({ supplierId, amount })),
+  );
+  expect(Object.fromEntries(payouts.map(({ name, toPay }) => [name, toPay]))).toEqual({
+    twice: 150,
+    unpaid: 0,
+    returned: 9,
+  });
+});
+
+it('leaves off the bank sheet a farmer who was paid in cash while others were paid by bank', () => {
+  const [bank, cash, noAccount] = [
+    ['a', 'bank'],
+    ['b', 'cash'],
+    ['c', 'cash'],
+  ].map(([supplierId, method]): any => ({ supplierId, method }));
+  expect(forBankSheet([bank, cash, noAccount], (id) => id !== 'c')).toEqual([bank, noAccount]);
+  expect(forBankSheet([cash, noAccount], (id) => id !== 'c')).toEqual([cash, noAccount]);
 });

@@ -74,6 +74,16 @@ test('from the report to every farmer paid, with screen, PDFs, sheets and API ag
   await expect(phone.part('pay-total')).toContainText('₹2,320.00');
   await phone.press('Save');
   await expect.poll(async () => (await owner.call('GET', '/reports/accounts')).totals.due).toBe('2.50');
+  await phone.press('Payment sheet');
+  await phone.choose('By village');
+  expect((await report.pdf()).cells).toEqual(sheet.cells);
+  await phone.press('Close');
+  await phone.press('Bank sheet');
+  await expect(phone.part('by-bank')).toContainText('₹1,890.00');
+  await phone.choose('Still due');
+  await phone.choose('Exact');
+  await expect(phone.part('by-bank')).toContainText('₹2.00');
+  await phone.press('Close');
 
   await phone.more('Finance');
   await expect(phone.part('paid-to-suppliers')).toContainText('₹2,320.00');

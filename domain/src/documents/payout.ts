@@ -1,11 +1,10 @@
-import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import type { SupplierLabel } from '../counter';
 import type { DayRange } from '../dates';
 import { sumOf } from '../figures';
 import { t } from '../language/translate';
 import { showGrouped, showMoney, showQuantity, type Paise } from '../numbers';
-import { payableOf, type Balance, type BankDetails } from '../paying/accounts';
+import type { AccountItem, BankDetails } from '../paying/accounts';
 import { totalsOf, type BillFigures } from '../paying/bill';
 import type { NamedLine } from '../paying/statements';
 import { FIGURE_NAMES } from '../paying/words';
@@ -13,25 +12,30 @@ import { figure, type TableRows } from '../sheets/write';
 import type { DocumentHeading } from './heading';
 import { columnsOf, pageHtml } from './page';
 
-/** A bill's line, with what is to be handed over now. */
+/** A bill's line, with what is handed over. */
 export type Payout = NamedLine & { toPay: Paise };
 
-/**
- * With the farmers' present balances, it is what is still due, so that a sheet made again pays nobody twice. Whoever
- * has come to be owed since the bill is listed too, as they are when everybody is marked paid.
- */
+type Payee = SupplierLabel & { supplierId: string; linked: string[] };
+
+/** The lines with these sums, which are dues or payments. Whoever has a sum and no line is listed too. */
 export function payoutsOf(
   lines: readonly NamedLine[],
-  roundTo: Paise,
-  farmers?: readonly (Balance & SupplierLabel & { linked: string[] })[],
+  farmers: readonly Payee[],
+  sums: readonly { supplierId: string; amount: Paise }[],
 ): Payout[] {
-  if (!farmers) return lines.map((line) => ({ ...line, toPay: payableOf(line.payable, roundTo) }));
-  const [billed, now] = [keyBy(lines, 'supplierId'), keyBy(farmers, 'supplierId')];
-  const others = farmers.filter(({ supplierId, due }) => due > 0 && !billed[supplierId]);
-  return [...lines, ...others.map((farmer) => ({ ...farmer, ...totalsOf([]) }))].map((line) => {
-    const { due = 0, linked = line.linked } = now[line.supplierId] ?? {};
-    return { ...line, linked, toPay: payableOf(due, roundTo) };
-  });
+  const billed = new Set(lines.map(({ supplierId }) => supplierId));
+  const now = new Map(farmers.flatMap((farmer) => [farmer.supplierId, ...farmer.linked].map((id) => [id, farmer])));
+  const toPay = new Map<string, Paise>();
+  for (const { supplierId, amount } of sums) {
+    const payee = billed.has(supplierId) ? supplierId : (now.get(supplierId)?.supplierId ?? supplierId);
+    toPay.set(payee, (toPay.get(payee) ?? 0) + amount);
+  }
+  const others = farmers.filter(({ supplierId }) => toPay.get(supplierId) && !billed.has(supplierId));
+  return [...lines, ...others.map((farmer) => ({ ...farmer, ...totalsOf([]) }))].map((line) => ({
+    ...line,
+    linked: now.get(line.supplierId)?.linked ?? line.linked,
+    toPay: toPay.get(line.supplierId) ?? 0,
+  }));
 }
 
 /** An A4 list with a column to sign in. */
@@ -87,6 +91,15 @@ export function bankFinder(
 ): (farmer: { supplierId: string; linked: readonly string[] }) => BankDetails | undefined {
   const accounts = new Map(details.filter(({ accountNumber }) => accountNumber).map((each) => [each.supplierId, each]));
   return ({ supplierId, linked }) => [supplierId, ...linked].map((id) => accounts.get(id)).find(Boolean);
+}
+
+/** Once some payments are marked as by bank, a farmer who was paid another way must not get a transfer as well. */
+export function forBankSheet(
+  payments: readonly AccountItem[],
+  hasAccount: (supplierId: string) => boolean,
+): readonly AccountItem[] {
+  if (!payments.some(({ method }) => method === 'bank')) return payments;
+  return payments.filter(({ method, supplierId }) => method === 'bank' || !hasAccount(supplierId));
 }
 
 // Not translated: banks take only plain letters and digits, and about 30 of them.

@@ -70,6 +70,16 @@ export function takeFromAdvances(
   });
 }
 
+/** A payment is booked to the farmer's first record. What is not due on that one comes from their other `accounts`. */
+export function drawForPayment(accounts: readonly Account[], first: string, amount: Paise): AccountItem['drawn'] {
+  let short: number = amount;
+  return sortBy(accounts, ({ supplierId }) => supplierId !== first, 'supplierId').flatMap(({ supplierId, due }) => {
+    const share = Math.min(Math.max(due, 0), short);
+    short -= share;
+    return share > 0 && supplierId !== first ? { supplierId, amount: share } : [];
+  });
+}
+
 /** The changes that one write makes to accounts. A rule may change a row only once, so they are gathered first. */
 export class Postings {
   private readonly before: Map<string, Account>;
@@ -94,6 +104,14 @@ export class Postings {
 
   addDue(supplierId: string, amount: Paise): void {
     this.account(supplierId).due += amount;
+  }
+
+  /** Moves what was drawn to the first record, or with a `sign` of -1 back. */
+  draw({ supplierId: first, drawn }: Pick<AccountItem, 'supplierId' | 'drawn'>, sign: 1 | -1 = 1): void {
+    for (const { supplierId, amount } of drawn) {
+      this.addDue(supplierId, -sign * amount);
+      this.addDue(first, sign * amount);
+    }
   }
 
   /** Adds the parts to what is left of their advances, or with a `sign` of -1 takes them off. */

@@ -60,7 +60,6 @@ export interface BillPlan extends BillView {
   /** The items that it takes. */
   items: AccountItem[];
   accounts: readonly Account[];
-  farmerOf(supplierId: string): string;
 }
 
 /** The next bill. It reads the bill's own days, the days touched since the last one, and balances: never history. */
@@ -108,10 +107,23 @@ export async function planBill(read: Reader, asked: { from?: Day; to: Day }, now
     const recovered = sumOf(recoveries, 'amount');
     const net = earned - recovered;
     const advanceLeft = sumOf(advances, 'amount') - recovered;
-    return Object.assign(line, { recoveries, recovered, net, payable: Math.max(net, 0), advanceLeft });
+    // The whole net stands on the farmer's first record.
+    const drawn = (balances[supplierId] ?? []).flatMap((account) =>
+      account.supplierId === supplierId || account.due === 0
+        ? []
+        : { supplierId: account.supplierId, amount: account.due },
+    );
+    return Object.assign(line, { recoveries, drawn, recovered, net, payable: Math.max(net, 0), advanceLeft });
   };
   const lines = sortBy(suppliers, 'number')
     .filter(({ id }) => milk[id] ?? corrections[id] ?? taken[id] ?? balances[id])
     .map(({ id }) => lineOf(id));
-  return { ...range, lines, totals: totalsOf(lines), last, days, items, accounts, farmerOf };
+  return { ...range, lines, totals: totalsOf(lines), last, days, items, accounts };
+}
+
+const SUMMED = ['date', 'supplierId', 'shift', 'litres', 'amount'];
+
+/** The same figures. Reading the entries is most of the work, and only closing needs their readings and rates. */
+export function previewBill(read: Reader, asked: { from?: Day; to: Day }, now: Instant): Promise<BillView> {
+  return planBill({ ...read, between: (table, range) => read.between(table, range, SUMMED) }, asked, now);
 }

@@ -14,6 +14,9 @@ const advancePart = objectOf({
   amount: money,
 });
 
+/** What a bill or payment moved from a farmer's further records to their first. Undoing it moves that back. */
+const drawn = listOf(objectOf({ supplierId: text, amount: money }));
+
 const billedEntry = objectOf({
   supplierId: text,
   shift: oneOf(SHIFTS),
@@ -64,6 +67,7 @@ export const payingTables = {
     perLitre: orNull(money),
     /** What a repayment took off each advance. */
     repaid: listOf(advancePart),
+    drawn,
     /** The bill that took this item, or that this payment was made on. */
     billId: orNull(text),
     /** Shared by the items that were made in one step. */
@@ -107,6 +111,7 @@ export const payingTables = {
     linked: listOf(text),
     ...billFigures,
     recoveries: listOf(advancePart),
+    drawn,
   },
   /** A day's entries as a bill found them. A later bill that corrects the day writes it again. */
   billedDays: {

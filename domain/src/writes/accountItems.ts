@@ -6,6 +6,7 @@ import { msg, phrase } from '../language/translate';
 import { showMoney } from '../numbers';
 import {
   advancesOf,
+  drawForPayment,
   latestBillId,
   Postings,
   takeFromAdvances,
@@ -33,6 +34,7 @@ function post(postings: Postings, item: AccountItem, sign: 1 | -1 = 1): void {
   const { kind, supplierId, amount } = item;
   // Having an account is what keeps a supplier from being deleted.
   postings.account(supplierId);
+  postings.draw(item, sign);
   if (kind === 'opening') postings.addDue(supplierId, sign * amount);
   if (kind === 'payment') postings.addDue(supplierId, -sign * amount);
   if (kind === 'advance') postings.addAdvances([wholeAdvance(item)], sign);
@@ -79,6 +81,7 @@ export const addAccountItem = defineRule({
       if (amount > due)
         throw brokenRule('more_than_due', phrase('Only {{due}} is due.', { due: showMoney(due) }), 'amount');
       item.supplierId = first;
+      item.drawn = drawForPayment(accounts, first, amount);
       item.billId = await latestBillId(context.read);
     } else if (kind === 'repayment') {
       item.repaid = takeFromAdvances(advancesOf(accounts), amount);
@@ -113,7 +116,7 @@ export const deleteAccountItem = defineRule({
   input: z.object({}),
   async run(context): Promise<AccountItem> {
     const item = await context.need('accountItems', context.targetId);
-    const touched = [item, ...item.repaid].map(({ supplierId }) => supplierId);
+    const touched = [item, ...item.repaid, ...item.drawn].map(({ supplierId }) => supplierId);
     const postings = new Postings(await accountsOf(context, touched));
     const undone = undoItem(context, postings, item);
     postings.save(context);

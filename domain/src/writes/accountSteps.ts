@@ -16,7 +16,7 @@ const PLAIN = { instalment: null, method: null, note: null, litres: null, perLit
 
 export function insertItem(context: Context, item: NewItem): AccountItem {
   const noted = { notedBy: context.memberId, notedAt: context.now };
-  return context.insert('accountItems', { repaid: [], takenBackOn: null, ...PLAIN, ...noted, ...item });
+  return context.insert('accountItems', { repaid: [], drawn: [], takenBackOn: null, ...PLAIN, ...noted, ...item });
 }
 
 export async function accountsOf({ read }: Context, supplierIds: readonly string[]): Promise<Account[]> {

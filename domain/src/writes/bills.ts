@@ -71,14 +71,8 @@ export const closeBill = defineRule({
       context.insert('billLines', { id: lineId(billId, index), billId, date: to, ...line });
       postings.addDue(line.supplierId, line.net - line.broughtForward);
       postings.addAdvances(line.recoveries, -1);
+      postings.draw(line);
     });
-    // A payment is booked to the farmer's first record, so that is where their whole net has to stand.
-    for (const { supplierId, due } of plan.accounts) {
-      const first = plan.farmerOf(supplierId);
-      if (first === supplierId || due === 0) continue;
-      postings.addDue(supplierId, -due);
-      postings.addDue(first, due);
-    }
     postings.save(context);
     return { id: billId, ...(billView.show!(plan) as object) };
   },
@@ -108,6 +102,7 @@ export const reopenBill = defineRule({
       context.update('billLines', line, { deleted: true });
       postings.addDue(line.supplierId, line.broughtForward - line.net);
       postings.addAdvances(line.recoveries);
+      postings.draw(line, -1);
     }
     postings.save(context);
     await makeLatest(context, bill.previousId ? await context.need('bills', bill.previousId) : undefined);

@@ -1,11 +1,12 @@
 // Writes that make an item for each of many farmers in one step, and the one that undoes such a step.
+import groupBy from 'lodash/groupBy';
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { choiceField, dayField, decimalField, LIMITS, optionalText, ownId, quantityField } from '../fields';
 import { sumOf } from '../figures';
 import { msg, phrase } from '../language/translate';
 import { amountFor, showMoney, toFixed, type Paise } from '../numbers';
-import { balancesOf, farmerFinder, payableOf, Postings, ROUNDINGS, type AccountItem } from '../paying/accounts';
+import { drawForPayment, farmerFinder, payableOf, Postings, ROUNDINGS, type AccountItem } from '../paying/accounts';
 import { HIGHEST_RATE } from '../rates';
 import { brokenRule, notFound, Refusal } from '../refusal';
 import { PAYOUT_METHODS, type Supplier } from '../tables';
@@ -61,13 +62,15 @@ export const payBill = defineRule({
     if (context.stage === 'server') await context.need('bills', billId);
     await refuseOlderBill(context, billId);
     const suppliers = await suppliersNaming(context, supplierIds ?? [], 'supplierIds');
-    const chosen = supplierIds && new Set(supplierIds.map(farmerFinder(suppliers)));
-    const accounts = await read.find('accounts', {});
-    const payments = balancesOf(accounts, suppliers).flatMap(({ supplierId, due }) => {
-      const amount = payableOf(due, roundTo ?? undefined);
+    const farmerOf = farmerFinder(suppliers);
+    const chosen = supplierIds && new Set(supplierIds.map(farmerOf));
+    const farmers = groupBy(await read.find('accounts', {}), ({ supplierId }) => farmerOf(supplierId));
+    const payments = Object.entries(farmers).flatMap(([supplierId, accounts]) => {
+      const amount = payableOf(sumOf(accounts, 'due'), roundTo ?? undefined);
       if (amount === 0 || (chosen && !chosen.has(supplierId))) return [];
       const id = derivedId(groupId, supplierId);
-      return { id, supplierId, date, kind: 'payment', amount, method, billId, groupId } as const;
+      const drawn = drawForPayment(accounts, supplierId, amount);
+      return { id, supplierId, date, kind: 'payment', amount, drawn, method, billId, groupId } as const;
     });
     const due: Paise = sumOf(payments, 'amount');
     if (due !== total) {

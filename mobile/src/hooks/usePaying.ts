@@ -4,8 +4,10 @@ import {
   findSuppliers,
   ledgerOf,
   reasonOf,
+  sharedWithOthers,
   sumOf,
   tables,
+  type AccountItem,
   type Balance,
   type Bill,
   type BillDetails,
@@ -13,11 +15,13 @@ import {
   type DayRange,
   type LedgerRow,
   type Paise,
+  type Row,
   type Supplier,
 } from '@dairy/domain';
 import { useQuery } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import type { ServerClient } from '@/src/services/client';
@@ -124,24 +128,52 @@ export function usePaidInRange(range: DayRange): { sum: Paise | undefined; loadi
   return { sum: incomplete ? undefined : sumOf(held, 'amount') + (data?.paid ?? 0), loading };
 }
 
+/** The items that this phone holds, with its unsent changes, and those of the server's that are older. */
+function useWithHeldItems(fetched: readonly AccountItem[] | undefined): AccountItem[] {
+  const held = useRows('accountItems');
+  const overlays = useLocal((state) => state.overlays);
+  const floor = useLocal((state) => state.floor);
+  return useMemo(
+    () => uniqBy([...held, ...(fetched ?? []).filter(({ id, date }) => date < floor && !overlays.has(id))], 'id'),
+    [fetched, held, overlays, floor],
+  );
+}
+
+/** The payments that stand on a bill. The server is waited for only if the bill is older than the phone's days. */
+export function useBillPayments(billId: string, { to }: DayRange): Fetched<AccountItem[]> {
+  const fetched = useFetched(`/payments/${billId}`, (client) =>
+    fetchList(client, 'accountItems', { billId, kind: 'payment' }),
+  );
+  const isHeld = useLocal(({ floor }) => to >= floor);
+  const items = useWithHeldItems(fetched.data).filter(
+    (item) => item.billId === billId && item.kind === 'payment' && !item.takenBackOn,
+  );
+  return { ...fetched, data: isHeld || fetched.data ? items : undefined };
+}
+
 /** A farmer's whole account. Without the server's part, `rows` has the recent items only, and its balances mean nothing. */
 export function useLedger(recordIds: readonly string[]): Fetched<unknown> & { rows: LedgerRow[] } {
   const ids = recordIds.join();
   const fetched = useFetched(`/bill-lines/${ids}`, async (client) => {
-    const [lines, items] = await Promise.all([
-      Promise.all(recordIds.map((supplierId) => fetchList(client, 'billLines', { supplierId }))),
-      Promise.all(recordIds.map((supplierId) => fetchList(client, 'accountItems', { supplierId }))),
+    const theirs = async <T extends 'accounts' | 'billLines' | 'accountItems'>(table: T): Promise<Row<T>[]> =>
+      (await Promise.all(recordIds.map((supplierId) => fetchList(client, table, { supplierId })))).flat();
+    const [accounts, lines, items] = await Promise.all([
+      theirs('accounts'),
+      theirs('billLines'),
+      theirs('accountItems'),
     ]);
-    return { lines: lines.flat(), items: items.flat() };
+    return { lines, items, shared: sharedWithOthers(accounts, lines, items) };
   });
   const { data } = fetched;
-  const held = useRows('accountItems');
-  const overlays = useLocal((state) => state.overlays);
-  const floor = useLocal((state) => state.floor);
-  const rows = useMemo(() => {
-    const recent = held.filter(({ supplierId }) => ids.includes(supplierId));
-    const older = data?.items.filter(({ id, date }) => date < floor && !overlays.has(id)) ?? [];
-    return ledgerOf(data?.lines ?? [], [...older, ...recent]);
-  }, [data, held, overlays, floor, ids]);
+  const items = useWithHeldItems(data?.items);
+  const rows = useMemo(
+    () =>
+      ledgerOf(
+        data?.lines ?? [],
+        items.filter(({ supplierId }) => ids.includes(supplierId)),
+        data?.shared,
+      ),
+    [data, items, ids],
+  );
   return { ...fetched, rows };
 }

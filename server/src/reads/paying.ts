@@ -5,7 +5,7 @@ import {
   digestOfLines,
   notFound,
   OWNER,
-  planBill,
+  previewBill,
   rowSchemas,
   sumOf,
   tables,
@@ -49,7 +49,7 @@ export function addPayingRoutes(app: App, services: Services): void {
     },
     ({ caller: { businessId }, query }) =>
       database.read(async (tx) => {
-        const plan = await planBill(readerOf({ tx, businessId }), query, now());
+        const plan = await previewBill(readerOf({ tx, businessId }), query, now());
         return { digest: digestOfLines(plan.lines), ...(billView.show!(plan) as object) };
       }),
   );

@@ -15,7 +15,6 @@ import {
   XLSX_TYPE,
   type DayRange,
   type DocumentHeading,
-  type NamedLine,
   type Payout,
   type Statement,
 } from '@dairy/domain';
@@ -31,7 +30,8 @@ import { forFarmers } from '@/src/language';
 import type { HtmlDocument } from '@/src/platform/documents';
 import { shareFile } from '@/src/platform/share';
 import { offerText } from '@/src/sharing';
-import { Awaited, RoundingChoice, showFarmers } from './parts';
+import { Awaited, showFarmers } from './parts';
+import type { BillProps } from './Payouts';
 
 function useHeading(range: DayRange): DocumentHeading {
   return { business: useWork().business, range, notes: [] };
@@ -65,7 +65,6 @@ export function PaymentSheet({ range, payouts }: SheetProps): ReactNode {
   return (
     <>
       <Choice label={t('Order of the lines')} options={orders} value={order} onChange={setOrder} />
-      <RoundingChoice />
       {payouts.some(accountOf) && (
         <Toggle label={t('Only farmers with no bank account')} value={isCashOnly} onChange={setCashOnly} />
       )}
@@ -76,15 +75,7 @@ export function PaymentSheet({ range, payouts }: SheetProps): ReactNode {
 }
 
 /** For every farmer of a bill, or for one, who can also be sent theirs as a message. */
-export function Statements({
-  billId,
-  range,
-  lines,
-}: {
-  billId: string;
-  range: DayRange;
-  lines: readonly NamedLine[];
-}): ReactNode {
+export function Statements({ billId, range, lines }: BillProps): ReactNode {
   const heading = useHeading(range);
   const details = useBillDetails(billId);
   if (!details.data) return <Awaited of={details} />;
@@ -133,7 +124,6 @@ export function BankSheet({ range, payouts, onLeave }: SheetProps & { onLeave: (
 
   return (
     <>
-      <RoundingChoice />
       <Column gap={0}>
         <PayoutSum label={t('By bank')} of={byBank} testID="by-bank" />
         <PayoutSum label={t('In cash, with no account')} of={inCash} testID="in-cash" />

@@ -12,7 +12,7 @@ import {
   type NamedLine,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Blank, Button, Column, Figure, Heading, ListRow, RowList, SearchField, Sheet, Tiles } from '@/components';
 import type { Fetched } from '@/src/hooks/usePaying';
 import { useRowsById } from '@/src/hooks/useRecords';
@@ -65,6 +65,22 @@ export function BillLines({ bill, lines, above, actions, lineActions }: BillLine
   const open = openId && lines.find(({ supplierId }) => supplierId === openId);
   const totals = bill.data?.totals;
 
+  // Kept, so that opening a sheet does not draw the rows again.
+  const renderRow = useCallback(
+    (line: NamedLine) => (
+      <ListRow
+        testID="bill-line"
+        avatar={{ text: line.number || '?' }}
+        title={line.name}
+        detail={line.village ?? undefined}
+        value={showMoney(line.net)}
+        subValue={showQuantity(line.litres)}
+        onPress={() => setOpenId(line.supplierId)}
+      />
+    ),
+    [],
+  );
+
   function openAccount(): void {
     setOpenId(undefined);
     navigation.navigate('FarmerAccount', { supplierId: openId! });
@@ -97,17 +113,7 @@ export function BillLines({ bill, lines, above, actions, lineActions }: BillLine
             )}
           </>
         }
-        renderRow={(line) => (
-          <ListRow
-            testID="bill-line"
-            avatar={{ text: line.number || '?' }}
-            title={line.name}
-            detail={line.village ?? undefined}
-            value={showMoney(line.net)}
-            subValue={showQuantity(line.litres)}
-            onPress={() => setOpenId(line.supplierId)}
-          />
-        )}
+        renderRow={renderRow}
         empty={
           totals ? (
             <Blank

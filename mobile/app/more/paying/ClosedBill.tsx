@@ -1,12 +1,13 @@
-import { payableOf, payoutsOf, showRange, t } from '@dairy/domain';
+import { payableOf, showRange, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Button, confirm, IconButton, MenuGroup, Page, Sheet, toast } from '@/components';
 import { useBill, useFarmers, useLatestBill, useRounding } from '@/src/hooks/usePaying';
 import { useWrite } from '@/src/hooks/useWrite';
 import { BankSheet, PaymentSheet, Statements } from './BillDocuments';
 import { BillLines, useNamedLines } from './BillLines';
+import { Payouts } from './Payouts';
 
 export function ClosedBill({ route: { params } }: ScreenProps<'ClosedBill'>): ReactNode {
   const { billId } = params;
@@ -15,15 +16,10 @@ export function ClosedBill({ route: { params } }: ScreenProps<'ClosedBill'>): Re
   const bill = useBill(billId);
   const lines = useNamedLines(bill.data);
   const isLatest = useLatestBill()?.id === billId;
-  const farmers = useFarmers();
   const [roundTo] = useRounding();
+  const isOwed = useFarmers().some(({ due }) => payableOf(due, roundTo) > 0);
   const [opened, setOpened] = useState<number>();
   const range = bill.data && { from: bill.data.from, to: bill.data.to };
-
-  const payouts = useMemo(
-    () => payoutsOf(lines, roundTo, isLatest ? farmers : undefined),
-    [lines, farmers, isLatest, roundTo],
-  );
 
   const documents = range
     ? (
@@ -31,7 +27,11 @@ export function ClosedBill({ route: { params } }: ScreenProps<'ClosedBill'>): Re
           {
             title: t('Payment sheet'),
             icon: 'signature-freehand',
-            body: <PaymentSheet range={range} payouts={payouts} />,
+            body: (
+              <Payouts billId={billId} range={range} lines={lines}>
+                {(payouts) => <PaymentSheet range={range} payouts={payouts} />}
+              </Payouts>
+            ),
           },
           {
             title: t('Statements'),
@@ -41,7 +41,11 @@ export function ClosedBill({ route: { params } }: ScreenProps<'ClosedBill'>): Re
           {
             title: t('Bank sheet'),
             icon: 'bank-outline',
-            body: <BankSheet range={range} payouts={payouts} onLeave={() => setOpened(undefined)} />,
+            body: (
+              <Payouts billId={billId} range={range} lines={lines} isForBank>
+                {(payouts) => <BankSheet range={range} payouts={payouts} onLeave={() => setOpened(undefined)} />}
+              </Payouts>
+            ),
           },
         ] as const
       ).slice(0, isLatest ? 3 : 2)
@@ -64,12 +68,7 @@ export function ClosedBill({ route: { params } }: ScreenProps<'ClosedBill'>): Re
         isLatest && <IconButton icon="lock-open-variant-outline" label={t('Reopen the bill')} onPress={reopen} />
       }
       scroll={false}
-      footer={
-        isLatest &&
-        farmers.some(({ due }) => payableOf(due, roundTo) > 0) && (
-          <Button label={t('Mark paid')} onPress={() => navigation.navigate('PayForm')} />
-        )
-      }
+      footer={isLatest && isOwed && <Button label={t('Mark paid')} onPress={() => navigation.navigate('PayForm')} />}
     >
       <BillLines
         bill={bill}

@@ -42,6 +42,7 @@ export function FarmerAccount({ route: { params } }: ScreenProps<'FarmerAccount'
 
 function wordsFor(row: LedgerRow): { title: string; note: string } {
   if (row.kind === 'takenBack') return { title: t('Payment taken back'), note: '' };
+  if (row.kind === 'linked') return { title: t('Settled with a linked record'), note: '' };
   if (row.kind !== 'bill') {
     const { item } = row;
     const awaitsBill = !item.billId && (item.kind === 'bonus' || item.kind === 'deduction');
@@ -67,6 +68,7 @@ function Account({ farmer }: { farmer: Farmer }): ReactNode {
 
   function open(row: LedgerRow): (() => void) | undefined {
     if (row.kind === 'bill') return () => navigation.navigate('ClosedBill', { billId: row.line.billId });
+    if (row.kind === 'linked') return undefined;
     const { kind, billId, takenBackOn } = row.item;
     return (kind === 'payment' ? takenBackOn : billId) ? undefined : () => setOpened(row.item);
   }
@@ -124,7 +126,7 @@ function Account({ farmer }: { farmer: Farmer }): ReactNode {
             detail={showDay(row.date)}
             value={`${row.change > 0 ? '+' : ''}${showMoney(row.change)}`}
             subValue={ledger.data ? showMoney(row.balance) : undefined}
-            tags={row.kind !== 'bill' && <SyncBadge id={row.item.id} />}
+            tags={'item' in row && <SyncBadge id={row.item.id} />}
             onPress={open(row)}
           />
         )}
