@@ -345,6 +345,7 @@ describe('while a phone has yet to return', () => {
     const restore = await backUp();
     for (const name of ['Ramesh', 'Meena', 'Gita'])
       await does(phone, 'addSupplier', made({ name, milkType: 'cow' as const }));
+    await owner.sync();
     await restore();
     await does(owner, 'addSupplier', made({ name: 'Suresh', milkType: 'cow' as const }));
     for (const each of [phone, owner]) await each.sync();

@@ -1,4 +1,5 @@
 import { phrase, showSupplier, type Day, type PullReply, type Refused, type SentWrite } from '@dairy/domain';
+import intersectionBy from 'lodash/intersectionBy';
 import type { PendingWrite } from '../store/queue';
 import type { QueueAndCache } from '../store/queueAndCache';
 import type { SentLog } from '../store/sentLog';
@@ -66,20 +67,20 @@ export class ApplyRemote {
       if (!page.replace && (cursor !== since.cursor || floor !== since.floor)) return false;
       const isNews = page.replace || next.cursor !== cursor || next.floor !== floor;
       if (!isNews && this.held.state.getState().accepted.size === 0) return true;
-      await this.tellOfNewNumbers(next, page.replace && !!page.restore);
+      await this.tellOfNewNumbers(next, !!page.restore);
       await this.held.commit(next);
       return true;
     });
   }
 
-  /** A new supplier's number may have been taken: by another phone, or by work done before a restore brought them back. */
+  /** A new supplier's number may have been taken: by another phone, or by a supplier who has come back after a restore. */
   private async tellOfNewNumbers(next: Snapshot, isAfterRestore: boolean): Promise<void> {
     const { writes, accepted } = this.held.state.getState();
     const added = writes.filter(({ id, mutation }) => mutation === 'addSupplier' && accepted.has(id));
-    const given = [
-      ...added.map(({ payload }) => payload as { id: string; number: number }),
-      ...(isAfterRestore ? this.snapshot.records.all('suppliers') : []),
-    ];
+    const known = isAfterRestore
+      ? intersectionBy(this.snapshot.records.all('suppliers'), next.records.all('suppliers'), 'number')
+      : [];
+    const given = [...added.map(({ payload }) => payload as { id: string; number: number }), ...known];
     for (const { id, number } of given) {
       const supplier = next.records.get('suppliers', id);
       if (!supplier || supplier.deleted || supplier.number === number) continue;
