@@ -139,15 +139,30 @@ describe('entries', () => {
     expect(await milk()).toEqual(['0 morning 5.5']);
   });
 
-  test('a late swap is two disputes', async () => {
-    const { dairy, phone, entry } = await scene();
-    const [targetId, otherId] = await dairy.create('/collections', entry(0, { litres: '3' }), entry(1));
+  test.each([
+    ['two days late', 2, undefined],
+    ['older than the cache', 50, undefined],
+    ['against an entry that the owner has changed', 1, 0],
+    ['against a change to the other entry', 1, 1],
+  ])('a swap that arrives %s is two disputes', async (_, days, changed) => {
+    const { dairy, phone, entry, milk } = await scene();
+    const ids = await dairy.create('/collections', entry(0, { litres: '3', rateOverride: '50' }), entry(1));
     await meet(phone);
-    await saved(phone, 'swapCollections', { ifRev: 1, otherId: otherId!, otherRev: 1 }, { targetId });
-    dairy.time += 2 * DAY;
+    const { id: rateCardId } = phone.rows('rateCards')[0]!;
+    await saved(
+      phone,
+      'swapCollections',
+      { ifRev: 1, otherId: ids[1]!, otherRev: 1, rateCardId },
+      { targetId: ids[0] },
+    );
+    if (changed !== undefined) await dairy.ask('PATCH', `/collections/${ids[changed]}`, { litres: '7' });
+    dairy.time += days * DAY;
     await meet(phone);
-    const claimed = (await dairy.rows('disputes')).map(({ recordId, entry }) => [recordId, entry!.litres]);
-    expect(Object.fromEntries(claimed)).toEqual({ [targetId!]: 1000, [otherId!]: 300 });
+    expect(phone.state.writes).toEqual([]);
+    const disputes = await dairy.rows('disputes');
+    expect(disputes.map(({ entry }) => entry!.amount).sort()).toEqual([15_000, 42_000]);
+    for (const { id } of disputes) await dairy.ask('POST', `/disputes/${id}/ruling`, { ruling: 'apply' });
+    expect(await milk()).toEqual(['0 morning 10', '1 morning 3']);
   });
 
   test('whatever was done offline, the user’s last word ends on the server and no other slot is touched', async () => {

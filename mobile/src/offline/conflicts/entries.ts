@@ -8,6 +8,7 @@ import {
   toApi,
   type Claim,
   type Collection,
+  type ResultOf,
   type Standing,
 } from '@dairy/domain';
 import isEqual from 'lodash/isEqual';
@@ -44,6 +45,9 @@ function standingNow({ refusal }: Chain[0], claim: Claim, scene: Scene): Standin
   return standingOf(claim, named ? [named, ...held.filter((entry) => entry?.id !== named.id)] : held);
 }
 
+const isRecorded = (entry: Collection, held?: Collection): boolean =>
+  !!held && isEqual(entryBody(held), entryBody(entry));
+
 function toOwner(id: string, { entry, deletes }: Claim, madeAt: number): Step {
   return { mutation: 'disputeEntry', body: { ...entryBody(entry), id, entryId: entry.id, deletes }, madeAt };
 }
@@ -68,7 +72,7 @@ export function judgeEntry(chain: Chain, scene: Scene): Verdict {
     );
 
   const isKnownGone = isNew || code === 'not_found' || entry.date >= scene.floor;
-  if (deletes ? !own && isKnownGone : own && isEqual(entryBody(own), entryBody(entry))) return { automatic: [] };
+  if (deletes ? !own && isKnownGone : isRecorded(entry, own)) return { automatic: [] };
   const isUntouched = isNew ? !own : own && own.rev === (first.payload.ifRev ?? own.rev);
   if (code === 'slot_taken' && !rival && isUntouched) {
     // The write that frees the slot has yet to be taken, so this one would be refused again and again.
@@ -82,13 +86,16 @@ export function judgeEntry(chain: Chain, scene: Scene): Verdict {
   return { sides, useMine: steps(), secondCan: mayAddAsCan(claim, standing) ? steps(true) : undefined };
 }
 
-/** Figures that were swapped too late are two corrections. */
-export function judgeSwap([{ id, key, targetId, payload, refusal, createdAt }]: Chain, { records }: Scene): Verdict {
-  const [one, other] = [targetId, payload.otherId].map((entryId) => records.get('collections', String(entryId)));
-  if (refusal!.error.code !== 'too_late' || !one || !other || other.rev !== (payload.otherRev ?? other.rev)) return {};
-  const taking = (own: Collection, { litres, fatPct, snfPct, clr, rateOverride }: Collection): Claim => ({
-    entry: { ...own, litres, fatPct, snfPct, clr, rateOverride },
-    deletes: false,
-  });
-  return { automatic: [toOwner(id, taking(one, other), createdAt), toOwner(key, taking(other, one), createdAt)] };
+/** A swap that the operator can no longer make again is two corrections, each to what they saw it come to. */
+export function judgeSwap([write]: Chain, { role, today, records }: Scene): Verdict {
+  const { id, key, outline, refusal, createdAt } = write;
+  const { code } = refusal!.error;
+  if (role === 'owner' || !outline || !CONTESTED.includes(code)) return {};
+  const { other, ...one } = readOutline(write, outline).result as ResultOf<'swapCollections'>;
+  if (one.date === today && code !== 'too_late') return {};
+  const claim = (disputeId: string, entry: Collection): Step[] =>
+    isRecorded(entry, records.get('collections', entry.id))
+      ? []
+      : [toOwner(disputeId, { entry, deletes: false }, createdAt)];
+  return { automatic: [...claim(id, one), ...claim(key, other)] };
 }
