@@ -37,7 +37,10 @@ export function Root({ device }: { device?: Device }): ReactNode {
 
   useInstalled(navigation, state.work?.local);
   useEffect(() => onLink(openInvite), []);
-  useEffect(() => void (hasJoined && closeInvite()), [hasJoined]);
+  useEffect(() => {
+    // They may have been removed and invited again since the phone last heard from the server.
+    if (hasJoined) void session.refresh().then(() => isAccepted(invite, session.state.getState().me) && closeInvite());
+  }, [hasJoined, invite, session]);
 
   useEffect(() => {
     // Names may have changed since the app last ran.

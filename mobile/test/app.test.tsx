@@ -1,8 +1,10 @@
 import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
-import { Account } from '../../e2e/support/api';
-import { enter, eventually, expectOnServer, fill, open, openCounter, phoneOf, press, record, see } from './support/app';
+import { act, screen } from '@testing-library/react-native';
+import { writeInviteLink } from '@/src/auth/inviteLink';
+import { openInvite } from '@/src/hooks/useInvite';
+import { Account, PASSWORD } from '../../e2e/support/api';
+import { enter, eventually, expectOnServer, fill, newPhone, open, openCounter, phoneOf, press, record, see } from './support/app';
 import { SERVER } from './support/network';
 
 async function dairy() {
@@ -78,4 +80,32 @@ test('storage that cannot be read at the start is said so, and is never taken fo
   await press('More');
   await open('Settings');
   await see('Asha');
+});
+
+async function openInviteTo(owner, { login }, role) {
+  const { code } = await owner.call('POST', '/invites', { login, name: 'Meena', role });
+  const to = (await owner.call('GET', '/me')).business.id;
+  await act(async () => openInvite(writeInviteLink({ address: SERVER, to, name: 'Meena', login, code })));
+}
+
+test('an invite’s link works on a phone that has not yet heard of the removal before it', async () => {
+  const { owner } = await dairy();
+  const meena = await owner.staff('operator', 'Meena');
+  await phoneOf(meena);
+  await owner.call('DELETE', `/members/${meena.memberId}`);
+  await openInviteTo(owner, meena, 'delivery');
+  await press('Join');
+  await see('My route');
+});
+
+test('somebody who is invited, and mistypes the password of their account, is told just that', async () => {
+  const { owner } = await dairy();
+  await newPhone();
+  await openInviteTo(owner, await new Account(SERVER).signUp('Meena'), 'operator');
+  await fill({ Password: 'not the one' });
+  await press('Join');
+  await see('Wrong phone, e-mail or password.');
+  await fill({ Password: PASSWORD });
+  await press('Join');
+  await openCounter();
 });

@@ -9,6 +9,7 @@ import { closeInvite, useInvite } from '@/src/hooks/useInvite';
 import { useSession, useSessionState } from '@/src/hooks/useSession';
 import { useSignOut } from '@/src/hooks/useSignOut';
 import { useLanguage } from '@/src/language';
+import type { CallFailure } from '@/src/services/transport';
 import { NewPasswordField } from './fields';
 import { Mark } from './Mark';
 import { PlainHttpNotice } from './PlainHttpNotice';
@@ -19,7 +20,7 @@ const withPassword = accountInputs.signUp.pick({ password: true });
 export function AcceptInvite(): ReactNode {
   useLanguage((state) => state.screens);
   const { invite } = useInvite();
-  return invite && <Invited invite={invite} />;
+  return invite && <Invited key={invite.code} invite={invite} />;
 }
 
 function Invited({ invite }: { invite: InviteLink }): ReactNode {
@@ -33,8 +34,10 @@ function Invited({ invite }: { invite: InviteLink }): ReactNode {
   const form = useCallForm({ password: '' }, me ? z.object({}) : withPassword, async (typed) => {
     if (!me) {
       await session.setAddress(address);
-      // They may have an account already.
-      await session.enter('/auth/signup', { name, login, ...typed }, true);
+      await session.enter('/auth/signup', { name, login, ...typed }).catch((error: CallFailure) => {
+        if (error.refused?.error.code !== 'login_taken') throw error;
+        return session.enter('/auth/signin', { login, ...typed });
+      });
     }
     const signedIn = session.state.getState().me;
     if (isAccepted(invite, signedIn)) return;

@@ -72,8 +72,8 @@ export class Session {
   async enter(
     path: '/auth/signin' | '/auth/signup' | '/auth/reset',
     body: object,
-    mayBeDone = this.wasUnanswered,
   ): Promise<void> {
+    const mayBeDone = this.wasUnanswered;
     const { transport, secrets } = this.device;
     const { address } = this.state.getState();
     const guest = new ServerClient(transport, address);
