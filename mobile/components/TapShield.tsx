@@ -11,23 +11,21 @@ const SIZE = 1.5 * touchTarget;
 
 const useSpot = create<{ spot: { left: number; top: number } | null }>(() => ({ spot: null }));
 
-/** A press by keyboard or screen reader has no place, and needs no shield. */
-function shieldTap(event: GestureResponderEvent | undefined): void {
+/** False for a second tap. A press by keyboard or screen reader has no place, and needs no shield. */
+function shieldTap(event: GestureResponderEvent | undefined): boolean {
   const { pageX, pageY } = event?.nativeEvent ?? {};
-  if (pageX && pageY) useSpot.setState({ spot: { left: pageX - SIZE / 2, top: pageY - SIZE / 2 } });
+  if (!pageX || !pageY) return true;
+  const [left, top] = [pageX - SIZE / 2, pageY - SIZE / 2];
+  const { spot } = useSpot.getState();
+  // A phone aims a tap at once, even while the app is too busy to draw the shield, so one can arrive from beneath it.
+  if (spot && Math.abs(left - spot.left) < SIZE / 2 && Math.abs(top - spot.top) < SIZE / 2) return false;
+  useSpot.setState({ spot: { left, top } });
+  return true;
 }
 
 /** The app's only Pressable, so that no press goes unshielded. */
 export function Shielded({ onPress, ...rest }: PressableProps): ReactNode {
-  return (
-    <Pressable
-      onPress={(event) => {
-        shieldTap(event);
-        onPress?.(event);
-      }}
-      {...rest}
-    />
-  );
+  return <Pressable onPress={(event) => shieldTap(event) && onPress?.(event)} {...rest} />;
 }
 
 // In a browser, a press on the shield would otherwise take the cursor out of a field.

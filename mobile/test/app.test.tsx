@@ -4,7 +4,19 @@ import { act, screen } from '@testing-library/react-native';
 import { writeInviteLink } from '@/src/auth/inviteLink';
 import { openInvite } from '@/src/hooks/useInvite';
 import { Account, PASSWORD } from '../../e2e/support/api';
-import { enter, eventually, expectOnServer, fill, newPhone, open, openCounter, phoneOf, press, record, see } from './support/app';
+import {
+  enter,
+  eventually,
+  expectOnServer,
+  fill,
+  newPhone,
+  open,
+  openCounter,
+  phoneOf,
+  press,
+  record,
+  see,
+} from './support/app';
 import { SERVER } from './support/network';
 
 async function dairy() {

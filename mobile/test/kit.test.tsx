@@ -2,9 +2,10 @@ import { expect, jest, test } from '@jest/globals';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Button, confirm, DateField, Page, PickerField, RangeField, Sheet, TextField } from '@/components';
 import { DialogHost } from '@/components/DialogHost';
+import { TapShield } from '@/components/TapShield';
 import { palettes } from '@/constants/tokens';
 import { pickDay } from './support/calendar';
 
@@ -24,6 +25,23 @@ test('a double tap saves once, and the button works again afterwards', async () 
   await act(async () => finish());
   press('Save');
   expect(save).toHaveBeenCalledTimes(2);
+});
+
+test('a second tap that was aimed before the shield was drawn does nothing, unlike one elsewhere or later', async () => {
+  const undo = jest.fn();
+  render(
+    <>
+      <Button label="Undo" onPress={undo} />
+      <TapShield />
+    </>,
+  );
+  const tapAt = (pageX) => {
+    fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX, pageY: 600 } });
+    return undo.mock.calls.length;
+  };
+  expect([100, 120, 200].map(tapAt)).toEqual([1, 1, 2]);
+  await waitFor(() => expect(screen.UNSAFE_getByType(TapShield).children.length).toBe(0));
+  expect(tapAt(200)).toBe(3);
 });
 
 test('a field is named by its label, submits on Enter, and shows its error in place of its help', () => {

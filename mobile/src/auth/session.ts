@@ -69,10 +69,7 @@ export class Session {
   }
 
   /** Signs in by any call that answers with tokens. Like all account calls, it throws a `CallFailure`. */
-  async enter(
-    path: '/auth/signin' | '/auth/signup' | '/auth/reset',
-    body: object,
-  ): Promise<void> {
+  async enter(path: '/auth/signin' | '/auth/signup' | '/auth/reset', body: object): Promise<void> {
     const mayBeDone = this.wasUnanswered;
     const { transport, secrets } = this.device;
     const { address } = this.state.getState();
