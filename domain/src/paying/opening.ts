@@ -65,6 +65,7 @@ export function moneyPlanner({
   const listed = new Map<string, string>();
 
   return (cells, supplierId) => {
+    if (!Object.keys(MONEY_COLUMNS).some((key) => cells[key as MoneyKey])) return { writes: [] };
     const bank = {
       holder: cells.holder,
       accountNumber: digitsCell(cells.accountNumber),

@@ -1,7 +1,11 @@
 import { readDigits } from '@dairy/domain';
 import { Linking, Platform } from 'react-native';
 
-const dialled = (phone: string): string => readDigits(phone).replace(/[^\d+]/g, '');
+/** A list often has two numbers in one cell. The first is taken. */
+const dialled = (phone: string): string =>
+  readDigits(phone)
+    .replace(/(\d{10})\D.*|[,;/].*/s, '$1')
+    .replace(/[^\d+]/g, '');
 
 export function openCall(phone: string): Promise<void> {
   return Linking.openURL(`tel:${dialled(phone)}`);
