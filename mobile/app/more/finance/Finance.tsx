@@ -93,6 +93,11 @@ export function Finance(): ReactNode {
               title={item.name}
               detail={item.address}
               value={showMoney(item.owed)}
+              note={
+                item.owed === item.balance
+                  ? undefined
+                  : t('Has paid {{amount}} for a failed order', { amount: showMoney(item.owed - item.balance) })
+              }
               chevron
               onPress={() => navigation.navigate('CustomerAccount', { customerId: item.id })}
             />

@@ -77,7 +77,7 @@ function Account({ farmer }: { farmer: Farmer }): ReactNode {
     <Page
       title={showSupplier(farmer)}
       scroll={false}
-      fab={{ label: t('Add to an account'), onPress: () => navigation.navigate('ItemForm', { supplierId }) }}
+      add={{ label: t('Add to an account'), onPress: () => navigation.navigate('ItemForm', { supplierId }) }}
     >
       <RowList
         data={ledger.rows}
