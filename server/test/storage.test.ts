@@ -38,7 +38,7 @@ it('has a column of the right kind for every field of the domain, and no other',
       {
         businessId: expect.anything(),
         seq: expect.anything(),
-        ...(/^collection/.test(table) && { arrivedAt: expect.anything() }),
+        ...(/^(collection|suppliers)/.test(table) && { arrivedAt: expect.anything() }),
         ...Object.fromEntries(expected),
       },
     );
