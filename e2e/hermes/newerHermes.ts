@@ -1,13 +1,18 @@
 // What the app's Hermes has, by its source, and the older one under test lacks.
 /* eslint-disable no-extend-native */
+import { fromByteArray } from 'base64-js';
+
+const bytesOf = (binary) => Uint8Array.from(binary, (byte) => byte.charCodeAt(0));
+const btoa = (binary) => fromByteArray(bytesOf(binary));
+
 class TextEncoder {
   encode(text = '') {
-    return Uint8Array.from(unescape(encodeURIComponent(text)), (byte) => byte.charCodeAt(0));
+    return bytesOf(unescape(encodeURIComponent(text)));
   }
 }
 
 // A phone's has Collator, NumberFormat and DateTimeFormat, which this code does not use. It has no PluralRules.
-Object.assign(globalThis, { TextEncoder, Intl: {} });
+Object.assign(globalThis, { TextEncoder, btoa, Intl: {} });
 
 Object.defineProperty(Array.prototype, 'at', {
   value(index) {
