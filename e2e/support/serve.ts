@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const COMMAND = join(__dirname, '../../dist/dairy.mjs');
+export const COMMAND = join(__dirname, '../../dist/dairy.mjs');
 
 export interface RunningServer {
   address: string;
