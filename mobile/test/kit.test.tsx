@@ -99,6 +99,17 @@ test('a picker searches, and offers to add what it cannot find', async () => {
   expect(add).toHaveBeenCalledWith('Gopal');
 });
 
+test('a picker finds an archived name however its nukta is typed, and restores it', async () => {
+  const [change, restore] = [jest.fn(), jest.fn(async () => true)];
+  const options = [{ value: 'a', title: '\u095bाकिर होटल', restore }];
+  render(<PickerField label="Customer" options={options} onChange={change} />);
+  press('Customer');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'जाकिर');
+  const archived = await screen.findByText('Archived. Press to restore.');
+  await act(async () => fireEvent.press(archived));
+  expect([restore.mock.calls.length, change.mock.calls]).toEqual([1, [['a']]]);
+});
+
 test('questions are asked one at a time, and once, with a sheet open', async () => {
   render(
     <>
