@@ -1,4 +1,3 @@
-import { v4 as newId } from 'uuid';
 import { expect, test } from 'vitest';
 import { CUSTOMER_COLUMNS, listRows, matchColumns, planCustomers } from '../src';
 import { Dairy } from './dairy';
@@ -8,7 +7,6 @@ async function bring(dairy, ...rows) {
   const held = { customers: dairy.all('customers'), members: dairy.all('members'), product: dairy.all('products')[0] };
   const fates = planCustomers(listRows(sheet, CUSTOMER_COLUMNS, matchColumns(sheet, CUSTOMER_COLUMNS)), {
     ...held,
-    newId,
   });
   for (const { mutation, body, targetId } of fates.flatMap(({ writes }) => writes))
     await dairy.write(mutation, body, { target: targetId });

@@ -1,4 +1,4 @@
-import { listRows, matchColumns, planSuppliers, readText, SUPPLIER_COLUMNS } from '@dairy/domain';
+import { CUSTOMER_COLUMNS, listRows, matchColumns, planCustomers, planSuppliers, readText, SUPPLIER_COLUMNS } from '@dairy/domain';
 import { expect, test } from 'vitest';
 import { Phone } from './support/phone';
 import { openScene, saved } from './support/scene';
@@ -45,5 +45,18 @@ test('a farmer who was imported and then deleted can be imported again', async (
     await saved(phone, 'deleteSupplier', {}, { targetId: om.id });
     await phone.sync();
     expect([phone.state.writes, await dairy.rows('suppliers')]).toMatchObject([[], { length: 1 }]);
+  }
+});
+
+test('two phones import one list of customers with no signal: each owes their opening balance once', async () => {
+  const { dairy, phone } = await openScene(1);
+  const phones = [phone, await Phone.of(dairy, dairy.owner)];
+  const sheet = readText('Name,Address,Balance\nOm,Lane 1,500');
+  const rows = listRows(sheet, CUSTOMER_COLUMNS, matchColumns(sheet, CUSTOMER_COLUMNS));
+  for (const { local } of phones)
+    await local.saveAll(planCustomers(rows, { customers: [], members: [], product: undefined })[0]!.writes);
+  for (const each of phones) {
+    await each.sync();
+    expect([each.state.writes, each.rows('customers')]).toMatchObject([[], [{ name: 'Om', balance: 50_000 }]]);
   }
 });

@@ -7,7 +7,7 @@ import type { Customer, Member, Product } from '../tables';
 import { mayDeliver } from '../writes/deliveries';
 import { refusePartOfPiece } from '../writes/stock';
 import { headings, nameColumn, NUMBER_WORD, PHONE_COLUMN, type ListColumns } from './columns';
-import { digitsCell, planned, planRows, type ListRow, type RowFate } from './list';
+import { digitsCell, listedId, planned, planRows, type ListRow, type RowFate } from './list';
 import { excerpt, SheetFault } from './sheet';
 
 export type CustomerKey = 'name' | 'phone' | 'address' | 'qty' | 'driver' | 'stop' | 'openingBalance';
@@ -74,15 +74,15 @@ interface CustomerImport {
   members: readonly Member[];
   /** What the standing quantities are of. */
   product: Product | undefined;
-  newId(): string;
 }
 
 /** A customer who is here already keeps all that they have, and gains only a driver if they had none. */
 export function planCustomers(
   rows: readonly ListRow<CustomerKey>[],
-  { customers, members, product, newId }: CustomerImport,
+  { customers, members, product }: CustomerImport,
 ): RowFate[] {
   const known: Record<string, (Pick<Customer, 'phone'> & ({ row: number } | Customer))[]> = groupBy(customers, whoIs);
+  const ids = new Set(customers.map(({ id }) => id));
   const drivers = groupBy(members.filter(mayDeliver), ({ name }) => personKey({ name }));
   return planRows(rows, (cells, row) => {
     const person = { name: cells.name, address: cells.address || NO_ADDRESS, phone: digitsCell(cells.phone) || null };
@@ -116,8 +116,10 @@ export function planCustomers(
     if (qty && !product) throw new SheetFault(msg('Choose the product that the quantities are of.'));
     if (stop && typedNumber(stop) === undefined)
       throw new SheetFault(phrase('“{{cell}}” is not a stop number.', { cell: excerpt(stop) }));
+    const id = listedId(ids, whoIs(person), lastDigits(person.phone));
     const write = planned('addCustomer', {
-      id: newId(),
+      id,
+      fromList: true,
       standingOrder: qty && product ? [{ productId: product.id, qty }] : [],
       driverId,
       stop: typedNumber(stop),

@@ -42,13 +42,18 @@ export const addCustomer = defineRule({
   roles: OWNER,
   table: 'customers',
   creates: true,
-  input: customerInput.extend({ id: ownId }),
-  run(context, { phone = null, standingOrder = [], openingBalance = 0, ...input }): Promise<Customer> {
+  // As for a supplier, another phone may have imported the same row.
+  input: customerInput.extend({ id: ownId, fromList: z.boolean().optional() }),
+  mayExist: ({ fromList }) => !!fromList,
+  async run(context, { fromList, phone = null, standingOrder = [], openingBalance = 0, ...input }): Promise<Customer> {
+    const earlier = fromList ? await context.read.get('customers', input.id) : undefined;
+    if (earlier && !earlier.deleted) return earlier;
     const { id, name, address, driverId = null, stop = null, pausedFrom = null, pausedTo = null } = input;
     const round = { standingOrder, driverId, stop, pausedFrom, pausedTo };
     const account = { openingBalance, balance: openingBalance };
     const values = { id, name, address, phone, archived: false, rev: 1, ...round, ...account };
-    return accept(context, context.insert('customers', values));
+    const revived = earlier && revise(context, 'customers', earlier, { ...values, deleted: false });
+    return accept(context, revived ?? context.insert('customers', values));
   },
 });
 

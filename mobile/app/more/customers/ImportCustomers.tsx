@@ -3,7 +3,6 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { ImportList } from '@/app/more/imports/ImportList';
 import { ProductField } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
-import { nextId } from '@/src/services/ids';
 
 export function ImportCustomers(): ReactNode {
   const [customers, members, products] = [useRows('customers'), useRows('members'), useRows('products')];
@@ -11,7 +10,7 @@ export function ImportCustomers(): ReactNode {
   const milks = products.filter((each) => isOnSale(each) && each.unit === 'litre');
   const product = products.find(({ id }) => id === productId) ?? (milks.length === 1 ? milks[0] : undefined);
   const plan = useCallback(
-    (rows: ListRow<CustomerKey>[]) => planCustomers(rows, { customers, members, product, newId: nextId }),
+    (rows: ListRow<CustomerKey>[]) => planCustomers(rows, { customers, members, product }),
     [customers, members, product],
   );
   return (
