@@ -1,4 +1,12 @@
-import { CUSTOMER_COLUMNS, listRows, matchColumns, planCustomers, planSuppliers, readText, SUPPLIER_COLUMNS } from '@dairy/domain';
+import {
+  CUSTOMER_COLUMNS,
+  listRows,
+  matchColumns,
+  planCustomers,
+  planSuppliers,
+  readText,
+  SUPPLIER_COLUMNS,
+} from '@dairy/domain';
 import { expect, test } from 'vitest';
 import { Phone } from './support/phone';
 import { openScene, saved } from './support/scene';
@@ -49,8 +57,8 @@ test('a farmer who was imported and then deleted can be imported again', async (
 });
 
 test('two phones import one list of customers with no signal: each owes their opening balance once', async () => {
-  const { dairy, phone } = await openScene(1);
-  const phones = [phone, await Phone.of(dairy, dairy.owner)];
+  const { dairy } = await openScene(1);
+  const phones = [await Phone.of(dairy, dairy.owner), await Phone.of(dairy, dairy.owner)];
   const sheet = readText('Name,Address,Balance\nOm,Lane 1,500');
   const rows = listRows(sheet, CUSTOMER_COLUMNS, matchColumns(sheet, CUSTOMER_COLUMNS));
   for (const { local } of phones)

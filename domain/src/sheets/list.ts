@@ -5,7 +5,7 @@ import { msg, phrase } from '../language/translate';
 import { readDigits } from '../numbers';
 import { parseInput } from '../refusal';
 import { writeRoutes, type BodyOf, type Mutation } from '../routes';
-import type { Rule } from '../write';
+import { derivedId, type Rule } from '../write';
 import type { ColumnMatch, ListColumns } from './columns';
 import { excerpt, faultText, SheetFault, type Sheet } from './sheet';
 
@@ -89,6 +89,14 @@ export function listRows<Key extends string>(
       return { row: index + 1, cells, isRemark, text };
     });
   });
+}
+
+/** A row's id is the same on every phone, so that two which import one list with no signal add each person once. */
+export function listedId(taken: ReadonlySet<string>, ...parts: (string | number)[]): string {
+  let id = derivedId(...parts);
+  // Its holder has been renamed or renumbered since.
+  while (taken.has(id)) id = derivedId(id);
+  return id;
 }
 
 /** Checks a write against its schema. A bad value makes the row a bad one. */

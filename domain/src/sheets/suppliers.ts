@@ -4,8 +4,16 @@ import { farmerIdOf, personKey } from '../farmers';
 import { LIMITS } from '../fields';
 import { phrase, t } from '../language/translate';
 import type { MilkType, Supplier } from '../tables';
-import { derivedId } from '../write';
-import { digitsCell, planned, planRows, type ListRow, type PlannedWrite, type RowFate, type RowPlan } from './list';
+import {
+  digitsCell,
+  listedId,
+  planned,
+  planRows,
+  type ListRow,
+  type PlannedWrite,
+  type RowFate,
+  type RowPlan,
+} from './list';
 import { SheetFault } from './sheet';
 import { milkCell, numberCell, type SupplierKey } from './supplierCells';
 
@@ -37,7 +45,7 @@ class Roll {
   readonly rows = new Map<string, number>();
   private readonly byPerson = new Map<string, Known[]>();
   private readonly byFarmer = new Map<string, Known[]>();
-  private readonly ids = new Set<string>();
+  readonly ids = new Set<string>();
   private highest: number;
 
   /** The list's own numbers are kept clear for their rows. */
@@ -63,14 +71,6 @@ class Roll {
 
   recordsOf(record: Known): Known[] {
     return this.byFarmer.get(farmerIdOf(record)) ?? [];
-  }
-
-  /** The same on every phone, so that two which import one list with no signal add each farmer once. */
-  idFor(person: Person, listedNumber: number | undefined, milkType: MilkType): string {
-    let id = derivedId(listedNumber ?? lastDigits(person), personKey(person), milkType);
-    // Its holder has been renamed or renumbered since.
-    while (this.ids.has(id)) id = derivedId(id);
-    return id;
   }
 
   /** As on the form: one past the highest, or else the lowest gap. */
@@ -150,7 +150,7 @@ export function planSuppliers<Key extends string>(
     for (const milkType of missing) {
       const first = linked ?? added[0];
       added.push({
-        id: roll.idFor(person, number, milkType),
+        id: listedId(roll.ids, number ?? lastDigits(person), personKey(person), milkType),
         number: number && !own && added.length === 0 ? number : roll.freeNumber(added),
         name: person.name,
         phone: person.phone || (own?.phone ?? null),
