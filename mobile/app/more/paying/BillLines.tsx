@@ -12,7 +12,7 @@ import {
   type NamedLine,
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Blank, Button, Column, Figure, Heading, ListRow, RowList, SearchField, Sheet, Tiles } from '@/components';
 import type { Fetched } from '@/src/hooks/usePaying';
 import { useRowsById } from '@/src/hooks/useRecords';
@@ -62,8 +62,6 @@ export function BillLines({ bill, lines, above, actions, lineActions }: BillLine
   const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string>();
   const found = useMemo(() => (query ? findSuppliers(lines, query) : lines), [lines, query]);
-  // On a phone the totals fill the first screen, so they do not wait for the rows under them.
-  const listed = useDeferredValue(found);
   const open = openId && lines.find(({ supplierId }) => supplierId === openId);
   const totals = bill.data?.totals;
 
@@ -91,7 +89,7 @@ export function BillLines({ bill, lines, above, actions, lineActions }: BillLine
   return (
     <>
       <RowList
-        data={listed}
+        data={found}
         keyOf={({ supplierId }) => supplierId}
         onRefresh={bill.retry}
         header={
@@ -117,13 +115,13 @@ export function BillLines({ bill, lines, above, actions, lineActions }: BillLine
         }
         renderRow={renderRow}
         empty={
-          !totals ? (
-            <Awaited of={bill} />
-          ) : found.length > 0 ? undefined : (
+          totals ? (
             <Blank
               icon="magnify"
               title={query ? t('Nobody matches') : t('Nobody has milk or a balance in these days')}
             />
+          ) : (
+            <Awaited of={bill} />
           )
         }
       />
