@@ -98,7 +98,10 @@ export class QueueAndCache {
   stamp(writes: readonly NewWrite[]): PendingWrite[] {
     const last = this.state.getState().writes.at(-1)?.order ?? 0;
     const failuresBefore = this.status.state.getState().failures;
-    return writes.map((write, index) => ({ ...write, key: uuid(), order: last + 1 + index, failuresBefore }));
+    // Spread into a literal, each write would get a shape of its own in V8, and a walk of the queue would crawl.
+    return writes.map((write, index) =>
+      Object.assign({}, write, { key: uuid(), order: last + 1 + index, failuresBefore }),
+    );
   }
 
   /** Stores a write without showing it. When storage is full, the cache gives way to the queue, and then the sent log. */
