@@ -158,6 +158,8 @@ const OTHERS = {
   'GET /backups': { roles: OWNER },
   'GET /sync/pull': { roles: ROLES },
   'POST /sync/push': { roles: ROLES, body: () => ({ writes: [] }) },
+  'GET /sync/restore': { roles: OWNER },
+  'POST /sync/restore': { roles: OWNER, body: () => ({ stopWaiting: true }) },
   'PATCH /me': { roles: ROLES, body: named },
   'PATCH /business': { roles: OWNER, body: () => ({ name: 'Renamed', city: 'Nadiad' }) },
   'GET /invites': { roles: OWNER },
@@ -168,7 +170,8 @@ const OTHERS = {
 };
 
 const GIVING_UP = 'DELETE /business';
-const FOR_ANY_USER = ['GET /me', 'POST /business', 'POST /invites/accept', 'POST /auth/password'];
+const RESEND = 'POST /sync/resend';
+const FOR_ANY_USER = ['GET /me', 'POST /business', 'POST /invites/accept', 'POST /auth/password', RESEND];
 const FOR_ANYBODY = [
   'GET /health',
   ...['signup', 'signin', 'refresh', 'signout', 'reset'].map((call) => `POST /auth/${call}`),
@@ -201,6 +204,14 @@ it('has a row for every route of the server', async () => {
 
 it.each(FOR_ANY_USER)('%s needs a token', async (route) => {
   expect(await directly(guest, callOn(shared, route, {}))).toMatchObject(refusal(401, 'signed_out'));
+});
+
+it(`${RESEND} is only for those who are, or were, in that business`, async () => {
+  const body = () => ({ businessId: shared.owner.business.id, writes: [], isLast: true, mark: {}, lastSyncAt: null });
+  const call = callOn(shared, RESEND, { body });
+  expect((await directly(shared.operator, call)).status).toBe(200);
+  for (const user of [stranger, jobless])
+    expect(await directly(user, call)).toMatchObject(refusal(403, 'not_a_member'));
 });
 
 it.each(['operator', 'delivery'])(`${GIVING_UP} is not for %s`, async (role) => {
