@@ -25,7 +25,7 @@ export type EntryStep =
   | { mutation: 'editCollection'; body: EntryBody & { ifRev: number }; target: Collection }
   | { mutation: 'deleteCollection'; body: { ifRev: number }; target: Collection };
 
-export function isSameSlot(one: Collection, other: Collection): boolean {
+function isSameSlot(one: Collection, other: Collection): boolean {
   return one.supplierId === other.supplierId && one.date === other.date && one.shift === other.shift;
 }
 

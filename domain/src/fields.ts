@@ -28,7 +28,7 @@ export function phraseOf({ message }: { message: string }): Phrase {
   return message.startsWith('{"text":') ? JSON.parse(message) : { text: message };
 }
 
-export const isNeeded = (label: string): string => fieldError('{{label, word}} is needed.', { label });
+const isNeeded = (label: string): string => fieldError('{{label, word}} is needed.', { label });
 
 export function idField(missing: string): Field<string> {
   return z.guid({ error: ({ input }) => (input ? msg('This id must be a uuid.') : missing) }).toLowerCase();

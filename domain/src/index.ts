@@ -47,7 +47,6 @@ export { mayTakeBack } from './writes/income';
 export { entryBody, entryFigures, entryInput, type EntryBody } from './writes/entryInput';
 export { measure } from './writes/measuring';
 export { isLocked } from './writes/orders';
-export { UNAPPLIED_DELIVERY } from './writes/outcomes';
 export { mayCancel } from './writes/sales';
 export { moneyField } from './writes/salesFields';
 export { goodsSeen, paymentSeen } from './writes/seen';

@@ -9,7 +9,7 @@ export type MeasuringTerms = Pick<Measuring, 'reading' | 'fatFactor' | 'constant
 export type Quality = Pick<Collection, 'fatPct' | 'snfPct' | 'clr'>;
 export type Can = Quality & Pick<Collection, 'litres'>;
 
-export const DEFAULT_MEASURING: MeasuringTerms = { reading: 'snf', fatFactor: 21, constant: 36 };
+const DEFAULT_MEASURING: MeasuringTerms = { reading: 'snf', fatFactor: 21, constant: 36 };
 
 export const MEASURED_NAMES: Record<Measuring['reading'], string> = {
   snf: msg('Fat and SNF'),

@@ -24,7 +24,7 @@ export interface Round {
 
 export const ALREADY_ORDERED = msg('Already has an order for this day');
 
-export function isPaused({ pausedFrom, pausedTo }: Customer, date: Day): boolean {
+function isPaused({ pausedFrom, pausedTo }: Customer, date: Day): boolean {
   return !!(pausedFrom ?? pausedTo) && (pausedFrom ?? date) <= date && date <= (pausedTo ?? date);
 }
 

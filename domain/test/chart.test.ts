@@ -28,8 +28,8 @@ function readChart(text, answers = {}): any {
   }
 }
 
-const BODY = '6.0,28.84,37.62\n6.5,31.10,';
-const CSV = `Fat/SNF,8.0,8.8\n${BODY}`;
+const RATE_ROWS = '6.0,28.84,37.62\n6.5,31.10,';
+const CSV = `Fat/SNF,8.0,8.8\n${RATE_ROWS}`;
 
 test.each([
   ['commas', CSV],
@@ -37,13 +37,13 @@ test.each([
   ['semicolons and decimal commas', 'Fat;8,0;8,8\n6,0;28,84;37,62\n6,5;31,1;'],
   ['quoted decimal commas', ',"8,0","8,8"\n"6,0","28,84","37,62"\n"6,5","31,10",""'],
   ['a byte-order mark and Windows lines', `\ufeff${CSV.replace(/\n/g, '\r\n')}\r\n`],
-  ['an empty corner', `,8.0,8.8\n${BODY}`],
-  ['a zero corner', `0,8.0,8.8\n${BODY}`],
-  ['no corner', `8.0,8.8\n${BODY}`],
-  ['no corner, saved by a spreadsheet', `8.0,8.8,\n${BODY}`],
-  ['a header of two rows', `,SNF %,\nSNF,8.0,8.8\nFat,,\n${BODY}`],
+  ['an empty corner', `,8.0,8.8\n${RATE_ROWS}`],
+  ['a zero corner', `0,8.0,8.8\n${RATE_ROWS}`],
+  ['no corner', `8.0,8.8\n${RATE_ROWS}`],
+  ['no corner, saved by a spreadsheet', `8.0,8.8,\n${RATE_ROWS}`],
+  ['a header of two rows', `,SNF %,\nSNF,8.0,8.8\nFat,,\n${RATE_ROWS}`],
   ['titles with numbers and separators', `Gokul Dairy, Pune; ward 4\nChart no,7\n2027\n1,4\nBase,3.5,8.5\n${CSV}`],
-  ['a title above no corner', `Rates from,2027\n8.0,8.8\n${BODY}`],
+  ['a title above no corner', `Rates from,2027\n8.0,8.8\n${RATE_ROWS}`],
   ['notes', `${CSV}\n\n1. Rates are per litre\nBonus,2.00\nValid till 31 March, 2027\nTotal,59.94,37.62\n2027`],
   ['empty rows and columns', ',,,,,\n,Fat,,8.0,,8.8,\n\n,6.0,,28.84,,37.62,\n,,,,,\n,6.5,,31.10,,,'],
   ['signs', 'Fat %\t8.0%\tSNF 8.8 %\n6%\t₹28.84\tRs. 37.62\nFat 6.5\t₹\u00a031.10/-\t ₹ - '],
@@ -104,7 +104,7 @@ test.each([
   ['rates for a kilogram of fat', 'Fat,Rate per kg fat,Note\n4,700,x\n5,710,x', 'No chart was found'],
   ['a second chart', `${CSV}\n\nBuffalo\n${CSV}`, 'Row 5, column 1: It is not clear which rates'],
   ['an open quotation mark', CSV.replace('6.5', '"6.5'), 'Row 3: a quotation mark'],
-  ['no header', BODY, 'No chart was found.'],
+  ['no header', RATE_ROWS, 'No chart was found.'],
   ['no usable SNF', ',3.5,4.0\n3.0,30,31', 'These headings are not SNF'],
   ['no rates', ',8.0\n6.0,-', 'The chart has no rates.'],
 ])('names the fault in a chart with %s', (_, text, problem) => {

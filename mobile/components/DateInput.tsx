@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useColourMode, usePalette } from '@/src/theme';
-import type { DateFieldProps } from './DateField';
+import type { DayFieldProps } from './DayField';
 import { FieldFace } from './FieldFace';
 import { Sheet } from './Sheet';
 import { Touch } from './Touch';
@@ -17,7 +17,7 @@ function fromLocalDate(date: Date): Day {
   return new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())).toISOString().slice(0, 10);
 }
 
-export function DateInput({ label, value, onChange, min, max, error }: DateFieldProps): ReactNode {
+export function DateInput({ label, value, onChange, min, max, error }: DayFieldProps): ReactNode {
   const palette = usePalette();
   const mode = useColourMode();
   const [open, setOpen] = useState(false);

@@ -2,11 +2,11 @@ import { showDay } from '@dairy/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColourMode } from '@/src/theme';
-import type { DateFieldProps } from './DateField';
+import type { DayFieldProps } from './DayField';
 import { FieldFace } from './FieldFace';
 
 /** The browser's own date input lies unseen over our face, which writes the day the same way in every locale. */
-export function DateInput({ label, value, onChange, min, max, error }: DateFieldProps): ReactNode {
+export function DateInput({ label, value, onChange, min, max, error }: DayFieldProps): ReactNode {
   const mode = useColourMode();
   const [focused, setFocused] = useState(false);
   // Typing passes through values such as year 0002, which must stay in the input without reaching the form.

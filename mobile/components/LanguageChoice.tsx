@@ -6,11 +6,11 @@ import { LANGUAGES } from '@/src/language/languages';
 import { Choice } from './Choice';
 import type { LabelledProps } from './Labelled';
 
-const OPTIONS = Object.entries(LANGUAGES).map(([value, { name }]) => ({ value, label: name }));
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { name }]) => ({ value, label: name }));
 
 export function LanguageChoice({ of, ...labels }: LabelledProps & { of: 'screens' | 'documents' }): ReactNode {
   const language = useLanguage((state) => state[of]);
   const choose = (code: string): unknown =>
     chooseLanguage({ [of]: code }).catch(() => toast(t('The language could not be loaded or stored. Try again.')));
-  return <Choice options={OPTIONS} value={language} onChange={choose} {...labels} />;
+  return <Choice options={LANGUAGE_OPTIONS} value={language} onChange={choose} {...labels} />;
 }

@@ -12,7 +12,7 @@ import type { NextStep } from './Notice';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { Touch } from './Touch';
 import { useKeyboardOpen } from './useKeyboardOpen';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 
 /** An app-wide notice, drawn under the header of every page. Provide null when there is none. */
 export const PageBanner = createContext<ReactNode>(null);
@@ -54,7 +54,7 @@ export function Page({
   const banner = useContext(PageBanner);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const keyboardOpen = useKeyboardOpen();
-  const refreshControl = usePullToRefresh(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
   const endRoom = fab ? floatingButtonSize + 2 * space.page : space.page;
   const safeArea = {
     paddingTop: insets.top,

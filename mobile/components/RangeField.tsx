@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { useMemo, type ReactNode } from 'react';
 import { space } from '@/constants/tokens';
 import { Choice } from './Choice';
-import { DateField } from './DateField';
+import { DayField } from './DayField';
 import { Column, Split } from './Layout';
 
 interface RangeFieldProps {
@@ -26,13 +26,13 @@ export function RangeField({ value, onChange, today }: RangeFieldProps): ReactNo
         onChange={(chosen) => onChange(presets.find(({ label }) => label === chosen)!.range)}
       />
       <Split minWidth={140}>
-        <DateField
+        <DayField
           hideLabel
           label={t('From')}
           value={from}
           onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
         />
-        <DateField
+        <DayField
           hideLabel
           label={t('To')}
           value={to}

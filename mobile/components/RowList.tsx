@@ -3,7 +3,7 @@ import { useCallback, useContext, type ReactElement, type ReactNode } from 'reac
 import { space } from '@/constants/tokens';
 import { Column } from './Layout';
 import { ListEndRoom } from './Page';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 import { WhileInSight } from './WhileInSight';
 
 interface RowListProps<Item> {
@@ -33,7 +33,7 @@ export function RowList<Item>({
   testID,
 }: RowListProps<Item>): ReactNode {
   const endRoom = useContext(ListEndRoom);
-  const refreshControl = usePullToRefresh(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
   // A new function would draw every row again.
   const renderItem = useCallback(
     ({ item, index }: { item: Item; index: number }) => renderRow(item, index),

@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Button, confirm, DateField, Page, PickerField, RangeField, Sheet, TextField } from '@/components';
+import { Button, confirm, DayField, Page, PickerField, RangeField, Sheet, TextField } from '@/components';
 import { DialogHost } from '@/components/DialogHost';
 import { TapShield } from '@/components/TapShield';
 import { palettes } from '@/constants/tokens';
@@ -65,7 +65,7 @@ test('a field is named by its label, submits on Enter, and shows its error in pl
 
 test.each(['00:00', '23:59'])('a day picked at %s is that day, far from India', (time) => {
   const change = jest.fn();
-  render(<DateField label="Date" value="2027-01-06" max="2027-01-06" onChange={change} />);
+  render(<DayField label="Date" value="2027-01-06" max="2027-01-06" onChange={change} />);
   expect(screen.getByText('6 Jan 2027')).toBeOnTheScreen();
   const calendar = pickDay('Date', '2027-01-01', time);
   expect([calendar.value.getDate(), calendar.maximumDate.getDate()]).toEqual([6, 6]);

@@ -9,6 +9,4 @@ export * from './words';
 export * from '../documents/billStatements';
 export { titleOf, type DocumentHeading } from '../documents/heading';
 export * from '../documents/payout';
-export { openingInput } from '../writes/accountItems';
-export { bankInput } from '../writes/bankDetails';
 export { perLitreField, type ItemGroup } from '../writes/itemGroups';

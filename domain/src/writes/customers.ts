@@ -12,7 +12,7 @@ import { refusePartOfPiece } from './stock';
 
 const BAD_STOP = msg('The stop must be a whole number up to 99,999.');
 
-export const customerInput = z.object({
+const customerInput = z.object({
   name: nameField(msg('Name')),
   address: textField(msg('Address')),
   phone: optionalText(msg('Phone'), LIMITS.name),

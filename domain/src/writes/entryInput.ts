@@ -5,7 +5,7 @@ import { toFixed } from '../numbers';
 import { HIGHEST_RATE } from '../rates';
 import { MILK_TYPES, SHIFTS, type Collection } from '../tables';
 
-export const MOST_LITRES = 200_000;
+const MOST_LITRES = 200_000;
 export const SNF_RANGE = { min: 70, max: 100 };
 
 /** Each figure that is typed at the counter, as a required field. */

@@ -15,9 +15,6 @@ import { lineInput, TOO_MANY_LINES } from './salesFields';
 import { goodsSeen, pinSeen, refuseIfChanged, seenOrder, type Seeing, type SeenOrder } from './seen';
 import { refusePartOfPiece } from './stock';
 
-/** The codes with which a delivery is refused although the goods went out. */
-export const UNAPPLIED_DELIVERY: readonly string[] = ['order_changed', 'stop_withdrawn', 'not_enough_stock'];
-
 const MOST_CORRECTIONS = 20;
 
 const report = z.object({

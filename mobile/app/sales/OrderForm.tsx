@@ -4,7 +4,7 @@ import omitBy from 'lodash/omitBy';
 import { type ReactNode } from 'react';
 import { CustomerField } from '@/app/more/customers/CustomerField';
 import type { ScreenProps } from '@/app/params';
-import { BLANK_LINE, DateField, FormPage, Heading, LinesField, Notice, Txt, Working } from '@/components';
+import { BLANK_LINE, DayField, FormPage, Heading, LinesField, Notice, Txt, Working } from '@/components';
 import { useRows, useRowsById } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
@@ -64,7 +64,7 @@ export function OrderForm({ route: { params = {} } }: ScreenProps<'OrderForm'>):
       }
     >
       <CustomerField {...form.field('customerId')} />
-      <DateField label={t('Date')} {...form.field('date')} />
+      <DayField label={t('Date')} {...form.field('date')} />
       <Heading title={t('Products')} />
       <LinesField
         name="lines"

@@ -12,7 +12,7 @@ import { customerTexts } from '../more/customers/CustomerField';
 import { ORDER_STATUS_NAMES } from './names';
 import { OrderRow } from './OrderRow';
 
-const FILTERS = { all: msg('All'), ...ORDER_STATUS_NAMES };
+const STATUS_CHOICES = { all: msg('All'), ...ORDER_STATUS_NAMES };
 
 /** Recent orders, and those of any age that are still to deliver. */
 export function OrderList(): ReactNode {
@@ -57,7 +57,7 @@ export function OrderList(): ReactNode {
           <Choice
             variant="chips"
             label={t('Status')}
-            options={optionsOf(FILTERS)}
+            options={optionsOf(STATUS_CHOICES)}
             value={status}
             onChange={setStatus}
           />

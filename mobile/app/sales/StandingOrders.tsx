@@ -20,7 +20,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Button, Column, DateField, Heading, ListRow, Notice, Page, RowList, TextField } from '@/components';
+import { Button, Column, DayField, Heading, ListRow, Notice, Page, RowList, TextField } from '@/components';
 import { useForm } from '@/src/hooks/useForm';
 import { useNames } from '@/src/hooks/useNames';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
@@ -137,7 +137,7 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
         header={
           <>
             <Notice danger text={reasonOf(fix?.refusal?.error)} />
-            <DateField
+            <DayField
               hideLabel
               label={t('Date')}
               {...form.field('date')}

@@ -6,7 +6,7 @@ import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRow } from '@/src/hooks/useRecords';
 
 const KINDS = { production: msg('Batch'), sale: msg('Sale'), adjustment: msg('Adjustment') };
-const FILTERS = { all: msg('All'), ...KINDS };
+const KIND_CHOICES = { all: msg('All'), ...KINDS };
 
 function Movement({
   movement,
@@ -34,7 +34,7 @@ function Movement({
 
 export function Movements({ product }: { product: Product }): ReactNode {
   const names = useNames();
-  const [kind, setKind] = useState<keyof typeof FILTERS>('all');
+  const [kind, setKind] = useState<keyof typeof KIND_CHOICES>('all');
   const { rows, showEarlier, ...state } = useMovements(product.id, kind === 'all' ? undefined : kind);
   return (
     <Column gap={0}>
@@ -42,7 +42,7 @@ export function Movements({ product }: { product: Product }): ReactNode {
       <Choice
         variant="chips"
         label={t('Kind of movement')}
-        options={optionsOf(FILTERS)}
+        options={optionsOf(KIND_CHOICES)}
         value={kind}
         onChange={setKind}
       />

@@ -6,7 +6,7 @@ import { explainFailure } from './useForm';
 import { useSyncStatus } from './useRecords';
 import { useSessionState, useWork } from './useSession';
 
-const POLL_MS = 15_000;
+const ASK_EVERY_MS = 15_000;
 
 export interface RestoreProgress {
   query: UseQueryResult<RestoreReply>;
@@ -20,7 +20,7 @@ export function useRestore(): RestoreProgress {
   const query = useQuery({
     queryKey: ['restore', useSyncStatus(({ restore }) => restore?.id)],
     queryFn: () => client.call('GET', '/sync/restore', restoreReply),
-    refetchInterval: POLL_MS,
+    refetchInterval: ASK_EVERY_MS,
   });
   return {
     query,

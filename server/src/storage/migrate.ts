@@ -5,9 +5,9 @@ import type { Step } from './migrations/steps';
 import type { Database, Tx } from './schema';
 
 /** Add to the end; a released one never changes. */
-const MIGRATIONS: readonly (readonly Step[])[] = [firstFormat, secondFormat];
+const STEPS_BY_FORMAT: readonly (readonly Step[])[] = [firstFormat, secondFormat];
 
-export const LATEST_FORMAT = MIGRATIONS.length;
+export const LATEST_FORMAT = STEPS_BY_FORMAT.length;
 
 const MIGRATION_LOCK = 0x64616972;
 
@@ -28,7 +28,7 @@ export async function migrate(db: Tx, kind: Database['kind']): Promise<void> {
     const current = Math.max(0, ...applied.map(({ version }) => version));
     refuseNewerFormat(current);
     for (let version = current + 1; version <= LATEST_FORMAT; version++) {
-      for (const step of MIGRATIONS[version - 1]!)
+      for (const step of STEPS_BY_FORMAT[version - 1]!)
         await (typeof step === 'string' ? sql.raw(step).execute(tx) : step(tx, kind));
       await tx.insertInto('schemaVersion').values({ version }).execute();
     }

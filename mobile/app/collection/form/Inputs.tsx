@@ -1,7 +1,7 @@
 import { MILK_TYPE_NAMES, msg, SHIFT_NAMES, showPercent, t } from '@dairy/domain';
 import { useCallback, type ReactNode } from 'react';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
-import { Choice, DateField, optionsOf, Split, TextField, Txt, type TextFieldProps } from '@/components';
+import { Choice, DayField, optionsOf, Split, TextField, Txt, type TextFieldProps } from '@/components';
 import { space } from '@/constants/tokens';
 import type { EntryField } from '@/src/counter/typed';
 import { useCounter, useFormView } from '@/src/hooks/useCounter';
@@ -116,7 +116,7 @@ function DayInput(): ReactNode {
   const today = useToday();
   const [value, error] = useFormView(({ typed, problems }) => [typed.date, problems.date] as const);
   return (
-    <DateField
+    <DayField
       label={t('Date')}
       value={value}
       max={today}

@@ -2,7 +2,7 @@ import { addDays, LAST_DAY, linesToType, readTyped, readTypedLines, showTyped, t
 import type { ReactNode } from 'react';
 import { useDriverOptions } from '@/app/more/deliveries/AssignSheet';
 import type { ScreenProps } from '@/app/params';
-import { DateField, FormPage, Heading, LinesField, PickerField, Split, TextField, Toggle } from '@/components';
+import { DayField, FormPage, Heading, LinesField, PickerField, Split, TextField, Toggle } from '@/components';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 
@@ -76,8 +76,8 @@ export function CustomerForm({ route: { params = {} } }: ScreenProps<'CustomerFo
       />
       {isAway && (
         <Split minWidth={140}>
-          <DateField label={t('First day away')} {...form.field('pausedFrom')} value={values.pausedFrom || today} />
-          <DateField label={t('Last day away')} {...form.field('pausedTo')} value={values.pausedTo || LAST_DAY} />
+          <DayField label={t('First day away')} {...form.field('pausedFrom')} value={values.pausedFrom || today} />
+          <DayField label={t('Last day away')} {...form.field('pausedTo')} value={values.pausedTo || LAST_DAY} />
         </Split>
       )}
       <TextField

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import { useMemo, useState, type ReactNode } from 'react';
 import { countOrders } from '@/app/sales/OrderRow';
-import { Button, Choice, DateField, Heading, NoneYet, Page, RowList, Split } from '@/components';
+import { Button, Choice, DayField, Heading, NoneYet, Page, RowList, Split } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
 import { useRowsById, useUnsettled } from '@/src/hooks/useRecords';
 import { useDriverOf } from '@/src/hooks/useRound';
@@ -92,7 +92,7 @@ export function DayDeliveries({ tabs }: { tabs: ReactNode }): ReactNode {
         )}
         header={
           <>
-            <DateField hideLabel label={t('Date')} value={day} onChange={setDay} />
+            <DayField hideLabel label={t('Date')} value={day} onChange={setDay} />
             {drivers.length > 1 && (
               <Choice
                 variant="chips"

@@ -1,7 +1,7 @@
 import { readTyped, showTyped, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { DateField, FormPage, TextField } from '@/components';
+import { DayField, FormPage, TextField } from '@/components';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 
@@ -32,7 +32,7 @@ export function IncomeForm({ route: { params = {} } }: ScreenProps<'IncomeForm'>
       remove={form.targetId ? { label: t('Delete income'), onPress: remove } : undefined}
     >
       <TextField kind="decimal" label={t('Amount')} placeholder="₹" {...form.field('amount')} />
-      <DateField label={t('Date')} max={today} {...form.field('date')} />
+      <DayField label={t('Date')} max={today} {...form.field('date')} />
       <TextField label={t('Note')} placeholder={t('Manure, subsidy…')} {...form.field('note')} />
     </FormPage>
   );

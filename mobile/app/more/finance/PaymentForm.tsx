@@ -2,7 +2,7 @@ import { balanceLabel, moneyField, msg, readTyped, showMoney, showTyped, t } fro
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { PAID_BY_NAMES } from '@/app/sales/names';
-import { Choice, DateField, FormPage, Gone, optionsOf, TextField, Working } from '@/components';
+import { Choice, DayField, FormPage, Gone, optionsOf, TextField, Working } from '@/components';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 
@@ -30,7 +30,7 @@ export function PaymentForm({ route: { params } }: ScreenProps<'PaymentForm'>): 
     >
       <TextField kind="decimal" label={t('Amount')} placeholder="₹" selectTextOnFocus {...form.field('amount')} />
       <Choice label={t('Payment')} options={optionsOf(PAID_BY_NAMES)} {...form.field('payMethod')} />
-      <DateField label={t('Date')} max={today} {...form.field('date')} />
+      <DayField label={t('Date')} max={today} {...form.field('date')} />
     </FormPage>
   );
 }

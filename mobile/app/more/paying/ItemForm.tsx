@@ -16,7 +16,7 @@ import type { TextInput } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import {
   Choice,
-  DateField,
+  DayField,
   FormPage,
   IconButton,
   optionsOf,
@@ -135,7 +135,7 @@ export function ItemForm({ route: { params = {} } }: ScreenProps<'ItemForm'>): R
         placeholder={kind === 'deduction' ? t('Feed, ghee, the vet…') : t('Optional')}
         {...form.field('note')}
       />
-      <DateField
+      <DayField
         label={t('Date')}
         max={today}
         help={kind === 'payment' ? undefined : t('A bill takes what is dated up to its last day.')}

@@ -2,7 +2,7 @@ import { addDays, nextBillRange, showMoney, showRange, t, toFixed } from '@dairy
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Blank, Button, confirm, DateField, Notice, Page, RangeField } from '@/components';
+import { Blank, Button, confirm, DayField, Notice, Page, RangeField } from '@/components';
 import { useForm } from '@/src/hooks/useForm';
 import { useBillPreview, useLatestBill } from '@/src/hooks/usePaying';
 import { useToday } from '@/src/hooks/useSession';
@@ -75,7 +75,7 @@ export function NextBill({ route: { params } }: ScreenProps<'NextBill'>): ReactN
         above={
           <>
             {latest ? (
-              <DateField
+              <DayField
                 label={t('Last day')}
                 value={to}
                 min={from}

@@ -10,7 +10,7 @@ import {
   type PayoutMethod,
 } from '@dairy/domain';
 import type { ReactNode } from 'react';
-import { Blank, Choice, DateField, FormPage, optionsOf, Page, Working } from '@/components';
+import { Blank, Choice, DayField, FormPage, optionsOf, Page, Working } from '@/components';
 import { useFarmers, useLatestBill, useRounding } from '@/src/hooks/usePaying';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
@@ -79,7 +79,7 @@ export function PayForm(): ReactNode {
       <Choice label={t('Paid by')} options={optionsOf(PAYOUT_METHOD_NAMES)} value={method} onChange={chooseMethod} />
       <RoundingChoice />
       <FarmerChoice farmers={owed} detailOf={({ toPay }) => showMoney(toPay)} {...form.field('supplierIds')} />
-      <DateField label={t('Date')} max={today} {...form.field('date')} />
+      <DayField label={t('Date')} max={today} {...form.field('date')} />
     </FormPage>
   );
 }

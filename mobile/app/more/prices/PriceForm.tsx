@@ -1,7 +1,7 @@
 import { byPrecedence, readTyped, showMoney, UNIT_NAMES, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Column, DateField, Figure, FormPage, Heading, ProductField, TextField } from '@/components';
+import { Column, DayField, Figure, FormPage, Heading, ProductField, TextField } from '@/components';
 import { useRow, useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
@@ -35,7 +35,7 @@ export function PriceForm({ route: { params = {} } }: ScreenProps<'PriceForm'>):
         help={product && `₹ / ${t(UNIT_NAMES[product.unit])}`}
         {...form.field('price')}
       />
-      <DateField
+      <DayField
         label={t('Effective from')}
         help={t('Orders already made keep their prices.')}
         {...form.field('effectiveFrom')}

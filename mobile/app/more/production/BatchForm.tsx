@@ -1,7 +1,7 @@
 import { readTyped, showTyped, UNIT_NAMES, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { DateField, FormPage, ProductField, Split, TextField } from '@/components';
+import { DayField, FormPage, ProductField, Split, TextField } from '@/components';
 import { useRow } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
@@ -54,7 +54,7 @@ export function BatchForm({ route: { params = {} } }: ScreenProps<'BatchForm'>):
           {...form.field('qtyProduced')}
         />
       </Split>
-      <DateField label={t('Date')} max={today} {...form.field('date')} />
+      <DayField label={t('Date')} max={today} {...form.field('date')} />
       <TextField label={t('Note')} placeholder={t('Optional')} {...form.field('note')} />
     </FormPage>
   );

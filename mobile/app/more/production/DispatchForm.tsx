@@ -13,7 +13,7 @@ import maxBy from 'lodash/maxBy';
 import type { ReactNode } from 'react';
 import { CustomerField } from '@/app/more/customers/CustomerField';
 import type { ScreenProps } from '@/app/params';
-import { Choice, DateField, FormPage, optionsOf, Split, TextField, Working } from '@/components';
+import { Choice, DayField, FormPage, optionsOf, Split, TextField, Working } from '@/components';
 import { useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
@@ -86,7 +86,7 @@ export function DispatchForm({ route: { params = {} } }: ScreenProps<'DispatchFo
         help={t('Type it if the buyer’s test gives another amount.')}
         {...form.field('amount')}
       />
-      <DateField label={t('Date')} max={today} {...form.field('date')} />
+      <DayField label={t('Date')} max={today} {...form.field('date')} />
     </FormPage>
   );
 }

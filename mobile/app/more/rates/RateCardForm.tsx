@@ -20,7 +20,7 @@ import isMatch from 'lodash/isMatch';
 import min from 'lodash/min';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
-import { Choice, confirm, DateField, FormPage, Notice, optionsOf, Split, TextField, toast } from '@/components';
+import { Choice, confirm, DayField, FormPage, Notice, optionsOf, Split, TextField, toast } from '@/components';
 import { useChartInput } from '@/src/hooks/useChartInput';
 import { useForm, useLeaveGuard } from '@/src/hooks/useForm';
 import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
@@ -173,7 +173,7 @@ export function RateCardForm({ route }: ScreenProps<'RateCardForm'>): ReactNode 
         {...form.field('milkType')}
         onChange={changeMilkType}
       />
-      <DateField label={t('Effective from')} {...form.field('effectiveFrom')} />
+      <DayField label={t('Effective from')} {...form.field('effectiveFrom')} />
       <Choice label={t('First shift')} options={optionsOf(SHIFT_NAMES)} {...form.field('effectiveShift')} />
       <EndNotice card={form.values} />
       <Choice label={t('Kind of rate')} options={optionsOf(KINDS)} {...form.field('kind')} />

@@ -1,6 +1,6 @@
 import { addDays, dayField, firstProblem, SHIFT_NAMES, t, type Shift } from '@dairy/domain';
 import { useState, type ReactNode } from 'react';
-import { Button, Choice, DateField, optionsOf, Sheet, Txt } from '@/components';
+import { Button, Choice, DayField, optionsOf, Sheet, Txt } from '@/components';
 import { useDateQuestion, type DateQuestion as Question } from '@/src/hooks/useDateCheck';
 
 /** Beyond this, a clock is more likely wrong than the app unused. */
@@ -36,7 +36,7 @@ function Asked({ lastDay, phoneSays, answer, dismiss }: Question): ReactNode {
           now: phoneSays.date,
         })}
       </Txt>
-      <DateField label={t('Today’s date')} value={date} onChange={setDate} error={error && firstProblem(error)} />
+      <DayField label={t('Today’s date')} value={date} onChange={setDate} error={error && firstProblem(error)} />
       <Choice label={t('Time of day')} options={optionsOf(SHIFT_NAMES)} value={shift} onChange={setShift} />
     </Sheet>
   );

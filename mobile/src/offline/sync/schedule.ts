@@ -4,7 +4,7 @@ import type { Syncer } from './syncer';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 /** Other phones' entries arrive this often, which keeps the duplicate guard current. */
-const POLL_MS = 15_000;
+const SYNC_EVERY_MS = 15_000;
 
 export interface Wakers {
   /** Calls back on reconnect and on foreground. */
@@ -32,7 +32,7 @@ export function scheduleSync(
     clearTimeout(timer);
     if (!stopped) timer = setTimeout(job, delayMs);
   };
-  const poll = (): unknown => (isForeground() ? run() : runIn(POLL_MS, poll));
+  const poll = (): unknown => (isForeground() ? run() : runIn(SYNC_EVERY_MS, poll));
 
   async function run(): Promise<boolean> {
     clearTimeout(timer);
@@ -41,7 +41,7 @@ export function scheduleSync(
     // Calls that shared one sync back off once.
     if (turn !== latest) return wentThrough;
     retryMs = wentThrough ? 0 : Math.min(retryMs * 2 || FIRST_RETRY_MS, LONGEST_RETRY_MS);
-    runIn(retryMs || POLL_MS, retryMs ? run : poll);
+    runIn(retryMs || SYNC_EVERY_MS, retryMs ? run : poll);
     return wentThrough;
   }
 

@@ -4,7 +4,7 @@ import { usePalette } from '@/src/theme';
 import { useSinglePress } from './useSinglePress';
 
 /** The spinner stays until the promise from `onRefresh` settles. */
-export function usePullToRefresh(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
   const palette = usePalette();
   const [refresh, refreshing] = useSinglePress(async () => onRefresh?.());
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DateInput } from './DateInput';
 import { Labelled, type LabelledProps } from './Labelled';
 
-export interface DateFieldProps extends LabelledProps {
+export interface DayFieldProps extends LabelledProps {
   value: Day;
   onChange: (day: Day) => void;
   /** The calendar offers no day outside these. A browser lets one be typed, so forms still check. */
@@ -11,7 +11,7 @@ export interface DateFieldProps extends LabelledProps {
   max?: Day;
 }
 
-export function DateField(props: DateFieldProps): ReactNode {
+export function DayField(props: DayFieldProps): ReactNode {
   return (
     <Labelled {...props}>
       <DateInput {...props} />
