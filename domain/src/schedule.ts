@@ -1,5 +1,6 @@
 import type { Day } from './dates';
 import type { Shift } from './tables';
+import type { Occasion } from './write';
 
 interface Scheduled {
   effectiveFrom: Day;
@@ -28,6 +29,11 @@ export function inEffect<Item extends Scheduled>(items: readonly Item[], day: Da
   return best;
 }
 
-export function nextRank(items: readonly Scheduled[]): number {
-  return items.reduce((highest, { rank }) => Math.max(highest, rank), 0) + 1;
+/** A rank is the time of saving, so that what a restore puts back still ranks under all that was saved since. */
+export function nextRank(rivals: readonly { rank: number }[], { now, resent }: Occasion): number {
+  const ranks = rivals.map(({ rank }) => rank);
+  if (!resent) return ranks.reduce((next, rank) => Math.max(next, rank + 1), now);
+  let next: number = now;
+  while (ranks.includes(next)) next++;
+  return next;
 }

@@ -1,8 +1,13 @@
 // Version 0.1.0 wrote these fixtures: an owner's whole phone with every kind of write unsent, a backup of its server,
 // and what that server listed once the phone had synced.
+<<<<<<< ours
 import { fromApi, listPaths } from '@dairy/domain';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
+=======
+import sortBy from 'lodash/sortBy';
+import { listPaths } from '@dairy/domain';
+>>>>>>> theirs
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
@@ -55,9 +60,11 @@ test('a phone and a server of the first format are upgraded, and all 29 kinds of
   expect(phone.state.writes).toEqual([]);
   for (const [table, rows] of Object.entries(stored.lists)) {
     const { items } = await dairy.ask('GET', listPaths[table]);
-    // A later version may count a record's revisions in another way.
-    expect(byId(items), table).toMatchObject(byId(rows.map(({ rev, lastSyncAt, ...row }) => row)));
+    // A later version may count a record's revisions, and number its ranks, in another way.
+    expect(byId(items), table).toMatchObject(byId(rows.map(({ rev, rank, lastSyncAt, ...row }) => row)));
     expect(items, table).toHaveLength(rows.length);
+    const inTurn = (list) => sortBy(list, 'milkType', 'productId', 'effectiveFrom', 'rank', 'id').map(({ id }) => id);
+    expect(inTurn(items), table).toEqual(inTurn(rows));
   }
   expect(await dairy.ask('GET', '/finance')).toMatchObject(stored.finance);
   await checkAgreement(dairy, phone, 'The upgraded phone');

@@ -5,6 +5,7 @@ import { msg, phrase } from '../language/translate';
 import { measuringInEffect, snfFromClr, type Quality } from '../measuring';
 import { showPercent } from '../numbers';
 import { brokenRule } from '../refusal';
+import { nextRank } from '../schedule';
 import { MEASURED, type Measuring } from '../tables';
 import { defineRule } from '../write';
 import { SNF_RANGE } from './entryInput';
@@ -27,7 +28,7 @@ export const setMeasuring = defineRule({
       reading,
       fatFactor: fatFactor ?? before.fatFactor,
       constant: constant ?? before.constant,
-      rank: (await context.read.highest('measuring', 'rank')) + 1,
+      rank: nextRank(settings, context),
     });
   },
 });

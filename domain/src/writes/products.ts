@@ -69,7 +69,7 @@ export const addPrice = defineRule({
   async run(context, { unit, ...input }): Promise<InUnit<Price>> {
     const { productId, effectiveFrom } = input;
     const product = await needProduct(context, { productId, unit });
-    const rank = nextRank(await context.read.find('prices', { productId, effectiveFrom }));
+    const rank = nextRank(await context.read.find('prices', { productId, effectiveFrom }), context);
     return { unit: product.unit, ...context.insert('prices', { ...input, rank }) };
   },
   pin: pinUnit,

@@ -119,6 +119,7 @@ export const addRateCard = defineRule({
     checkTerms(input);
     const rank = nextRank(
       await context.read.find('rateCards', { milkType: input.milkType, effectiveFrom: input.effectiveFrom }),
+      context,
     );
     return context.insert('rateCards', { ...input, rank });
   },
