@@ -1,13 +1,9 @@
 // Version 0.1.0 wrote these fixtures: an owner's whole phone with every kind of write unsent, a backup of its server,
 // and what that server listed once the phone had synced.
-<<<<<<< ours
 import { fromApi, listPaths } from '@dairy/domain';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
-=======
 import sortBy from 'lodash/sortBy';
-import { listPaths } from '@dairy/domain';
->>>>>>> theirs
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';

@@ -31,7 +31,7 @@ export type BillView = z.output<typeof billView.api>;
 
 /** Two bills can have one total and yet give the money to different farmers. This tells them apart. */
 export function digestOfLines(lines: BillView['lines']): string {
-  const figures = lines.map((line) => [line.supplierId, line.litres, line.milk, line.corrections, line.net].join());
+  const figures = lines.map((line) => [line.supplierId, ...FIGURES.map((figure) => line[figure])].join());
   return derivedId(figures.sort().join());
 }
 

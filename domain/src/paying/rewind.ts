@@ -4,9 +4,9 @@ import countBy from 'lodash/countBy';
 import type { Day, Instant } from '../dates';
 import type { Collection } from '../tables';
 import { derivedId, type Reader } from '../write';
-import type { AccountItem } from './accounts';
+import type { Account, AccountItem } from './accounts';
 
-/** A reader of the entries and items as they were at `at`, and the days on which entries have differed since. */
+/** A reader of the entries, items and advances as they were at `at`, and the days on which entries have differed since. */
 export async function rewind(read: Reader, at: Instant): Promise<{ read: Reader; days: Day[] }> {
   const made = await read.arrivedAfter!('collections', at);
   const hidden = new Set(made.map(({ id }) => id));
@@ -27,9 +27,12 @@ export async function rewind(read: Reader, at: Instant): Promise<{ read: Reader;
     const inRange = were.filter(({ date }) => table === 'collections' && date >= range.from && date <= range.to);
     return [...rows, ...(inRange as unknown as typeof rows)];
   };
-  const find: Reader['find'] = async (table, where, limit) =>
-    (await read.find(table, where, limit)).filter(
-      (row) => table !== 'accountItems' || (row as unknown as AccountItem).notedAt <= at,
-    );
+  const wasNoted = ({ notedAt }: { notedAt: Instant }): boolean => notedAt <= at;
+  const find: Reader['find'] = async (table, where, limit) => {
+    const rows: unknown = await read.find(table, where, limit);
+    if (table === 'accountItems') return (rows as AccountItem[]).filter(wasNoted) as never;
+    if (table !== 'accounts') return rows as never;
+    return (rows as Account[]).map((account) => ({ ...account, advances: account.advances.filter(wasNoted) })) as never;
+  };
   return { read: { ...read, between, find }, days: [...days].sort() };
 }

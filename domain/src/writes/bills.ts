@@ -66,7 +66,7 @@ export const closeBill = defineRule({
       context.insert('billedDays', { id: derivedId(billId, day.date), billId, billNumber: number, ...day });
     for (const item of plan.items) context.update('accountItems', item, { billId });
 
-    const postings = new Postings(plan.accounts);
+    const postings = new Postings(current.accounts);
     lines.forEach((line, index) => {
       context.insert('billLines', { id: lineId(billId, index), billId, date: to, ...line });
       postings.addDue(line.supplierId, line.net - line.broughtForward);

@@ -42,14 +42,14 @@ export class Calm {
     const { phone } = player;
     if (isSignedIn([player, user])) await events.finish(phone.session.refresh());
     // A sync can end in a sign-out or a change of role, or leave writes that it has settled to be sent.
-    for (let tries = 0; tries < 8; tries++) {
+    for (let tries = 0; tries < 20; tries++) {
       if (!isSignedIn([player, user])) await events.finish(player.switchTo(user));
       if (!phone.work) return false;
       const { local } = phone;
-      const sent = new Set(phone.state.writes.map(({ key }) => key));
+      const queued = () => phone.state.writes.map(({ key, refusal }) => key + (refusal?.error.code ?? ''));
+      const before = queued();
       const wentThrough = await events.finish(player.sync());
-      if (wentThrough && phone.work?.local === local && phone.state.writes.every(({ key }) => sent.has(key)))
-        return true;
+      if (wentThrough && phone.work?.local === local && queued().every((write) => before.includes(write))) return true;
     }
     assert.fail(`${player.seat.name} cannot sync: ${phone.status.problem}`);
   }

@@ -166,7 +166,7 @@ export class Player {
     const discard = async (id: string, handOn?: boolean) => {
       const dismissed = dismissing(id);
       const [result] = await Promise.allSettled([local.discard(id, handOn)]);
-      dismissed(result.status === 'fulfilled');
+      dismissed(local.state.getState().writes.every((write) => write.id !== id));
       if (result.status === 'rejected') throw result.reason;
     };
     return Object.assign(Object.create(local), { save, discard });

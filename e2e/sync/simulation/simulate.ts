@@ -23,9 +23,10 @@ async function play(world: World) {
   await calm.begin();
   if (restoresAt.length > 0) await calm.bringBack();
   const { shown, leftBehind } = await calm.check();
+  events.count('listedForTheOwner', await oracle.checkSaves(dairy, shown, leftBehind));
   // A removed member is back in until the removal is, and what they left unsent would then be new work.
   if (restores === 'atRest' && !world.backup!.lacksRejoining && leftBehind.length === 0) await calm.restoreAtRest();
-  events.count('listedForTheOwner', await oracle.checkAtRest(dairy, shown, leftBehind));
+  await oracle.checkBooks(dairy);
 
   for (const { mutation, resent } of oracle.history.everyRun.slice(oracle.given))
     events.count(resent ? 'putBack' : mutation);

@@ -161,6 +161,8 @@ export class LocalStore {
     const { records, overlays, writes } = this.state.getState();
     const asked: PendingWrite['payload'] = body;
     const old = replaces ? writes.find(({ id, refusal }) => id === replaces && refusal) : undefined;
+    // It has been sent again meanwhile, so this would say the same twice.
+    if (settling && replaces && !old) return SAVED_ALREADY;
     // A form opened on the refused edit names a `rev` that is now somebody else's, and would overwrite theirs unseen.
     const lostTheRace = (write: PendingWrite): boolean =>
       write.targetId === targetId &&

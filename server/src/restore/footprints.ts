@@ -18,7 +18,7 @@ export interface Footprint {
 }
 
 /** These are added to, or follow from sums, so writes that change them can come in any order. */
-const RUNNING = ['onHand', 'alertArmed', 'unitFixed', 'balance', 'paid', 'due', 'advances'];
+const RUNNING = ['rev', 'onHand', 'alertArmed', 'unitFixed', 'balance', 'paid', 'due', 'advances'];
 
 /** Only its removal can undo the making of a row. */
 export function fieldsSet({ row, before }: Change): string[] {

@@ -26,8 +26,9 @@ import { latestRestore } from './restores';
 /** Other requests wait for a transaction, so a long gap is put back in several. */
 const WRITES_A_COMMIT = 1000;
 
-/** A removal holds whatever was done since, and stops follow their driver's role. */
-function mustGiveWay(rule: Rule, { table, row }: Change): boolean {
+/** A removal holds whatever was done since, stops follow their driver's role, and milk brings its supplier back. */
+function mustGiveWay(rule: Rule, { table, row, before }: Change): boolean {
+  if (before?.deleted) return false;
   return rule.table !== 'members' || (table === 'members' && row.active);
 }
 

@@ -87,14 +87,19 @@ export class Oracle {
   }
 
   /** Once every phone has synced. `shown` and `leftBehind` are the claims on their screens. */
-  async checkAtRest(dairy: Dairy, shown: string[], leftBehind: string[]) {
+  async checkSaves(dairy: Dairy, shown: string[], leftBehind: string[]) {
     const { history } = this;
     const listed = (await notBackOn(dairy)).map(({ claim }) => claim);
     this.promise.check(history.runs.slice(this.given), shown, [...leftBehind, ...listed]);
     this.throwIfBroken();
     this.figures.check();
     this.lastWords.check(history.everyRun);
+    return listed.length;
+  }
 
+  async checkBooks(dairy: Dairy) {
+    const { history } = this;
+    this.throwIfBroken();
     const everyRow = await everyRowOf(dairy);
     history.checkStored(everyRow);
     const books = mapValues(everyRow, (rows) => rows.filter(({ deleted }) => !deleted)) as Books;
@@ -104,7 +109,6 @@ export class Oracle {
     const links = history.everyRun.flatMap(({ edits }) => edits.filter(({ after }) => after.paidWith));
     const linked = new Set(links.flatMap(({ after }) => [after.id, after.paidWith]));
     checkFarmers(books, linked, await previewNextBill(dairy, books));
-    return listed.length;
   }
 }
 

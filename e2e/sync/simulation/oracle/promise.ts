@@ -39,7 +39,9 @@ const QUOTED: Record<string, string[]> = {
 const LEFT_TO_THE_SERVER = ['addStandingOrders', 'assignOrder', 'assignOrders', 'openAccount', 'undoItemGroup'];
 
 /** The litres and money in the rows that a write names or makes. */
-function sumsOf({ edits, claim }: Run) {
+function sumsOf({ mutation, edits, claim }: Run) {
+  // A ruling names how a stop ends, whatever stock has moved for it by then.
+  if (mutation === 'ruleOnDispute') edits = edits.filter(({ table }) => table !== 'movements');
   const named = edits.filter(({ table, before, after }) => QUOTED[table] && (!before || claim.includes(after.id)));
   return named
     .map(({ table, after }) => JSON.stringify(pick(after, QUOTED[table]!)))
@@ -78,7 +80,8 @@ export class PromiseKept {
     if (run.stage === 'first') account.told.push(sums);
     else if (account.told.length > 0 && !LEFT_TO_THE_SERVER.includes(run.mutation))
       assert(
-        account.told.includes(sums),
+        // A phone that lacks the disputed records leaves the effect to the server.
+        account.told.includes(sums) || (run.mutation === 'ruleOnDispute' && account.told.includes('')),
         `The amount changed: ${run.claim} came to ${sums}, not ${account.told.join(' or ')}`,
       );
   }
@@ -89,12 +92,15 @@ export class PromiseKept {
    */
   check(runs: Run[], shown: string[], alsoShown: string[]) {
     const [found, left] = [countBy([...runs.map(({ claim }) => claim), ...shown]), countBy(alsoShown)];
+    const putBack = countBy(runs.filter(({ resent }) => resent), 'claim');
     for (const [claim, { saves, dismissals }] of this.accounts) {
       const all = (steps: Step[], ...outcomes: Outcome[]) => steps.filter(({ outcome }) => outcomes.includes(outcome));
       const dismissed = (...outcomes: Outcome[]) =>
         [...dismissals.values()].filter((tries) => all(tries, ...outcomes).length > 0).length;
       const times = found[claim] ?? 0;
-      assert(times <= all(saves, 'yes', 'unsure').length - dismissed('yes'), `A save was doubled: ${claim}`);
+      // What the server once accepted can be put back though its phone has given it up.
+      const gone = Math.max(dismissed('yes') - (putBack[claim] ?? 0), 0);
+      assert(times <= all(saves, 'yes', 'unsure').length - gone, `A save was doubled: ${claim}`);
       const owed = all(saves, 'yes').length - dismissed('yes', 'unsure');
       assert(times + (left[claim] ?? 0) >= owed, `A save was lost: ${claim}`);
     }

@@ -16,7 +16,7 @@ const FOLLOWS: Record<string, string[]> = {
   accounts: ['id', 'deleted', 'supplierId', 'opened'],
   bills: ['unsettledDays'],
   // The phones that knew the old number say so.
-  suppliers: ['number'],
+  suppliers: ['number', 'rev'],
 };
 
 const mattersIn = (edit: Edit) =>
@@ -53,7 +53,7 @@ const recordsOf = ({ mutation, edits }: Run) =>
 /** The fields that a user's choice set. Making a row chooses that it is there. */
 const choicesOf = ({ edits }: Run) =>
   edits.flatMap((edit) => {
-    const fields = edit.before ? setIn(edit) : ['deleted'];
+    const fields = edit.before ? setIn(edit).filter((field) => field !== 'rev') : ['deleted'];
     return fields.map((field) => `${nameOf(edit)} ${field}`);
   });
 
@@ -74,11 +74,14 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[]) {
   // A removal holds whatever was done since, and stops follow their driver's role.
   const mustHold = (name: string) =>
     run.mutation === 'removeMember' || (run.mutation === 'changeRole' && !name.startsWith('members'));
-  for (const name of choicesOf(run))
+  // Milk brings back a supplier who was deleted meanwhile.
+  for (const name of choicesOf({ ...run, edits: run.edits.filter(({ before }) => !before?.deleted) }))
     assert(!chosen.includes(name) || mustHold(name), `${run.claim} was put back over newer work: ${name}`);
 
   // What these do also depends on who has joined again, and that does not come back.
   if (run.mutation === 'removeMember' || run.mutation === 'changeRole') return;
+  // A record that newer work names is archived, and not deleted.
+  if (/^delete(Supplier|Customer|Product)$/.test(run.mutation) && run.edits[0]!.after.archived) return;
   const effect = effectOf(run);
   if (firsts.some((each) => isEqual(effectOf(each), effect))) return;
   const notBack = older.filter((old) => !standing.some((other) => isSameWrite(old, other)));

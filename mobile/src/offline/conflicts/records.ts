@@ -47,6 +47,6 @@ export function judgeRecord(chain: Chain, scene: Scene): Verdict {
   return {
     sides: { ...sides, mine: { ...theirs, ...pick(now, fields) } },
     useMine,
-    automatic: isUntouched ? useMine : undefined,
+    automatic: isUntouched && scene.justPulled ? useMine : undefined,
   };
 }

@@ -35,13 +35,13 @@ export function isNewerThanHeld(
   return held ? 'rev' in held && held.rev < Number(rev) : !overlays.has(id);
 }
 
-/** A step over more records than this, such as a re-price, replays over those that are held. */
-const MOST_FOUND = 4;
+/** A step over more records than this, such as a re-price, goes by its total and not by each of them. */
+const FEW = 4;
 
 /** The cached records under a write's changes that leave the phone with their day. */
 function evictable(changes: readonly Change[], overlays: Overlays): PendingWrite['found'] {
   const edits = changes.filter(({ table, row, before }) => before && isDated(table) && !overlays.has(row.id));
-  if (edits.length === 0 || edits.length > MOST_FOUND) return undefined;
+  if (edits.length === 0 || edits.length > FEW) return undefined;
   return edits.map(({ table, before }) => [table, toApi(table, before!)]);
 }
 
@@ -93,6 +93,9 @@ export class Replay {
       write.payload,
     );
     const changes = outcome.ok ? outcome.changes : [];
+    // It names the versions that it saw of these too, and a refused write's `rev` could match somebody else's.
+    const revised = changes.filter(({ row, before }) => before && 'rev' in row && row.rev !== (before as typeof row).rev);
+    if (revised.length <= FEW) for (const { row } of revised) after.add(overlays.get(row.id)?.writeId);
     // A driver's phone evicts nothing.
     const found = occasion.stage === 'first' && occasion.role !== 'delivery' ? evictable(changes, overlays) : undefined;
     for (const change of changes) {
