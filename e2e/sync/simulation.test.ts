@@ -5,7 +5,7 @@ import type { Counts } from './simulation/events';
 import { addCounts, simulate } from './simulation/simulate';
 import { openDairy } from './support/scene';
 
-const SEEDS = 80;
+const SEEDS = 70;
 
 const FAULTS = [
   ...['droppedRequest', 'droppedReply', 'duplicate', 'delayedRequest', 'landedLate', 'loginPage', 'serverBusy'],

@@ -70,7 +70,7 @@ export class Player {
 
   private async choose(): Promise<unknown> {
     const { phone } = this;
-    const { dice, team, events, theme } = this.world;
+    const { dice, team, events, leaning } = this.world;
     if (!phone.run.alive) return phone.start();
     if (phone.session.state.getState().phase !== 'ready') return phone.session.start();
     if (!phone.work) return phone.signIn(team.anybody()).catch(shrug);
@@ -87,7 +87,7 @@ export class Player {
     const { writes, putOff } = phone.state;
     const stuck = dice.pick(writes.filter(({ id, refusal }) => refusal ?? putOff.has(id)));
     if (stuck && dice.chance(0.25)) return this.attendTo(store, stuck).catch(shrug);
-    const deed = await nextDeed(this.scene, theme);
+    const deed = await nextDeed(this.scene, leaning);
     if (!deed) return;
     const { mutation, payload, targetId } = deed;
     // The app has said that there is no need to do it again.

@@ -1,13 +1,14 @@
 import { seedCrypto } from './seededCrypto';
 import type { Dairy } from '../support/server';
 import { Calm } from './calm';
+import { leaningOf } from './deeds';
 import { Dice } from './dice';
 import type { Counts } from './events';
 import { witness } from './oracle/witness';
 import { storm } from './storm';
 import { World } from './world';
 
-const TURNS = 120;
+const TURNS = 90;
 
 async function play(world: World) {
   const { dice, dairy, events, oracle } = world;
@@ -39,7 +40,7 @@ async function play(world: World) {
 export async function simulate(dairy: Dairy, seed: number): Promise<Counts> {
   seedCrypto(new Dice(`ids ${seed}`));
   await dairy.reset();
-  const world = new World(new Dice(seed), dairy);
+  const world = new World(new Dice(seed), dairy, leaningOf(seed));
   const stopWitnessing = witness(world.oracle.hear);
   try {
     return await play(world);

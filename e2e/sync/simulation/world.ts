@@ -1,13 +1,14 @@
-import { addDays, ROLES } from '@dairy/domain';
+import { ROLES } from '@dairy/domain';
 import assert from 'node:assert/strict';
 import { Phone } from '../support/phone';
-import type { Dairy, User } from '../support/server';
+import type { Dairy } from '../support/server';
 import type { Backup } from './backup';
-import { THEMES, type Theme } from './deeds';
+import type { Leaning } from './deeds';
 import type { Dice } from './dice';
 import { Events } from './events';
 import { Oracle } from './oracle';
 import { Player } from './player';
+import { stockUp } from './stockUp';
 import { Team } from './team';
 import { OLDER_SCHEMA, Versions } from './versions';
 
@@ -17,7 +18,6 @@ export class World {
   readonly events: Events;
   readonly versions: Versions;
   readonly team: Team;
-  readonly theme: Theme;
   readonly players: Player[] = [];
   backup?: Backup;
   private lastNumber = 100;
@@ -25,20 +25,21 @@ export class World {
   constructor(
     readonly dice: Dice,
     readonly dairy: Dairy,
+    readonly leaning: Leaning,
   ) {
     this.versions = new Versions(dice);
     this.events = new Events(dice, dairy, this.versions);
     this.team = new Team(dice, dairy);
-    this.theme = dice.pick(Object.keys(THEMES) as Theme[])!;
   }
 
   readonly fresh = () => (this.lastNumber += this.dice.between(1, 20));
 
   async setUp() {
-    const { dice, dairy, events, oracle, team, theme } = this;
+    const { dice, dairy, events, oracle, team } = this;
+    const { theme } = this.leaning;
     const [operator, driver] = [await team.hire('bhavna', 'operator'), await team.hire('chetan', 'delivery')];
     await team.hire('dinesh', dice.pick(ROLES)!);
-    const [shared, ...products] = await this.stockUp(driver);
+    const [shared, ...products] = await stockUp(dairy, dice, driver, theme);
     oracle.given = oracle.history.runs.length;
     this.listen();
 
@@ -53,41 +54,6 @@ export class World {
       await events.finish(phone.start());
       await events.finish(phone.signIn(user).then(() => phone.sync()));
     }
-  }
-
-  private async stockUp(driver: User) {
-    const { dice, dairy } = this;
-    const some = (count: number, body: (index: number) => object) => Array.from({ length: count }, (_, at) => body(at));
-    const effectiveFrom = '2020-01-01';
-    await dairy.create('/rate-cards', {
-      milkType: 'cow',
-      effectiveFrom,
-      baseRate: '40.10',
-      baseFat: '3.5',
-      perFatPoint: '2',
-    });
-    const farmers = some(dice.between(4, 12), (index) => ({ name: `Farmer ${index}`, milkType: 'cow' }));
-    const suppliers = await dairy.create('/suppliers', ...farmers);
-    const milk = { shift: 'morning', litres: '5', fatPct: '4', snfPct: '8.5' };
-    const entries = some(3, (index) => ({
-      supplierId: suppliers[index],
-      date: addDays(dairy.today, -index - 1),
-      ...milk,
-    }));
-    await dairy.create('/collections', ...entries);
-
-    const goods = some(4, (index) => ({ name: `Product ${index}`, unit: 'kg', lowStockThreshold: '2' }));
-    const products = await dairy.create('/products', ...goods);
-    await dairy.create('/prices', ...products.map((productId) => ({ productId, price: '60', effectiveFrom })));
-    await dairy.create(
-      '/stock/adjust',
-      ...products.map((productId) => ({ productId, change: '7', reason: 'Opening' })),
-    );
-    const lines = [{ productId: products[0], qty: '3' }];
-    const customer = { name: 'Hotel Sagar', address: 'Station Road', standingOrder: lines, driverId: driver.memberId };
-    await dairy.create('/customers', ...some(3, () => customer));
-    await dairy.create('/orders/standing', { date: dairy.today });
-    return products;
   }
 
   private listen() {

@@ -93,7 +93,7 @@ export class Oracle {
     this.promise.check(history.runs.slice(this.given), shown, [...leftBehind, ...listed]);
     this.throwIfBroken();
     this.figures.check();
-    this.lastWords.check(history.everyRun);
+    this.lastWords.check(history.everyRun, history.runs);
     return listed.length;
   }
 

@@ -30,12 +30,13 @@ export class LastWords {
   }
 
   /** Each value was sent again, typed over by its user, or is one that the record had anyway. */
-  check(everyRun: Run[]) {
+  check(everyRun: Run[], standing: Run[]) {
+    const stored = new Set(standing.flatMap(({ edits }) => edits.map(({ after }) => after.id)));
     const rows = everyRun.flatMap(({ edits }) => edits.map(({ after }) => after));
     for (const { write, later } of this.dropped) {
       const id = recordOf(write);
       const wordsIn = (writes: Asked[]) => writes.filter((other) => recordOf(other) === id).map(wordOf);
-      const versions = [{ deleted: !rows.some((row) => row.id === id) }, ...rows.filter((row) => row.id === id)];
+      const versions = [{ deleted: !stored.has(id) }, ...rows.filter((row) => row.id === id)];
       for (const [field, value] of Object.entries(wordOf(write)))
         assert(
           wordsIn(later).some((word) => field in word || word.deleted) ||
