@@ -52,13 +52,23 @@ test('lost milk brings back a supplier who was deleted since', async () => {
 test('an advance that was given since stays off a lost bill, and on the account', async () => {
   const { dairy, owner, partner, suppliers, entry, restore } = await withPartner();
   await sends(owner, 'addCollection', entry(0));
-  await sends(owner, 'addAccountItem', { supplierId: suppliers[0], date: dairy.today, kind: 'deduction', amount: '420' });
+  await sends(owner, 'addAccountItem', {
+    supplierId: suppliers[0],
+    date: dairy.today,
+    kind: 'deduction',
+    amount: '420',
+  });
   const range = { from: dairy.today, to: dairy.today };
   const { digest } = await dairy.ask('GET', `/bills/preview?${new URLSearchParams(range)}`);
   await sends(owner, 'closeBill', { ...range, net: '0', digest });
   const lines = await dairy.rows('billLines');
   await restore();
-  await sends(partner, 'addAccountItem', { supplierId: suppliers[0], date: dairy.today, kind: 'advance', amount: '50' });
+  await sends(partner, 'addAccountItem', {
+    supplierId: suppliers[0],
+    date: dairy.today,
+    kind: 'advance',
+    amount: '50',
+  });
   await owner.sync();
   expect(await dairy.rows('billLines')).toEqual(lines);
   expect(await dairy.rows('accounts')).toMatchObject([{ advances: [{ amount: 5000 }] }]);

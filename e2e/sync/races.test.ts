@@ -53,7 +53,10 @@ test('a conflict is not sent again while the write that frees its slot is put of
   const { phone, rivalId } = await withRefusedEntry();
   await saved(phone, 'deleteCollection', { ifRev: 1 }, { targetId: rivalId });
   const results = [{ status: 500, error: { code: 'fault', message: 'A fault.' } }];
-  phone.network.weather = on('/sync/push', async () => ({ status: 200, body: { results, mark: '', now: phone.local.now() } }));
+  phone.network.weather = on('/sync/push', async () => ({
+    status: 200,
+    body: { results, mark: '', now: phone.local.now() },
+  }));
   await phone.sync();
   await resolveRefusals(phone.local);
   expect(refusalCodes(phone)).toEqual(['slot_taken']);
@@ -79,7 +82,11 @@ async function withRefusedEdits(...changes: [string, object][]) {
 }
 
 test('edits with an archiving between them are not merged without it', async () => {
-  const phone = await withRefusedEdits(['editSupplier', { name: 'Ram' }], ['deleteSupplier', {}], ['editSupplier', { village: 'Borsad' }]);
+  const phone = await withRefusedEdits(
+    ['editSupplier', { name: 'Ram' }],
+    ['deleteSupplier', {}],
+    ['editSupplier', { village: 'Borsad' }],
+  );
   await resolveRefusals(phone.local);
   expect(phone.state.writes).toHaveLength(3);
 });

@@ -92,7 +92,10 @@ export class PromiseKept {
    */
   check(runs: Run[], shown: string[], alsoShown: string[]) {
     const [found, left] = [countBy([...runs.map(({ claim }) => claim), ...shown]), countBy(alsoShown)];
-    const putBack = countBy(runs.filter(({ resent }) => resent), 'claim');
+    const putBack = countBy(
+      runs.filter(({ resent }) => resent),
+      'claim',
+    );
     for (const [claim, { saves, dismissals }] of this.accounts) {
       const all = (steps: Step[], ...outcomes: Outcome[]) => steps.filter(({ outcome }) => outcomes.includes(outcome));
       const dismissed = (...outcomes: Outcome[]) =>

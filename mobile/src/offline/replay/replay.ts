@@ -94,7 +94,9 @@ export class Replay {
     );
     const changes = outcome.ok ? outcome.changes : [];
     // It names the versions that it saw of these too, and a refused write's `rev` could match somebody else's.
-    const revised = changes.filter(({ row, before }) => before && 'rev' in row && row.rev !== (before as typeof row).rev);
+    const revised = changes.filter(
+      ({ row, before }) => before && 'rev' in row && row.rev !== (before as typeof row).rev,
+    );
     if (revised.length <= FEW) for (const { row } of revised) after.add(overlays.get(row.id)?.writeId);
     // A driver's phone evicts nothing.
     const found = occasion.stage === 'first' && occasion.role !== 'delivery' ? evictable(changes, overlays) : undefined;
