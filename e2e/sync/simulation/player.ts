@@ -140,10 +140,9 @@ export class Player {
         if (write.refusal) step.outcome = isGone ? 'yes' : 'no';
         if (!byItself || !isGone) return;
         events.count('settledByItself');
-        oracle.lastWords.drop(
-          write,
-          local.state.getState().writes.filter((later) => later.order > write.order && later.id !== id),
-        );
+        const isLater = (other: PendingWrite) =>
+          other.id !== id && (other.order > write.order || other.after.includes(write.id));
+        oracle.lastWords.drop(write, [...writes, ...local.state.getState().writes].filter(isLater));
       };
     };
 

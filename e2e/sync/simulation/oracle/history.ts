@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import assert from 'node:assert/strict';
 import type { Books } from './books';
 import { checkPutBack, isSameWrite } from './putBack';
-import { nameOf, type Run } from './witness';
+import { nameOf, type Edit, type Run } from './witness';
 
 /** The runs that made the server's data what it is. A restore cuts them back to those of its backup. */
 export class History {
@@ -37,6 +37,16 @@ export class History {
     this.everyRun.push(...back);
     for (const run of back) checkPutBack(run, this.runs.slice(0, this.runs.indexOf(run)), this.everyRun);
     return back;
+  }
+
+  /** Whether a run changed a record at a `rev` that a lost write and newer work have each given it. */
+  isOnReusedRev({ edits }: Run) {
+    return edits.some(({ before }) => {
+      const gaveIt = ({ after, before: old }: Edit) =>
+        after.id === before?.id && after.rev === before?.rev && after.rev !== old?.rev;
+      const makers = this.everyRun.filter((run) => run.edits.some(gaveIt));
+      return makers.some(({ claim, madeAt }) => claim !== makers[0]!.claim || madeAt !== makers[0]!.madeAt);
+    });
   }
 
   /** Gives the runs that are lost. */

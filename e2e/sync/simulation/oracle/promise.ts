@@ -92,6 +92,7 @@ export class PromiseKept {
    */
   check(runs: Run[], shown: string[], alsoShown: string[]) {
     const [found, left] = [countBy([...runs.map(({ claim }) => claim), ...shown]), countBy(alsoShown)];
+    const ran = countBy(runs, 'claim');
     const putBack = countBy(
       runs.filter(({ resent }) => resent),
       'claim',
@@ -101,9 +102,9 @@ export class PromiseKept {
       const dismissed = (...outcomes: Outcome[]) =>
         [...dismissals.values()].filter((tries) => all(tries, ...outcomes).length > 0).length;
       const times = found[claim] ?? 0;
-      // What the server once accepted can be put back though its phone has given it up.
-      const gone = Math.max(dismissed('yes') - (putBack[claim] ?? 0), 0);
-      assert(times <= all(saves, 'yes', 'unsure').length - gone, `A save was doubled: ${claim}`);
+      const [made, back] = [all(saves, 'yes', 'unsure').length, putBack[claim] ?? 0];
+      // What the server once accepted can be put back while its phone still shows it, or has given it up.
+      assert((ran[claim] ?? 0) <= made && times <= made - dismissed('yes') + back, `A save was doubled: ${claim}`);
       const owed = all(saves, 'yes').length - dismissed('yes', 'unsure');
       assert(times + (left[claim] ?? 0) >= owed, `A save was lost: ${claim}`);
     }

@@ -71,12 +71,14 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[]) {
   // A write whose reply was lost comes back from its queue, at a later time.
   const isRepeat = (other: Run) => older.some((old) => old.claim === other.claim && !standing.includes(old));
   const chosen = newer.filter((other) => !isRepeat(other)).flatMap(choicesOf);
+  // A row whose id follows from another's can be made again, and is then the same row.
+  const remade = older.flatMap(({ edits }) => edits.flatMap((edit) => (edit.before ? [] : `${nameOf(edit)} deleted`)));
   // A removal holds whatever was done since, and stops follow their driver's role.
   const mustHold = (name: string) =>
     run.mutation === 'removeMember' || (run.mutation === 'changeRole' && !name.startsWith('members'));
   // Milk brings back a supplier who was deleted meanwhile.
   for (const name of choicesOf({ ...run, edits: run.edits.filter(({ before }) => !before?.deleted) }))
-    assert(!chosen.includes(name) || mustHold(name), `${run.claim} was put back over newer work: ${name}`);
+    assert(!chosen.includes(name) || remade.includes(name) || mustHold(name), `${run.claim} was put back over newer work: ${name}`);
 
   // What these do also depends on who has joined again, and that does not come back.
   if (run.mutation === 'removeMember' || run.mutation === 'changeRole') return;
