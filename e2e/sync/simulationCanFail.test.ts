@@ -1,6 +1,7 @@
 import './simulation/seededCrypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { Cache } from '@/src/offline/store/cache';
+import * as queue from '@/src/offline/store/queue';
 import { SentLog } from '@/src/offline/store/sentLog';
 import { SCHEMA } from '@/src/offline/store/snapshot';
 import { ApplyRemote } from '@/src/offline/sync/applyRemote';
@@ -24,8 +25,11 @@ test('the simulation fails when the server does not look up idempotency keys', a
 
 test('it fails when the cache forgets which writes it includes', async () => {
   const { commit } = Cache.prototype;
-  vi.spyOn(Cache.prototype, 'commit').mockImplementation(function (this: Cache, next, _, today) {
-    return commit.call(this, next, [], today);
+  const removal = vi.spyOn(queue, 'removeWrites');
+  vi.spyOn(Cache.prototype, 'commit').mockImplementation(async function (this: Cache, next, included, today) {
+    await commit.call(this, next, [], today);
+    // That matters only if they then fail to leave the queue's storage, which by chance takes a hundred seeds.
+    if (included.length > 0) removal.mockRejectedValueOnce(new Error('disk I/O error'));
   });
   await expect(runSeeds()).rejects.toThrow('A total dipped or doubled');
 });

@@ -78,7 +78,10 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[]) {
     run.mutation === 'removeMember' || (run.mutation === 'changeRole' && !name.startsWith('members'));
   // Milk brings back a supplier who was deleted meanwhile.
   for (const name of choicesOf({ ...run, edits: run.edits.filter(({ before }) => !before?.deleted) }))
-    assert(!chosen.includes(name) || remade.includes(name) || mustHold(name), `${run.claim} was put back over newer work: ${name}`);
+    assert(
+      !chosen.includes(name) || remade.includes(name) || mustHold(name),
+      `${run.claim} was put back over newer work: ${name}`,
+    );
 
   // What these do also depends on who has joined again, and that does not come back.
   if (run.mutation === 'removeMember' || run.mutation === 'changeRole') return;
