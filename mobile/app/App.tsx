@@ -4,7 +4,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/DialogHost';
@@ -12,6 +11,7 @@ import { TapShield } from '@/components/TapShield';
 import { typeface } from '@/constants/tokens';
 import type { Device } from '@/src/auth/session';
 import { loadLanguage, useLanguage } from '@/src/language';
+import { GestureRoot } from '@/src/platform/gestures';
 import { libraryThemes, useAppearance, useColourMode, usePalette } from '@/src/theme';
 import { Root } from './Root';
 
@@ -36,7 +36,7 @@ export function App({ device }: { device?: Device }): ReactNode {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: palette.page }}>
       <SafeAreaProvider>
         <PaperProvider theme={libraryThemes[mode].paper}>
           <Root device={device} />
@@ -45,6 +45,6 @@ export function App({ device }: { device?: Device }): ReactNode {
           <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
         </PaperProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

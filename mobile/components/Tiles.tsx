@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { corner, space } from '@/constants/tokens';
 import { usePalette } from '@/src/theme';
 import { Split } from './Layout';
+import { Rising } from './Rising';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
@@ -28,24 +28,20 @@ export function Tiles({ items }: { items: readonly TileFigure[] }): ReactNode {
 
 function FigureTile({ label, value, note, danger, onPress, testID }: TileFigure): ReactNode {
   const palette = usePalette();
-  const arrived = useSharedValue(1);
+  const play = useRef<() => void>(null);
   const shown = useRef(value);
   useEffect(() => {
     if (shown.current === value) return;
     shown.current = value;
-    arrived.set(withSequence(withTiming(0, { duration: 0 }), withTiming(1, { duration: 300 })));
-  }, [arrived, value]);
-  const rising = useAnimatedStyle(() => ({
-    opacity: 0.3 + 0.7 * arrived.get(),
-    transform: [{ translateY: 6 * (1 - arrived.get()) }],
-  }));
+    play.current?.();
+  }, [value]);
 
   return (
     <Touch onPress={onPress} testID={testID} style={[styles.tile, { backgroundColor: palette.tile }]}>
       <Txt size={14} muted>
         {label}
       </Txt>
-      <Animated.View style={rising}>
+      <Rising ref={play}>
         {/* Lakhs and crores step down a size, so that a figure stays on one line. */}
         <Txt
           size={value.length > 11 ? 16 : 20}
@@ -56,7 +52,7 @@ function FigureTile({ label, value, note, danger, onPress, testID }: TileFigure)
         >
           {value}
         </Txt>
-      </Animated.View>
+      </Rising>
       {!!note && (
         <Txt size={14} muted danger={danger}>
           {note}

@@ -54,3 +54,6 @@ export const floatingButtonSize = 56;
 
 /** Keeps content readable on a tablet or in a wide browser window. */
 export const centredColumn: ViewStyle = { width: '100%', maxWidth: 640, alignSelf: 'center' };
+
+/** Where a figure that has changed starts from, and how long it takes to settle. */
+export const rise = { opacity: 0.3, distance: 6, ms: 300 };
