@@ -1,3 +1,4 @@
+import { showEntries } from './counts';
 import { showDay } from './dates';
 import { findSuppliers, otherRecords } from './farmers';
 import { msg, t } from './language/translate';
@@ -70,10 +71,6 @@ export function showReading(can: Can): string {
 /** `Fat 4.5% · SNF 8.5%`, to start a line. */
 export function showAverages({ fatPct, snfPct, clr }: Quality): string {
   return [t('Fat {{fat}}', { fat: showPercent(fatPct) }), ...besideFat({ snfPct, clr })].join(' · ');
-}
-
-export function showEntries(count: number): string {
-  return t('{{count}} entries', { count, one: '{{count}} entry' });
 }
 
 /** `3 entries · 30 L · ₹1,260.00` */

@@ -12,7 +12,8 @@ export interface DayRange {
 }
 
 const ZONE = 'Asia/Kolkata';
-const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 // India has kept +05:30 since 1945, so this one line stands in for 726 kB of zone data.
 moment.tz.add(`${ZONE}|IST|-5u|0|`);

@@ -3,6 +3,7 @@ export * from './accounts';
 export * from './chart/read';
 export type { Column, Columns } from './columns';
 export * from './counter';
+export * from './counts';
 export * from './customerStatement';
 export * from './dates';
 export * from './disputes';

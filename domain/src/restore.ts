@@ -1,6 +1,6 @@
 // The calls by which phones put back what a restored server has lost.
 import { z } from 'zod';
-import { showInstant } from './dates';
+import { DAY_MS, showInstant } from './dates';
 import { LIMITS } from './fields';
 import { addFormat, msg, phrase, type Phrase } from './language/translate';
 import { writeRoutes, type Mutation } from './routes';
@@ -8,7 +8,7 @@ import { errorReply, phoneMarks, type RestoreNotice } from './sync';
 
 /** How long a phone keeps the writes that the server accepted from it. */
 export const SENT_LOG_DAYS = 14;
-export const SENT_LOG_MS = SENT_LOG_DAYS * 24 * 3_600_000;
+export const SENT_LOG_MS = SENT_LOG_DAYS * DAY_MS;
 
 const sentWrite = z.object({
   key: z.string(),

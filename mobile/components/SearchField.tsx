@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
+/** Fewer rows than this are quicker to scroll through than to search. */
+export const SEARCH_FROM = 10;
+
 export function SearchField({
   label = t('Search'),
   ...field

@@ -7,7 +7,7 @@ import type { Customer, Member, Product } from '../tables';
 import { mayDeliver } from '../writes/deliveries';
 import { refusePartOfPiece } from '../writes/stock';
 import { headings, nameColumn, NUMBER_WORD, PHONE_COLUMN, type ListColumns } from './columns';
-import { digitsCell, listedId, planned, planRows, type ListRow, type RowFate } from './list';
+import { digitsCell, listedId, phoneKey, planned, planRows, type ListRow, type RowFate } from './list';
 import { excerpt, SheetFault } from './sheet';
 
 export type CustomerKey = 'name' | 'phone' | 'address' | 'qty' | 'driver' | 'stop' | 'openingBalance';
@@ -64,7 +64,6 @@ function figureCell(cell: string): string {
 }
 
 const whoIs = ({ name, address }: Pick<Customer, 'name' | 'address'>): string => personKey({ name, village: address });
-const lastDigits = (phone: string | null): string => phone?.replace(/\D/g, '').slice(-10) ?? '';
 
 /** Stands in for a missing address, which a customer must have. */
 const NO_ADDRESS = '—';
@@ -93,7 +92,7 @@ export function planCustomers(
         ? t('No one driver in the team is called {{name}}. Import again once there is.', { name: cells.driver })
         : undefined;
     const same = known[whoIs(person)]?.find(
-      ({ phone }) => !phone || !person.phone || lastDigits(phone) === lastDigits(person.phone),
+      ({ phone }) => !phone || !person.phone || phoneKey(phone) === phoneKey(person.phone),
     );
     if (same && 'row' in same)
       throw new SheetFault(phrase('Row {{row}} has this customer already.', { row: same.row }));
@@ -116,7 +115,7 @@ export function planCustomers(
     if (qty && !product) throw new SheetFault(msg('Choose the product that the quantities are of.'));
     if (stop && typedNumber(stop) === undefined)
       throw new SheetFault(phrase('“{{cell}}” is not a stop number.', { cell: excerpt(stop) }));
-    const id = listedId(ids, whoIs(person), lastDigits(person.phone));
+    const id = listedId(ids, whoIs(person), phoneKey(person.phone));
     const write = planned('addCustomer', {
       id,
       fromList: true,

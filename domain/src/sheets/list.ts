@@ -120,6 +120,11 @@ export function digitsCell(cell: string): string {
   return /^\d{1,3}(?:[.,\u00a0]\d{2,3}){2,}$/.test(digits) ? digits.replace(/\D/g, '') : digits;
 }
 
+/** The last ten digits, which are the same however a number is written. */
+export function phoneKey(phone: string | null | undefined): string {
+  return (phone ?? '').replace(/\D/g, '').slice(-10);
+}
+
 /** Plain "CSV" from Excel puts ? for each Hindi letter, and saves accents in a form that is not UTF-8. */
 const LOST_LETTERS = /\ufffd|\?\?/;
 

@@ -4,16 +4,7 @@ import { farmerIdOf, personKey } from '../farmers';
 import { LIMITS } from '../fields';
 import { phrase, t } from '../language/translate';
 import type { MilkType, Supplier } from '../tables';
-import {
-  digitsCell,
-  listedId,
-  planned,
-  planRows,
-  type ListRow,
-  type PlannedWrite,
-  type RowFate,
-  type RowPlan,
-} from './list';
+import { digitsCell, listedId, phoneKey, planned, planRows, type ListRow, type PlannedWrite, type RowFate, type RowPlan } from './list';
 import { SheetFault } from './sheet';
 import { milkCell, numberCell, type SupplierKey } from './supplierCells';
 
@@ -30,11 +21,7 @@ export interface SupplierImport<Key extends string> {
 
 const nameKey = ({ name }: Person): string => personKey({ name });
 /** 9999999999 only fills the cell, and says nothing about who is who. */
-const lastDigits = ({ phone }: Person): string =>
-  (phone ?? '')
-    .replace(/\D/g, '')
-    .slice(-10)
-    .replace(/^(\d)\1{9}$/, '');
+const lastDigits = ({ phone }: Person): string => phoneKey(phone).replace(/^(\d)\1{9}$/, '');
 const mayShareAPhone = (a: Person, b: Person): boolean =>
   !lastDigits(a) || !lastDigits(b) || lastDigits(a) === lastDigits(b);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { OWNER } from '../access';
 import { roleField } from '../accounts';
-import type { Instant } from '../dates';
+import { DAY_MS, type Instant } from '../dates';
 import { msg } from '../language/translate';
 import { brokenRule, notFound } from '../refusal';
 import type { Member, Role } from '../tables';
@@ -9,7 +9,7 @@ import { defineRule, type Context, type Rule } from '../write';
 import { mayDeliver, reopenStops } from './deliveries';
 
 /** Only the phone says when a write was made, so a former role cannot count for ever. */
-const FORMER_ROLE_MS = 30 * 24 * 3_600_000;
+const FORMER_ROLE_MS = 30 * DAY_MS;
 
 const HELD_UNTIL = { operator: 'operatorUntil', delivery: 'deliveryUntil' } as const;
 

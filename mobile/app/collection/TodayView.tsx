@@ -1,17 +1,4 @@
-import {
-  habitRange,
-  SHIFT_NAMES,
-  shiftAt,
-  shiftSummary,
-  showEntries,
-  showMoney,
-  showQuantity,
-  t,
-  usualButAbsent,
-  type Collection,
-  type Shift,
-  type Supplier,
-} from '@dairy/domain';
+import { habitRange, SHIFT_NAMES, shiftAt, shiftSummary, showEntries, showMoney, showQuantity, showSuppliers, t, usualButAbsent, type Collection, type Shift, type Supplier } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SupplierRow } from '@/app/more/suppliers/SupplierRow';
@@ -127,7 +114,7 @@ export function TodayView(): ReactNode {
               {
                 label: t('Amount'),
                 value: showMoney(totals.amount),
-                note: t('{{count}} suppliers', { count: totals.suppliers, one: '{{count}} supplier' }),
+                note: showSuppliers(totals.suppliers),
                 testID: 'today-amount',
               },
             ]}

@@ -1,4 +1,4 @@
-import { debtors, SHIFT_NAMES, showMoney, showPercent, showQuantity, sumOf, t } from '@dairy/domain';
+import { debtors, SHIFT_NAMES, showEntries, showMoney, showPercent, showQuantity, sumOf, t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
@@ -85,7 +85,7 @@ export function DashboardHome(): ReactNode {
         {shifts.map((summary) => (
           <Figure
             key={summary.shift}
-            label={`${t(SHIFT_NAMES[summary.shift])} · ${t('{{count}} entries', { count: summary.entries, one: '{{count}} entry' })}`}
+            label={`${t(SHIFT_NAMES[summary.shift])} · ${showEntries(summary.entries)}`}
             value={showQuantity(summary.litres)}
           />
         ))}

@@ -5,8 +5,6 @@ import { DisputedTag, ListRow, SyncBadge, Tag, type ListRowProps } from '@/compo
 import type { Names } from '@/src/hooks/useNames';
 import { ORDER_STATUS_NAMES, PAY_METHOD_NAMES } from './names';
 
-export const countOrders = (count: number): string => t('{{count}} orders', { count, one: '{{count}} order' });
-
 function PaymentTag({ order }: { order: Order }): ReactNode {
   const { status, paid, payMethod } = order;
   if (!paid) return isSold(order) && <Tag filled label={payMethod ? t('On credit') : t('Unpaid')} />;

@@ -1,20 +1,9 @@
-import {
-  monthOf,
-  msg,
-  revenueBreakdown,
-  showDay,
-  showMoney,
-  showQuantity,
-  t,
-  type Paise,
-  type RevenueBreakdown,
-} from '@dairy/domain';
+import { monthOf, msg, revenueBreakdown, showDay, showMoney, showOrders, showQuantity, t, type Paise, type RevenueBreakdown } from '@dairy/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Choice, Figure, Incomplete, NoneYet, optionsOf, RangeField, RowList, Tiles } from '@/components';
 import { useNames, type Names } from '@/src/hooks/useNames';
 import { useRange } from '@/src/hooks/useRange';
 import { useToday, useWork } from '@/src/hooks/useSession';
-import { countOrders } from './OrderRow';
 
 type Share = { key: string; label: string; note: string; amount: Paise };
 
@@ -23,7 +12,7 @@ type Breakdown = keyof typeof BREAKDOWNS;
 
 const breakdowns: Record<Breakdown, (revenue: RevenueBreakdown, names: Names) => Share[]> = {
   day: ({ byDay }) =>
-    byDay.map(({ date, orders, amount }) => ({ key: date, label: showDay(date), note: countOrders(orders), amount })),
+    byDay.map(({ date, orders, amount }) => ({ key: date, label: showDay(date), note: showOrders(orders), amount })),
   product: ({ byProduct, dispatched: { litres, amount } }, names) => [
     ...(amount ? [{ key: 'bulk', label: t('Milk dispatched'), note: showQuantity(litres), amount }] : []),
     ...byProduct.map((line) => ({
@@ -37,7 +26,7 @@ const breakdowns: Record<Breakdown, (revenue: RevenueBreakdown, names: Names) =>
     byCustomer.map(({ customerId, orders, amount }) => ({
       key: customerId || 'counter',
       label: names.customer(customerId || null),
-      note: countOrders(orders),
+      note: showOrders(orders),
       amount,
     })),
 };

@@ -1,19 +1,4 @@
-import {
-  ALREADY_ORDERED,
-  firstProblem,
-  milkFor,
-  msg,
-  quantityField,
-  readTyped,
-  reasonOf,
-  shortages,
-  showQuantity,
-  showTyped,
-  t,
-  toFixed,
-  totalGoods,
-  type Round,
-} from '@dairy/domain';
+import { ALREADY_ORDERED, firstProblem, milkFor, msg, quantityField, readTyped, reasonOf, shortages, showOrders, showQuantity, showTyped, t, toFixed, totalGoods, type Round } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
@@ -27,7 +12,6 @@ import { useRows, useWriteToFix } from '@/src/hooks/useRecords';
 import { useRound } from '@/src/hooks/useRound';
 import { useToday, useWork } from '@/src/hooks/useSession';
 import { nextId } from '@/src/services/ids';
-import { countOrders } from './OrderRow';
 
 /** This many orders of a few lines each stay well within what one queued write may hold. */
 const ORDERS_A_WRITE = 400;
@@ -99,7 +83,7 @@ export function StandingOrders({ route: { params: { fixId } = {} } }: ScreenProp
     toMake.length > 0
       ? { label: t('Create orders'), onPress: createOrders }
       : { label: t('Done'), onPress: navigation.goBack };
-  const counts = { orders: countOrders(planned.length), skipped: skipped.length };
+  const counts = { orders: showOrders(planned.length), skipped: skipped.length };
   return (
     <Page
       title={t('Standing orders')}

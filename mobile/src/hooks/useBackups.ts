@@ -1,8 +1,6 @@
-import { backupsReply, type BackupsReply } from '@dairy/domain';
+import { backupsReply, HOUR_MS, type BackupsReply } from '@dairy/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSessionState } from './useSession';
-
-const HOUR_MS = 3_600_000;
 
 /** Only the owner may ask, and it needs the network. The answer changes once a day. */
 export function useBackups(): UseQueryResult<BackupsReply> {

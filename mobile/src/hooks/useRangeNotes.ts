@@ -1,4 +1,4 @@
-import { disputedMilk, showInstant, t, type DayRange } from '@dairy/domain';
+import { addDays, disputedMilk, showInstant, startOfDay, t, type DayRange, type Instant } from '@dairy/domain';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { unsentInRange, type UnsentCount, type UnsentScope } from '@/src/offline/replay/unsent';
@@ -16,7 +16,15 @@ export interface RangeNote {
 }
 
 /** A phone in use syncs every 15 seconds. */
-export const SYNCED_LATELY_MS = 120_000;
+const SYNCED_LATELY_MS = 120_000;
+
+/**
+ * A phone that last synced before this may hold more entries for the range. One that has synced since the range ended
+ * has none, and while the last day is still going on, a phone in use is as up to date as it can be.
+ */
+export function upToDateFrom(range: DayRange, ownSyncAt: Instant): Instant {
+  return Math.min(startOfDay(addDays(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
+}
 
 type Counted = Record<keyof UnsentCount, (count: number) => string>;
 

@@ -1,4 +1,4 @@
-import { dayOf, shiftAt, startOfDay, type Day, type Instant, type ShiftSlot } from '@dairy/domain';
+import { dayOf, HOUR_MS, shiftAt, startOfDay, type Day, type Instant, type ShiftSlot } from '@dairy/domain';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseStored, readKey, type KeyValueStore } from './storage';
@@ -8,7 +8,6 @@ const LAST_RUN_KEY = 'dairy/last-run';
 /** Less than this is only the network's delay. */
 const NOISE_MS = 5000;
 export const WRONG_CLOCK_MS = 5 * 60_000;
-const HOUR_MS = 3_600_000;
 const LONGEST_GAP_MS = 48 * HOUR_MS;
 const REMEMBER_EVERY_MS = 60_000;
 const SHIFT_HOURS = { morning: 6, evening: 18 };

@@ -1,16 +1,16 @@
 // One-time codes. One that an owner issued is good only while they are still an owner, which is checked when it is used.
-import { brokenRule, msg, type Instant, type IssuedCode, type Refusal } from '@dairy/domain';
+import { brokenRule, DAY_MS, msg, type Instant, type IssuedCode, type Refusal } from '@dairy/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema, Tx } from '../storage/schema';
 import { digestOf, randomCode } from './secrets';
-import { HOUR_MS, lockUser } from './sessions';
+import { lockUser } from './sessions';
 import { forgetGuesses } from './throttle';
 
 type Invite = Schema['invites'];
 type Issuer = Pick<Schema['resetCodes'], 'businessId' | 'issuedBy'>;
 
-const INVITE_MS = 7 * 24 * HOUR_MS;
-const RESET_CODE_MS = 24 * HOUR_MS;
+const INVITE_MS = 7 * DAY_MS;
+const RESET_CODE_MS = DAY_MS;
 
 export function wrongCode(): Refusal {
   return brokenRule('wrong_code', msg('This code is wrong, used or out of date. Ask for a new one.'), 'code');

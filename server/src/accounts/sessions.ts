@@ -1,10 +1,9 @@
-import type { Instant, Tokens } from '@dairy/domain';
+import { DAY_MS, HOUR_MS, type Instant, type Tokens } from '@dairy/domain';
 import type { Schema, Tx } from '../storage/schema';
 import { digestOf, randomToken } from './secrets';
 
-export const HOUR_MS = 3_600_000;
 /** Counted from the last refresh, so only a phone that is out of use for this long is signed out. */
-const SESSION_MS = 400 * 24 * HOUR_MS;
+const SESSION_MS = 400 * DAY_MS;
 
 async function grantAccess(tx: Tx, userId: string, refreshToken: string, now: Instant): Promise<Tokens> {
   const [accessToken, refreshHash] = [randomToken(), digestOf(refreshToken)];

@@ -1,19 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import {
-  dayOf,
-  addDays,
-  derivedId,
-  standingId,
-  startOfDay,
-  toFixed,
-  pushedWrite,
-  type BodyOf,
-  type Day,
-  type Instant,
-  type Mutation,
-  type PushedWrite,
-  type TypedLine,
-} from '@dairy/domain';
+import { addDays, dayOf, derivedId, HOUR_MS, pushedWrite, standingId, startOfDay, toFixed, type BodyOf, type Day, type Instant, type Mutation, type PushedWrite, type TypedLine } from '@dairy/domain';
 
 const SAMPLE_DAYS = 14;
 const FARMERS = [
@@ -34,7 +20,7 @@ export function sampleWrites(now: Instant, driverId: string): PushedWrite[] {
   const today = dayOf(now);
   const firstDay = addDays(today, 1 - SAMPLE_DAYS);
   const writes: PushedWrite[] = [];
-  const timeOn = (date: Day, hour: number): Instant => startOfDay(date) + hour * 3_600_000;
+  const timeOn = (date: Day, hour: number): Instant => startOfDay(date) + hour * HOUR_MS;
   let madeAt = timeOn(firstDay, 5);
 
   function send<M extends Mutation>(mutation: M, body: BodyOf<M>, targetId = ''): void {

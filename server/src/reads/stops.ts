@@ -1,5 +1,5 @@
 import { dayOf, addDays, startOfDay, type Instant, type Row, type Table } from '@dairy/domain';
-import { everyRow, fromStored, withColumns, type RecordQuery, type Scope } from '../storage/records';
+import { everyRow, fromStored, IDS_A_QUERY, withColumns, type RecordQuery, type Scope } from '../storage/records';
 
 /** `seq` is the last change to the row, or to the stop or order through which the member sees it. */
 export interface Reached<T extends Table = Table> {
@@ -8,8 +8,6 @@ export interface Reached<T extends Table = Table> {
 }
 
 export type StopRows = Partial<Record<Table, Reached[]>>;
-
-const IDS_A_QUERY = 1000;
 
 async function fetchReached<T extends Table>(table: T, query: RecordQuery): Promise<Reached<T>[]> {
   const found = await withColumns(table, query).select('seq').execute();

@@ -23,6 +23,9 @@ export interface Scope {
   businessId: string;
 }
 
+/** A database takes only so many parameters, so a longer list of ids is asked for in parts. */
+export const IDS_A_QUERY = 1000;
+
 const COLUMNS = Object.fromEntries(
   TABLE_NAMES.map((table) => [table, Object.entries(tables[table] as Columns)]),
 ) as Record<Table, [string, Column][]>;

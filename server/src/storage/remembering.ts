@@ -1,7 +1,7 @@
 import type { Change, Row, Table } from '@dairy/domain';
 import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
-import { everyRow, fetchRows, readerOf, type Scope } from './records';
+import { everyRow, fetchRows, IDS_A_QUERY, readerOf, type Scope } from './records';
 
 export type Remembering = ReturnType<typeof readerOf> & {
   /** Fetches these rows together, so that asking for each costs no trip to the database. */
@@ -9,8 +9,6 @@ export type Remembering = ReturnType<typeof readerOf> & {
   /** Call it before the changes are stored. */
   forget(changes: readonly Change[]): void;
 };
-
-const IDS_A_QUERY = 1000;
 
 /** A reader that asks the database each thing once. The writes of a push name the same cards and suppliers again and again. */
 export function remembering(scope: Scope): Remembering {

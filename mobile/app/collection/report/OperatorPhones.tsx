@@ -1,8 +1,8 @@
-import { addDays, showInstant, startOfDay, t, type DayRange } from '@dairy/domain';
+import { showInstant, t, type DayRange } from '@dairy/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Column, Heading, ListRow, Tag, Txt } from '@/components';
-import { SYNCED_LATELY_MS } from '@/src/hooks/useRangeNotes';
+import { upToDateFrom } from '@/src/hooks/useRangeNotes';
 import { useRows, useSyncStatus } from '@/src/hooks/useRecords';
 import { useTeam } from '@/src/hooks/useTeam';
 
@@ -19,8 +19,7 @@ function LastSyncs({ range }: { range: DayRange }): ReactNode {
   useEffect(() => {
     if (isFocused) void refetch({ cancelRefetch: false });
   }, [isFocused, ownSyncAt, refetch]);
-  // A phone that has synced since the range ended has nothing more for it.
-  const upToDate = Math.min(startOfDay(addDays(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
+  const upToDate = upToDateFrom(range, ownSyncAt);
   return (
     <Column gap={0}>
       <Heading title={t('Operators’ phones')} />

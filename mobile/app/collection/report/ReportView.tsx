@@ -1,24 +1,9 @@
-import {
-  findSuppliers,
-  litresPerDay,
-  payCycleOf,
-  reportCsv,
-  reportFileName,
-  reportHtml,
-  showAverages,
-  showEntries,
-  showMoney,
-  showQuantity,
-  summaryOf,
-  t,
-  type CollectionReport,
-  type DocumentHeading,
-} from '@dairy/domain';
+import { findSuppliers, litresPerDay, payCycleOf, reportCsv, reportFileName, reportHtml, showAverages, showEntries, showMoney, showQuantity, showSuppliers, summaryOf, t, type CollectionReport, type DocumentHeading } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { BillButton } from '@/app/more/paying/WaysIn';
 import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
-import { Blank, DayBars, DisputedNotice, Heading, ListRow, RangeField, RowList, SearchField } from '@/components';
+import { Blank, DayBars, DisputedNotice, Heading, ListRow, RangeField, RowList, SEARCH_FROM, SearchField } from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
 import { usePrintedNotes } from '@/src/hooks/useRangeNotes';
 import { useToday, useWork } from '@/src/hooks/useSession';
@@ -27,9 +12,6 @@ import { NoEntries } from './NoEntries';
 import { OperatorPhones } from './OperatorPhones';
 import { RangeNotes } from './RangeNotes';
 import { SummaryTiles } from './SummaryTiles';
-
-/** Fewer suppliers than this are quicker to scroll through than to search. */
-const SEARCH_FROM = 10;
 
 /** Per-supplier totals for a range. The screen, the PDF and the CSV all show one result and its notes. */
 export function ReportView(): ReactNode {
@@ -88,7 +70,7 @@ export function ReportView(): ReactNode {
           {hasMilk && (
             <Heading
               title={t('By supplier')}
-              trailing={t('{{count}} suppliers', { count: suppliers.length, one: '{{count}} supplier' })}
+              trailing={showSuppliers(suppliers.length)}
             />
           )}
           {(suppliers.length >= SEARCH_FROM || query !== '') && (

@@ -1,9 +1,8 @@
-import { placeOnRoute, t, type Order } from '@dairy/domain';
+import { placeOnRoute, showOrders, t, type Order } from '@dairy/domain';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import { useMemo, useState, type ReactNode } from 'react';
-import { countOrders } from '@/app/sales/OrderRow';
 import { Button, Choice, DayField, Heading, NoneYet, Page, RowList, Split } from '@/components';
 import { useNames } from '@/src/hooks/useNames';
 import { useRowsById, useUnsettled } from '@/src/hooks/useRecords';
@@ -104,7 +103,7 @@ export function DayDeliveries({ tabs }: { tabs: ReactNode }): ReactNode {
             )}
             {orders.length > 0 && (
               <Heading
-                title={countOrders(orders.length)}
+                title={showOrders(orders.length)}
                 trailing={toAssign ? t('{{total}} to assign', { total: toAssign }) : t('All assigned')}
               />
             )}

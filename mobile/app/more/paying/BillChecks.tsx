@@ -1,9 +1,9 @@
-import { addDays, FIRST_DAY, LAST_DAY, showInstant, startOfDay, t, type DayRange } from '@dairy/domain';
+import { addDays, FIRST_DAY, LAST_DAY, showInstant, t, type DayRange } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
 import { DisputedNotice, Notice } from '@/components';
-import { SYNCED_LATELY_MS } from '@/src/hooks/useRangeNotes';
+import { upToDateFrom } from '@/src/hooks/useRangeNotes';
 import { useCachedRange, useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
 import { useTeam } from '@/src/hooks/useTeam';
@@ -62,8 +62,7 @@ function LatePhones({ range }: { range: DayRange }): ReactNode {
   const { data: team = [], refetch } = useTeam();
   const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
   useEffect(() => void refetch({ cancelRefetch: false }), [ownSyncAt, refetch]);
-  // While the last day is still going on, a phone in use is as up to date as it can be.
-  const upToDate = Math.min(startOfDay(addDays(range.to, 1)), ownSyncAt - SYNCED_LATELY_MS);
+  const upToDate = upToDateFrom(range, ownSyncAt);
   const late = team
     .filter(({ id, role }) => id !== memberId && role !== 'delivery')
     .flatMap(({ name, lastSyncAt }) => {

@@ -1,23 +1,4 @@
-import {
-  bankFinder,
-  bankSheet,
-  billStatementsHtml,
-  billStatementText,
-  CSV_TYPE,
-  paymentSheetHtml,
-  showMoney,
-  statementsOf,
-  sumOf,
-  t,
-  tableCsv,
-  tableXlsx,
-  titleOf,
-  XLSX_TYPE,
-  type DayRange,
-  type DocumentHeading,
-  type Payout,
-  type Statement,
-} from '@dairy/domain';
+import { bankFinder, bankSheet, billStatementsHtml, billStatementText, CSV_TYPE, paymentSheetHtml, showFarmers, showMoney, statementsOf, sumOf, t, tableCsv, tableXlsx, titleOf, XLSX_TYPE, type DayRange, type DocumentHeading, type Payout, type Statement } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
@@ -30,7 +11,7 @@ import { forFarmers } from '@/src/language';
 import type { HtmlDocument } from '@/src/platform/documents';
 import { shareFile } from '@/src/platform/share';
 import { offerText } from '@/src/sharing';
-import { Awaited, showFarmers } from './parts';
+import { Awaited } from './parts';
 import type { BillProps } from './Payouts';
 
 function useHeading(range: DayRange): DocumentHeading {

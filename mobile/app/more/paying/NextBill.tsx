@@ -1,4 +1,4 @@
-import { addDays, nextBillRange, showMoney, showRange, t, toFixed } from '@dairy/domain';
+import { addDays, nextBillRange, showFarmers, showMoney, showRange, t, toFixed } from '@dairy/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
@@ -9,7 +9,6 @@ import { useToday } from '@/src/hooks/useSession';
 import { nextId } from '@/src/services/ids';
 import { BillChecks } from './BillChecks';
 import { BillLines, useNamedLines } from './BillLines';
-import { showFarmers } from './parts';
 
 /** The bill as it would be if closed now. The server works it out, from every phone's entries. */
 export function NextBill({ route: { params } }: ScreenProps<'NextBill'>): ReactNode {

@@ -1,14 +1,4 @@
-import {
-  bankFinder,
-  payableOf,
-  PAYOUT_METHOD_NAMES,
-  showMoney,
-  showRange,
-  sumOf,
-  t,
-  toFixed,
-  type PayoutMethod,
-} from '@dairy/domain';
+import { bankFinder, payableOf, PAYOUT_METHOD_NAMES, showFarmers, showMoney, showRange, sumOf, t, toFixed, type PayoutMethod } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Blank, Choice, DayField, FormPage, optionsOf, Page, Working } from '@/components';
 import { useFarmers, useLatestBill, useRounding } from '@/src/hooks/usePaying';
@@ -16,7 +6,7 @@ import { useRows } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 import { chosenOf, FarmerChoice } from './FarmerChoice';
-import { RoundingChoice, showFarmers } from './parts';
+import { RoundingChoice } from './parts';
 
 /** Records that everybody, or some, were paid what is due. It works offline. */
 export function PayForm(): ReactNode {

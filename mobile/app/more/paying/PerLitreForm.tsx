@@ -1,15 +1,4 @@
-import {
-  amountFor,
-  ITEM_KIND_NAMES,
-  nextBillRange,
-  perLitreField,
-  readTyped,
-  showMoney,
-  showQuantity,
-  sumOf,
-  t,
-  toFixed,
-} from '@dairy/domain';
+import { amountFor, ITEM_KIND_NAMES, nextBillRange, perLitreField, readTyped, showFarmers, showMoney, showQuantity, sumOf, t, toFixed } from '@dairy/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { RangeNotes } from '@/app/collection/report/RangeNotes';
@@ -21,7 +10,6 @@ import { useRemembered } from '@/src/hooks/useRemembered';
 import { useToday } from '@/src/hooks/useSession';
 import { useWriteForm } from '@/src/hooks/useWriteForm';
 import { chosenOf, FarmerChoice } from './FarmerChoice';
-import { showFarmers } from './parts';
 
 const kinds = z.enum(['bonus', 'deduction']);
 const terms = z.object({ perLitre: z.string(), note: z.string(), farmers: z.array(z.string()).nullable() });

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { Blank, Choice } from '@/components';
 import { useRounding, type Fetched } from '@/src/hooks/usePaying';
 
-export const showFarmers = (count: number): string => t('{{count}} farmers', { count, one: '{{count}} farmer' });
-
 /** Stands in for what the server has yet to send. */
 export function Awaited({ of: { problem, retry } }: { of: Fetched<unknown> }): ReactNode {
   if (!problem) return <Blank loading title={t('Asking the server…')} />;

@@ -1,4 +1,4 @@
-import { findSuppliers, msg, showSupplier, supplierTable, t, tableXlsx, XLSX_TYPE, type Supplier } from '@dairy/domain';
+import { findSuppliers, msg, showSupplier, showSuppliers, supplierTable, t, tableXlsx, XLSX_TYPE, type Supplier } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -36,7 +36,7 @@ export function SupplierList(): ReactNode {
   return (
     <Page
       title={t('Suppliers')}
-      subtitle={t('{{count}} suppliers', { count, one: '{{count}} supplier' })}
+      subtitle={showSuppliers(count)}
       actions={<SettingsButton />}
       above={
         suppliers.length > 0 && (

@@ -1,4 +1,4 @@
-import { showQuantity, showSupplier, t, type Mutation, type Row, type Table } from '@dairy/domain';
+import { showMoney, showQuantity, showSupplier, t, toWhole, type Mutation, type Row, type Table } from '@dairy/domain';
 import type { ScreenName } from '@/app/params';
 import type { IconName } from '@/components';
 import type { Names } from '@/src/hooks/queuedWrites';
@@ -19,6 +19,11 @@ export interface WriteWords {
 
 export type AreaWrites = { [M in Mutation]?: WriteWords };
 export type AreaRows = { [T in Table]?: { icon: IconName; facts(row: Row<T>, names: Names): Facts } };
+
+/** An amount as a request has it, such as `'420.50'`. */
+export function showRupees(amount: string): string {
+  return showMoney(toWhole(amount, 2));
+}
 
 export function supplierName(names: Names, id: string): Fact {
   const supplier = names.get('suppliers', id);

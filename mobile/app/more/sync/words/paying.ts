@@ -1,13 +1,11 @@
-import { ITEM_KIND_NAMES, itemDetails, msg, showDay, showMoney, showRange, t, toWhole } from '@dairy/domain';
+import { ITEM_KIND_NAMES, itemDetails, msg, showDay, showFarmers, showMoney, showRange, t } from '@dairy/domain';
 import type { DayRange, ItemGroup } from '@dairy/domain';
-import { supplierName, type AreaRows, type AreaWrites, type Facts } from './kinds';
-
-const rupees = (amount: string): string => showMoney(toWhole(amount, 2));
+import { showRupees, supplierName, type AreaRows, type AreaWrites, type Facts } from './kinds';
 
 const groupFacts = ({ farmers, total, date }: ItemGroup & { date?: string }): Facts => [
   date && showDay(date),
-  t('{{count}} farmers', { count: farmers, one: '{{count}} farmer' }),
-  rupees(total),
+  showFarmers(farmers),
+  showRupees(total),
 ];
 
 export const payingWrites = {
@@ -19,14 +17,14 @@ export const payingWrites = {
     title: msg('Opening balances'),
     facts: ({ supplierId, due, advance }: { supplierId: string; due?: string; advance?: string }, names) => [
       supplierName(names, supplierId),
-      due && t('Due {{amount}}', { amount: rupees(due) }),
-      advance && t('Advance {{amount}}', { amount: rupees(advance) }),
+      due && t('Due {{amount}}', { amount: showRupees(due) }),
+      advance && t('Advance {{amount}}', { amount: showRupees(advance) }),
     ],
   },
   setBankDetails: { title: msg('Bank details') },
   closeBill: {
     title: msg('Bill closed'),
-    facts: (bill: DayRange & { net: string }) => [showRange(bill), rupees(bill.net)],
+    facts: (bill: DayRange & { net: string }) => [showRange(bill), showRupees(bill.net)],
   },
   reopenBill: { title: msg('Bill reopened'), facts: () => [] },
   payBill: { title: msg('Farmers paid'), facts: groupFacts },

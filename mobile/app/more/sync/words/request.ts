@@ -1,19 +1,7 @@
-import {
-  SHIFT_NAMES,
-  showDay,
-  showMoney,
-  showQuantity,
-  t,
-  toApi,
-  toWhole,
-  writeRoutes,
-  type RestoreReply,
-  type Rule,
-  type Shift,
-} from '@dairy/domain';
+import { SHIFT_NAMES, showDay, showQuantity, t, toApi, toWhole, writeRoutes, type RestoreReply, type Rule, type Shift } from '@dairy/domain';
 import type { RecordSet } from '@/src/hooks/queuedWrites';
 import { tidy, type Described } from './index';
-import { supplierName } from './kinds';
+import { showRupees, supplierName } from './kinds';
 
 /** A write from another phone. Only its request is known, so this gives the fields that most kinds of write share. */
 export function describeRequest(
@@ -36,6 +24,6 @@ export function describeRequest(
       fatPct && t('fat {{fat}}', { fat: `${fatPct}%` }),
       snfPct && t('SNF {{snf}}', { snf: `${snfPct}%` }),
     ],
-    rupees && showMoney(toWhole(rupees, 2)),
+    rupees && showRupees(rupees),
   ]);
 }

@@ -1,4 +1,4 @@
-import { msg, showDay, showMoney, showQuantity, t, type Order } from '@dairy/domain';
+import { msg, showDay, showMoney, showOrders, showQuantity, t, type Order } from '@dairy/domain';
 import { ORDER_STATUS_NAMES, PAY_METHOD_NAMES } from '@/app/sales/names';
 import type { Names } from '@/src/hooks/queuedWrites';
 import { productAmount, type AreaRows, type AreaWrites, type Facts } from './kinds';
@@ -22,7 +22,7 @@ export const salesWrites = {
     fix: 'StandingOrders',
     facts: ({ date, orders }: { date: string; orders: number }) => [
       showDay(date),
-      t('{{count}} orders', { count: orders, one: '{{count}} order' }),
+      showOrders(orders),
     ],
   },
   assignOrder: { title: msg('Delivery assigned') },
@@ -30,7 +30,7 @@ export const salesWrites = {
     title: msg('Stops moved'),
     facts: ({ memberId, orderIds }: { memberId: string; orderIds: number }, names) => [
       names.get('members', memberId)?.name,
-      t('{{count}} orders', { count: orderIds, one: '{{count}} order' }),
+      showOrders(orderIds),
     ],
   },
   addCounterSale: { title: msg('Counter sale'), fix: 'CounterSale' },

@@ -1,16 +1,5 @@
-import {
-  MILK_TYPE_NAMES,
-  msg,
-  showMoney,
-  showRange,
-  showStart,
-  showSupplier,
-  showTerms,
-  t,
-  toWhole,
-  type DayRange,
-} from '@dairy/domain';
-import type { AreaRows, AreaWrites } from './kinds';
+import { MILK_TYPE_NAMES, msg, showEntries, showRange, showStart, showSupplier, showTerms, t, type DayRange } from '@dairy/domain';
+import { showRupees, type AreaRows, type AreaWrites } from './kinds';
 
 export const supplierWrites = {
   addSupplier: { title: msg('New supplier'), fix: 'SupplierForm' },
@@ -22,8 +11,8 @@ export const supplierWrites = {
     fix: 'Reprice',
     facts: (plan: DayRange & { entries: number; difference: string }) => [
       showRange(plan),
-      t('{{count}} entries', { count: plan.entries, one: '{{count}} entry' }),
-      t('difference {{amount}}', { amount: showMoney(toWhole(plan.difference, 2)) }),
+      showEntries(plan.entries),
+      t('difference {{amount}}', { amount: showRupees(plan.difference) }),
     ],
   },
 } satisfies AreaWrites;
