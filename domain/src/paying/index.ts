@@ -7,6 +7,6 @@ export * from './opening';
 export * from './statements';
 export * from './words';
 export * from '../documents/billStatements';
-export { titleOf, type DocumentHeading } from '../documents/heading';
+export { titleOf } from '../documents/heading';
 export * from '../documents/payout';
 export { perLitreField, type ItemGroup } from '../writes/itemGroups';

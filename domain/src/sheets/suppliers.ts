@@ -4,7 +4,17 @@ import { farmerIdOf, personKey } from '../farmers';
 import { LIMITS } from '../fields';
 import { phrase, t } from '../language/translate';
 import type { MilkType, Supplier } from '../tables';
-import { digitsCell, listedId, phoneKey, planned, planRows, type ListRow, type PlannedWrite, type RowFate, type RowPlan } from './list';
+import {
+  digitsCell,
+  listedId,
+  phoneKey,
+  planned,
+  planRows,
+  type ListRow,
+  type PlannedWrite,
+  type RowFate,
+  type RowPlan,
+} from './list';
 import { SheetFault } from './sheet';
 import { milkCell, numberCell, type SupplierKey } from './supplierCells';
 

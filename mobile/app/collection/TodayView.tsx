@@ -1,4 +1,18 @@
-import { habitRange, SHIFT_NAMES, shiftAt, shiftSummary, showEntries, showMoney, showQuantity, showSuppliers, t, usualButAbsent, type Collection, type Shift, type Supplier } from '@dairy/domain';
+import {
+  habitRange,
+  SHIFT_NAMES,
+  shiftAt,
+  shiftSummary,
+  showEntries,
+  showMoney,
+  showQuantity,
+  showSuppliers,
+  t,
+  usualButAbsent,
+  type Collection,
+  type Shift,
+  type Supplier,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SupplierRow } from '@/app/more/suppliers/SupplierRow';

@@ -1,4 +1,15 @@
-import { monthOf, msg, revenueBreakdown, showDay, showMoney, showOrders, showQuantity, t, type Paise, type RevenueBreakdown } from '@dairy/domain';
+import {
+  monthOf,
+  msg,
+  revenueBreakdown,
+  showDay,
+  showMoney,
+  showOrders,
+  showQuantity,
+  t,
+  type Paise,
+  type RevenueBreakdown,
+} from '@dairy/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Choice, Figure, Incomplete, NoneYet, optionsOf, RangeField, RowList, Tiles } from '@/components';
 import { useNames, type Names } from '@/src/hooks/useNames';

@@ -1,4 +1,20 @@
-import { ALREADY_ORDERED, firstProblem, milkFor, msg, quantityField, readTyped, reasonOf, shortages, showOrders, showQuantity, showTyped, t, toFixed, totalGoods, type Round } from '@dairy/domain';
+import {
+  ALREADY_ORDERED,
+  firstProblem,
+  milkFor,
+  msg,
+  quantityField,
+  readTyped,
+  reasonOf,
+  shortages,
+  showOrders,
+  showQuantity,
+  showTyped,
+  t,
+  toFixed,
+  totalGoods,
+  type Round,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';

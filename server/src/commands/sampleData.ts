@@ -1,5 +1,20 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { addDays, dayOf, derivedId, HOUR_MS, pushedWrite, standingId, startOfDay, toFixed, type BodyOf, type Day, type Instant, type Mutation, type PushedWrite, type TypedLine } from '@dairy/domain';
+import {
+  addDays,
+  dayOf,
+  derivedId,
+  HOUR_MS,
+  pushedWrite,
+  standingId,
+  startOfDay,
+  toFixed,
+  type BodyOf,
+  type Day,
+  type Instant,
+  type Mutation,
+  type PushedWrite,
+  type TypedLine,
+} from '@dairy/domain';
 
 const SAMPLE_DAYS = 14;
 const FARMERS = [

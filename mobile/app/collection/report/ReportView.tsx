@@ -1,9 +1,35 @@
-import { findSuppliers, litresPerDay, payCycleOf, reportCsv, reportFileName, reportHtml, showAverages, showEntries, showMoney, showQuantity, showSuppliers, summaryOf, t, type CollectionReport, type DocumentHeading } from '@dairy/domain';
+import {
+  findSuppliers,
+  litresPerDay,
+  payCycleOf,
+  reportCsv,
+  reportFileName,
+  reportHtml,
+  showAverages,
+  showEntries,
+  showMoney,
+  showQuantity,
+  showSuppliers,
+  summaryOf,
+  t,
+  type CollectionReport,
+  type DocumentHeading,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { BillButton } from '@/app/more/paying/WaysIn';
 import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
-import { Blank, DayBars, DisputedNotice, Heading, ListRow, RangeField, RowList, SEARCH_FROM, SearchField } from '@/components';
+import {
+  Blank,
+  DayBars,
+  DisputedNotice,
+  Heading,
+  ListRow,
+  RangeField,
+  RowList,
+  SEARCH_FROM,
+  SearchField,
+} from '@/components';
 import { useCollectionReport } from '@/src/hooks/useCollectionReport';
 import { usePrintedNotes } from '@/src/hooks/useRangeNotes';
 import { useToday, useWork } from '@/src/hooks/useSession';
@@ -67,12 +93,7 @@ export function ReportView(): ReactNode {
             </>
           )}
           {role === 'owner' && <OperatorPhones range={range} />}
-          {hasMilk && (
-            <Heading
-              title={t('By supplier')}
-              trailing={showSuppliers(suppliers.length)}
-            />
-          )}
+          {hasMilk && <Heading title={t('By supplier')} trailing={showSuppliers(suppliers.length)} />}
           {(suppliers.length >= SEARCH_FROM || query !== '') && (
             <SearchField label={t('Find a supplier')} value={query} onChange={setQuery} />
           )}

@@ -1,4 +1,24 @@
-import { bankFinder, bankSheet, billStatementsHtml, billStatementText, CSV_TYPE, paymentSheetHtml, showFarmers, showMoney, statementsOf, sumOf, t, tableCsv, tableXlsx, titleOf, XLSX_TYPE, type DayRange, type DocumentHeading, type Payout, type Statement } from '@dairy/domain';
+import {
+  bankFinder,
+  bankSheet,
+  billStatementsHtml,
+  billStatementText,
+  CSV_TYPE,
+  paymentSheetHtml,
+  showFarmers,
+  showMoney,
+  statementsOf,
+  sumOf,
+  t,
+  tableCsv,
+  tableXlsx,
+  titleOf,
+  XLSX_TYPE,
+  type DayRange,
+  type DocumentHeading,
+  type Payout,
+  type Statement,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';

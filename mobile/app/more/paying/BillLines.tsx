@@ -1,7 +1,32 @@
-import { FIGURE_NAMES, findSuppliers, nameLines, showFarmers, showMoney, showQuantity, showSupplier, stepsToNet, t, type BillFigures, type BillView, type NamedLine } from '@dairy/domain';
+import {
+  FIGURE_NAMES,
+  findSuppliers,
+  nameLines,
+  showFarmers,
+  showMoney,
+  showQuantity,
+  showSupplier,
+  stepsToNet,
+  t,
+  type BillFigures,
+  type BillView,
+  type NamedLine,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { Blank, Button, Column, Figure, Heading, ListRow, RowList, SEARCH_FROM, SearchField, Sheet, Tiles } from '@/components';
+import {
+  Blank,
+  Button,
+  Column,
+  Figure,
+  Heading,
+  ListRow,
+  RowList,
+  SEARCH_FROM,
+  SearchField,
+  Sheet,
+  Tiles,
+} from '@/components';
 import type { Fetched } from '@/src/hooks/usePaying';
 import { useRowsById } from '@/src/hooks/useRecords';
 import { Awaited } from './parts';

@@ -1,4 +1,15 @@
-import { bankFinder, payableOf, PAYOUT_METHOD_NAMES, showFarmers, showMoney, showRange, sumOf, t, toFixed, type PayoutMethod } from '@dairy/domain';
+import {
+  bankFinder,
+  payableOf,
+  PAYOUT_METHOD_NAMES,
+  showFarmers,
+  showMoney,
+  showRange,
+  sumOf,
+  t,
+  toFixed,
+  type PayoutMethod,
+} from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Blank, Choice, DayField, FormPage, optionsOf, Page, Working } from '@/components';
 import { useFarmers, useLatestBill, useRounding } from '@/src/hooks/usePaying';

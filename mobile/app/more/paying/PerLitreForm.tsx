@@ -1,4 +1,16 @@
-import { amountFor, ITEM_KIND_NAMES, nextBillRange, perLitreField, readTyped, showFarmers, showMoney, showQuantity, sumOf, t, toFixed } from '@dairy/domain';
+import {
+  amountFor,
+  ITEM_KIND_NAMES,
+  nextBillRange,
+  perLitreField,
+  readTyped,
+  showFarmers,
+  showMoney,
+  showQuantity,
+  sumOf,
+  t,
+  toFixed,
+} from '@dairy/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { RangeNotes } from '@/app/collection/report/RangeNotes';

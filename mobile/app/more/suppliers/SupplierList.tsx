@@ -1,4 +1,14 @@
-import { findSuppliers, msg, showSupplier, showSuppliers, supplierTable, t, tableXlsx, XLSX_TYPE, type Supplier } from '@dairy/domain';
+import {
+  findSuppliers,
+  msg,
+  showSupplier,
+  showSuppliers,
+  supplierTable,
+  t,
+  tableXlsx,
+  XLSX_TYPE,
+  type Supplier,
+} from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useMemo, useState, type ReactNode } from 'react';

@@ -1,4 +1,15 @@
-import { SHIFT_NAMES, showDay, showQuantity, t, toApi, toWhole, writeRoutes, type RestoreReply, type Rule, type Shift } from '@dairy/domain';
+import {
+  SHIFT_NAMES,
+  showDay,
+  showQuantity,
+  t,
+  toApi,
+  toWhole,
+  writeRoutes,
+  type RestoreReply,
+  type Rule,
+  type Shift,
+} from '@dairy/domain';
 import type { RecordSet } from '@/src/hooks/queuedWrites';
 import { tidy, type Described } from './index';
 import { showRupees, supplierName } from './kinds';

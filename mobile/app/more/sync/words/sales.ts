@@ -20,10 +20,7 @@ export const salesWrites = {
   addStandingOrders: {
     title: msg('Standing orders'),
     fix: 'StandingOrders',
-    facts: ({ date, orders }: { date: string; orders: number }) => [
-      showDay(date),
-      showOrders(orders),
-    ],
+    facts: ({ date, orders }: { date: string; orders: number }) => [showDay(date), showOrders(orders)],
   },
   assignOrder: { title: msg('Delivery assigned') },
   assignOrders: {

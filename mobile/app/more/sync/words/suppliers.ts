@@ -1,4 +1,14 @@
-import { MILK_TYPE_NAMES, msg, showEntries, showRange, showStart, showSupplier, showTerms, t, type DayRange } from '@dairy/domain';
+import {
+  MILK_TYPE_NAMES,
+  msg,
+  showEntries,
+  showRange,
+  showStart,
+  showSupplier,
+  showTerms,
+  t,
+  type DayRange,
+} from '@dairy/domain';
 import { showRupees, type AreaRows, type AreaWrites } from './kinds';
 
 export const supplierWrites = {
