@@ -6,7 +6,7 @@ import { figure, tableCsv, type TableCell } from '../sheets/write';
 import { figureColumns, unblended } from './figures';
 import type { DocumentHeading } from './heading';
 
-/** The heading and notes, a row for each supplier and one of totals, and then each kind of milk if there are several. */
+/** The heading, notes and kinds of milk, an empty row, and a row for each supplier. The last row is always the total. */
 export function reportCsv(report: CollectionReport, { business, range, notes }: DocumentHeading): string {
   const { suppliers, totals, milkTypes } = report;
   const { labels, cells } = figureColumns<TableCell>(totals, t('Avg rate'), {
@@ -19,10 +19,10 @@ export function reportCsv(report: CollectionReport, { business, range, notes }: 
     [business.name],
     [t('Collection report: {{range}}', { range: showRange(range) })],
     ...notes.map((note) => [t('Note: {{note}}', { note })]),
+    ...(kinds.length > 1 ? [['', t('Milk'), '', t('Entries'), ...labels], ...kinds] : []),
     [],
     [t('No.'), t('Supplier'), t('Village'), t('Entries'), ...labels],
     ...suppliers.map((line) => [line.number || null, line.name, line.village, line.entries, ...cells(summaryOf(line))]),
     ['', t('Total'), '', totals.entries, ...cells(unblended(report))],
-    ...(kinds.length > 1 ? [[], ...kinds] : []),
   ]);
 }
