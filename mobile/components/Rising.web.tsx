@@ -7,6 +7,7 @@ import type { RisingProps } from './Rising';
 export function Rising({ ref, children }: RisingProps): ReactNode {
   const box = useRef<View & HTMLElement>(null);
   useImperativeHandle(ref, () => () => {
+    // Not translated: a media query.
     if (matchMedia('(prefers-reduced-motion: reduce)').matches) return;
     const from = { offset: 0, opacity: rise.opacity, transform: `translateY(${rise.distance}px)` };
     box.current?.animate([from], { duration: rise.ms, easing: 'ease-in-out' });

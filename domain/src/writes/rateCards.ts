@@ -10,8 +10,8 @@ import { nextRank } from '../schedule';
 import { MILK_TYPES, SHIFTS, tables, type RateCard, type RateChart } from '../tables';
 import { defineRule } from '../write';
 
-export const cardPercent = (label: string): z.ZodType<number, string> => decimalField(label, 1, 0, 1000);
-export const cardRate = (label: string): z.ZodType<number, string> => decimalField(label, 2, 0, HIGHEST_RATE);
+const cardPercent = (label: string): z.ZodType<number, string> => decimalField(label, 1, 0, 1000);
+const cardRate = (label: string): z.ZodType<number, string> => decimalField(label, 2, 0, HIGHEST_RATE);
 
 export const CHART_TOO_BIG = msg('A chart can have at most 200 fat rows and 100 columns.');
 
