@@ -39,6 +39,7 @@ export * from './tables';
 export * from './mutex';
 export * from './unsettled';
 export * from './usual';
+export { pinVersions } from './versions';
 export * from './wire';
 export * from './write';
 export { dueOn } from './writes/balances';

@@ -4,6 +4,7 @@ import { dayOf, type Day, type DayRange, type Instant } from './dates';
 import { msg } from './language/translate';
 import { conflict, notFound, parseInput, Refusal, wrongRole, type Refused } from './refusal';
 import type { DatedTable, Role, Row, Table } from './tables';
+import { refuseOtherVersion } from './versions';
 
 /** All that a rule can read: one business, from the server's database or from the phone's cache. */
 export interface Reader {
@@ -96,6 +97,7 @@ export async function runRule(
     changes.get(table + id)?.row as Row<T> | undefined;
   const record = <T extends Table>(table: T, row: Row<T>, old?: Row<T>): Row<T> => {
     const { before } = changes.get(table + row.id) ?? { before: old };
+    if (old && before === old && occasion.stage === 'server') refuseOtherVersion(body, table, old);
     changes.set(table + row.id, { table, row, isNew: !before, before, at: occasion.now } as unknown as Change);
     return row;
   };

@@ -96,3 +96,56 @@ test('a write stays in the queue until the sent log has it', async () => {
   await phone.sync();
   expect(await dairy.rows('collections')).toHaveLength(1);
 });
+
+/** The operator's edit to 11 litres is lost, and the partner's newer edit takes its `rev`. */
+async function withReusedRev(secondEdit: (phone: Phone, id: string) => Promise<unknown>) {
+  const { dairy, phone, entry, backUp } = await openRestorable();
+  const partner = await Phone.of(dairy, await dairy.hire('chetan', 'owner'));
+  const { id } = await sends(phone, 'addCollection', entry(0));
+  await partner.sync();
+  const restore = await backUp();
+  await sends(phone, 'editCollection', { litres: '11', ifRev: 1 }, id);
+  await secondEdit(phone, id);
+  await restore();
+  await sends(partner, 'editCollection', { litres: '20', ifRev: 1 }, id);
+  await phone.sync();
+  expect(await dairy.rows('collections')).toMatchObject([{ litres: 2000, rateOverride: null, rev: 2 }]);
+  return { dairy, phone };
+}
+
+test.each([
+  ['editCollection', { litres: '12' }],
+  ['deleteCollection', {}],
+] as const)('an unsent %s of a lost version conflicts with newer work of the same rev', async (mutation, body) => {
+  const { phone } = await withReusedRev((by, targetId) => saved(by, mutation, { ...body, ifRev: 2 }, { targetId }));
+  expect(refusalCodes(phone)).toEqual(['changed']);
+});
+
+test('a lost edit of a lost version is not put back onto newer work of the same rev', async () => {
+  const { dairy } = await withReusedRev((by, id) => sends(by, 'editCollection', { shift: 'evening', ifRev: 2 }, id));
+  expect(await dairy.ask('GET', '/sync/restore')).toMatchObject({ refused: 2 });
+});
+
+test('a lost dispute comes back at its first amount, though a card was saved since', async () => {
+  const { dairy, phone, partner, entry, restore } = await withPartner();
+  await sends(phone, 'disputeEntry', { ...entry(0), entryId: randomUUID() });
+  const disputes = await dairy.rows('disputes');
+  await restore();
+  await sends(partner, 'addRateCard', { ...CARD, baseRate: '50' });
+  await phone.sync();
+  expect(await dairy.rows('disputes')).toEqual(disputes);
+});
+
+test('writes that changed no row come back before one that followed them in the same instant', async () => {
+  const { dairy, owner, partner, restore } = await withPartner();
+  const { id: productId } = await sends(partner, 'addProduct', { name: 'Curd', unit: 'kg', lowStockThreshold: '0' });
+  await sends(partner, 'addPrice', { productId, price: '60', effectiveFrom: dairy.today });
+  const { id: customerId } = await sends(partner, 'addCustomer', { name: 'Meera', address: 'Station Road' });
+  await saved(owner, 'addStandingOrders', { date: dairy.today });
+  await sends(owner, 'addStandingOrders', { date: dairy.today });
+  await sends(partner, 'addOrder', { customerId, date: dairy.today, lines: [{ productId, qty: '1' }] });
+  await restore();
+  for (const each of [partner, owner]) await each.sync();
+  expect(await dairy.ask('GET', '/sync/restore')).toMatchObject({ waiting: 0, refused: 0 });
+  expect(await dairy.rows('orders')).toHaveLength(1);
+});

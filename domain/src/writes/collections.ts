@@ -25,7 +25,7 @@ async function qualityOf(
 }
 
 /** The amount that the farmer was told must be the amount that the server works out, from the same SNF. */
-function pinPricing({ milkType, rateCardId, snfPct, clr }: Collection): Partial<EntryBody> {
+export function pinPricing({ milkType, rateCardId, snfPct, clr }: Collection): Partial<EntryBody> {
   const lactometer = clr !== null && snfPct !== null && { clr: toFixed(clr, 1), snfPct: toFixed(snfPct, 1) };
   return { milkType, rateCardId, ...lactometer };
 }

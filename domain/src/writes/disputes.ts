@@ -8,7 +8,7 @@ import { amountFor } from '../numbers';
 import { brokenRule, conflict, notFound, parseInput, Refusal } from '../refusal';
 import { RULINGS, type Collection } from '../tables';
 import { defineRule, derivedId, withChanges, type Context, type Reader, type Rule } from '../write';
-import { addCollection, deleteCollection, editCollection } from './collections';
+import { addCollection, deleteCollection, editCollection, pinPricing } from './collections';
 import { entryInput } from './entryInput';
 import { correctStop, deliverAsSeen } from './outcomes';
 import type { SeenOrder } from './seen';
@@ -45,6 +45,7 @@ export const disputeEntry = defineRule({
     const entry = await tryEntry(context, { ...values, id: entryId });
     return open(context, { id, kind: 'entry', date: entry.date, recordId: entryId, entry, deletes });
   },
+  pin: ({ entry }) => pinPricing(entry!),
 });
 
 /** The total is worked out again, so that the owner is shown what upholding it would charge. */

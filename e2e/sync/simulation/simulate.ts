@@ -31,7 +31,6 @@ async function play(world: World) {
 
   for (const { mutation, resent } of oracle.history.everyRun.slice(oracle.given))
     events.count(resent ? 'putBack' : mutation);
-  events.count('editsOnReusedRev', oracle.editsOnReusedRev);
   events.count('figuresChecked', oracle.figures.checked);
   for (const { phone } of world.players) events.count('diskFull', phone.store.overflows);
   return events.counts;

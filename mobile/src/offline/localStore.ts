@@ -1,5 +1,6 @@
 import {
   msg,
+  pinVersions,
   writeRoutes,
   type ApiRow,
   type BodyOf,
@@ -20,7 +21,7 @@ import { QueueAndCache, type LocalState } from './store/queueAndCache';
 import { ApplyRemote } from './sync/applyRemote';
 import { saveOnline } from './sync/onlineWrite';
 import type { KeyValueStore } from '@/src/services/storage';
-import { onTopOf, type NewWrite, type PendingWrite } from './store/queue';
+import { followingFix, onTopOf, type NewWrite, type PendingWrite } from './store/queue';
 import type { Status } from './store/status';
 import { Replay, type Actor } from './replay/replay';
 
@@ -146,7 +147,8 @@ export class LocalStore {
     const { outcome, after, found } = await view.apply(draft, { ...this.actor, now: this.now(), stage: 'first' });
     if (!outcome.ok) return outcome;
     const rule: Rule = writeRoutes[draft.mutation].rule;
-    const payload = { ...draft.payload, ...(rule.pin?.(outcome.result, draft.payload) as object) };
+    const pinned = { ...draft.payload, ...(rule.pin?.(outcome.result, draft.payload) as object) };
+    const payload = pinVersions(pinned, draft.targetId ?? '', outcome.changes);
     const before = outcome.changes.find(({ row }) => row.id === draft.targetId)?.before;
     const outline = outlineOf(draft.mutation, payload, outcome.result, view.records, before);
     return { write: { format: 1, ...draft, payload, after, found, outline }, ...outcome };
@@ -183,6 +185,7 @@ export class LocalStore {
 
     const write = held.stamp([outcome.write])[0]!;
     if (JSON.stringify(write).length > LARGEST_WRITE) return TOO_LARGE;
+    if (old) await held.putAll(followingFix(writes, outcome.changes));
     await held.put(write);
     // A fix frees the writes that waited for it, so everything is replayed.
     if (old) await held.show({ writes: held.writesWith([write]) });

@@ -96,7 +96,8 @@ export async function withBusinessTx<Result>(
     async store(changes) {
       read.forget(changes);
       await storeChanges(scope, seq, changes);
-      changed ||= changes.length > 0;
+      // An accepted write that changes no row counts too: its receipt has this number as its place in the order.
+      changed = true;
     },
   });
   if (!changed) {

@@ -1,8 +1,9 @@
+import dropRight from 'lodash/dropRight';
 import pick from 'lodash/pick';
 import assert from 'node:assert/strict';
 import type { Books } from './books';
 import { checkPutBack, isSameWrite } from './putBack';
-import { nameOf, type Edit, type Run } from './witness';
+import { nameOf, type Run } from './witness';
 
 /** The runs that made the server's data what it is. A restore cuts them back to those of its backup. */
 export class History {
@@ -11,10 +12,15 @@ export class History {
   readonly everyRun: Run[] = [];
   /** Runs of writes that were sent again. After its rule has run, the server may still leave one for the owner. */
   private tried: Run[] = [];
+  /** What the server had when it first ran a write. */
+  private readonly stoodBefore = new Map<Run, Run[]>();
 
   add(run: Run) {
-    // Each try takes the place of the one before.
-    const earlier = this.tried.filter((other) => run.resent && isSameWrite(other, run));
+    // Each try takes the place of the one before. A clock that stands still can make several writes look the same.
+    const alike = this.everyRun.filter((first) => !first.resent && isSameWrite(first, run)).length;
+    const tries = this.tried.filter((other) => run.resent && isSameWrite(other, run));
+    const earlier = dropRight(tries, alike - 1);
+    if (!run.resent) this.stoodBefore.set(run, this.runs);
     this.runs = [...this.runs.filter((other) => !earlier.includes(other)), run];
     if (run.resent) this.tried = [...this.tried.filter((other) => !earlier.includes(other)), run];
     else this.everyRun.push(run);
@@ -35,18 +41,9 @@ export class History {
     }
     const back = this.runs.filter((run) => !this.everyRun.includes(run));
     this.everyRun.push(...back);
-    for (const run of back) checkPutBack(run, this.runs.slice(0, this.runs.indexOf(run)), this.everyRun);
+    for (const run of back)
+      checkPutBack(run, this.runs.slice(0, this.runs.indexOf(run)), this.everyRun, this.stoodBefore);
     return back;
-  }
-
-  /** Whether a run changed a record at a `rev` that a lost write and newer work have each given it. */
-  isOnReusedRev({ edits }: Run) {
-    return edits.some(({ before }) => {
-      const gaveIt = ({ after, before: old }: Edit) =>
-        after.id === before?.id && after.rev === before?.rev && after.rev !== old?.rev;
-      const makers = this.everyRun.filter((run) => run.edits.some(gaveIt));
-      return makers.some(({ claim, madeAt }) => claim !== makers[0]!.claim || madeAt !== makers[0]!.madeAt);
-    });
   }
 
   /** Gives the runs that are lost. */

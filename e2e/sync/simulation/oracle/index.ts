@@ -33,7 +33,6 @@ export class Oracle {
   readonly history = new History();
   /** How many runs set the business up, by script. Undefined while that goes on. */
   given?: number;
-  editsOnReusedRev = 0;
   /** Members whose role has changed, and with it what their phones hold. */
   private readonly moved = new Set<string>();
   private violation: unknown;
@@ -61,9 +60,7 @@ export class Oracle {
 
   private checkRun(run: Run) {
     checkBillsStand(run);
-    // A known limit of the product, in docs/offline.md: such an edit is taken, though its maker saw other values.
-    if (run.stage === 'server' && this.history.isOnReusedRev(run)) this.editsOnReusedRev++;
-    else this.promise.hear(run);
+    this.promise.hear(run);
     this.figures.hear(run);
   }
 

@@ -61,7 +61,7 @@ export const isSameWrite = (one: Run, other: Run) =>
   one.claim === other.claim && one.madeAt === other.madeAt && one.now === other.now;
 
 /** `standing` are the runs that the server had by then. */
-export function checkPutBack(run: Run, standing: Run[], everyRun: Run[]) {
+export function checkPutBack(run: Run, standing: Run[], everyRun: Run[], stoodBefore: Map<Run, Run[]>) {
   const firsts = everyRun.filter((first) => !first.resent && isSameWrite(first, run));
   const [first] = firsts;
   assert(first, `Put back with another author or time: ${run.claim}`);
@@ -85,12 +85,21 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[]) {
 
   // What these do also depends on who has joined again, and that does not come back.
   if (run.mutation === 'removeMember' || run.mutation === 'changeRole') return;
+  const deletesOrArchives = /^delete(Supplier|Customer|Product)$/.test(run.mutation);
   // A record that newer work names is archived, and not deleted.
-  if (/^delete(Supplier|Customer|Product)$/.test(run.mutation) && run.edits[0]!.after.archived) return;
+  if (deletesOrArchives && run.edits[0]!.after.archived) return;
   const effect = effectOf(run);
   if (firsts.some((each) => isEqual(effectOf(each), effect))) return;
   const notBack = older.filter((old) => !standing.some((other) => isSameWrite(old, other)));
-  const disturbed = new Set([...newer, ...notBack].flatMap(recordsOf));
+  // A write that ran between two restores may have done so without an older one, which is back now.
+  const backSince = standing.filter(
+    (other) => other.now < run.now && !stoodBefore.get(first)!.some((old) => isSameWrite(old, other)),
+  );
+  const disturbing = [...newer, ...notBack, ...backSince];
+  // One that was archived is deleted after all, if the records that named it have moved or are not back.
+  const namesTarget = (edit: Edit) => edit.after.id !== run.targetId && JSON.stringify(edit).includes(run.targetId);
+  if (deletesOrArchives && disturbing.some(({ edits }) => edits.some(namesTarget))) return;
+  const disturbed = new Set(disturbing.flatMap(recordsOf));
   if (run.mutation !== 'closeBill' && [first, run].flatMap(recordsOf).some((record) => disturbed.has(record))) return;
   const was = effectOf(first);
   const differing = Object.keys({ ...was, ...effect }).filter((name) => !isEqual(was[name], effect[name]));

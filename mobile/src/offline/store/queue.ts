@@ -1,5 +1,5 @@
 // The writes that the server has not yet been seen to include, each under a storage key of its own.
-import { errorReply, TABLE_NAMES, writeRoutes, type ApiRow, type Mutation } from '@dairy/domain';
+import { errorReply, TABLE_NAMES, writeRoutes, type ApiRow, type Change, type Mutation } from '@dairy/domain';
 import { z } from 'zod';
 import { keysWhere, parseStored, type KeyValueStore } from '@/src/services/storage';
 import { QUEUE, userScope } from './keys';
@@ -115,4 +115,14 @@ export function sendable(writes: readonly PendingWrite[]): PendingWrite[] {
   };
   for (const { id } of writes) canGo(id);
   return ordered;
+}
+
+/** Held-back edits of the records that a fix changes. They now build on the fix, and not on the values that they saw. */
+export function followingFix(writes: readonly PendingWrite[], fixed: readonly Change[]): PendingWrite[] {
+  const free = new Set(sendable(writes));
+  return writes.flatMap((write) => {
+    const { ifSame = {}, ...payload } = write.payload;
+    const follows = !write.refusal && !free.has(write) && fixed.some(({ row }) => row.id in (ifSame as object));
+    return follows ? { ...write, payload } : [];
+  });
 }
