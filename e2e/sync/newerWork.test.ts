@@ -149,3 +149,14 @@ test('writes that changed no row come back before one that followed them in the 
   expect(await dairy.ask('GET', '/sync/restore')).toMatchObject({ waiting: 0, refused: 0 });
   expect(await dairy.rows('orders')).toHaveLength(1);
 });
+
+test('the lost deletion of an opening balance does not delete one that was brought in since', async () => {
+  const { dairy, owner, partner, suppliers, restore } = await withPartner();
+  const opening = { supplierId: suppliers[0], date: dairy.today };
+  await sends(owner, 'openAccount', { ...opening, due: '70' });
+  await sends(owner, 'deleteAccountItem', {}, (await dairy.rows('accountItems'))[0]!.id);
+  await restore();
+  await sends(partner, 'openAccount', { ...opening, due: '50' });
+  await owner.sync();
+  expect(await dairy.rows('accounts')).toMatchObject([{ due: 5000 }]);
+});

@@ -216,6 +216,24 @@ describe('eviction', () => {
     expect(stock).toEqual([1500, 1800]);
   });
 
+  test('nor when an old batch is edited between being sent and being pulled', async () => {
+    const { phone, productId, stockIn, daysAgo } = await withHistory();
+    const stock = watch(phone, stockIn);
+    const id = randomUUID();
+    await saved(phone, 'addBatch', { id, productId, date: daysAgo(60), milkLitresUsed: '9', qtyProduced: '5' });
+    const { transport } = phone;
+    phone.transport = async (request) => {
+      if (request.url.includes('/sync/pull')) {
+        phone.transport = transport;
+        await saved(phone, 'editBatch', { qtyProduced: '8', ifRev: 1 }, { targetId: id });
+      }
+      return transport(request);
+    };
+    await phone.sync();
+    await phone.sync();
+    expect(stock).toEqual([1000, 1500, 1800]);
+  });
+
   test('an entry older than the cache is sent, guarded by the server, and editable from the server’s copy', async () => {
     const { dairy, phone, entry, daysAgo } = await withHistory();
     const date = daysAgo(60);

@@ -158,6 +158,8 @@ export const openAccount = defineRule({
       { kind: 'opening', amount: due } as const,
       { kind: 'advance', amount: advance, instalment } as const,
     ].flatMap((item) => (item.amount ? { id: derivedId(supplierId, item.kind), supplierId, date, ...item } : []));
+    // After a restore a lost opening has these ids too. The server guards a new row from lost writes once it was looked up.
+    for (const { id } of items) await context.read.get('accountItems', id);
     account.opened = items.length > 0;
     noteItems(context, postings, items);
     return { added: account.opened };

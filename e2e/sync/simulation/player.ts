@@ -165,7 +165,9 @@ export class Player {
     const discard = async (id: string, handOn?: boolean) => {
       const dismissed = dismissing(id);
       const [result] = await Promise.allSettled([local.discard(id, handOn)]);
-      dismissed(local.state.getState().writes.every((write) => write.id !== id));
+      const left = local.state.getState().writes.find((write) => write.id === id);
+      // One that was sent again meanwhile is withdrawn instead, and leaves later.
+      if (!left?.withdrawn) dismissed(!left);
       if (result.status === 'rejected') throw result.reason;
     };
     return Object.assign(Object.create(local), { save, discard });

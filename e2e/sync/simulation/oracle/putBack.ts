@@ -1,5 +1,6 @@
 // A lost write comes back as it first was, except where newer work has changed the same records. That work stands.
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import assert from 'node:assert/strict';
@@ -30,7 +31,9 @@ function effectOf({ edits }: Run) {
   for (const edit of edits) {
     for (const field of mattersIn(edit)) {
       const [name, value] = [`${nameOf(edit)} ${field}`, edit.after[field]];
-      if (!RUNNING.includes(field)) effect[name] = value;
+      // An advance whose reply was lost comes back from its queue, and is noted at a later time.
+      if (field === 'recoveries') effect[name] = value.map((recovery: Values) => omit(recovery, 'notedAt'));
+      else if (!RUNNING.includes(field)) effect[name] = value;
       else if (sumIn(value) !== sumIn(edit.before?.[field])) effect[name] = sumIn(value) - sumIn(edit.before?.[field]);
     }
   }

@@ -38,9 +38,9 @@ export function isNewerThanHeld(
 /** A step over more records than this, such as a re-price, goes by its total and not by each of them. */
 const FEW = 4;
 
-/** The cached records under a write's changes that leave the phone with their day. */
-function evictable(changes: readonly Change[], overlays: Overlays): PendingWrite['found'] {
-  const edits = changes.filter(({ table, row, before }) => before && isDated(table) && !overlays.has(row.id));
+/** The records under a write's changes that leave the phone with their day. */
+function evictable(changes: readonly Change[]): PendingWrite['found'] {
+  const edits = changes.filter(({ table, before }) => before && isDated(table));
   if (edits.length === 0 || edits.length > FEW) return undefined;
   return edits.map(({ table, before }) => [table, toApi(table, before!)]);
 }
@@ -99,7 +99,7 @@ export class Replay {
     );
     if (revised.length <= FEW) for (const { row } of revised) after.add(overlays.get(row.id)?.writeId);
     // A driver's phone evicts nothing.
-    const found = occasion.stage === 'first' && occasion.role !== 'delivery' ? evictable(changes, overlays) : undefined;
+    const found = occasion.stage === 'first' && occasion.role !== 'delivery' ? evictable(changes) : undefined;
     for (const change of changes) {
       records.put(change.table, change.row, change.isNew);
       overlays.set(change.row.id, {
