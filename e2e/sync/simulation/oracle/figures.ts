@@ -51,7 +51,7 @@ export class Figures {
   private readonly figures = new Map<string, Figure>();
   private readonly saves = new Map<string, Save[]>();
   /** A total rightly drops a write that is going to be refused, so these are judged at the end. */
-  private readonly oddities: { message: string; saves: Save[] }[] = [];
+  private oddities: { message: string; saves: Save[]; seat: Seat; name: string; excess: number }[] = [];
 
   startFrom({ edits }: Run) {
     for (const [name, move] of movesOf(edits)) this.figure(name).values[0]! += move;
@@ -80,6 +80,11 @@ export class Figures {
     const moves = movesOf(edits);
     const saves = this.saves.get(claim) ?? [];
     const save = saves.at(-1)!;
+    // A phone that lacked the disputed records at the save shows the ruling's effect as soon as it has them.
+    if (mutation === 'ruleOnDispute' && stage === 'server' && save?.moves?.size === 0)
+      this.oddities = this.oddities.filter(
+        ({ seat, name, excess }) => seat !== save.seat || excess !== moves.get(name),
+      );
     // Paying everybody hangs on every farmer's due, whichever phone changes that.
     if (mutation === 'payBill' || saves.length !== 1 || (stage === 'server' && !isEqual(moves, save.moves))) {
       this.spoil(claim);
@@ -119,7 +124,14 @@ export class Figures {
       const index = [...values, coming].indexOf(value, from);
       this.checked++;
       if (index >= 0) seen.set(seat, Math.min(index, values.length - 1));
-      else this.oddities.push({ message: `${seat.name} shows ${value} for ${name}, not ${values.slice(from)}`, saves });
+      else
+        this.oddities.push({
+          message: `${seat.name} shows ${value} for ${name}, not ${values.slice(from)}`,
+          saves,
+          seat,
+          name,
+          excess: value - values.at(-1)!,
+        });
     }
   }
 
