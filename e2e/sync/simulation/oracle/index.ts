@@ -34,7 +34,7 @@ export class Oracle {
   /** How many runs set the business up, by script. Undefined while that goes on. */
   given?: number;
   /** Members whose role has changed, and with it what their phones hold. */
-  private readonly moved = new Set<string>();
+  readonly moved = new Set<string>();
   private violation: unknown;
 
   /** For checks inside the product's own code, which might catch what they throw. */

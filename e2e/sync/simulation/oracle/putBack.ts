@@ -2,6 +2,7 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import assert from 'node:assert/strict';
 import { fieldsOf, nameOf, type Edit, type Run, type Values } from './witness';
@@ -33,6 +34,8 @@ function effectOf({ edits }: Run) {
       const [name, value] = [`${nameOf(edit)} ${field}`, edit.after[field]];
       // An advance whose reply was lost comes back from its queue, and is noted at a later time.
       if (field === 'recoveries') effect[name] = value.map((recovery: Values) => omit(recovery, 'notedAt'));
+      // A billed day's entries are in no order.
+      else if (field === 'entries' && edit.table === 'billedDays') effect[name] = sortBy(value, 'supplierId', 'shift');
       else if (!RUNNING.includes(field)) effect[name] = value;
       else if (sumIn(value) !== sumIn(edit.before?.[field])) effect[name] = sumIn(value) - sumIn(edit.before?.[field]);
     }
