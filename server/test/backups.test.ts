@@ -140,7 +140,7 @@ describe.skipIf(onPostgres)('an upgrade', () => {
 
   it('backs the old format up first, and only then', async () => {
     const source = firstFormat();
-    for (const _ of [1, 2]) await (await openDatabase(source)).close();
+    for (let start = 0; start < 2; start++) await (await openDatabase(source)).close();
     expect(backupsIn(source)).toEqual([expect.stringMatching(/^before-upgrade-/)]);
     const backup = join(source.dataDir, 'backups', backupsIn(source)[0]);
     expect(await checkBackup(backup)).toEqual({ format: 1, hasChecksum: true });

@@ -2,7 +2,7 @@ import { t } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CallButton, Notice, Page, TextField } from '@/components';
-import { useCallForm, type CallForm } from '@/src/hooks/useCallForm';
+import { useCallForm } from '@/src/hooks/useCallForm';
 import { openInvite } from '@/src/hooks/useInvite';
 import { useSession, useSessionState } from '@/src/hooks/useSession';
 import { useSignOut } from '@/src/hooks/useSignOut';
@@ -16,16 +16,12 @@ export function ServerAddress(): ReactNode {
   const session = useSession();
   const signOut = useSignOut();
   const { address: present, me } = useSessionState((state) => state);
-  const form: CallForm<{ address: string }> = useCallForm(
-    { address: present },
-    addressInput,
-    async ({ address }, leave) => {
-      if (openInvite(form.values.address)) return;
-      if (me && address !== present) return signOut(address);
-      await session.setAddress(address);
-      if (!isFirst) leave();
-    },
-  );
+  const form = useCallForm({ address: present }, addressInput, async ({ address }, leave, typed) => {
+    if (openInvite(typed.address)) return;
+    if (me && address !== present) return signOut(address);
+    await session.setAddress(address);
+    if (!isFirst) leave();
+  });
   return (
     <Page
       title={isFirst ? undefined : t('Server')}

@@ -14,7 +14,7 @@ export interface CallForm<Values> extends Form<Values> {
 export function useCallForm<Values extends object, Input>(
   initial: Values,
   schema: z.ZodType<Input>,
-  call: (input: Input, leave: () => void) => Promise<unknown>,
+  call: (input: Input, leave: () => void, typed: Values) => Promise<unknown>,
 ): CallForm<Values> {
   const form = useForm(initial);
   const leave = useLeaveGuard(form.dirty);
@@ -23,7 +23,7 @@ export function useCallForm<Values extends object, Input>(
     form.send(schema, form.values, (input) => {
       form.setErrors({});
       setBusy(true);
-      return call(input, leave).finally(() => setBusy(false));
+      return call(input, leave, form.values).finally(() => setBusy(false));
     });
   return { ...form, busy, submit, leave };
 }
