@@ -115,6 +115,8 @@ test('a shift of 150 entries, some typed offline, and a 10-day cycle add up to t
   const printed = lines.filter((line) => /^(\d+ Farmer|Total) /.test(line)).map((line) => line.split(/ ₹?/));
   expect(printed.map((cells) => [cells.at(-5), cells.at(-1)])).toEqual([
     ...expected(inLakhs),
+    // Under the suppliers, and again under the kinds of milk.
+    [inLakhs(litres), inLakhs(amount)],
     [inLakhs(litres), inLakhs(amount)],
   ]);
 
