@@ -160,3 +160,19 @@ test('the lost deletion of an opening balance does not delete one that was broug
   await owner.sync();
   expect(await dairy.rows('accounts')).toMatchObject([{ due: 5000 }]);
 });
+
+test('an unsent deletion waits for its lost entry, though no phone has told of the restore yet', async () => {
+  const { dairy, phone, owner, entry, restore } = await withPartner();
+  const { id } = await sends(phone, 'addCollection', entry(0));
+  await owner.sync();
+  await saved(owner, 'deleteCollection', { ifRev: 1 }, { targetId: id });
+  // Signing out clears the cache, and with it the point of history that would show the restore.
+  await owner.session.signOut();
+  await restore();
+  await owner.signIn(dairy.owner);
+  await owner.sync();
+  await resolveRefusals(owner.local);
+  for (const each of [phone, owner]) await each.sync();
+  expect(await dairy.everyRow('collections')).toMatchObject([{ id, deleted: true }]);
+  expect(owner.state.writes).toEqual([]);
+});

@@ -1,9 +1,9 @@
-import { msg, Refusal, type Occasion, type Refused } from '@dairy/domain';
+import { msg, Refusal, type Occasion, writeRoutes, type Refused, type Rule } from '@dairy/domain';
 import type { BusinessTx } from '../storage/history';
 import type { Footprint, Watched } from './footprints';
 import { LastWrites } from './lastWrites';
 import { secretOf, signReceipt } from './receipts';
-import { isAwaitingPhones, latestRestore } from './restores';
+import { isAwaitingPhones, isRecent, latestRestore } from './restores';
 
 /** What a push from the app gets beyond one from a script: receipts, and patience after a restore. */
 export class PhonePush {
@@ -44,10 +44,20 @@ export class PhonePush {
   }
 
   /** Throws, so that nothing is recorded, if the write was made on a record or a version that has yet to come back. */
-  async waitIfEarly({ status, current }: Refused, watched: Watched, body: unknown, now: number): Promise<void> {
+  async waitIfEarly(
+    rule: Rule,
+    { status, current }: Refused,
+    watched: Watched,
+    body: unknown,
+    now: number,
+  ): Promise<void> {
     const { id, ifRev } = body as { id?: unknown; ifRev?: unknown };
     const isEarly = status === 404 ? watched.missedRow(id) : Number(ifRev) > Number(current?.rev);
-    if (!isEarly || !isAwaitingPhones(await latestRestore(this.business), now)) return;
+    if (!isEarly) return;
+    const restore = await latestRestore(this.business);
+    // No phone may have told of the restore yet. The app would take "not found" for done, and the entry would come back.
+    const wouldBeDropped = rule === writeRoutes.deleteCollection.rule && status === 404 && !isRecent(restore, now);
+    if (!wouldBeDropped && !isAwaitingPhones(restore, now)) return;
     throw new Refusal(424, 'not_back_yet', msg('This builds on a change that another phone has yet to put back.'));
   }
 }

@@ -72,7 +72,7 @@ export async function applyWrite(
   const watched = phone && watch(business.read);
   const outcome = await runRule(rule, watched?.read ?? business.read, occasion, targetId, body);
   if (!outcome.ok) {
-    await phone?.waitIfEarly(outcome, watched!, body, now);
+    await phone?.waitIfEarly(rule, outcome, watched!, body, now);
     return refuse(outcome);
   }
   const answer = await storeOutcome(business, rule, role, outcome);
