@@ -278,3 +278,16 @@ describe('a delivery that cannot be applied', () => {
     expect([opened.phone.state.writes, await opened.dairy.rows('disputes')]).toEqual([[], []]);
   });
 });
+
+test('a late deletion stays in sight, though its operator is now a driver and holds no entries', async () => {
+  const { dairy, phone, entry, operator } = await openScene();
+  const { id } = await saved(phone, 'addCollection', entry(0));
+  await phone.sync();
+  await remove(phone, id);
+  dairy.time += 2 * DAY;
+  await dairy.ask('POST', `/members/${operator.memberId}/role`, { role: 'delivery' });
+  await phone.session.refresh();
+  await meet(phone);
+  expect(phone.local.actor.role).toBe('delivery');
+  expect(phone.state.writes).toMatchObject([{ targetId: id, refusal: { error: { code: 'too_late' } } }]);
+});

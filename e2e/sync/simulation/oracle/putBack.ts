@@ -95,7 +95,13 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[], stoodBe
   // A record that newer work names is archived, and not deleted.
   if (deletesOrArchives && run.edits[0]!.after.archived) return;
   const effect = effectOf(run);
-  if (firsts.some((each) => isEqual(effectOf(each), effect))) return;
+  // Milk need not bring back a supplier whose lost deletion came back as archiving.
+  const archived = standing.filter(
+    (it) => it.resent && it.mutation === 'deleteSupplier' && !it.edits[0]!.after.deleted,
+  );
+  const isNeeded = ({ before }: Edit) => !(before?.deleted && archived.some(({ targetId }) => targetId === before.id));
+  const expected = firsts.flatMap((each) => [each, { ...each, edits: each.edits.filter(isNeeded) }]);
+  if (expected.some((each) => isEqual(effectOf(each), effect))) return;
   const notBack = older.filter((old) => !standing.some((other) => isSameWrite(old, other)));
   // A write that ran between two restores may have done so without an older one, which is back now.
   const backSince = standing.filter(

@@ -71,7 +71,8 @@ export function judgeEntry(chain: Chain, scene: Scene): Verdict {
         : { mutation, body: { ...body, id: newId } },
     );
 
-  const isKnownGone = isNew || code === 'not_found' || entry.date >= scene.floor;
+  // Somebody who has been made a driver since holds no entries at all.
+  const isKnownGone = isNew || code === 'not_found' || (scene.role !== 'delivery' && entry.date >= scene.floor);
   if (deletes ? !own && isKnownGone : isRecorded(entry, own)) return { automatic: [] };
   const isUntouched = isNew ? !own : own && own.rev === (first.payload.ifRev ?? own.rev);
   if (code === 'slot_taken' && !rival && isUntouched) {
