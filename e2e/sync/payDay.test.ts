@@ -56,6 +56,25 @@ test.each([
   },
 );
 
+test('paying everybody is refused when the same total has become due to other farmers', async () => {
+  const { dairy, phone, owner, entry } = await openRestorable();
+  const [first, second] = [entry(0), entry(1)];
+  for (const body of [first, second]) await saved(phone, 'addCollection', body);
+  await phone.sync();
+  const { date } = first;
+  const [billId] = await dairy.create('/bills', { from: date, to: date, net: '840' });
+  const pay = ({ supplierId }) => dairy.create('/account-items', { supplierId, date, kind: 'payment', amount: '420' });
+  const [returned] = await pay(first);
+  await owner.sync();
+  await saved(owner, 'payBill', { id: randomUUID(), date, method: 'cash', total: '420' }, { targetId: billId });
+
+  await dairy.ask('DELETE', `/account-items/${returned}`);
+  await pay(second);
+  await owner.sync();
+  expect(owner.needingAttention).toMatchObject([{ refusal: { status: 409 } }]);
+  expect(owner.state.records.find('accounts', { supplierId: first.supplierId })).toMatchObject([{ due: 42_000 }]);
+});
+
 test('items and payments work offline, closing does not, and two phones cannot both pay', async () => {
   const { dairy, owner, first, billId } = await paidBill();
   const { date } = first;

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy';
 import { z } from 'zod';
 import { OWNER } from '../access';
-import { choiceField, dayField, decimalField, LIMITS, optionalText, ownId, quantityField } from '../fields';
+import { choiceField, dayField, decimalField, LIMITS, optionalText, ownId, quantityField, textField } from '../fields';
 import { sumOf } from '../figures';
 import { msg, phrase } from '../language/translate';
 import { amountFor, showMoney, toFixed, type Paise } from '../numbers';
@@ -45,7 +45,7 @@ const roundTo = z
   .preprocess((rupees) => (typeof rupees === 'number' ? String(rupees) : rupees), quantityField(msg('Rounding')))
   .refine((paise) => ROUNDINGS.includes(paise), msg('Payments can be rounded down to ₹1, ₹10 or ₹50.'));
 
-/** `total` is what the owner saw. If anything else is due by now, nobody is paid. */
+/** `total` is what the owner saw, and a phone's `digest` says who got what of it. If either differs by now, nobody is paid. */
 export const payBill = defineRule({
   roles: OWNER,
   input: z.object({
@@ -55,8 +55,12 @@ export const payBill = defineRule({
     total: totalField(msg('Total')),
     supplierIds: z.array(supplierField).max(MOST_FARMERS).optional(),
     roundTo: roundTo.nullish(),
+    digest: textField(msg('Digest'), 36).optional(),
   }),
-  async run(context, { id: groupId, date, method, total, supplierIds, roundTo }): Promise<ItemGroup> {
+  async run(
+    context,
+    { id: groupId, date, method, total, supplierIds, roundTo, digest: seen },
+  ): Promise<ItemGroup & { digest: string }> {
     const { read, targetId: billId } = context;
     refuseFuture(context, date);
     if (context.stage === 'server') await context.need('bills', billId);
@@ -73,12 +77,19 @@ export const payBill = defineRule({
       return { id, supplierId, date, kind: 'payment', amount, drawn, method, billId, groupId } as const;
     });
     const due: Paise = sumOf(payments, 'amount');
-    if (due !== total) {
+    const digest = derivedId(
+      payments
+        .map(({ supplierId, amount }) => `${supplierId} ${amount}`)
+        .sort()
+        .join(),
+    );
+    if (due !== total || (seen && seen !== digest)) {
       const said = phrase('What is due changed after you looked, and is now {{due}}.', { due: showMoney(due) });
       throw new Refusal(409, 'changed', said);
     }
-    return noteGroup(context, groupId, payments);
+    return { digest, ...(await noteGroup(context, groupId, payments)) };
   },
+  pin: ({ digest }) => ({ digest }),
 });
 
 export const perLitreField = decimalField(msg('Amount a litre'), 2, 1, HIGHEST_RATE);
