@@ -25,13 +25,21 @@ interface Naming {
   ifSame?: Record<string, string>;
 }
 
-/** The request, with `ifSame` for the records whose `rev` it names. */
-export function pinVersions<Body extends object>(body: Body, targetId: string, changes: readonly Change[]): Body {
+/** The request, with `ifSame` for the records whose `rev` it names. A form may show an older record than the phone holds. */
+export function pinVersions<Body extends object>(
+  body: Body,
+  targetId: string,
+  changes: readonly Change[],
+  shown?: { id: string },
+): Body {
   const { ifSame: _, ...asked }: Naming = body;
   const named = asked.ifRev === undefined ? asked.seen?.map(({ id }) => id) : [targetId, asked.otherId];
   const found = changes.filter(({ row, before }) => before && named?.includes(row.id));
   if (found.length === 0) return asked as Body;
-  const digests = found.map(({ table, row, before }) => [row.id, digestOf(table, before!)]);
+  const digests = found.map(({ table, row, before }) => [
+    row.id,
+    digestOf(table, shown?.id === row.id ? (shown as Row) : before!),
+  ]);
   return { ...asked, ifSame: Object.fromEntries(digests) } as Body;
 }
 

@@ -2,6 +2,7 @@
 import { cardInEffect } from '@dairy/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { aimAt } from '@/src/counter/start';
 import { resolveRefusals } from '@/src/offline/conflicts';
 import { Phone } from './support/phone';
 import { openRestorable } from './support/restorable';
@@ -86,6 +87,19 @@ test('a conflict does not end by itself because its rival has yet to come back',
   expect(await dairy.rows('collections')).toMatchObject([{ litres: 1000 }]);
 });
 
+test('an entry that was corrected into a taken slot does not take it before its rival is back', async () => {
+  const { dairy, phone, owner, suppliers, entry, restore } = await withPartner();
+  for (const index of [0, 1]) await sends(owner, 'addCollection', entry(index));
+  const { id } = await saved(phone, 'addCollection', entry(0, { litres: '7' }));
+  await sends(phone, 'editCollection', { id: undefined, supplierId: suppliers[1], ifRev: 1 }, id);
+  await restore();
+  await phone.sync();
+  await resolveRefusals(phone.local);
+  for (const each of [phone, owner]) await each.sync();
+  expect(refusalCodes(phone)).toEqual(['slot_taken']);
+  expect(await dairy.rows('collections')).toMatchObject([{ litres: 1000 }, { litres: 1000 }]);
+});
+
 test('a write stays in the queue until the sent log has it', async () => {
   const { dairy, phone, entry, restore } = await withPartner();
   phone.store.intercept = ({ kind, keys }) => (kind === 'write' && keys[0]!.includes('/sent') ? 'fail' : undefined);
@@ -119,6 +133,15 @@ test.each([
 ] as const)('an unsent %s of a lost version conflicts with newer work of the same rev', async (mutation, body) => {
   const { phone } = await withReusedRev((by, targetId) => saved(by, mutation, { ...body, ifRev: 2 }, { targetId }));
   expect(refusalCodes(phone)).toEqual(['changed']);
+});
+
+test('a form that stayed open on a lost version conflicts with newer work of the same rev', async () => {
+  let shown;
+  const { dairy, phone } = await withReusedRev(async (by, id) => (shown = by.state.records.get('collections', id)));
+  await saved(phone, 'editCollection', { litres: '12', ifRev: 2 }, aimAt(phone.local, shown));
+  await phone.sync();
+  expect(refusalCodes(phone)).toEqual(['changed']);
+  expect(await dairy.rows('collections')).toMatchObject([{ litres: 2000 }]);
 });
 
 test('a lost edit of a lost version is not put back onto newer work of the same rev', async () => {

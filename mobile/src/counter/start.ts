@@ -7,7 +7,7 @@ import { blankEntry, measuredIn, readingsOf, type Typed } from './typed';
 /** Names an entry for a write. One that is older than the cache has to go along with it. */
 export function aimAt(local: LocalStore, entry: Collection): SaveOptions {
   const isOlder = entry.date < local.state.getState().floor;
-  return { targetId: entry.id, basis: isOlder ? toApi('collections', entry) : undefined };
+  return { targetId: entry.id, shown: entry, basis: isOlder ? toApi('collections', entry) : undefined };
 }
 
 function numberOf(local: LocalStore, supplierId: string): Pick<Typed, 'supplier' | 'supplierId'> {

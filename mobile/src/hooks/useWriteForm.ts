@@ -65,7 +65,7 @@ export function useWriteForm<T extends Table, Values extends object>(
     if (finished.current) return false;
     // A fix keeps what the form has no field for, such as `archived`.
     const whole = fix?.mutation === mutation ? { ...fix.payload, ...body } : body;
-    if (!(await form.save(mutation, whole, { targetId, basis, replaces: fix?.id }))) return false;
+    if (!(await form.save(mutation, whole, { targetId, basis, shown: target, replaces: fix?.id }))) return false;
     finished.current = true;
     toast(done);
     leave();

@@ -32,6 +32,8 @@ export interface SaveOptions {
   targetId?: string;
   /** The version that the user saw, if it came from the server and not from the cache. */
   basis?: ApiRow;
+  /** The target as the form shows it. */
+  shown?: { id: string };
   /** The refused write that this one fixes. */
   replaces?: string;
   /** The user has both sides of the target's conflict in front of them. */
@@ -142,13 +144,14 @@ export class LocalStore {
   private async tryOut(
     view: Replay,
     draft: Omit<NewWrite, 'format' | 'after'>,
+    shown?: SaveOptions['shown'],
   ): Promise<NotSaved | (Extract<Outcome, { ok: true }> & { write: NewWrite })> {
     if (this.isDateInDoubt()) return CHECK_DATE;
     const { outcome, after, found } = await view.apply(draft, { ...this.actor, now: this.now(), stage: 'first' });
     if (!outcome.ok) return outcome;
     const rule: Rule = writeRoutes[draft.mutation].rule;
     const pinned = { ...draft.payload, ...(rule.pin?.(outcome.result, draft.payload) as object) };
-    const payload = pinVersions(pinned, draft.targetId ?? '', outcome.changes);
+    const payload = pinVersions(pinned, draft.targetId ?? '', outcome.changes, shown);
     const before = outcome.changes.find(({ row }) => row.id === draft.targetId)?.before;
     const outline = outlineOf(draft.mutation, payload, outcome.result, view.records, before);
     return { write: { format: 1, ...draft, payload, after, found, outline }, ...outcome };
@@ -157,7 +160,7 @@ export class LocalStore {
   private async saveNow<M extends Mutation>(
     mutation: M,
     body: BodyOf<M>,
-    { replaces, targetId, basis, settling, madeAt }: SaveOptions,
+    { replaces, targetId, basis, shown, settling, madeAt }: SaveOptions,
   ): Promise<Saved<M>> {
     const { held } = this;
     const { records, overlays, writes } = this.state.getState();
@@ -177,7 +180,7 @@ export class LocalStore {
       mutation === 'addCollection' && old && old.payload.date === asked.date ? Math.min(old.createdAt, now) : now;
     const draft = { id: old?.id ?? uuid(), mutation, targetId, basis, payload: asked, createdAt };
     const view = new Replay(records, overlays);
-    const outcome = await this.tryOut(view, draft);
+    const outcome = await this.tryOut(view, draft, shown);
     if (!outcome.ok) return outcome;
     // A form keeps one id, so a second tap on Save comes with the id of the first.
     if (outcome.changes.some(({ table, row, isNew }) => isNew && row.id === asked.id && records.holds(table, row)))

@@ -90,7 +90,7 @@ export function SupplierForm({ route: { params = {} } }: ScreenProps<'SupplierFo
     // A link that the server refused is dropped, so that the farmer and their entries can go on.
     const paidWith = refused?.refusal?.error.field === 'paidWith' ? undefined : start.paidWith;
     const supplier = await (saved
-      ? form.save('editSupplier', { ...changes, ifRev: saved.rev }, { targetId, replaces })
+      ? form.save('editSupplier', { ...changes, ifRev: saved.rev }, { targetId, shown: saved, replaces })
       : form.save('addSupplier', { ...body, id: start.id, paidWith }, { replaces }));
     if (!supplier) return;
     toast(t('Saved {{supplier}}', { supplier: showSupplier(supplier) }));

@@ -76,8 +76,8 @@ export function judgeEntry(chain: Chain, scene: Scene): Verdict {
   if (deletes ? !own && isKnownGone : isRecorded(entry, own)) return { automatic: [] };
   const isUntouched = isNew ? !own : own && own.rev === (first.payload.ifRev ?? own.rev);
   if (code === 'slot_taken' && !rival && isUntouched) {
-    // The write that frees the slot has yet to be taken, so this one would be refused again and again.
-    if (scene.overlays.has(first.refusal!.current?.id ?? '')) return {};
+    // The slot only looks free: its entry has yet to come back, or the write that frees it has yet to be taken.
+    if (scene.isAfterRestore || scene.overlays.has(first.refusal!.current?.id ?? '')) return {};
     return { automatic: steps().map((step) => ({ ...step, madeAt: (isNew ? first : last).createdAt })) };
   }
 

@@ -21,8 +21,10 @@ const JUDGES: { [M in Mutation]?: (chain: Chain, scene: Scene) => Verdict } = {
   correctStop: judgeStop,
 };
 
-export function judge(local: LocalStore, write: PendingWrite, justPulled = false): Judged {
-  const scene = { ...local.state.getState(), role: local.actor.role, today: local.today, justPulled };
+export function judge(local: LocalStore, write: PendingWrite, justSynced = false): Judged {
+  const isAfterRestore = !!local.status.state.getState().restore;
+  const justPulled = justSynced && !isAfterRestore;
+  const scene = { ...local.state.getState(), role: local.actor.role, today: local.today, justPulled, isAfterRestore };
   const chain = chainOf(write, scene.writes);
   return { chain, ...(JUDGES[write.mutation] ?? judgeRecord)(chain, scene) };
 }
@@ -48,8 +50,7 @@ export async function settle(local: LocalStore, chain: Chain, steps: Step[]): Pr
 export async function resolveRefusals(local: LocalStore): Promise<void> {
   for (const write of local.state.getState().writes.filter(({ refusal }) => refusal)) {
     try {
-      // After a restore, what the server lacks may only have yet to come back.
-      const { chain, automatic } = judge(local, write, !local.status.state.getState().restore);
+      const { chain, automatic } = judge(local, write, true);
       if (automatic) await settle(local, chain, automatic);
     } catch {
       // One write must not keep the others from the owner.

@@ -45,6 +45,8 @@ export interface Scene extends Pick<LocalState, 'writes' | 'records' | 'overlays
   today: Day;
   /** The cache is known to be newer than every refusal. */
   justPulled: boolean;
+  /** What the server lacks may only have yet to come back. */
+  isAfterRestore: boolean;
 }
 
 export const recordOf = ({ targetId, payload }: PendingWrite): string => targetId ?? String(payload.id);
