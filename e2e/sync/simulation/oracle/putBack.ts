@@ -115,6 +115,10 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[], stoodBe
   if (run.mutation !== 'closeBill' && [first, run].flatMap(recordsOf).some((record) => disturbed.has(record))) return;
   const was = effectOf(first);
   const differing = Object.keys({ ...was, ...effect }).filter((name) => !isEqual(was[name], effect[name]));
+  // A payment counts towards the latest bill, which has carried forward the due that it settles.
+  const paid = run.edits.filter(({ after }) => after.kind === 'payment').map((edit) => `${nameOf(edit)} billId`);
+  const isOtherBill = disturbing.some(({ edits }) => edits.some(({ table }) => table === 'latestBill'));
+  if (isOtherBill && differing.every((name) => paid.includes(name))) return;
   const [then, now] = [was, effect].map((each) => JSON.stringify(pick(each, differing.slice(0, 3))));
   assert.fail(`${run.claim} came back changed: ${then} became ${now}`);
 }

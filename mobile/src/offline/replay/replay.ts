@@ -121,17 +121,16 @@ export async function replay(
 ): Promise<Replay> {
   const view = new Replay(base);
   const leftOut = new Set<string>();
+  async function fits(write: PendingWrite): Promise<boolean> {
+    // Checked first, since the records that it found may then be versions which never came to be.
+    if (write.after.some((id) => leftOut.has(id))) return false;
+    view.bringBack(write, floor);
+    return (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' })).outcome.ok;
+  }
   for (const write of sendable(writes)) {
     if ((writeRoutes[write.mutation].rule as Rule).needsNetwork) continue;
-    view.bringBack(write, floor);
-    const fits =
-      !write.after.some((id) => leftOut.has(id)) &&
-      (await view.apply(write, { ...actor, now: write.createdAt, stage: 'replay' }).then(
-        ({ outcome }) => outcome.ok,
-        // One write that cannot be replayed must not keep the user from all the others.
-        () => false,
-      ));
-    if (!fits) leftOut.add(write.id);
+    // One write that cannot be replayed must not keep the user from all the others.
+    if (!(await fits(write).catch(() => false))) leftOut.add(write.id);
   }
   return view;
 }
