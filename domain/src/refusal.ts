@@ -41,6 +41,11 @@ export function conflict<T extends Table>(code: string, said: string | Phrase, t
   return new Refusal(409, code, said, undefined, toApi(table, current));
 }
 
+export function changedFirst<T extends Table>(table?: T, current?: Row<T>): Refusal {
+  const shown = table && current && toApi(table, current);
+  return new Refusal(409, 'changed', msg('Somebody else changed this first.'), undefined, shown);
+}
+
 export function wrongRole(): Refusal {
   return new Refusal(403, 'wrong_role', msg('Your role does not allow this.'));
 }

@@ -1,8 +1,7 @@
 // A `rev` alone can name two versions of a record: after a restore, newer work counts up to the number that a lost
 // version had. So a phone adds `ifSame` to a write that names a `rev`: a digest of each such record as it saw it.
 import { v5 as uuidFromName } from 'uuid';
-import { msg } from './language/translate';
-import { conflict } from './refusal';
+import { changedFirst } from './refusal';
 import type { Row, Table } from './tables';
 import { toApi } from './wire';
 import type { Change } from './write';
@@ -45,6 +44,5 @@ export function pinVersions<Body extends object>(
 
 export function refuseOtherVersion<T extends Table>(body: unknown, table: T, row: Row<T>): void {
   const seen = (body as Naming | undefined)?.ifSame?.[row.id];
-  if (seen && seen !== digestOf(table, row))
-    throw conflict('changed', msg('Somebody else changed this first.'), table, row);
+  if (seen && seen !== digestOf(table, row)) throw changedFirst(table, row);
 }

@@ -2,7 +2,7 @@ import { parse as uuidBytes, v5 as uuidFromName } from 'uuid';
 import type { z } from 'zod';
 import { dayOf, type Day, type DayRange, type Instant } from './dates';
 import { msg } from './language/translate';
-import { conflict, notFound, parseInput, Refusal, wrongRole, type Refused } from './refusal';
+import { changedFirst, conflict, notFound, parseInput, Refusal, wrongRole, type Refused } from './refusal';
 import type { DatedTable, Role, Row, Table } from './tables';
 import { refuseOtherVersion } from './versions';
 
@@ -138,8 +138,7 @@ export async function targetAt<T extends EditableTable>(
   ifRev: number | undefined,
 ): Promise<Row<T>> {
   const row = await context.need(table, context.targetId);
-  if (ifRev !== undefined && ifRev !== row.rev)
-    throw conflict('changed', msg('Somebody else changed this first.'), table, row);
+  if (ifRev !== undefined && ifRev !== row.rev) throw changedFirst(table, row);
   return row;
 }
 

@@ -184,6 +184,18 @@ test('the lost deletion of an opening balance does not delete one that was broug
   expect(await dairy.rows('accounts')).toMatchObject([{ due: 5000 }]);
 });
 
+test('nor does an unsent deletion', async () => {
+  const { dairy, owner, partner, suppliers, restore } = await withPartner();
+  const opening = { supplierId: suppliers[0], date: dairy.today };
+  await sends(owner, 'openAccount', { ...opening, due: '70' });
+  await saved(owner, 'deleteAccountItem', {}, { targetId: owner.rows('accountItems')[0]!.id });
+  await restore();
+  await sends(partner, 'openAccount', { ...opening, due: '50' });
+  await owner.sync();
+  expect(await dairy.rows('accounts')).toMatchObject([{ due: 5000 }]);
+  expect(refusalCodes(owner)).toEqual(['changed']);
+});
+
 test('an unsent deletion waits for its lost entry, though no phone has told of the restore yet', async () => {
   const { dairy, phone, owner, entry, restore } = await withPartner();
   const { id } = await sends(phone, 'addCollection', entry(0));

@@ -3,7 +3,7 @@ import { OWNER } from '../access';
 import { choiceField, dayField, decimalField, LIMITS, MOST, optionalText, ownId, quantityField } from '../fields';
 import { sumOf } from '../figures';
 import { msg, phrase } from '../language/translate';
-import { showMoney } from '../numbers';
+import { showMoney, toFixed } from '../numbers';
 import {
   advancesOf,
   drawForPayment,
@@ -13,7 +13,7 @@ import {
   type AccountItem,
   type AdvancePart,
 } from '../paying/accounts';
-import { brokenRule, Refusal } from '../refusal';
+import { brokenRule, changedFirst } from '../refusal';
 import { PAYOUT_METHODS } from '../tables';
 import { defineRule, derivedId, type Context } from '../write';
 import { accountsOf, insertItem, supplierField, type NewItem } from './accountSteps';
@@ -113,15 +113,18 @@ export function undoItem(context: Context, postings: Postings, item: AccountItem
 export const deleteAccountItem = defineRule({
   roles: OWNER,
   table: 'accountItems',
-  input: z.object({}),
-  async run(context): Promise<AccountItem> {
+  /** The amount that the user saw. After a restore, an opening balance can be made again under its id. */
+  input: z.object({ amount: decimalField(msg('Amount'), 2, -MOST, MOST).optional() }),
+  async run(context, { amount }): Promise<AccountItem> {
     const item = await context.need('accountItems', context.targetId);
+    if (amount !== undefined && amount !== item.amount) throw changedFirst();
     const touched = [item, ...item.repaid, ...item.drawn].map(({ supplierId }) => supplierId);
     const postings = new Postings(await accountsOf(context, touched));
     const undone = undoItem(context, postings, item);
     postings.save(context);
     return undone;
   },
+  pin: ({ amount }) => ({ amount: toFixed(amount, 2) }),
 });
 
 export const openingInput = z.object({
@@ -151,7 +154,7 @@ export const openAccount = defineRule({
         context.stage === 'server' &&
         ((await stored('opening')) !== due || (await stored('advance')) !== advance)
       )
-        throw new Refusal(409, 'changed', msg('Somebody else changed this first.'));
+        throw changedFirst();
       return { added: false };
     }
     const items = [

@@ -4,7 +4,7 @@ import { idField, LIMITS, optionalText, ownId } from '../fields';
 import { msg } from '../language/translate';
 import { readDigits } from '../numbers';
 import type { BankDetails } from '../paying/accounts';
-import { brokenRule, conflict } from '../refusal';
+import { brokenRule, changedFirst } from '../refusal';
 import { defineRule } from '../write';
 import { supplierField } from './accountSteps';
 import { supplierForEntry } from './suppliers';
@@ -53,8 +53,7 @@ export const setBankDetails = defineRule({
     if (ifsc && !accountNumber) throw brokenRule('bad_value', msg('Give the account number too.'), 'accountNumber');
     if (supplierId) await supplierForEntry(context, supplierId);
     for (const old of await context.read.find('bankDetails', { supplierId })) {
-      if (replaces !== undefined && replaces !== old.id)
-        throw conflict('changed', msg('Somebody else changed this first.'), 'bankDetails', old);
+      if (replaces !== undefined && replaces !== old.id) throw changedFirst('bankDetails', old);
       context.update('bankDetails', old, { deleted: true, ...BLANK });
     }
     return context.insert('bankDetails', { holder, ...details });

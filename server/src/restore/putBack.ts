@@ -2,8 +2,7 @@
 // on is missing or waiting. Work done since the restore stands: a write that it now blocks, or that would undo it,
 // is left for the owner.
 import {
-  msg,
-  Refusal,
+  changedFirst,
   runRule,
   type Change,
   type Outcome,
@@ -40,7 +39,7 @@ async function run(read: Reader, lastWrites: LastWrites, write: Resent): Promise
   const outcome = await runRule(rule, read, occasion, targetId, body);
   const yielding = outcome.ok ? outcome.changes.filter((change) => mustGiveWay(rule, change)) : [];
   if (!(await lastWrites.wouldUndo(yielding, receipt))) return outcome;
-  return { ok: false, ...new Refusal(409, 'changed', msg('Somebody else changed this first.')).refused };
+  return { ok: false, ...changedFirst().refused };
 }
 
 /** Hides the changes to members that were made early. */
