@@ -11,6 +11,7 @@ let bundled;
 /** The command as it ships, from the present sources. */
 async function bundle() {
   const folder = scratchFolder();
+  atEnd(() => (bundled = undefined));
   symlinkSync(resolve(__dirname, '../../../node_modules'), join(folder, 'node_modules'));
   await bundleServer(folder);
   return join(folder, 'dairy.mjs');
