@@ -5,7 +5,7 @@ import { judge, resolveRefusals, settle } from '@/src/offline/conflicts';
 import { replay } from '@/src/offline/replay/replay';
 import { on } from './support/network';
 import { Phone } from './support/phone';
-import { litresIn, openScene, refusalCodes, saved } from './support/scene';
+import { litresIn, openScene, openShop, refusalCodes, saved } from './support/scene';
 
 test('a swap waits for a refused edit of its other entry, and does not take somebody else’s figures', async () => {
   const { dairy, phone, entry } = await openScene();
@@ -44,6 +44,20 @@ test('an edit that builds on one which no longer fits brings no version of its e
   });
   const view = await replay(records, phone.state.writes, phone.local.actor, floor);
   expect(view.records.get('collections', targetId!)).toMatchObject({ rev: 1, litres: 1000 });
+});
+
+test('a waiting payment still counts once the charges that gave its amount have been evicted', async () => {
+  const { dairy } = await openScene();
+  const order = (await openShop(dairy)).order(addDays(dairy.today, -9));
+  const orders = await dairy.create('/orders', order, { ...order, date: addDays(dairy.today, -8) });
+  for (const id of orders) await dairy.ask('POST', `/orders/${id}/sale`, { payMethod: 'credit', handedOver: true });
+  await dairy.create(`/customers/${order.customerId}/payments`, { date: dairy.today, amount: '20', payMethod: 'cash' });
+  const phone = await Phone.of(dairy, dairy.owner);
+  await saved(phone, 'recordSale', { payMethod: 'cash' }, { targetId: orders[0] });
+  while (await phone.local.cache.makeRoom(dairy.today));
+  await phone.start();
+  expect(phone.state.floor > addDays(dairy.today, -8)).toBe(true);
+  expect(phone.rows('customers')).toMatchObject([{ balance: 12_000 }]);
 });
 
 test.each([

@@ -239,25 +239,39 @@ describe('people, after a restore', () => {
     expect(await join()).toMatchObject({ active: false });
   });
 
-  test('an operator whose account was lost joins again, and has their sent and unsent entries back', async () => {
-    const { dairy, entry, backUp } = await openRestorable();
-    const restore = await backUp();
-    const { login, memberId } = await dairy.hire('chetan', 'operator');
-    const phone = await Phone.of(dairy, { login, memberId, role: 'operator' });
-    await does(phone, 'addCollection', entry(0));
-    for (const index of [1, 2]) await saved(phone, 'addCollection', entry(index));
+  test.each([
+    ['', 0],
+    [', though the phone was full when they signed in', 1],
+  ])(
+    'an operator whose account was lost joins again, and has their sent and unsent entries back%s',
+    async (_, faults) => {
+      const { dairy, entry, backUp } = await openRestorable();
+      const restore = await backUp();
+      const { login, memberId } = await dairy.hire('chetan', 'operator');
+      const phone = new Phone(dairy);
+      phone.store.intercept = ({ kind, keys }) =>
+        kind === 'write' && keys[0]!.endsWith('/whose') && faults-- > 0 ? 'fail' : undefined;
+      await phone.start();
+      await phone.signIn({ login, memberId, role: 'operator' });
+      await does(phone, 'addCollection', entry(0));
+      for (const index of [1, 2]) await saved(phone, 'addCollection', entry(index));
 
-    await restore();
-    await phone.sync();
-    await expect.poll(() => phone.session.state.getState().expired).toBe(true);
-    const { code } = await dairy.ask('POST', '/invites', { login, name: 'Chetan', role: 'operator' });
-    await phone.session.enter('/auth/signup', { login, password: PASSWORD, name: 'Chetan' });
-    await phone.session.join('/invites/accept', { code });
-    expect(phone.state.writes).toHaveLength(2);
-    await phone.sync();
-    expect((await dairy.rows('collections')).map(({ enteredBy }) => enteredBy)).toEqual([memberId, memberId, memberId]);
-    expect(phone.store.keys('/queue/')).toEqual([]);
-  });
+      await restore();
+      await phone.sync();
+      await expect.poll(() => phone.session.state.getState().expired).toBe(true);
+      const { code } = await dairy.ask('POST', '/invites', { login, name: 'Chetan', role: 'operator' });
+      await phone.session.enter('/auth/signup', { login, password: PASSWORD, name: 'Chetan' });
+      await phone.session.join('/invites/accept', { code });
+      expect(phone.state.writes).toHaveLength(2);
+      await phone.sync();
+      expect((await dairy.rows('collections')).map(({ enteredBy }) => enteredBy)).toEqual([
+        memberId,
+        memberId,
+        memberId,
+      ]);
+      expect(phone.store.keys('/queue/')).toEqual([]);
+    },
+  );
 
   test('every phone says so and from when, and the owner sees who has yet to return', async () => {
     const { dairy, phone, owner, operator, entry, backUp } = await openRestorable();

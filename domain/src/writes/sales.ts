@@ -44,7 +44,8 @@ export const recordSale = defineRule({
   async run(context, { payMethod, handedOver, saw, ifRev: rev }): Promise<Seeing<Order>> {
     const order = await targetAt(context, 'orders', rev);
     if (order.status === 'cancelled') throw wrongStatus(order);
-    const due = await readDue(context, order);
+    // The charges that the due was worked out from may have left the phone since.
+    const due = (context.stage === 'replay' ? saw?.due : undefined) ?? (await readDue(context, order));
     const isPaid = order.paid || (due === 0 && order.total > 0);
     if (isPaid && !handedOver) throw brokenRule('already_paid', msg('This order is already paid.'));
     if (handedOver && order.status !== 'open' && order.status !== 'failed') throw wrongStatus(order, 'handedOver');

@@ -215,9 +215,9 @@ export class Session {
     let work: SessionState['work'] = null;
     if (user && member && business) {
       const scope = scopeOf(user.id, business.id);
-      await claimScope(this.device.store, scope, { login: user.login, businessId: business.id });
+      const store = await claimScope(this.device.store, scope, { login: user.login, businessId: business.id });
       const local: LocalStore = new LocalStore(
-        this.device.store,
+        store,
         scope,
         { memberId: member.id, role: member.role },
         this.clock.now,

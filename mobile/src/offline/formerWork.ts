@@ -18,8 +18,11 @@ async function scopes(store: KeyValueStore): Promise<(Owner & { scope: string })
   });
 }
 
-/** Somebody whose account was lost has a new user id. Their queue and sent log in this business become theirs again. */
-export async function claimScope(store: KeyValueStore, scope: string, whose: Owner): Promise<void> {
+/**
+ * Somebody whose account was lost has a new user id. Their queue and sent log in this business become theirs again.
+ * The store that this gives keeps nothing until it has noted whose that is.
+ */
+export async function claimScope(store: KeyValueStore, scope: string, whose: Owner): Promise<KeyValueStore> {
   const theirs = (await scopes(store)).filter(
     ({ login, businessId }) => login === whose.login && businessId === whose.businessId,
   );
@@ -31,9 +34,20 @@ export async function claimScope(store: KeyValueStore, scope: string, whose: Own
     }
     await store.multiRemove(keys);
   }
+  let isNoted = theirs.some((found) => found.scope === scope);
+  const note = async (): Promise<void> => {
+    if (!isNoted) await store.setItem(scope + OWNER, JSON.stringify(whose));
+    isNoted = true;
+  };
   // A full phone must still open.
-  if (!theirs.some((found) => found.scope === scope))
-    await store.setItem(scope + OWNER, JSON.stringify(whose)).catch(() => undefined);
+  await note().catch(() => undefined);
+  if (isNoted) return store;
+  return {
+    getAllKeys: () => store.getAllKeys(),
+    multiGet: (keys) => store.multiGet(keys),
+    multiRemove: (keys) => store.multiRemove(keys),
+    setItem: (key, text) => note().then(() => store.setItem(key, text)),
+  };
 }
 
 const isWork = (name: string): boolean => name.startsWith(QUEUE) || name.startsWith(SENT) || name === SENT_HEAD;
