@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { setImmediate as quiet } from 'node:timers/promises';
 import { CallFailure, type HttpRequest } from '@/src/services/transport';
 import { loginPage, refusing, type Reply } from '../support/network';
@@ -8,6 +9,8 @@ import type { Dice } from './dice';
 import type { Versions } from './versions';
 
 export type Counts = Record<string, number>;
+
+const MOST_STEPS = 5000;
 
 const NETWORK_FATES = {
   answered: 70,
@@ -75,7 +78,10 @@ export class Events {
   async finish<Result>(job: Promise<Result>) {
     job.catch(() => undefined);
     await quiet();
-    while (this.busy) await this.next();
+    for (let steps = 0; this.busy; steps++) {
+      assert(steps < MOST_STEPS, 'A phone goes on syncing for ever');
+      await this.next();
+    }
     return job;
   }
 

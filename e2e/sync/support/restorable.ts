@@ -1,8 +1,10 @@
-import { TABLE_NAMES } from '@dairy/domain';
+import { TABLE_NAMES, type BodyOf, type Mutation } from '@dairy/domain';
+import { randomUUID } from 'node:crypto';
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { expect } from 'vitest';
 import { Phone } from './phone';
-import { openScene, scratchFolder } from './scene';
+import { openScene, saved, scratchFolder } from './scene';
 import type { Dairy } from './server';
 
 /** A dairy on disk. `backUp` gives the function that takes the server back to that moment. */
@@ -32,3 +34,14 @@ export async function wholeBusiness(dairy: Dairy) {
     all[table] = Object.fromEntries((await dairy.everyRow(table)).map((row) => [row.id, row]));
   return all;
 }
+
+/** The phone catches up, makes a write and sends it. */
+export async function does<M extends Mutation>(phone: Phone, mutation: M, body: BodyOf<M>, targetId?: string) {
+  await phone.sync();
+  const result = await saved(phone, mutation, body, { targetId });
+  await phone.sync();
+  expect(phone.state.writes).toEqual([]);
+  return result;
+}
+
+export const made = <Values>(values: Values) => ({ id: randomUUID(), ...values });

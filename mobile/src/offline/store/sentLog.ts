@@ -12,7 +12,7 @@ const storedHead = z.object({
   mark: z.string().optional(),
   /** The last restore for which the whole log was sent again. */
   restoreId: z.string().optional(),
-  /** The cache's cursor at that time. That the server lacks it is no longer news. */
+  /** The cache's cursor at that time. If the server lacks it, that is no longer news. */
   lostCursor: z.string().optional(),
 });
 

@@ -98,9 +98,9 @@ export class Syncer {
     const { snapshot, keepFrom } = remote;
     const head = await remote.sentLog.head();
     const { sent, cursor } = marksOf(head, snapshot.cursor);
-    const goesOn = cursor && snapshot.schema === SCHEMA;
+    const goesOn = snapshot.cursor && snapshot.schema === SCHEMA;
     const query = {
-      ...(goesOn && { since: cursor, floor: snapshot.floor }),
+      ...(goesOn && { since: snapshot.cursor!, floor: snapshot.floor }),
       // A phone with a wild clock must still get an answer, since that is what corrects it.
       keep: [FIRST_DAY, keepFrom, LAST_DAY].sort()[1],
       // An earlier app's cache is fetched again, but its cursor can still show a restore.
@@ -110,7 +110,7 @@ export class Syncer {
     if (!page.protocol) throw serverTooOld();
     await clock.setFromServer(page.now);
     if (page.role !== actor.role) this.onMembershipChanged();
-    const isNewRestore = page.restored || (page.restore && page.restore.id !== head.restoreId);
+    const isNewRestore = (page.restored && cursor) || (page.restore && page.restore.id !== head.restoreId);
     if (isNewRestore && (await this.resend())) return true;
     await this.tellOfRestore(page);
     // The page may have set a wrong clock back, and then other days are wanted.
