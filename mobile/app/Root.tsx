@@ -1,10 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { IDENTITY_KEY } from '@/src/auth/identity';
 import { isAccepted } from '@/src/auth/inviteLink';
-import { thisDevice } from '@/src/auth/phone';
-import { Session, type Device, type SessionState } from '@/src/auth/session';
+import type { Session, SessionState } from '@/src/auth/session';
 import { useDialogs } from '@/src/dialogs';
 import { useInstalled } from '@/src/hooks/useInstalled';
 import { closeInvite, openInvite, useInvite } from '@/src/hooks/useInvite';
@@ -26,8 +25,7 @@ function stageOf({ phase, address, me, work }: SessionState, isInvited: boolean)
 }
 
 /** Chooses between signing in and a member's app, from what the phone has stored. */
-export function Root({ device }: { device?: Device }): ReactNode {
-  const [session] = useState(() => new Session(device ?? thisDevice()));
+export function Root({ session }: { session: Session }): ReactNode {
   const state = useStore(session.state);
   const theme = libraryThemes[useColourMode()].navigation;
   const { invite } = useInvite();
@@ -42,11 +40,7 @@ export function Root({ device }: { device?: Device }): ReactNode {
     if (hasJoined) void session.refresh().then(() => isAccepted(invite, session.state.getState().me) && closeInvite());
   }, [hasJoined, invite, session]);
 
-  useEffect(() => {
-    // Names may have changed since the app last ran.
-    void session.start().then(() => Promise.all([session.refresh(), session.finishSignOuts()]));
-    return onOtherTabWrite((changed) => changed === IDENTITY_KEY && session.start());
-  }, [session]);
+  useEffect(() => onOtherTabWrite((changed) => changed === IDENTITY_KEY && session.start()), [session]);
   useEffect(() => onWake(() => void session.finishSignOuts()), [session]);
 
   // A question put to one user must not be left for the next to answer.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { corner, space } from '@/constants/tokens';
-import { usePalette } from '@/src/theme';
+import { themedStyles, usePalette } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -23,16 +23,13 @@ function firstLetters(name: string): string {
 
 export function Avatar({ text, name = '', icon, danger }: AvatarProps): ReactNode {
   const palette = usePalette();
-  const color = danger ? palette.danger : palette.text;
+  const styles = useStyles();
   return (
-    <View
-      aria-hidden={text === undefined}
-      style={[styles.disc, { backgroundColor: danger ? palette.dangerTile : palette.tile }]}
-    >
+    <View aria-hidden={text === undefined} style={[styles.disc, danger && styles.danger]}>
       {icon ? (
-        <Icon name={icon} size={20} color={color} />
+        <Icon name={icon} size={20} color={danger ? palette.danger : palette.text} />
       ) : (
-        <Txt size={14} semibold color={color} maxFontSizeMultiplier={1.3}>
+        <Txt size={14} semibold danger={danger} maxFontSizeMultiplier={1.3}>
           {text ?? firstLetters(name)}
         </Txt>
       )}
@@ -40,7 +37,7 @@ export function Avatar({ text, name = '', icon, danger }: AvatarProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   disc: {
     minWidth: AVATAR_SIZE,
     height: AVATAR_SIZE,
@@ -48,5 +45,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
     alignItems: 'center',
     justifyContent: 'center',
+    backgroundColor: palette.tile,
   },
-});
+  danger: { backgroundColor: palette.dangerTile },
+}));

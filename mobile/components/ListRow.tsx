@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { space } from '@/constants/tokens';
-import { usePalette } from '@/src/theme';
+import { themedStyles, usePalette } from '@/src/theme';
 import { Avatar, AVATAR_SIZE, type AvatarProps } from './Avatar';
 import { Icon } from './Icon';
 import { Shielded } from './TapShield';
@@ -47,8 +47,9 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactNode {
   const palette = usePalette();
+  const styles = useStyles();
   return (
-    <View testID={testID} style={hairline && { borderBottomWidth: 1, borderColor: palette.hairline }}>
+    <View testID={testID} style={hairline && styles.hairline}>
       <View style={styles.line}>
         <Touch onPress={onPress} style={[styles.line, styles.main]}>
           {avatar && <Avatar {...avatar} />}
@@ -90,7 +91,7 @@ export function ListRow({
           accessible={false}
           tabIndex={-1}
           onPress={() => onPress?.()}
-          style={[styles.tags, avatar && { paddingLeft: AVATAR_SIZE + GAP }]}
+          style={[styles.tags, avatar && styles.pastAvatar]}
         >
           {tags}
         </Shielded>
@@ -99,11 +100,13 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
+  hairline: { borderBottomWidth: 1, borderColor: palette.hairline },
   line: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   main: { flex: 1, minHeight: 56, paddingVertical: space.sm },
   words: { flex: 1 },
   pair: { flexDirection: 'row', gap: space.sm },
   figure: { maxWidth: '65%' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs, top: -2 },
-});
+  pastAvatar: { paddingLeft: AVATAR_SIZE + GAP },
+}));

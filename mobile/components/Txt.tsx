@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { lineHeights, maxFontScale, palettes, typeface, type TextSize } from '@/constants/tokens';
-import { useColourMode } from '@/src/theme';
+import { lineHeights, maxFontScale, typeface, type TextSize } from '@/constants/tokens';
+import { themedStyles } from '@/src/theme';
 
 interface TxtProps extends TextProps {
   size?: TextSize;
@@ -14,7 +14,7 @@ interface TxtProps extends TextProps {
 }
 
 export function Txt({ size = 16, semibold, muted, danger, color, align, style, ...rest }: TxtProps): ReactNode {
-  const mode = useColourMode();
+  const inks = useInks();
   return (
     <Text
       // Large text is easy to read already, and doubled it would leave no room for anything else.
@@ -22,8 +22,8 @@ export function Txt({ size = 16, semibold, muted, danger, color, align, style, .
       style={[
         sizes[size],
         semibold ? faces.semibold : faces.regular,
-        color ? { color } : inks[mode][danger ? 'danger' : muted ? 'muted' : 'text'],
-        align && { textAlign: align },
+        color ? { color } : inks[danger ? 'danger' : muted ? 'muted' : 'text'],
+        align && alignments[align],
         style,
       ]}
       {...rest}
@@ -31,9 +31,16 @@ export function Txt({ size = 16, semibold, muted, danger, color, align, style, .
   );
 }
 
-// Made once, since a screen has hundreds of texts. In a browser these become classes, which cost far less than inline styles.
+// Made once, since a screen has hundreds of texts.
 const sizes = StyleSheet.create(mapValues(lineHeights, (lineHeight, size) => ({ fontSize: Number(size), lineHeight })));
 const faces = StyleSheet.create(mapValues(typeface, (fontFamily) => ({ fontFamily })));
-const inks = mapValues(palettes, ({ text, muted, danger }) =>
-  StyleSheet.create({ text: { color: text }, muted: { color: muted }, danger: { color: danger } }),
-);
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useInks = themedStyles(({ text, muted, danger }) => ({
+  text: { color: text },
+  muted: { color: muted },
+  danger: { color: danger },
+}));

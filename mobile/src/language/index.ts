@@ -1,8 +1,8 @@
 import { addTranslations, ENGLISH, inLanguage, setLanguage } from '@dairy/domain';
-import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { deviceLanguages } from '@/src/platform/languages';
 import { deviceStorage } from '@/src/platform/storage';
 import { LANGUAGES } from './languages';
 
@@ -23,7 +23,7 @@ export const useLanguage = create<Required<LanguageChoice> & { chosen: LanguageC
 }));
 
 function phoneLanguage(): string {
-  return getLocales().find(({ languageCode }) => languageCode && languageCode in LANGUAGES)?.languageCode ?? ENGLISH;
+  return deviceLanguages().find((code) => code && code in LANGUAGES) ?? ENGLISH;
 }
 
 async function apply(chosen: LanguageChoice): Promise<void> {

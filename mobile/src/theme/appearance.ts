@@ -1,4 +1,6 @@
-import { Appearance, Platform } from 'react-native';
+import mapValues from 'lodash/mapValues';
+import { createContext, useContext } from 'react';
+import { Appearance, Platform, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { palettes, type ColourMode, type Colours } from '@/constants/tokens';
 import { deviceStorage } from '@/src/platform/storage';
@@ -38,15 +40,28 @@ deviceStorage.multiGet([storageKey]).then(
   () => apply('system'),
 );
 
-// One listener for all. With `useColorScheme`, each of a screen’s hundreds of texts would add its own.
 Appearance.addChangeListener(() => useAppearance.setState({ system: systemMode() }));
 
-const modeOf = ({ appearance, system }: AppearanceState): ColourMode => (appearance === 'system' ? system : appearance);
+export const modeOf = ({ appearance, system }: AppearanceState): ColourMode =>
+  appearance === 'system' ? system : appearance;
+
+/** A context, since each of a screen's hundreds of texts would otherwise subscribe by itself. */
+export const ColourModeContext = createContext<ColourMode>('light');
 
 export function useColourMode(): ColourMode {
-  return useAppearance(modeOf);
+  return useContext(ColourModeContext);
 }
 
 export function usePalette(): Colours {
   return palettes[useColourMode()];
+}
+
+/** Styles with colours, made once for each mode. In a browser they become classes, which cost far less than inline styles. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (palette: Colours) => Styles,
+): () => Styles {
+  const sheets = mapValues(palettes, (palette) => StyleSheet.create(make(palette)));
+  return function useStyles() {
+    return sheets[useColourMode()];
+  };
 }
