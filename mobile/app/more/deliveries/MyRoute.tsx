@@ -1,6 +1,7 @@
 import { dayOf, placeOnRoute, showDay, t, totalGoods, type Assignment, type Customer, type Day } from '@dairy/domain';
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { SettingsButton } from '@/app/more/settings/SettingsButton';
 import {
   Button,
@@ -24,7 +25,8 @@ import { useStopActions } from './useStopActions';
 
 type RouteRow = StopOnRoute & { customer: Customer | undefined };
 
-function Stop({ stop, order, customer, today }: RouteRow & { today: Day }): ReactNode {
+/** Compared by value, since each of a driver's pulls brings the whole route anew. */
+const Stop = memo(function Stop({ stop, order, customer, today }: RouteRow & { today: Day }): ReactNode {
   const goods = useShownLines(order.lines);
   const { deliver, fail, undo, changeQuantity, problem } = useStopActions({ stop, order });
   const isPending = stop.outcome === 'pending';
@@ -62,7 +64,7 @@ function Stop({ stop, order, customer, today }: RouteRow & { today: Day }): Reac
       {problem}
     </Column>
   );
-}
+}, isEqual);
 
 /** It reads its own records, so that marking one stop draws no other row again. */
 function StopRow({ stop, today }: { stop: Assignment; today: Day }): ReactNode {
