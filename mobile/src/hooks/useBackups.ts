@@ -1,13 +1,7 @@
 import { backupsReply, HOUR_MS, type BackupsReply } from '@dairy/domain';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSessionState } from './useSession';
+import { useServerRead, type ServerRead } from './useServerRead';
 
 /** Only the owner may ask, and it needs the network. The answer changes once a day. */
-export function useBackups(): UseQueryResult<BackupsReply> {
-  const client = useSessionState((state) => state.client);
-  return useQuery({
-    queryKey: ['backups'],
-    queryFn: () => client.call('GET', '/backups', backupsReply),
-    refetchInterval: HOUR_MS,
-  });
+export function useBackups(): ServerRead<BackupsReply> {
+  return useServerRead(['backups'], (client) => client.call('GET', '/backups', backupsReply), { again: HOUR_MS });
 }

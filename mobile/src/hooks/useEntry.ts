@@ -1,25 +1,21 @@
 import { fromApi, listPaths, t, type ApiRow, type Collection, type Row } from '@dairy/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { CallFailure } from '@/src/services/transport';
 import { fetchList } from './useRange';
 import { useLocal, useRow } from './useRecords';
-import { useSessionState } from './useSession';
+import { useServerRead } from './useServerRead';
 
 /** One entry, from the phone or else the server. `basis` stands in until the server answers. */
 export function useEntry(id: string, basis: ApiRow | undefined): Collection | undefined {
-  const client = useSessionState((state) => state.client);
   const held = useRow('collections', id);
   const phoneKnows = useLocal(({ overlays }) => overlays.has(id)) || !!held;
-  const cursor = useLocal((state) => state.cursor);
-  const { data, error } = useQuery({
-    queryKey: ['entry', id, cursor],
-    queryFn: () => client.call('GET', `${listPaths.collections}/${id}`, z.looseObject({ id: z.string() })),
-    enabled: !phoneKnows,
-    placeholderData: keepPreviousData,
-  });
+  const { data, error } = useServerRead(
+    [`entry ${id}`],
+    (client) => client.call('GET', `${listPaths.collections}/${id}`, z.looseObject({ id: z.string() })),
+    { enabled: !phoneKnows },
+  );
   if (phoneKnows) return held;
   const row = error instanceof CallFailure && error.refused?.status === 404 ? undefined : (data ?? basis);
   return row && !(row as ApiRow).deleted ? fromApi('collections', row) : undefined;
@@ -37,25 +33,21 @@ export interface Changes {
 
 /** The owner's record of edits, deletes and re-pricing. Only the server keeps it, so the phone adds what it has not sent. */
 export function useEntryChanges(only: { collectionId: string } | { kind: 'delete' }): Changes {
-  const client = useSessionState((state) => state.client);
-  const cursor = useLocal((state) => state.cursor);
   const overlays = useLocal((state) => state.overlays);
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['changes', only, cursor],
-    queryFn: () => fetchList(client, 'collectionChanges', only),
-    placeholderData: keepPreviousData,
-  });
+  const { data, problem, retry } = useServerRead(['changes', only], (client) =>
+    fetchList(client, 'collectionChanges', only),
+  );
   const unsent = [...overlays.values()].flatMap(({ table, row }) => (table === 'collectionChanges' ? [row] : []));
   const all = uniqBy([...(data ?? []), ...unsent], 'id').filter((change) =>
     'kind' in only ? change.kind === only.kind : change.collectionId === only.collectionId,
   );
   return {
     changes: sortBy(all, 'at').reverse(),
-    incomplete: isError
+    incomplete: problem
       ? t('The server cannot be reached, so changes that have synced may be missing here.')
       : data
         ? null
         : t('Asking the server for earlier changes…'),
-    retry: () => void refetch(),
+    retry,
   };
 }

@@ -1,11 +1,10 @@
 import { t, type Row } from '@dairy/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
 import { useState } from 'react';
 import { fetchList, type OlderDays } from './useRange';
-import { useLocal, useRows } from './useRecords';
-import { useSessionState } from './useSession';
+import { useRows } from './useRecords';
+import { useServerRead } from './useServerRead';
 
 const MOST_SHOWN = 270;
 
@@ -16,22 +15,19 @@ export function useMovements(
   productId: string,
   kind: Movement['kind'] | undefined,
 ): Pick<OlderDays<unknown>, 'incomplete' | 'loading' | 'retry'> & { rows: Movement[]; showEarlier?: () => void } {
-  const client = useSessionState((state) => state.client);
   const [count, setCount] = useState(10);
   const query = { productId, kind, newest: String(count) };
-  const { data, isFetching, isError, refetch } = useQuery({
-    queryKey: ['movements', query, useLocal(({ cursor }) => cursor)],
-    queryFn: () => fetchList(client, 'movements', query),
-    placeholderData: keepPreviousData,
-  });
+  const { data, loading, problem, retry } = useServerRead(['movements', query], (client) =>
+    fetchList(client, 'movements', query),
+  );
   const all = unionBy(useRows('movements'), data, 'id');
   const own = all.filter((movement) => movement.productId === productId && movement.kind === (kind ?? movement.kind));
-  const problem = isError ? t('Earlier movements are on the server, which cannot be reached.') : null;
+  const missing = problem ? t('Earlier movements are on the server, which cannot be reached.') : null;
   return {
     rows: orderBy(own, 'at', 'desc'),
-    loading: isFetching,
-    incomplete: !data && isFetching ? t('Loading…') : problem,
-    retry: () => void refetch(),
+    loading,
+    incomplete: !data && loading ? t('Loading…') : missing,
+    retry,
     showEarlier: data?.length === count && count < MOST_SHOWN ? () => setCount(count * 3) : undefined,
   };
 }

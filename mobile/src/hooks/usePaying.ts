@@ -3,7 +3,6 @@ import {
   billView,
   findSuppliers,
   ledgerOf,
-  reasonOf,
   sharedWithOthers,
   sumOf,
   tables,
@@ -18,18 +17,16 @@ import {
   type Row,
   type Supplier,
 } from '@dairy/domain';
-import { useQuery } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import type { ServerClient } from '@/src/services/client';
-import { explainFailure } from './useForm';
 import { fetchList, useOlderDays } from './useRange';
 import { useCachedRange, useLocal, useRows } from './useRecords';
 import { useRemembered } from './useRemembered';
-import { useSessionState } from './useSession';
+import { useServerRead, type ServerRead } from './useServerRead';
 
 export type Farmer = Supplier & Balance & { linked: string[] };
 
@@ -67,46 +64,25 @@ export function useRounding(): [Paise, (roundTo: Paise) => void] {
   return [roundTo ?? 1, remember];
 }
 
-export interface Fetched<Data> {
-  data: Data | undefined;
-  /** Why there is no data, once asking has failed. */
-  problem: string | undefined;
-  retry(): void;
-}
-
-/** Something that only the server has. Unless it is `fixed`, it is asked for again whenever the business changes. */
-function useFetched<Data>(name: string, fetch: (client: ServerClient) => Promise<Data>, fixed = false): Fetched<Data> {
-  const client = useSessionState((state) => state.client);
-  const cursor = useLocal((state) => (fixed ? null : state.cursor));
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: [name, cursor],
-    queryFn: () => fetch(client),
-    placeholderData: (last, lastQuery) => (lastQuery?.queryKey[0] === name ? last : undefined),
-    staleTime: fixed ? Infinity : 0,
-    // Comparing thousands of lines with the last reply takes longer than drawing the few in sight.
-    structuralSharing: false,
-  });
-  const problem = error && !isFetching ? reasonOf(explainFailure(error)) : undefined;
-  return { data, problem, retry: () => void refetch() };
-}
-
 const previewReply = z.intersection(billView.api, z.object({ digest: z.string() }));
 
-export function useBillPreview(range: DayRange): Fetched<BillView & { digest: string }> {
-  return useFetched(`/bills/preview/${range.from}/${range.to}`, (client) =>
+export function useBillPreview(range: DayRange): ServerRead<BillView & { digest: string }> {
+  return useServerRead([`/bills/preview/${range.from}/${range.to}`], (client) =>
     client.call('GET', '/bills/preview', previewReply, { query: { ...range } }),
   );
 }
 
-export function useBill(billId: string): Fetched<BillView> {
-  return useFetched(`/bills/${billId}`, (client) => client.call('GET', `/bills/${billId}`, billView.api), true);
+export function useBill(billId: string): ServerRead<BillView> {
+  return useServerRead([`/bills/${billId}`], (client) => client.call('GET', `/bills/${billId}`, billView.api), {
+    again: 'never',
+  });
 }
 
-export function useBills(): Fetched<Bill[]> {
-  return useFetched('bills', async (client) => sortBy(await fetchList(client, 'bills', {}), 'number').reverse());
+export function useBills(): ServerRead<Bill[]> {
+  return useServerRead(['bills'], async (client) => sortBy(await fetchList(client, 'bills', {}), 'number').reverse());
 }
 
-export function useBillDetails(billId: string): Fetched<BillDetails> {
+export function useBillDetails(billId: string): ServerRead<BillDetails> {
   const fetch = async (client: ServerClient): Promise<BillDetails> => {
     const [days, items] = await Promise.all([
       fetchList(client, 'billedDays', { billId }),
@@ -114,7 +90,7 @@ export function useBillDetails(billId: string): Fetched<BillDetails> {
     ]);
     return { days, items };
   };
-  return useFetched(`/billed-days/${billId}`, fetch, true);
+  return useServerRead([`/billed-days/${billId}`], fetch, { again: 'never' });
 }
 
 const paymentsReply = z.object({ paid: tables.accounts.due.api });
@@ -140,8 +116,8 @@ function useWithHeldItems(fetched: readonly AccountItem[] | undefined): AccountI
 }
 
 /** The payments that stand on a bill. The server is waited for only if the bill is older than the phone's days. */
-export function useBillPayments(billId: string, { to }: DayRange): Fetched<AccountItem[]> {
-  const fetched = useFetched(`/payments/${billId}`, (client) =>
+export function useBillPayments(billId: string, { to }: DayRange): ServerRead<AccountItem[]> {
+  const fetched = useServerRead([`/payments/${billId}`], (client) =>
     fetchList(client, 'accountItems', { billId, kind: 'payment' }),
   );
   const isHeld = useLocal(({ floor }) => to >= floor);
@@ -152,9 +128,9 @@ export function useBillPayments(billId: string, { to }: DayRange): Fetched<Accou
 }
 
 /** A farmer's whole account. Without the server's part, `rows` has the recent items only, and its balances mean nothing. */
-export function useLedger(recordIds: readonly string[]): Fetched<unknown> & { rows: LedgerRow[] } {
+export function useLedger(recordIds: readonly string[]): ServerRead<unknown> & { rows: LedgerRow[] } {
   const ids = recordIds.join();
-  const fetched = useFetched(`/bill-lines/${ids}`, async (client) => {
+  const fetched = useServerRead([`/bill-lines/${ids}`], async (client) => {
     const theirs = async <T extends 'accounts' | 'billLines' | 'accountItems'>(table: T): Promise<Row<T>[]> =>
       (await Promise.all(recordIds.map((supplierId) => fetchList(client, table, { supplierId })))).flat();
     const [accounts, lines, items] = await Promise.all([

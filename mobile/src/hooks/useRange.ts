@@ -1,10 +1,19 @@
-import { addDays, fromApi, listPaths, showRange, t, type DatedTable, type DayRange, type Row } from '@dairy/domain';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import {
+  addDays,
+  fromApi,
+  listPaths,
+  showRange,
+  t,
+  type ApiRow,
+  type DatedTable,
+  type DayRange,
+  type Row,
+} from '@dairy/domain';
+import { useMemo } from 'react';
 import { z } from 'zod';
 import type { ServerClient } from '@/src/services/client';
 import { useLocal, useCachedRange } from './useRecords';
-import { useSessionState, useWork } from './useSession';
+import { useServerRead } from './useServerRead';
 
 export interface OlderDays<Data> {
   /** The part of the range that the phone holds whole. `from` is after `to` if there is none. */
@@ -31,37 +40,27 @@ export function useOlderDays<Data>(
   range: DayRange,
   fetch: (client: ServerClient, older: DayRange) => Promise<Data>,
 ): OlderDays<Data> {
-  const client = useSessionState((state) => state.client);
   const floor = useLocal((state) => (range.from < state.floor ? state.floor : null));
-  const cursor = useLocal((state) => floor && state.cursor);
   const older = floor ? { from: range.from, to: range.to < floor ? range.to : addDays(floor, -1) } : null;
-  const request = `${name} ${older?.from} ${older?.to}`;
-  const { data, isFetching, isPlaceholderData, isError, refetch } = useQuery({
-    // A new cursor means that the server has changed, so it is asked again.
-    queryKey: [request, cursor],
-    queryFn: () => fetch(client, older!),
-    enabled: !!older,
-    placeholderData: (last, lastQuery) => (lastQuery?.queryKey[0] === request ? last : undefined),
-  });
-  // A sync that goes through shows that the server is back, so a failed request is made again.
-  const { status } = useWork().local;
-  useEffect(() => {
-    if (!isError) return;
-    return status.state.subscribe((now, before) => now.lastSyncAt !== before.lastSyncAt && void refetch());
-  }, [isError, status, refetch]);
-  const missing = older && (data === undefined || isPlaceholderData);
+  const { data, loading, problem, retry, isOld } = useServerRead(
+    [`${name} ${older?.from} ${older?.to}`],
+    (client) => fetch(client, older!),
+    { enabled: !!older },
+  );
+  const missing = older && (data === undefined || isOld);
   return {
     cached: { from: floor ?? range.from, to: range.to },
     older,
     data: older ? data : undefined,
-    loading: !!missing && isFetching,
-    incomplete: missing ? showMissing(older, !isError || isFetching) : null,
-    retry: () => void refetch(),
+    loading: !!missing && loading,
+    incomplete: missing ? showMissing(older, !problem) : null,
+    retry,
   };
 }
 
 const listReply = z.object({
-  items: z.array(z.looseObject({ deleted: z.boolean().optional() })),
+  // `fromApi` checks each of them.
+  items: z.array(z.custom<ApiRow>()),
   cursor: z.string(),
   more: z.boolean(),
 });

@@ -1,15 +1,14 @@
 import { reasonOf, restoreReply, type RestoreReply, type settleInput } from '@dairy/domain';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { toast } from '@/src/dialogs';
 import { explainFailure } from './useForm';
 import { useSyncStatus } from './useRecords';
+import { useServerRead, type ServerRead } from './useServerRead';
 import { useSessionState, useWork } from './useSession';
 
 const ASK_EVERY_MS = 15_000;
 
-export interface RestoreProgress {
-  query: UseQueryResult<RestoreReply>;
+export interface RestoreProgress extends ServerRead<RestoreReply> {
   settle(body: z.input<typeof settleInput>): Promise<void>;
 }
 
@@ -17,18 +16,17 @@ export interface RestoreProgress {
 export function useRestore(): RestoreProgress {
   const client = useSessionState((state) => state.client);
   const { syncNow } = useWork();
-  const query = useQuery({
-    queryKey: ['restore', useSyncStatus(({ restore }) => restore?.id)],
-    queryFn: () => client.call('GET', '/sync/restore', restoreReply),
-    refetchInterval: ASK_EVERY_MS,
+  const restoreId = useSyncStatus(({ restore }) => restore?.id);
+  const read = useServerRead([`restore ${restoreId}`], () => client.call('GET', '/sync/restore', restoreReply), {
+    again: ASK_EVERY_MS,
   });
   return {
-    query,
+    ...read,
     async settle(body) {
       await client
         .call('POST', '/sync/restore', restoreReply, { body })
         .catch((failure: unknown) => toast(reasonOf(explainFailure(failure))));
-      await Promise.all([query.refetch(), syncNow()]);
+      await Promise.all([read.retry(), syncNow()]);
     },
   };
 }

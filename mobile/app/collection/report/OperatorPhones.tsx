@@ -13,19 +13,19 @@ export function OperatorPhones({ range }: { range: DayRange }): ReactNode {
 }
 
 function LastSyncs({ range }: { range: DayRange }): ReactNode {
-  const { data: team, isError, refetch } = useTeam();
+  const { data: team, problem, retry } = useTeam();
   const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused) void refetch({ cancelRefetch: false });
-  }, [isFocused, ownSyncAt, refetch]);
+    if (isFocused) void retry({ cancelRefetch: false });
+  }, [isFocused, ownSyncAt, retry]);
   const upToDate = upToDateFrom(range, ownSyncAt);
   return (
     <Column gap={0}>
       <Heading title={t('Operators’ phones')} />
       {!team && (
         <Txt size={14} muted>
-          {isError ? t('Seeing when they last synced needs the network.') : t('Asking when they last synced…')}
+          {problem ? t('Seeing when they last synced needs the network.') : t('Asking when they last synced…')}
         </Txt>
       )}
       {team

@@ -59,9 +59,9 @@ export function BillChecks({ range }: { range: DayRange }): ReactNode {
 
 function LatePhones({ range }: { range: DayRange }): ReactNode {
   const { memberId } = useWork().local.actor;
-  const { data: team = [], refetch } = useTeam();
+  const { data: team = [], retry } = useTeam();
   const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
-  useEffect(() => void refetch({ cancelRefetch: false }), [ownSyncAt, refetch]);
+  useEffect(() => void retry({ cancelRefetch: false }), [ownSyncAt, retry]);
   const upToDate = upToDateFrom(range, ownSyncAt);
   const late = team
     .filter(({ id, role }) => id !== memberId && role !== 'delivery')

@@ -27,8 +27,8 @@ import {
   Sheet,
   Tiles,
 } from '@/components';
-import type { Fetched } from '@/src/hooks/usePaying';
 import { useRowsById } from '@/src/hooks/useRecords';
+import type { ServerRead } from '@/src/hooks/useServerRead';
 import { Awaited } from './parts';
 
 export function useNamedLines(bill: BillView | undefined): NamedLine[] {
@@ -57,7 +57,7 @@ export function BillSums({ of, testID }: { of: BillFigures; testID?: string }): 
 }
 
 interface BillLinesProps {
-  bill: Fetched<BillView>;
+  bill: ServerRead<BillView>;
   lines: readonly NamedLine[];
   above?: ReactNode;
   /** Under the totals. */

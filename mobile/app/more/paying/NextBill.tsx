@@ -41,7 +41,7 @@ export function NextBill({ route: { params } }: ScreenProps<'NextBill'>): ReactN
     const id = nextId();
     const isClosed = await form.save('closeBill', { id, from, to, net: toFixed(totals.net, 2), digest });
     if (isClosed) navigation.dispatch(StackActions.replace('ClosedBill', { billId: id }));
-    else preview.retry();
+    else void preview.retry();
   }
 
   if (latest && from > today) {

@@ -1,10 +1,11 @@
 import { ROUNDINGS, t } from '@dairy/domain';
 import type { ReactNode } from 'react';
 import { Blank, Choice } from '@/components';
-import { useRounding, type Fetched } from '@/src/hooks/usePaying';
+import { useRounding } from '@/src/hooks/usePaying';
+import type { ServerRead } from '@/src/hooks/useServerRead';
 
 /** Stands in for what the server has yet to send. */
-export function Awaited({ of: { problem, retry } }: { of: Fetched<unknown> }): ReactNode {
+export function Awaited({ of: { problem, retry } }: { of: ServerRead<unknown> }): ReactNode {
   if (!problem) return <Blank loading title={t('Asking the server…')} />;
   return <Blank icon="alert-circle-outline" title={problem} action={{ label: t('Retry'), onPress: retry }} />;
 }

@@ -21,8 +21,8 @@ export function BackupFailure(): ReactNode {
 
 /** For the owner. */
 export function Backups(): ReactNode {
-  const { data, isFetching } = useBackups();
-  const unknown = isFetching ? t('Asking the server…') : t('Connect to the server to see the last one');
+  const { data, loading } = useBackups();
+  const unknown = loading ? t('Asking the server…') : t('Connect to the server to see the last one');
   const detail = data ? showLast(data) : unknown;
   return (
     <>

@@ -2,7 +2,6 @@ import { reasonOf, restoreInWords, showInstant, t, writeRoutes, type RestoreRepl
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Blank, Button, confirm, Heading, ListRow, Notice, Page, PageBanner, RowList } from '@/components';
-import { explainFailure } from '@/src/hooks/useForm';
 import { useLocal, useRowsById, useSyncStatus } from '@/src/hooks/useRecords';
 import { useRestore, type RestoreProgress } from '@/src/hooks/useRestore';
 import { useWork } from '@/src/hooks/useSession';
@@ -88,16 +87,11 @@ function Progress({ reply, settle }: { reply: RestoreReply; settle: RestoreProgr
 
 export function Restore(): ReactNode {
   const restore = useSyncStatus((status) => status.restore);
-  const { query, settle } = useRestore();
-  const { data, error, refetch } = query;
+  const { data, problem, retry, settle } = useRestore();
   const header = (
     <>
       <Notice icon="backup-restore" text={restore && t(restoreInWords(restore))} />
-      <Notice
-        danger
-        text={error && reasonOf(explainFailure(error))}
-        action={{ label: t('Try again'), onPress: refetch }}
-      />
+      <Notice danger text={problem} action={{ label: t('Try again'), onPress: retry }} />
       {data && <Progress reply={data} settle={settle} />}
     </>
   );
@@ -108,9 +102,9 @@ export function Restore(): ReactNode {
           data={data?.writes ?? []}
           keyOf={({ key }) => key}
           renderRow={(write) => <ResentCard write={write} />}
-          onRefresh={refetch}
+          onRefresh={retry}
           header={header}
-          empty={query.isPending ? <Blank loading title={t('Loading…')} /> : undefined}
+          empty={!data && !problem ? <Blank loading title={t('Loading…')} /> : undefined}
         />
       </Page>
     </PageBanner>

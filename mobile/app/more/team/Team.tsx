@@ -1,8 +1,7 @@
-import { reasonOf, showInstant, t, type TeamMember } from '@dairy/domain';
+import { showInstant, t, type TeamMember } from '@dairy/domain';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Blank, Button, ListRow, Notice, Page, RowList } from '@/components';
-import { explainFailure } from '@/src/hooks/useForm';
 import { useWork } from '@/src/hooks/useSession';
 import { useOpenInvites, useTeam } from '@/src/hooks/useTeam';
 import { MemberSheet } from './MemberSheet';
@@ -16,11 +15,10 @@ function lastSyncOf({ lastSyncAt }: TeamMember): string {
 export function Team(): ReactNode {
   const navigation = useNavigation();
   const { memberId } = useWork().local.actor;
-  const { data: members, error: teamError, refetch: fetchTeam } = useTeam();
-  const { data: invites = [], error: invitesError, refetch: fetchInvites } = useOpenInvites();
+  const { data: members, problem: teamProblem, retry: fetchTeam } = useTeam();
+  const { data: invites = [], problem: invitesProblem, retry: fetchInvites } = useOpenInvites();
   const [chosen, setChosen] = useState<TeamMember>();
-  const error = teamError ?? invitesError;
-  const problem = error && reasonOf(explainFailure(error));
+  const problem = teamProblem ?? invitesProblem;
   const refresh = useCallback(
     (cancelRefetch = true) => Promise.all([fetchTeam({ cancelRefetch }), fetchInvites({ cancelRefetch })]),
     [fetchTeam, fetchInvites],
