@@ -12,7 +12,7 @@ export function useEntry(id: string, basis: ApiRow | undefined): Collection | un
   const held = useRow('collections', id);
   const phoneKnows = useLocal(({ overlays }) => overlays.has(id)) || !!held;
   const { data, error } = useServerRead(
-    [`entry ${id}`],
+    [`/collections/${id}`],
     (client) => client.call('GET', `${listPaths.collections}/${id}`, z.looseObject({ id: z.string() })),
     { enabled: !phoneKnows },
   );

@@ -17,7 +17,7 @@ export function useRestore(): RestoreProgress {
   const client = useSessionState((state) => state.client);
   const { syncNow } = useWork();
   const restoreId = useSyncStatus(({ restore }) => restore?.id);
-  const read = useServerRead([`restore ${restoreId}`], () => client.call('GET', '/sync/restore', restoreReply), {
+  const read = useServerRead([`/sync/restore/${restoreId}`], () => client.call('GET', '/sync/restore', restoreReply), {
     again: ASK_EVERY_MS,
   });
   return {
