@@ -14,7 +14,7 @@ import {
   UNIT_NAMES,
   type TypedLine,
 } from '@dairy/domain';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { ScreenProps } from '@/app/params';
 import {
   Button,
@@ -25,6 +25,7 @@ import {
   Notice,
   optionsOf,
   Page,
+  RowList,
   Split,
   TextField,
   Working,
@@ -56,7 +57,7 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
       t('Sold for {{total}}', { total }),
     );
 
-  function row({ product: { id: productId, name, unit }, price }: (typeof offers)[number]): ReactNode {
+  function row({ product: { id: productId, name, unit }, price }: (typeof offers)[number]): ReactElement {
     const qty = form.values.lines.find((line) => line.productId === productId)?.qty ?? '';
     const setQty = (typed: string): void =>
       form.set({
@@ -65,7 +66,6 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
     const addOne = (): void => setQty(showTyped((soFar.safeParse(readTyped(qty)).data ?? 0) + 100, 2));
     return (
       <ListRow
-        key={productId}
         avatar={{ icon: 'plus' }}
         title={name}
         detail={showPrice(price.price, unit)}
@@ -74,6 +74,8 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
         trailing={
           <Column style={{ width: 84 }}>
             <TextField
+              // Rows are recycled, and the cursor must not pass to another product.
+              key={productId}
               hideLabel
               kind="decimal"
               label={t('Quantity of {{name}}', { name })}
@@ -91,6 +93,8 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
   return (
     <Page
       title={t('Counter sale')}
+      scroll={false}
+      above={form.refusal && <Notice danger text={form.refusal} />}
       footer={
         <>
           {problem ? (
@@ -106,15 +110,18 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
         </>
       }
     >
-      <Notice danger text={form.refusal} />
-      <Column gap={0}>{offers.map(row)}</Column>
-      {offers.length === 0 && (
-        <NoneYet
-          icon="tag-outline"
-          title={t('Nothing to sell yet')}
-          message={t('Add a product under Stock, and set its price.')}
-        />
-      )}
+      <RowList
+        data={offers}
+        keyOf={({ product }) => product.id}
+        renderRow={row}
+        empty={
+          <NoneYet
+            icon="tag-outline"
+            title={t('Nothing to sell yet')}
+            message={t('Add a product under Stock, and set its price.')}
+          />
+        }
+      />
     </Page>
   );
 }
