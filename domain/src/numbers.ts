@@ -15,8 +15,8 @@ const Exact = Decimal.clone({ precision: 40, rounding: Decimal.ROUND_HALF_UP });
 
 /** `'10.25'` to 1025. The text must be a plain decimal with no more than `places` decimals. */
 export function toWhole(text: string, places: Places): number {
-  const [units, fraction = ''] = text.split('.');
-  return Number(units + fraction.padEnd(places, '0')) || 0;
+  // The exponent moves the point before the text becomes a number, so nothing is rounded.
+  return Number(`${text}e${places}`) || 0;
 }
 
 /** 1025 to `'10.25'`. It only moves the point, so nothing is rounded. */

@@ -10,6 +10,7 @@ import {
 } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import {
   Blank,
@@ -51,7 +52,7 @@ export function HistoryView(): ReactNode {
     const numberOf = ({ supplierId }: Collection): number => suppliers.get(supplierId)?.number ?? 0;
     return Object.values(groupBy(rows, ({ date, shift }) => date + shift))
       .sort((a, b) => byShiftSlot(b[0]!, a[0]!))
-      .flatMap((shift): Line[] => [shift, ...shift.sort((a, b) => numberOf(a) - numberOf(b))]);
+      .flatMap((shift): Line[] => [shift, ...sortBy(shift, numberOf)]);
   }, [rows, suppliers]);
 
   return (
