@@ -122,7 +122,7 @@ test('Team says that it needs the network, and a business with records keeps its
   await phone.more('Team');
   await expect(phone.text('This needs the network.')).toBeVisible();
   await phone.setOffline(false);
-  await phone.press('Try again');
+  // The team comes by itself once the signal is back.
   await phone.press(/^Asha/);
   await phone.press('Leave this business');
   await answer(phone, 'Give it up');
