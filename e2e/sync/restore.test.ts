@@ -4,7 +4,7 @@ import { resolveRefusals } from '@/src/offline/conflicts';
 import { checkAgreement } from './simulation/agreement';
 import { Phone } from './support/phone';
 import { does, made, openRestorable, wholeBusiness } from './support/restorable';
-import { litresIn, openShop, saved } from './support/scene';
+import { CARD, litresIn, openShop, saved } from './support/scene';
 import { DAY, type Dairy } from './support/server';
 
 const inEveryOrder = (phones: Phone[]): Phone[][] =>

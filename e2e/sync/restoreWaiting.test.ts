@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { losingReplies, offline, on } from './support/network';
 import { Phone } from './support/phone';
 import { does, made, openRestorable } from './support/restorable';
-import { litresIn, saved } from './support/scene';
+import { CARD, litresIn, saved } from './support/scene';
 
 describe('while a phone has yet to return', () => {
   /** The owner's phone made a supplier, and does not come back. The operator's made an entry for them, and one more. */
