@@ -1,5 +1,9 @@
-import { invitesReply, teamMember, type OpenInvite, type TeamMember } from '@dairy/domain';
+import { invitesReply, teamMember, type DayRange, type Instant, type OpenInvite, type TeamMember } from '@dairy/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { z } from 'zod';
+import { upToDateFrom } from './useRangeNotes';
+import { useSyncStatus } from './useRecords';
 import { useServerRead, type ServerRead } from './useServerRead';
 
 const teamReply = z.object({ items: z.array(teamMember) });
@@ -11,6 +15,18 @@ export function useTeam(): ServerRead<TeamMember[]> {
     async (client) => (await client.call('GET', '/members', teamReply)).items.filter(({ active }) => active),
     { again: 'onOpening' },
   );
+}
+
+/** The team, asked for again after each of this phone's syncs. One who last synced before `upToDate` may hold more of the range. */
+export function useLastSyncs(range: DayRange): ServerRead<TeamMember[]> & { upToDate: Instant } {
+  const team = useTeam();
+  const { retry } = team;
+  const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) void retry({ cancelRefetch: false });
+  }, [isFocused, ownSyncAt, retry]);
+  return { ...team, upToDate: upToDateFrom(range, ownSyncAt) };
 }
 
 export function useOpenInvites(): ServerRead<OpenInvite[]> {

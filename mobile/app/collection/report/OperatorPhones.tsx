@@ -1,10 +1,8 @@
 import { showInstant, t, type DayRange } from '@dairy/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Column, Heading, ListRow, Tag, Txt } from '@/components';
-import { upToDateFrom } from '@/src/hooks/useRangeNotes';
-import { useRows, useSyncStatus } from '@/src/hooks/useRecords';
-import { useTeam } from '@/src/hooks/useTeam';
+import { useRows } from '@/src/hooks/useRecords';
+import { useLastSyncs } from '@/src/hooks/useTeam';
 
 /** For the owner: an operator's entries are in no report until that phone has synced. */
 export function OperatorPhones({ range }: { range: DayRange }): ReactNode {
@@ -13,13 +11,7 @@ export function OperatorPhones({ range }: { range: DayRange }): ReactNode {
 }
 
 function LastSyncs({ range }: { range: DayRange }): ReactNode {
-  const { data: team, problem, retry } = useTeam();
-  const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isFocused) void retry({ cancelRefetch: false });
-  }, [isFocused, ownSyncAt, retry]);
-  const upToDate = upToDateFrom(range, ownSyncAt);
+  const { data: team, problem, upToDate } = useLastSyncs(range);
   return (
     <Column gap={0}>
       <Heading title={t('Operators’ phones')} />

@@ -1,12 +1,11 @@
 import { addDays, FIRST_DAY, LAST_DAY, showInstant, t, type DayRange } from '@dairy/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { RepriceOffer } from '@/app/more/rates/RepriceOffer';
 import { DisputedNotice, Notice } from '@/components';
-import { upToDateFrom } from '@/src/hooks/useRangeNotes';
-import { useCachedRange, useQueueCounts, useSyncStatus } from '@/src/hooks/useRecords';
+import { useCachedRange, useQueueCounts } from '@/src/hooks/useRecords';
 import { useWork } from '@/src/hooks/useSession';
-import { useTeam } from '@/src/hooks/useTeam';
+import { useLastSyncs } from '@/src/hooks/useTeam';
 
 /** All that could make a bill for these days wrong. None of it stops the closing. */
 export function BillChecks({ range }: { range: DayRange }): ReactNode {
@@ -59,10 +58,7 @@ export function BillChecks({ range }: { range: DayRange }): ReactNode {
 
 function LatePhones({ range }: { range: DayRange }): ReactNode {
   const { memberId } = useWork().local.actor;
-  const { data: team = [], retry } = useTeam();
-  const ownSyncAt = useSyncStatus(({ lastSyncAt }) => lastSyncAt ?? 0);
-  useEffect(() => void retry({ cancelRefetch: false }), [ownSyncAt, retry]);
-  const upToDate = upToDateFrom(range, ownSyncAt);
+  const { data: team = [], upToDate } = useLastSyncs(range);
   const late = team
     .filter(({ id, role }) => id !== memberId && role !== 'delivery')
     .flatMap(({ name, lastSyncAt }) => {
