@@ -16,6 +16,7 @@ export default defineConfig({
     // Each test would copy the whole app into a new profile. Those about installing allow it.
     serviceWorkers: 'block',
     actionTimeout: 15_000,
-    launchOptions: launchOptions(),
+    // A test's page lives for seconds, so optimising its code costs more than it gains.
+    launchOptions: launchOptions('--js-flags=--no-turbofan --no-maglev'),
   },
 });

@@ -18,6 +18,6 @@ export function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find((path) => existsSync(path));
 }
 
-export function launchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+export function launchOptions(...flags: string[]): LaunchOptions {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...flags] };
 }
