@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import * as idempotency from '../src/writes/idempotency';
 import { refusal, statusesOf } from './support/client';
@@ -166,25 +167,39 @@ describe('a push', () => {
     expect(await owner.list('/collections')).toMatchObject([{ litres: '14.00', rev: 3 }]);
   });
 
-  it('lets another business write between refusals that are slow, and still answers every write', async () => {
-    const [other, started] = [await server.guest.startBusiness(), server.time];
-    const taken = () => posting('/collections', { ...entry, id: randomUUID() });
-    await record();
+  /** Each write takes a second of the server's clock. Gives each write's transaction, in the order in which they ran. */
+  async function pushSlowly(writes, meanwhile) {
+    const started = server.time;
     const keep = vi.mocked(idempotency.keepAnswer);
     const { keepAnswer } = await vi.importActual<typeof idempotency>('../src/writes/idempotency');
     let theirs;
-    keep.mockClear().mockImplementation((...call) => {
+    keep.mockClear().mockImplementation(async (...call) => {
       server.time += 1000;
-      theirs ??= other.send('POST', '/suppliers', farmer().body);
+      theirs ??= meanwhile();
+      await sleep(10);
       return keepAnswer(...call);
     });
-    const results = await owner.push([...Array.from({ length: 20 }, taken), farmer()]);
+    const results = await owner.push(writes);
     await theirs;
-    const businesses = keep.mock.calls.map(([{ businessId }]) => businessId);
+    const scopes = keep.mock.calls.map(([scope]) => scope);
     keep.mockReset();
     server.time = started;
-    expect(statusesOf(results)).toEqual([...Array(20).fill(409), 201]);
+    return { statuses: statusesOf(results), scopes };
+  }
+
+  it('lets another business write in its midst when it is slow, and still answers every write', async () => {
+    const other = await server.guest.startBusiness();
+    await record();
+    const writes = [...Array.from({ length: 20 }, farmer), posting('/collections', { ...entry, id: randomUUID() })];
+    const { statuses, scopes } = await pushSlowly(writes, () => other.send('POST', '/suppliers', farmer().body));
+    const businesses = scopes.map(({ businessId }) => businessId);
+    expect(statuses).toEqual([...Array(20).fill(201), 409]);
     expect([new Set(businesses).size, businesses.at(-1)]).toEqual([2, businesses[0]]);
+  });
+
+  it('is one commit, however slow, while nobody waits', async () => {
+    const { scopes } = await pushSlowly([farmer(), farmer(), farmer()], () => undefined);
+    expect(scopes.map(({ seq }) => seq)).toEqual(Array(3).fill(scopes[0].seq));
   });
 });
 

@@ -11,7 +11,7 @@ import { brokenRule, Refusal } from '../refusal';
 import { defineRule } from '../write';
 import { changeEntry } from './entryHistory';
 
-const CHANGES_BETWEEN_PAUSES = 1000;
+const CHANGES_BETWEEN_PAUSES = 250;
 
 /** `entries` and `difference` are what the owner confirmed. If the server finds otherwise, nothing is re-priced. */
 export const repriceCollections = defineRule({
@@ -32,6 +32,7 @@ export const repriceCollections = defineRule({
       );
     const { read } = context;
     const [inRange, cards] = [await read.between('collections', range), await read.find('rateCards', {})];
+    await read.pause?.();
     let plan = planRepricing(inRange, cards);
     const isAsSeen = (): boolean => plan.changes.length === entries && plan.difference === difference;
     if (context.resent && !isAsSeen()) {

@@ -19,15 +19,17 @@ async function runTogether(tx: Tx, jobs: Job[]): Promise<PromiseSettledResult<un
 }
 
 /** Work that arrives during one commit goes into the next together, so that many writes share one sync to disk. */
-export function groupCommits(
-  inTransaction: <Result>(work: Work<Result>) => Promise<Result>,
-): <Result>(work: Work<Result>, lane: string) => Promise<Result> {
+export function groupCommits(inTransaction: <Result>(work: Work<Result>) => Promise<Result>): {
+  commit<Result>(work: Work<Result>, lane: string): Promise<Result>;
+  isAwaited(lane: string): boolean;
+} {
+  /** A job stays in its lane until its commit has ended. */
   const lanes = new Map<string, Job[]>();
 
   async function drain(lane: string, waiting: Job[]): Promise<void> {
     while (waiting.length > 0) {
       await nextTurn();
-      const jobs = waiting.splice(0, MOST_IN_A_COMMIT);
+      const jobs = waiting.slice(0, MOST_IN_A_COMMIT);
       try {
         const outcomes = await inTransaction((tx) => runTogether(tx, jobs));
         outcomes.forEach((outcome, index) =>
@@ -36,14 +38,18 @@ export function groupCommits(
       } catch (error) {
         for (const job of jobs) job.reject(error);
       }
+      waiting.splice(0, jobs.length);
     }
     lanes.delete(lane);
   }
 
-  return (work, lane) =>
-    new Promise((resolve, reject) => {
-      const job = { work, resolve, reject };
-      if (lanes.has(lane)) lanes.get(lane)!.push(job);
-      else void drain(lane, lanes.set(lane, [job]).get(lane)!);
-    });
+  return {
+    isAwaited: (lane) => (lanes.get(lane)?.length ?? 0) > 1,
+    commit: (work, lane) =>
+      new Promise((resolve, reject) => {
+        const job = { work, resolve, reject };
+        if (lanes.has(lane)) lanes.get(lane)!.push(job);
+        else void drain(lane, lanes.set(lane, [job]).get(lane)!);
+      }),
+  };
 }

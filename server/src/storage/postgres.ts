@@ -26,7 +26,7 @@ export async function openPostgres(url: string): Promise<Database> {
     throw error;
   }
   const inTransaction: Database['read'] = (work) => db.transaction().execute(work);
-  const commit = groupCommits(inTransaction);
+  const { commit, isAwaited } = groupCommits(inTransaction);
   const snapshotOn =
     (pool: Tx): Database['read'] =>
     (work) =>
@@ -34,6 +34,7 @@ export async function openPostgres(url: string): Promise<Database> {
   return {
     kind: 'postgres',
     write: (work, lane) => (lane ? commit(work, lane) : inTransaction(work)),
+    isAwaited,
     peek: reader,
     read: snapshotOn(reader),
     scan: snapshotOn(scanner),

@@ -65,6 +65,8 @@ export interface Database {
    * commit. Give the business's id as the lane, since its writes wait for one another anyway.
    */
   write<Result>(work: Work<Result>, lane?: string): Promise<Result>;
+  /** Whether work other than the caller's is waiting for this lane's commit, in it or behind it. */
+  isAwaited(lane: string): boolean;
   /** For a single statement. */
   peek: Tx;
   /** Sees the database as it was at one moment. */

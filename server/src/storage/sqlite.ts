@@ -92,11 +92,14 @@ export async function openSqlite(file?: string): Promise<Database> {
   }
   // Reads have connections of their own, so that they are answered in the pauses of a long write or scan.
   const [reader, scanner] = file ? [openReader(file), openReader(file)] : [writer, writer];
-  const commit = groupCommits((work) => (file ? writer.withPlugin(givingWay()) : writer).transaction().execute(work));
+  const { commit, isAwaited } = groupCommits((work) =>
+    (file ? writer.withPlugin(givingWay()) : writer).transaction().execute(work),
+  );
   return {
     kind: 'sqlite',
     // SQLite has one writer, so everything shares a lane.
     write: (work) => commit(work, ''),
+    isAwaited: () => isAwaited(''),
     peek: reader,
     read: (work) => reader.transaction().execute(work),
     scan: (work) => scanner.transaction().execute(work),

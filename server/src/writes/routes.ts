@@ -25,11 +25,8 @@ import { applyWrite, type Answer } from './apply';
 import { readAhead } from './readAhead';
 import { keyField, routeOf, type AskedWrite } from './request';
 
-/**
- * A write can read a month of entries and then be refused, and a push holds 1,000. So a refusal that comes after this
- * long ends the commit, and other businesses write before the push goes on.
- */
-const TURN_MS = 250;
+/** A write can read a month of entries, and a push holds 1,000. After this long it lets the writes that wait for it go first. */
+const TURN_MS = 50;
 
 const writeHeaders = z.object({ 'idempotency-key': keyField, 'made-at': z.string().optional() });
 const deleteQuery = z.object({ ifRev: z.int().optional() });
@@ -53,7 +50,7 @@ function pushResult(write: AskedWrite, { status, body, receipt }: Answer): PushR
 }
 
 export function addWriteRoutes(app: App, services: Services): void {
-  const { now, lastSyncs } = services;
+  const { database, now, lastSyncs } = services;
   const onRequest = memberGuard(services);
 
   for (const [name, route] of Object.entries(writeRoutes)) {
@@ -107,7 +104,7 @@ export function addWriteRoutes(app: App, services: Services): void {
               log.error(outcome.reason);
               results.push(SERVER_FAULT);
             }
-            if (results.at(-1)!.status >= 300 && now() > turnEnds) break;
+            if (now() > turnEnds && database.isAwaited(caller.businessId)) break;
           }
           return { results, wasAwaited: await phone?.finish() };
         });
