@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { writeInviteLink } from '@/src/auth/inviteLink';
 import { openInvite } from '@/src/hooks/useInvite';
 import { Account, PASSWORD } from '../../e2e/support/api';
+import { Shop } from '../../e2e/support/shop';
 import {
   enter,
   eventually,
@@ -120,4 +121,15 @@ test('somebody who is invited, and mistypes the password of their account, is to
   await fill({ Password: PASSWORD });
   await press('Join');
   await openCounter();
+});
+
+test('a counter sale names the product whose quantity is wrong', async () => {
+  const { owner } = await dairy();
+  for (const name of ['Curd', 'Milk']) await new Shop(owner).product(name, { stock: '9' });
+  await phoneOf(owner);
+  await press('Sales');
+  await press('Counter sale');
+  await fill({ 'Quantity of Milk': '1', 'Quantity of Curd': '1.234' });
+  await press('Cash');
+  await see('Curd · Quantity can have at most 2 decimals.');
 });

@@ -89,7 +89,11 @@ export function CounterSale({ route: { params = {} } }: ScreenProps<'CounterSale
     );
   }
 
-  const problem = Object.values(form.errors)[0];
+  // The row at fault may be far out of sight, so it is named.
+  const [path, reason] = Object.entries(form.errors)[0] ?? [];
+  const atFault = lines.find((_, index) => path === `lines.${index}.qty`);
+  const named = offers.find(({ product }) => product.id === atFault?.productId)?.product.name;
+  const problem = named ? `${named} · ${reason}` : reason;
   return (
     <Page
       title={t('Counter sale')}
