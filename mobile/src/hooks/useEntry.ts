@@ -2,8 +2,8 @@ import { fromApi, listPaths, t, type ApiRow, type Collection, type Row } from '@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
+import { fetchList } from '@/src/services/lists';
 import { CallFailure } from '@/src/services/transport';
-import { fetchList } from './useRange';
 import { useLocal, useRow } from './useRecords';
 import { useServerRead } from './useServerRead';
 
@@ -11,14 +11,20 @@ import { useServerRead } from './useServerRead';
 export function useEntry(id: string, basis: ApiRow | undefined): Collection | undefined {
   const held = useRow('collections', id);
   const phoneKnows = useLocal(({ overlays }) => overlays.has(id)) || !!held;
-  const { data, error } = useServerRead(
+  const { data = basis } = useServerRead<ApiRow>(
     [`/collections/${id}`],
-    (client) => client.call('GET', `${listPaths.collections}/${id}`, z.looseObject({ id: z.string() })),
+    (client) =>
+      client
+        .call('GET', `${listPaths.collections}/${id}`, z.looseObject({ id: z.string() }))
+        .catch((error: unknown) => {
+          // This is an answer. As a failure it would be asked again at each sync, with `basis` on show meanwhile.
+          if (error instanceof CallFailure && error.refused?.status === 404) return { id, deleted: true };
+          throw error;
+        }),
     { enabled: !phoneKnows },
   );
   if (phoneKnows) return held;
-  const row = error instanceof CallFailure && error.refused?.status === 404 ? undefined : (data ?? basis);
-  return row && !(row as ApiRow).deleted ? fromApi('collections', row) : undefined;
+  return data && !data.deleted ? fromApi('collections', data) : undefined;
 }
 
 export type EntryChange = Row<'collectionChanges'>;

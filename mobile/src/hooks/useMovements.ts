@@ -2,7 +2,8 @@ import { t, type Row } from '@dairy/domain';
 import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
 import { useState } from 'react';
-import { fetchList, type OlderDays } from './useRange';
+import { fetchList } from '@/src/services/lists';
+import type { OlderDays } from './useRange';
 import { useRows } from './useRecords';
 import { useServerRead } from './useServerRead';
 

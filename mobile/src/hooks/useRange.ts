@@ -1,17 +1,7 @@
-import {
-  addDays,
-  fromApi,
-  listPaths,
-  showRange,
-  t,
-  type ApiRow,
-  type DatedTable,
-  type DayRange,
-  type Row,
-} from '@dairy/domain';
+import { addDays, showRange, t, type DatedTable, type DayRange, type Row } from '@dairy/domain';
 import { useMemo } from 'react';
-import { z } from 'zod';
 import type { ServerClient } from '@/src/services/client';
+import { followList, type List } from '@/src/services/lists';
 import { useLocal, useCachedRange } from './useRecords';
 import { useServerRead } from './useServerRead';
 
@@ -38,13 +28,13 @@ export function showMissing(days: DayRange, isComing: boolean): string {
 export function useOlderDays<Data>(
   name: string,
   range: DayRange,
-  fetch: (client: ServerClient, older: DayRange) => Promise<Data>,
+  fetch: (client: ServerClient, older: DayRange, earlier: Data | undefined) => Promise<Data>,
 ): OlderDays<Data> {
   const floor = useLocal((state) => (range.from < state.floor ? state.floor : null));
   const older = floor ? { from: range.from, to: range.to < floor ? range.to : addDays(floor, -1) } : null;
-  const { data, loading, problem, retry, isOld } = useServerRead(
+  const { data, loading, problem, retry, isOld } = useServerRead<Data>(
     [`${name} ${older?.from} ${older?.to}`],
-    (client) => fetch(client, older!),
+    (client, earlier) => fetch(client, older!, earlier),
     { enabled: !!older },
   );
   const missing = older && (data === undefined || isOld);
@@ -56,33 +46,6 @@ export function useOlderDays<Data>(
     incomplete: missing ? showMissing(older, !problem) : null,
     retry,
   };
-}
-
-const listReply = z.object({
-  // `fromApi` checks each of them.
-  items: z.array(z.custom<ApiRow>()),
-  cursor: z.string(),
-  more: z.boolean(),
-});
-
-/** Every page of a list on the server. */
-export async function fetchList<T extends keyof typeof listPaths>(
-  client: ServerClient,
-  table: T,
-  query: Record<string, string | undefined>,
-): Promise<Row<T>[]> {
-  const rows = new Map<unknown, Row<T>>();
-  for (let since: string | undefined, more = true; more;) {
-    const page: z.infer<typeof listReply> = await client.call('GET', listPaths[table], listReply, {
-      query: { ...query, since },
-    });
-    for (const item of page.items) {
-      if (item.deleted) rows.delete(item.id);
-      else rows.set(item.id, fromApi(table, item));
-    }
-    ({ cursor: since, more } = page);
-  }
-  return [...rows.values()];
 }
 
 export type RangeRows<T extends DatedTable> = Omit<OlderDays<unknown>, 'data'> & { rows: Row<T>[] };
@@ -98,12 +61,16 @@ export function useRange<T extends DatedTable>(
   }: { supplierIds?: readonly string[]; customerId?: string; isNeeded?: () => boolean } = {},
 ): RangeRows<T> {
   const held = useCachedRange(table, range, isNeeded);
-  const { data, ...rest } = useOlderDays(`${table} ${supplierIds} ${customerId}`, range, async (client, older) => {
-    const lists = (supplierIds ?? [undefined]).map((supplierId) =>
-      fetchList(client, table, { ...older, supplierId, customerId }),
-    );
-    return (await Promise.all(lists)).flat() as Row<T>[];
-  });
+  const { data, ...rest } = useOlderDays<List<T>[]>(
+    `${table} ${supplierIds} ${customerId}`,
+    range,
+    (client, older, earlier) =>
+      Promise.all(
+        (supplierIds ?? [undefined]).map((supplierId, index) =>
+          followList(client, table, { ...older, supplierId, customerId }, earlier?.[index]),
+        ),
+      ),
+  );
   const overlays = useLocal((state) => (data ? state.overlays : null));
   const rows = useMemo(() => {
     const matches = (row: object): boolean =>
@@ -112,7 +79,8 @@ export function useRange<T extends DatedTable>(
     if (!data) return held.filter(matches);
     // The phone's version stands over the server's, and so does its word that a row was moved or deleted.
     const heldIds = new Set(held.map(({ id }) => id));
-    return [...data.filter(({ id }) => !heldIds.has(id) && !overlays?.has(id)), ...held.filter(matches)];
+    const fetched = data.flatMap((list) => list.rows);
+    return [...fetched.filter(({ id }) => !heldIds.has(id) && !overlays?.has(id)), ...held.filter(matches)];
   }, [data, held, overlays, supplierIds, customerId]);
   return { ...rest, rows };
 }

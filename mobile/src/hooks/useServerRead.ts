@@ -22,18 +22,21 @@ interface ReadOptions {
 
 /**
  * Something that only the server has. While the rest of `key` changes under the same name, the last answer stays on
- * show, and `isOld` says so.
+ * show, and `isOld` says so. `fetch` gets the last answer to the same key, if that is still in memory.
  */
 export function useServerRead<Data>(
   key: [name: string, ...rest: unknown[]],
-  fetch: (client: ServerClient) => Promise<Data>,
+  fetch: (client: ServerClient, earlier: Data | undefined) => Promise<Data>,
   { again = 'onChange', enabled = true }: ReadOptions = {},
-): ServerRead<Data> & { isOld: boolean; error: Error | null } {
+): ServerRead<Data> & { isOld: boolean } {
   const client = useSessionState((state) => state.client);
   const cursor = useLocal((state) => (enabled && again === 'onChange' ? state.cursor : null));
-  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
+  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery<Data>({
     queryKey: [...key, cursor],
-    queryFn: () => fetch(client),
+    queryFn({ client: queries }) {
+      const answers = queries.getQueriesData<Data>({ queryKey: key }).map(([, answer]) => answer);
+      return fetch(client, answers.filter(Boolean).at(-1));
+    },
     enabled,
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[0] === key[0] ? last : undefined),
     staleTime: again === 'never' ? Infinity : 0,
@@ -48,5 +51,5 @@ export function useServerRead<Data>(
     return status.state.subscribe((now, before) => now.lastSyncAt !== before.lastSyncAt && void refetch());
   }, [error, status, refetch]);
   const problem = error && !isFetching ? reasonOf(explainFailure(error)) : undefined;
-  return { data, loading: isFetching, problem, retry: refetch, isOld: isPlaceholderData, error };
+  return { data, loading: isFetching, problem, retry: refetch, isOld: isPlaceholderData };
 }

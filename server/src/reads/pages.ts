@@ -44,7 +44,10 @@ const EQUALITY_FILTERS = {
 
 const newest = z.string().regex(/^[1-9]\d{0,2}$/, 'newest must be a number from 1 to 999.');
 
-export type ListQuery = Partial<Record<'since' | 'newest' | 'from' | 'to' | keyof typeof EQUALITY_FILTERS, string>>;
+type Filters = Partial<Record<'from' | 'to' | keyof typeof EQUALITY_FILTERS, string>>;
+
+/** With `unmatched`, a changed row that the filters leave out is given as a removal, since it may have been in the list. */
+export type ListQuery = Filters & { since?: string; newest?: string; unmatched?: 'removed' };
 
 export function listQuery(table: Table): z.ZodType<ListQuery> {
   const filters = Object.entries(EQUALITY_FILTERS).filter(([name]) => name in tables[table]);
@@ -52,6 +55,7 @@ export function listQuery(table: Table): z.ZodType<ListQuery> {
   return z
     .object({
       since: z.string().max(200),
+      unmatched: z.literal('removed', 'unmatched can only be removed.'),
       ...range,
       ...(table === 'movements' && { newest }),
       ...Object.fromEntries(filters),
@@ -90,13 +94,26 @@ async function readPosition(scope: Scope, since: string): Promise<Position> {
   return { point, phase, last: { date, seq: Number(seq), id } };
 }
 
-function narrow(query: RecordQuery, { from, to, ...equal }: Omit<ListQuery, 'since'>): RecordQuery {
+function narrow(query: RecordQuery, { from, to, ...equal }: Filters): RecordQuery {
   if (from) query = query.where('date', '>=', from);
   if (to) query = query.where('date', '<=', to);
   return Object.entries(equal).reduce((narrowed, [name, value]) => narrowed.where(name, '=', value), query);
 }
 
-export async function listPage(scope: Scope, table: Table, { since, newest, ...filters }: ListQuery): Promise<Page> {
+/** The same as `narrow`, for rows that have been read. */
+function sift(rows: Row[], { from, to, ...equal }: Filters, keepsAsRemovals: boolean): Row[] {
+  const fits = (row: Record<string, unknown>): boolean =>
+    (!from || (row.date as string) >= from) &&
+    (!to || (row.date as string) <= to) &&
+    Object.entries(equal).every(([name, value]) => row[name] === value);
+  return keepsAsRemovals ? rows.map((row) => (fits(row) ? row : { ...row, deleted: true })) : rows.filter(fits);
+}
+
+export async function listPage(
+  scope: Scope,
+  table: Table,
+  { since, newest, unmatched, ...filters }: ListQuery,
+): Promise<Page> {
   const latest = await latestPoint(scope);
   if (newest) {
     const last = narrow(liveRows(scope, table), filters).orderBy('seq', 'desc').limit(Number(newest));
@@ -116,11 +133,13 @@ export async function listPage(scope: Scope, table: Table, { since, newest, ...f
     const columns = sql.join(order.map((name) => sql.ref(name)));
     query = query.where(sql<boolean>`(${columns}) > (${sql.join(order.map((name) => last[name]))})`);
   }
-  query = narrow(query, last && isByDate ? { ...filters, from: last.date } : filters);
+  const readsAll = phase === 'changes' && !!unmatched;
+  if (!readsAll) query = narrow(query, last && isByDate ? { ...filters, from: last.date } : filters);
   query = order.reduce((sorted, name) => sorted.orderBy(name), query).limit(PAGE_ROWS + 1);
 
   const found = await withColumns(table, query).select('seq').execute();
-  const rows = found.slice(0, PAGE_ROWS).map((stored) => fromStored(table, stored));
+  const read = found.slice(0, PAGE_ROWS).map((stored) => fromStored(table, stored));
+  const rows = readsAll ? sift(read, filters, true) : read;
   if (found.length > PAGE_ROWS) {
     const { date = '-', seq, id } = found[PAGE_ROWS - 1]!;
     return { rows, cursor: cursorOf(point, phase, date!, seq!, id!), more: true };
@@ -134,7 +153,7 @@ export async function listPage(scope: Scope, table: Table, { since, newest, ...f
 export async function stopsPage(
   scope: Scope,
   table: Table,
-  { since, from, to, ...equal }: ListQuery,
+  { since, unmatched, ...filters }: ListQuery,
   memberId: string,
   now: number,
 ): Promise<Page> {
@@ -146,9 +165,5 @@ export async function stopsPage(
     ...visible.filter(({ seq }) => seq > after).map(({ row }) => row),
     ...touched.filter(({ row }) => !stillSeen.has(row.id)).map(({ row }) => ({ ...row, deleted: true })),
   ];
-  const fits = (row: Record<string, unknown>): boolean =>
-    (!from || (row.date as string) >= from) &&
-    (!to || (row.date as string) <= to) &&
-    Object.entries(equal).every(([name, value]) => row[name] === value);
-  return { rows: rows.filter(fits), cursor: cursorOf(await latestPoint(scope)), more: false };
+  return { rows: sift(rows, filters, !!(since && unmatched)), cursor: cursorOf(await latestPoint(scope)), more: false };
 }
