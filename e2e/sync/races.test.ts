@@ -60,6 +60,20 @@ test('a waiting payment still counts once the charges that gave its amount have 
   expect(phone.rows('customers')).toMatchObject([{ balance: 12_000 }]);
 });
 
+test('a refused move and deletion stay in sight when the day that the server has the entry on is evicted', async () => {
+  const { dairy, entry } = await openScene();
+  const [targetId] = await dairy.create('/collections', entry(0, { date: addDays(dairy.today, -9) }));
+  const phone = await Phone.of(dairy, dairy.owner);
+  await saved(phone, 'editCollection', { date: dairy.today, ifRev: 1 }, { targetId });
+  await saved(phone, 'deleteCollection', { ifRev: 2 }, { targetId });
+  await dairy.ask('PATCH', `/collections/${targetId}`, { litres: '99' });
+  await phone.local.cache.makeRoom(dairy.today);
+  await phone.sync();
+  await resolveRefusals(phone.local);
+  expect(refusalCodes(phone)).toEqual(['changed']);
+  expect(judge(phone.local, phone.needingAttention[0]!).useMine).toMatchObject([{ mutation: 'deleteCollection' }]);
+});
+
 test.each([
   ['other figures are a conflict', '70', ['changed']],
   ['the same figures are none', '50', []],

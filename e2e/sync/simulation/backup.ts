@@ -1,16 +1,16 @@
-import type { Dairy } from '../support/server';
+import type { Dairy, User } from '../support/server';
 import type { Run } from './oracle/witness';
 import type { World } from './world';
 
 export interface Backup {
   putInPlace: Awaited<ReturnType<Dairy['backUp']>>;
   runs: Run[];
-  /** Somebody who had been removed has since joined again. Invites do not come back, so neither does that. */
-  lacksRejoining?: boolean;
+  /** Those who had been removed and have since joined again. Invites do not come back, so neither does that. */
+  rejoined: User[];
 }
 
 export async function backUp({ dairy, oracle }: World): Promise<Backup> {
-  return { putInPlace: await dairy.backUp(), runs: [...oracle.history.runs] };
+  return { putInPlace: await dairy.backUp(), runs: [...oracle.history.runs], rejoined: [] };
 }
 
 export async function restore({ events, oracle, team }: World, { putInPlace, runs }: Backup) {

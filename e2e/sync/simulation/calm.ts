@@ -56,10 +56,12 @@ export class Calm {
 
   /** The phones come back in any order, and whoever the server has lost is invited again when their turn comes. */
   async bringBack() {
-    const { dice, team, players } = this.world;
+    const { dice, team, players, backup } = this.world;
     const newcomers = (await team.absent()).lost.map((user): Visit => [players[2]!, user]);
     for (const [player, user] of dice.shuffled([...this.visits, ...newcomers])) {
-      if ((await team.absent()).lost.includes(user)) await team.inviteAgain(user);
+      const { lost, removed } = await team.absent();
+      const hadRejoined = backup!.rejoined.includes(user) && removed.includes(user);
+      if (lost.includes(user) || hadRejoined) await team.inviteAgain(user);
       await this.open([player, user]);
     }
     // A removed member cannot be the first to tell the server of a restore, and sends their log at the next start.

@@ -166,8 +166,9 @@ export class Player {
       const dismissed = dismissing(id);
       const [result] = await Promise.allSettled([local.discard(id, handOn)]);
       const left = local.state.getState().writes.find((write) => write.id === id);
-      // One that was sent again meanwhile is withdrawn instead, and leaves later.
-      if (!left?.withdrawn) dismissed(!left);
+      // One that was sent again or restated meanwhile is withdrawn instead, and leaves later.
+      if (left?.withdrawn) dismissing(id);
+      else dismissed(!left);
       if (result.status === 'rejected') throw result.reason;
     };
     return Object.assign(Object.create(local), { save, discard });

@@ -28,7 +28,7 @@ async function play(world: World) {
   // A removed member is back in until the removal is, and what they left unsent would then be new work.
   // So would a refused write that only its author's former role lets the app settle.
   const mayBeNewWork = leftBehind.length > 0 || shown.some((claim) => oracle.moved.has(claim.split(' ').at(-1)!));
-  if (restores === 'atRest' && !world.backup!.lacksRejoining && !mayBeNewWork) await calm.restoreAtRest();
+  if (restores === 'atRest' && world.backup!.rejoined.length === 0 && !mayBeNewWork) await calm.restoreAtRest();
   await oracle.checkBooks(dairy);
 
   for (const { mutation, resent } of oracle.history.everyRun.slice(oracle.given))

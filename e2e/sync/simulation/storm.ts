@@ -45,7 +45,7 @@ async function invite({ dice, team, backup }: World, player: Player) {
   const { lost, removed } = await team.absent();
   const former = dice.pick([...lost, ...removed]);
   if (former) await team.inviteAgain(former);
-  if (backup && removed.includes(former!)) backup.lacksRejoining = true;
+  if (removed.includes(former!)) backup?.rejoined.push(former!);
   if (!former && team.users.length < 5) player.nextUser = await team.hire('esha', dice.pick(ROLES)!);
 }
 

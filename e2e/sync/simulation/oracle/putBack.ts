@@ -33,7 +33,8 @@ function effectOf({ edits }: Run) {
     for (const field of mattersIn(edit)) {
       const [name, value] = [`${nameOf(edit)} ${field}`, edit.after[field]];
       // An advance whose reply was lost comes back from its queue, and is noted at a later time.
-      if (field === 'recoveries') effect[name] = value.map((recovery: Values) => omit(recovery, 'notedAt'));
+      if (field === 'recoveries' || field === 'repaid')
+        effect[name] = value.map((part: Values) => omit(part, 'notedAt'));
       // A billed day's entries are in no order.
       else if (field === 'entries' && edit.table === 'billedDays') effect[name] = sortBy(value, 'supplierId', 'shift');
       else if (!RUNNING.includes(field)) effect[name] = value;

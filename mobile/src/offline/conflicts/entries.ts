@@ -32,10 +32,16 @@ function claimOf(chain: Chain, { records }: Scene): Claim | undefined {
   return data && { entry: { id, snfPct: null, clr: null, rateOverride: null, ...data } as Collection, deletes };
 }
 
-function standingNow({ refusal }: Chain[0], claim: Claim, scene: Scene): Standing {
+/** Whether the phone holds the claim's day, and the day on which the server has the entry, which a refused edit may have moved. */
+function isWithinCache({ refusal }: Chain[0], { entry }: Claim, { floor }: Scene): boolean {
+  const { current } = refusal!;
+  return entry.date >= floor && !(current?.id === entry.id && String(current.date) < floor);
+}
+
+function standingNow(first: Chain[0], claim: Claim, scene: Scene): Standing {
   const { id, supplierId, date, shift } = claim.entry;
-  const { current, error } = refusal!;
-  const mayBeBehind = !scene.justPulled || date < scene.floor;
+  const { current, error } = first.refusal!;
+  const mayBeBehind = !scene.justPulled || !isWithinCache(first, claim, scene);
   const named =
     current && mayBeBehind && isNewerThanHeld(scene, 'collections', current) && fromApi('collections', current);
   const held = [
@@ -72,7 +78,8 @@ export function judgeEntry(chain: Chain, scene: Scene): Verdict {
     );
 
   // Somebody who has been made a driver since holds no entries at all.
-  const isKnownGone = isNew || code === 'not_found' || (scene.role !== 'delivery' && entry.date >= scene.floor);
+  const isKnownGone =
+    isNew || code === 'not_found' || (scene.role !== 'delivery' && isWithinCache(first, claim, scene));
   if (deletes ? !own && isKnownGone : isRecorded(entry, own)) return { automatic: [] };
   const isUntouched = isNew ? !own : own && own.rev === (first.payload.ifRev ?? own.rev);
   if (code === 'slot_taken' && !rival && isUntouched) {
