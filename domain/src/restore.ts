@@ -29,7 +29,12 @@ export const resendInput = z.object({
   isLast: z.boolean(),
 });
 
-export const resendReply = z.object({ restoreId: z.string().optional(), mark: z.string() });
+export const resendReply = z.object({
+  restoreId: z.string().optional(),
+  mark: z.string(),
+  /** The server lacks a point of history that the phone has seen. */
+  isLost: z.boolean().optional(),
+});
 
 export const restoreReply = z.object({
   /** Member ids. */

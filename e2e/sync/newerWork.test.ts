@@ -7,6 +7,7 @@ import { resolveRefusals } from '@/src/offline/conflicts';
 import { Phone } from './support/phone';
 import { openRestorable } from './support/restorable';
 import { CARD, refusalCodes, saved } from './support/scene';
+import { DAY } from './support/server';
 
 async function withPartner() {
   const scene = await openRestorable();
@@ -98,6 +99,20 @@ test('an entry that was corrected into a taken slot does not take it before its 
   for (const each of [phone, owner]) await each.sync();
   expect(refusalCodes(phone)).toEqual(['slot_taken']);
   expect(await dairy.rows('collections')).toMatchObject([{ litres: 1000 }, { litres: 1000 }]);
+});
+
+test('a refused deletion is not taken for done because its entry has yet to come back', async () => {
+  const { dairy, phone, owner, entry, restore } = await withPartner();
+  const { id } = await sends(owner, 'addCollection', entry(0));
+  await phone.sync();
+  await saved(phone, 'deleteCollection', { ifRev: 1 }, { targetId: id });
+  dairy.time += 2 * DAY;
+  await phone.sync();
+  await restore();
+  await phone.sync();
+  await resolveRefusals(phone.local);
+  for (const each of [owner, phone]) await each.sync();
+  expect(await dairy.rows('disputes')).toMatchObject([{ recordId: id, deletes: true }]);
 });
 
 test('a write stays in the queue until the sent log has it', async () => {

@@ -22,6 +22,27 @@ describe('people, after a restore', () => {
     expect(await wholeBusiness(dairy)).toEqual(before);
   });
 
+  test('somebody who was removed since the restore brings their writes back, though no other phone knows of it', async () => {
+    const { dairy, phone, operator, entry, backUp } = await openRestorable();
+    const restore = await backUp();
+    await does(phone, 'addCollection', entry(0));
+    await restore();
+    await dairy.ask('POST', `/members/${operator.memberId}/remove`, {});
+    await phone.session.refresh();
+    expect(await dairy.rows('collections')).toMatchObject([{ enteredBy: operator.memberId }]);
+  });
+
+  test('a removed member cannot make up a restore', async () => {
+    const { dairy, phone, owner, operator, entry } = await openRestorable();
+    await does(phone, 'addCollection', entry(0));
+    await phone.local.remote.sentLog.setHead({ mark: '999.0123456789ab' });
+    await does(owner, 'removeMember', {}, operator.memberId);
+    await phone.session.refresh();
+    await owner.sync();
+    expect(owner.status.restore).toBeNull();
+    expect(await dairy.rows('collections')).toHaveLength(1);
+  });
+
   test('a removed driver is out at once, though the removal waits for their delivery', async () => {
     const { dairy, owner, backUp } = await openRestorable();
     const driver = await dairy.hire('dev', 'delivery');

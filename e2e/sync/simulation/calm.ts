@@ -64,7 +64,7 @@ export class Calm {
       if (lost.includes(user) || hadRejoined) await team.inviteAgain(user);
       await this.open([player, user]);
     }
-    // A removed member cannot be the first to tell the server of a restore, and sends their log at the next start.
+    // A removed member sends their log at the next start.
     const { removed } = await team.absent();
     for (const visit of this.visits) if (removed.includes(visit[1])) await this.open(visit);
   }

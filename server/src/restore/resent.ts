@@ -17,10 +17,11 @@ export interface Resent extends ResolvedWrite {
   memberBefore: Member | null;
 }
 
-/** Keeps those of the writes that the server lacks. Any without a genuine receipt is ignored. */
-export async function takeResent(business: BusinessTx, sender: Member, writes: readonly SentWrite[]): Promise<void> {
+/** Keeps those of the writes that the server lacks, and says if there were any. Any without a genuine receipt is ignored. */
+export async function takeResent(business: BusinessTx, sender: Member, writes: readonly SentWrite[]): Promise<boolean> {
   const { tx, businessId } = business;
   const secret = await secretOf(business);
+  let tookAny = false;
   for (const sent of writes) {
     const { key, receipt } = sent;
     const { memberId } = readReceipt(receipt);
@@ -28,12 +29,14 @@ export async function takeResent(business: BusinessTx, sender: Member, writes: r
     if (await findAnswer(business, key)) continue;
     // Somebody who joined under the first release, and whose account was lost, has another id now.
     const authorId = (await business.read.get('members', memberId))?.id ?? sender.id;
-    await tx
+    const { numInsertedOrUpdatedRows } = await tx
       .insertInto('resent')
       .values({ businessId, key, authorId, sent: JSON.stringify(sent), refusal: 'null', memberBefore: 'null' })
       .onConflict((clash) => clash.doNothing())
-      .execute();
+      .executeTakeFirst();
+    tookAny ||= !!numInsertedOrUpdatedRows;
   }
+  return tookAny;
 }
 
 /** In the order in which they were first accepted. */

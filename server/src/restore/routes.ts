@@ -7,7 +7,6 @@ import {
   restoreReply,
   settleInput,
   type Instant,
-  type Member,
   type RestoreReply,
 } from '@dairy/domain';
 import type { z } from 'zod';
@@ -28,13 +27,13 @@ const MOST_LISTED = 100;
 /** The restore that the sender has to answer, which is a new one if it has already answered the latest. */
 async function restoreFor(
   business: BusinessTx,
-  sender: Member,
-  { mark, restoreId, lastSyncAt }: z.output<typeof resendInput>,
+  isShown: boolean,
+  { restoreId, lastSyncAt }: z.output<typeof resendInput>,
   now: Instant,
 ): Promise<Restore | undefined> {
   const latest = await latestRestore(business);
-  if (!sender.active || (isRecent(latest, now) && latest.id !== restoreId)) return latest;
-  return (await hasLostAny(business, mark)) ? noteRestore(business, lastSyncAt ?? now, now) : latest;
+  if (!isShown || (isRecent(latest, now) && latest.id !== restoreId)) return latest;
+  return noteRestore(business, lastSyncAt ?? now, now);
 }
 
 async function describeRestore(scope: Scope): Promise<RestoreReply> {
@@ -86,17 +85,20 @@ export function addRestoreRoutes(app: App, services: Services): void {
       const { businessId, writes, isLast } = body;
       const [sender] = await database.read((tx) => readerOf({ tx, businessId }).find('members', { userId }, 1));
       if (!sender) throw notAMember();
-      const take = async (business: BusinessTx): Promise<Restore | undefined> => {
-        const found = await restoreFor(business, sender, body, now());
-        if (found) await takeResent(business, sender, writes);
+      const take = async (business: BusinessTx): Promise<{ restore?: Restore; isLost: boolean }> => {
+        const isLost = await hasLostAny(business, body.mark);
+        // Anybody can make up a mark, so a removed member is believed only for the receipt of a lost write.
+        const isShown = (await takeResent(business, sender, writes)) || (isLost && sender.active);
+        const found = await restoreFor(business, isShown, body, now());
         if (found && isLast && !found.returned.includes(sender.id))
           await changeRestore(business, { returned: `${found.returned} ${sender.id}` });
-        return found;
+        return { restore: found, isLost };
       };
-      const { result: restore } = await database.write((tx) => withBusinessTx({ tx, businessId }, take), businessId);
+      const { result } = await database.write((tx) => withBusinessTx({ tx, businessId }, take), businessId);
+      const { restore, isLost } = result;
       if (restore && isLast) await putBack(services, businessId);
       const mark = markOf(await database.read((tx) => latestPoint({ tx, businessId })));
-      return { restoreId: restore?.id, mark };
+      return { restoreId: restore?.id, mark, isLost };
     },
   );
 

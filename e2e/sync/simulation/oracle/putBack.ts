@@ -1,4 +1,5 @@
 // A lost write comes back as it first was, except where newer work has changed the same records. That work stands.
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
@@ -75,9 +76,13 @@ export function checkPutBack(run: Run, standing: Run[], everyRun: Run[], stoodBe
   const older = everyRun.slice(0, everyRun.indexOf(first));
   const newer = standing.filter(({ now }) => now > run.now);
 
-  // A write whose reply was lost comes back from its queue, at a later time.
+  // A write whose reply was lost comes back from its queue, at a later time. Like any late write, it may replace a newer choice.
   const isRepeat = (other: Run) => older.some((old) => old.claim === other.claim && !standing.includes(old));
-  const chosen = newer.filter((other) => !isRepeat(other)).flatMap(choicesOf);
+  const chosen = newer.reduce(
+    (names: string[], other) =>
+      isRepeat(other) ? difference(names, choicesOf(other)) : [...names, ...choicesOf(other)],
+    [],
+  );
   // A row whose id follows from another's can be made again, and is then the same row.
   const remade = older.flatMap(({ edits }) => edits.flatMap((edit) => (edit.before ? [] : `${nameOf(edit)} deleted`)));
   // A removal holds whatever was done since, and stops follow their driver's role.

@@ -78,8 +78,8 @@ export function judgeEntry(chain: Chain, scene: Scene): Verdict {
     );
 
   // Somebody who has been made a driver since holds no entries at all.
-  const isKnownGone =
-    isNew || code === 'not_found' || (scene.role !== 'delivery' && isWithinCache(first, claim, scene));
+  const wouldHoldIt = scene.role !== 'delivery' && !scene.isAfterRestore && isWithinCache(first, claim, scene);
+  const isKnownGone = isNew || code === 'not_found' || wouldHoldIt;
   if (deletes ? !own && isKnownGone : isRecorded(entry, own)) return { automatic: [] };
   const isUntouched = isNew ? !own : own && own.rev === (first.payload.ifRev ?? own.rev);
   if (code === 'slot_taken' && !rival && isUntouched) {

@@ -20,9 +20,10 @@ export async function resendLog(client: ServerClient, log: SentLog, { cursor, ..
       body: { ...seen, mark: marksOf(head, cursor), restoreId: head.restoreId, writes, isLast },
       timeoutMs: TIMEOUT_MS,
     });
-  const { restoreId } = await send([]);
-  if (!restoreId || restoreId === head.restoreId) return false;
+  const { restoreId, isLost } = await send([]);
+  if (!isLost && (!restoreId || restoreId === head.restoreId)) return false;
   await log.forEachPiece(send);
-  await log.setHead({ ...(await send([], true)), lostCursor: cursor });
+  const last = await send([], true);
+  await log.setHead({ restoreId: last.restoreId, mark: last.mark, lostCursor: cursor });
   return true;
 }
