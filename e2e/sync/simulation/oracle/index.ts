@@ -81,6 +81,11 @@ export class Oracle {
     const { memberId, role } = seat.user;
     for (const claim of state.writes.map((write) => claimOf(memberId, write)))
       assert(this.promise.seatsOf(claim).has(seat), `${seat.name} sees another's write: ${claim}`);
+    // A write that builds on a refused one leaves the totals with it.
+    const heldBack = new Set(state.writes.flatMap(({ id, refusal }) => (refusal ? id : [])));
+    for (const write of state.writes)
+      if (write.after.some((id) => heldBack.has(id)) && heldBack.add(write.id))
+        this.figures.spoil(claimOf(memberId, write));
     for (const { name, onHand } of state.records.all('products'))
       assert(onHand >= 0, `${seat.name} shows ${name} below zero`);
     if (role !== 'delivery' && !this.moved.has(memberId) && !isCacheStale) this.figures.checkState(seat, state);
