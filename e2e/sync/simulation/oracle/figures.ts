@@ -110,9 +110,14 @@ export class Figures {
     }
   }
 
-  checkState(seat: Seat, { records, cursor, floor }: LocalState) {
+  checkState(seat: Seat, { records, cursor, floor, writes }: LocalState) {
     // Until its first page, a phone says that it is loading.
     if (cursor === null) return this.figures.forEach(({ seen }) => seen.delete(seat));
+    // A refused write takes with it the newer version of its entry that it had from the server, until the next pull.
+    for (const { basis, refusal } of writes) {
+      const entry = refusal && basis && records.get('collections', basis.id);
+      if (entry && entry.rev < Number(basis.rev)) this.figure(PARTS.collections!(entry)[0]).isKnown = false;
+    }
     const isOwner = seat.user.role === 'owner';
     const shown = new Map<string, number>();
     for (const table of isOwner ? Object.keys(PARTS) : ['collections'])
