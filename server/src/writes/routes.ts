@@ -108,13 +108,14 @@ export function addWriteRoutes(app: App, services: Services): void {
           }
           return { results, wasAwaited: await phone?.finish() };
         });
-      const [first] = await Promise.all([commit(body.writes), lastSyncs.note(caller)]);
-      const commits = [first];
-      const results = [...first.result.results];
-      while (results.length < body.writes.length) {
+      const commits = [];
+      const results: PushReply['results'] = [];
+      do {
         commits.push(await commit(body.writes.slice(results.length)));
         results.push(...commits.at(-1)!.result.results);
-      }
+      } while (results.length < body.writes.length);
+      // Last, or the push would give way to it.
+      await lastSyncs.note(caller);
       if (commits.some(({ result }) => result.wasAwaited)) await putBack(services, caller.businessId);
       return { results, mark: markOf(commits.at(-1)!.point), now: now() };
     },
