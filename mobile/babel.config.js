@@ -5,8 +5,11 @@ module.exports = (api) => {
     env: {
       // Bundles only the parts of Paper that are imported.
       production: { plugins: ['react-native-paper/babel'] },
-      // Metro handles import() itself, and Jest does not.
-      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+      // Jest is told what Metro does itself: it handles import(), and runs a module only when it is first used.
+      test: {
+        presets: [['babel-preset-expo', { lazyImports: (name) => !/testing-library|support\//.test(name) }]],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
     },
   };
 };

@@ -20,5 +20,5 @@ function project(platform) {
   };
 }
 
-// With a cold cache, a file's first test waits while Babel transforms all of React Native.
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 180_000, maxWorkers: 2 };
+// With a cold cache, a file's first test waits while Babel transforms React Native. A second worker costs more than it gains.
+module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 180_000, maxWorkers: 1 };

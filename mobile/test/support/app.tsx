@@ -19,7 +19,8 @@ timeoutManager.setTimeoutProvider({
 // The app syncs in the background, so its screens change between a test's steps as well as in them.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
-const patience = { timeout: 20_000 };
+// With a cold cache, Babel transforms each screen as it is first drawn.
+const patience = { timeout: 60_000 };
 
 export const see = async (text) => (await screen.findAllByText(text, { exact: false }, patience))[0];
 export const eventually = (check) => waitFor(check, patience);
