@@ -13,6 +13,11 @@ Object.assign(crypto, {
 });
 syncBuiltinESMExports();
 
+const fillRandomly = globalThis.crypto.getRandomValues.bind(globalThis.crypto);
+Object.assign(globalThis.crypto, {
+  getRandomValues: (bytes: Uint8Array<ArrayBuffer>) => source?.bytes(bytes.length) ?? fillRandomly(bytes),
+});
+
 export function seedCrypto(dice?: Dice) {
   source = dice;
 }

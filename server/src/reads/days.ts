@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { liveRows, type Scope } from '../storage/records';
 import { runCached } from '../storage/statements';
 
-const ROWS_OF_OLDER_DAYS = 7000;
+/** About 240 kB, which a slow link carries in a third of the app's time-out. */
+const ROWS_OF_OLDER_DAYS = 8000;
 /** A pay cycle. A new phone has these days before it waits for any older one. */
 const FIRST_DAYS = 10;
 

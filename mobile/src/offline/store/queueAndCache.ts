@@ -1,9 +1,9 @@
 // A write moves through three places. It is saved in the queue. Once accepted it also enters the sent log, but it stays
 // queued and replayed until a pulled page includes it. One commit then stores that page and lets the write go.
 import { dayOf, createMutex, type Day, type Instant, type Refused } from '@dairy/domain';
-import { v4 as uuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Cache } from './cache';
+import { nextId } from '@/src/services/ids';
 import type { KeyValueStore } from '@/src/services/storage';
 import type { RecordSet } from './recordSet';
 import { readQueue, removeWrites, storeWrite, type NewWrite, type PendingWrite, type StoredQueue } from './queue';
@@ -100,7 +100,7 @@ export class QueueAndCache {
     const failuresBefore = this.status.state.getState().failures;
     // Spread into a literal, each write would get a shape of its own in V8, and a walk of the queue would crawl.
     return writes.map((write, index) =>
-      Object.assign({}, write, { key: uuid(), order: last + 1 + index, failuresBefore }),
+      Object.assign({}, write, { key: nextId(write.createdAt), order: last + 1 + index, failuresBefore }),
     );
   }
 
