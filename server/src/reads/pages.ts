@@ -13,6 +13,9 @@ import {
   type Table,
 } from '@dairy/domain';
 import { sql } from 'kysely';
+import eq from 'lodash/eq';
+import gte from 'lodash/gte';
+import lte from 'lodash/lte';
 import { z } from 'zod';
 import { cursorOf, latestPoint, readCursor, refuseLostMark, type Point } from '../storage/history';
 import {
@@ -94,18 +97,22 @@ async function readPosition(scope: Scope, since: string): Promise<Position> {
   return { point, phase, last: { date, seq: Number(seq), id } };
 }
 
-function narrow(query: RecordQuery, { from, to, ...equal }: Filters): RecordQuery {
-  if (from) query = query.where('date', '>=', from);
-  if (to) query = query.where('date', '<=', to);
-  return Object.entries(equal).reduce((narrowed, [name, value]) => narrowed.where(name, '=', value), query);
+const COMPARE = { '>=': gte, '<=': lte, '=': eq };
+
+function conditionsOf(filters: Filters): [column: string, is: keyof typeof COMPARE, value: string][] {
+  return Object.entries(filters).map(([name, value]) =>
+    name === 'from' ? ['date', '>=', value] : name === 'to' ? ['date', '<=', value] : [name, '=', value],
+  );
 }
 
-/** The same as `narrow`, for rows that have been read. */
-function sift(rows: Row[], { from, to, ...equal }: Filters, keepsAsRemovals: boolean): Row[] {
+function narrow(query: RecordQuery, filters: Filters): RecordQuery {
+  return conditionsOf(filters).reduce((narrowed, condition) => narrowed.where(...condition), query);
+}
+
+function sift(rows: Row[], filters: Filters, keepsAsRemovals: boolean): Row[] {
+  const conditions = conditionsOf(filters);
   const fits = (row: Record<string, unknown>): boolean =>
-    (!from || (row.date as string) >= from) &&
-    (!to || (row.date as string) <= to) &&
-    Object.entries(equal).every(([name, value]) => row[name] === value);
+    conditions.every(([column, is, value]) => COMPARE[is](row[column], value));
   return keepsAsRemovals ? rows.map((row) => (fits(row) ? row : { ...row, deleted: true })) : rows.filter(fits);
 }
 
