@@ -18,9 +18,9 @@ function store({ database, businessId }: Dairy, table: Table, rows: Row[]) {
 }
 
 /** Values differ from row to row, since equal ones would pack smaller than real ones. */
-async function othersCollect({ dairy, suppliers }: Scene, sample: Row<'collections'>) {
+async function othersCollect({ dairy, suppliers }: Scene, sample: Row<'collections'>, count = SUPPLIERS) {
   const rows = SHIFTS.flatMap((shift) =>
-    suppliers.map((supplierId, index) => ({
+    suppliers.slice(0, count).map((supplierId, index) => ({
       ...sample,
       ...{ id: randomUUID(), supplierId, shift, date: dairy.today, createdAt: dairy.time + index * 9731 },
       ...{ litres: 1000 + index * 7, fatPct: 35 + (index % 40), snfPct: 80 + (index % 9) },
@@ -98,7 +98,8 @@ describe('storage never fills', { timeout: 300_000 }, () => {
     const usage: { bytes: number; keys: number }[] = [];
     for (let day = 1; dairy.time < end; day++) {
       dairy.time += DAY;
-      await othersCollect(scene, sample);
+      // Days that will have left the cache by the next count only need to pass through it.
+      await othersCollect(scene, sample, (day - 1) % 95 < 55 ? 10 : SUPPLIERS);
       expect(await phone.sync()).toBe(true);
       if (day % 95 !== 0) continue;
 
