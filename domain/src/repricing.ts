@@ -64,13 +64,17 @@ export function repricingDays({ changes, unpriced }: Repricing): RepricingDay[] 
   return [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
 }
 
-/** The requests that re-price these days, which are in order. One request covers a limited number of days. */
+/** The server stores a request in one commit, which others' writes wait for. */
+const ENTRIES_A_STEP = 1000;
+
+/** The requests that re-price these days, which are in order. A day is never split. */
 export function repricingSteps(days: readonly RepricingDay[]): (DayRange & { entries: number; difference: string })[] {
   const steps: (DayRange & { entries: number; difference: Paise })[] = [];
   for (const { date, entries, difference } of days) {
     if (entries === 0) continue;
     const last = steps.at(-1);
-    if (last && countDays({ from: last.from, to: date }) <= LIMITS.repriceDays)
+    const hasRoom = last && last.entries + entries <= ENTRIES_A_STEP;
+    if (hasRoom && countDays({ from: last.from, to: date }) <= LIMITS.repriceDays)
       Object.assign(last, { to: date, entries: last.entries + entries, difference: last.difference + difference });
     else steps.push({ from: date, to: date, entries, difference });
   }

@@ -232,6 +232,21 @@ describe('re-pricing', () => {
     expect(days()).toEqual([]);
   });
 
+  test('goes in steps of whole days, with 1,000 entries at most unless one day has more', () => {
+    const days = [600, 400, 1, 2000, 0, 600].map((entries, index) => ({
+      date: `2027-01-0${index + 1}`,
+      entries,
+      difference: -entries,
+      unpriced: 0,
+    }));
+    expect(repricingSteps(days)).toEqual([
+      { from: '2027-01-01', to: '2027-01-02', entries: 1000, difference: '-10.00' },
+      { from: '2027-01-03', to: '2027-01-03', entries: 1, difference: '-0.01' },
+      { from: '2027-01-04', to: '2027-01-04', entries: 2000, difference: '-20.00' },
+      { from: '2027-01-06', to: '2027-01-06', entries: 600, difference: '-6.00' },
+    ]);
+  });
+
   test('leaves entries for which the new card has no rate', async () => {
     await dairy.card({ chart });
     const plan = planRepricing(dairy.all('collections'), dairy.all('rateCards'));

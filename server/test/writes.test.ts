@@ -195,6 +195,9 @@ describe('a push', () => {
     const businesses = scopes.map(({ businessId }) => businessId);
     expect(statuses).toEqual([...Array(20).fill(201), 409]);
     expect([new Set(businesses).size, businesses.at(-1)]).toEqual([2, businesses[0]]);
+    // In the push's next commit, it would wait for that too.
+    const theirs = scopes.find(({ businessId }) => businessId === other.business.id);
+    expect(scopes.filter(({ tx }) => tx === theirs.tx)).toHaveLength(1);
   });
 
   it('is one commit, however slow, while nobody waits', async () => {

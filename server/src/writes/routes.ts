@@ -111,6 +111,8 @@ export function addWriteRoutes(app: App, services: Services): void {
       const commits = [];
       const results: PushReply['results'] = [];
       do {
+        // Those that it gave way to get a commit of their own, or they would wait for the next part too.
+        if (commits.length > 0) await database.write(async () => undefined, caller.businessId);
         commits.push(await commit(body.writes.slice(results.length)));
         results.push(...commits.at(-1)!.result.results);
       } while (results.length < body.writes.length);
