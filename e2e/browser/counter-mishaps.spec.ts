@@ -7,8 +7,11 @@ import { giveDate } from '../support/sync';
 
 const HOUR = 3_600_000;
 
+/** One with litres. After noon, choosing the morning shift leaves a blank one too. */
 const storedDraft = (page: Page) =>
-  page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('/draft')));
+  page.evaluate(() =>
+    Object.entries(localStorage).find(([key, text]) => key.endsWith('/draft') && /"litres":"\d/.test(text)),
+  );
 
 test('a restart with no signal loses nothing', async ({ owner, phone }) => {
   await village(owner);
