@@ -1,32 +1,13 @@
-import {
-  LIMITS,
-  phrase,
-  pushInput,
-  pushReply,
-  Refusal,
-  writeRoutes,
-  type PushReply,
-  type WriteRoute,
-} from '@dairy/domain';
+import { LIMITS, phrase, pushInput, pushReply, Refusal, writeRoutes, type WriteRoute } from '@dairy/domain';
 import type { FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { memberGuard, writeAs } from '../accounts/guards';
-import { digestOf } from '../accounts/secrets';
-import { SERVER_FAULT } from '../http/errors';
 import { describe, recordReply, removedReply } from '../http/openapi';
 import { idParams } from '../http/records';
-import { isFromApp } from '../http/protocol';
-import { PhonePush } from '../restore/phonePush';
-import { putBack } from '../restore/putBack';
 import type { App, Services } from '../services';
-import { markOf, refuseLostMark } from '../storage/history';
-import { isolated } from '../storage/statements';
-import { applyWrite, type Answer } from './apply';
-import { readAhead } from './readAhead';
-import { keyField, routeOf, type AskedWrite } from './request';
-
-/** A write can read a month of entries, and a push holds 1,000. After this long it lets the writes that wait for it go first. */
-const TURN_MS = 50;
+import { applyWrite } from './apply';
+import { applyPush } from './push';
+import { keyField } from './request';
 
 const writeHeaders = z.object({ 'idempotency-key': keyField, 'made-at': z.string().optional() });
 const deleteQuery = z.object({ ifRev: z.int().optional() });
@@ -44,13 +25,7 @@ function describeWrite(name: string, { method, path, rule }: WriteRoute): Fastif
   };
 }
 
-function pushResult(write: AskedWrite, { status, body, receipt }: Answer): PushReply['results'][number] {
-  if (status >= 300) return { status, ...JSON.parse(body) };
-  return { status, ...(receipt && { receipt }), ...(routeOf(write)?.rule.needsNetwork && { reply: JSON.parse(body) }) };
-}
-
 export function addWriteRoutes(app: App, services: Services): void {
-  const { database, now, lastSyncs } = services;
   const onRequest = memberGuard(services);
 
   for (const [name, route] of Object.entries(writeRoutes)) {
@@ -64,7 +39,7 @@ export function addWriteRoutes(app: App, services: Services): void {
       async handler({ caller, method, url, body, headers }, reply) {
         const [key, madeAt] = [headers['idempotency-key'], headers['made-at']] as (string | undefined)[];
         const { result } = await writeAs(services, caller, (business, member) =>
-          applyWrite(business, member, { key, method, path: url, body, madeAt }, now()),
+          applyWrite(business, member, { key, method, path: url, body, madeAt }, services.now()),
         );
         return reply.code(result.status).type('application/json').send(result.body);
       },
@@ -83,43 +58,6 @@ export function addWriteRoutes(app: App, services: Services): void {
         }
       },
     },
-    async (request): Promise<PushReply> => {
-      const { caller, body, log, session } = request;
-      const commit = (writes: typeof body.writes) =>
-        writeAs(services, caller, async (business, member) => {
-          const turnEnds = now() + TURN_MS;
-          await refuseLostMark(business, body.mark);
-          const phone = isFromApp(request)
-            ? new PhonePush(business, digestOf(session.refreshHash).slice(0, 8))
-            : undefined;
-          await readAhead(business, writes);
-          const results: PushReply['results'] = [];
-          for (const write of writes) {
-            const outcome = await isolated(business.tx, () => applyWrite(business, member, write, now(), phone));
-            if (outcome.status === 'fulfilled') {
-              results.push(pushResult(write, outcome.value));
-            } else if (outcome.reason instanceof Refusal) {
-              results.push(outcome.reason.refused);
-            } else {
-              log.error(outcome.reason);
-              results.push(SERVER_FAULT);
-            }
-            if (now() > turnEnds && database.isAwaited(caller.businessId)) break;
-          }
-          return { results, wasAwaited: await phone?.finish() };
-        });
-      const commits = [];
-      const results: PushReply['results'] = [];
-      do {
-        // Those that it gave way to get a commit of their own, or they would wait for the next part too.
-        if (commits.length > 0) await database.write(async () => undefined, caller.businessId);
-        commits.push(await commit(body.writes.slice(results.length)));
-        results.push(...commits.at(-1)!.result.results);
-      } while (results.length < body.writes.length);
-      // Last, or the push would give way to it.
-      await lastSyncs.note(caller);
-      if (commits.some(({ result }) => result.wasAwaited)) await putBack(services, caller.businessId);
-      return { results, mark: markOf(commits.at(-1)!.point), now: now() };
-    },
+    (request) => applyPush(services, request),
   );
 }
