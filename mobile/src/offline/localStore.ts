@@ -65,6 +65,11 @@ const NOT_STORED = notSaved(
   'not_stored',
   msg('Not saved: the phone’s storage is full or failing. Free some space, then save again.'),
 );
+const PARTLY_STORED = notSaved(
+  507,
+  'partly_stored',
+  msg('Only a part was saved: the phone’s storage is full or failing. Free some space, then save the rest.'),
+);
 const CHECK_DATE = notSaved(
   409,
   'check_date',
@@ -124,7 +129,7 @@ export class LocalStore {
     return saving.catch(() => NOT_STORED);
   }
 
-  /** Saves an import's writes in order, and shows them at once. If one is refused, none is saved and this says why. */
+  /** Saves many writes in order, and shows them at once. If one is refused, none is saved and this says why. */
   saveAll(asked: readonly PlannedWrite[]): Promise<Refused | undefined> {
     const saving = this.held.exclusively(async () => {
       const { records, overlays } = this.state.getState();
@@ -135,7 +140,12 @@ export class LocalStore {
         if (!made.ok) return made;
         writes.push(made.write);
       }
-      await this.held.putAll(this.held.stamp(writes));
+      const queued = (): number => this.state.getState().writes.length;
+      const before = queued();
+      return this.held.putAll(this.held.stamp(writes)).then(
+        () => undefined,
+        () => (queued() > before ? PARTLY_STORED : NOT_STORED),
+      );
     });
     return saving.catch(() => NOT_STORED);
   }
