@@ -91,7 +91,7 @@ async function openBusyShop({ dairy }: Scene) {
 }
 
 describe('storage never fills', { timeout: 300_000 }, () => {
-  test('300 suppliers, two shifts, 35 days cached and 2,000 writes waiting, through 400 days', async () => {
+  test('300 suppliers, two shifts, 35 days cached and 2,000 writes waiting, at four times in 400 days', async () => {
     const { scene, dairy, sample } = await openBusyScene();
     const { phone } = scene;
     const end = dairy.time + 400 * DAY;

@@ -15,7 +15,10 @@ syncBuiltinESMExports();
 
 const fillRandomly = globalThis.crypto.getRandomValues.bind(globalThis.crypto);
 Object.assign(globalThis.crypto, {
-  getRandomValues: (bytes: Uint8Array<ArrayBuffer>) => source?.bytes(bytes.length) ?? fillRandomly(bytes),
+  getRandomValues(bytes: Uint8Array<ArrayBuffer>) {
+    bytes.set(source?.bytes(bytes.length) ?? fillRandomly(bytes));
+    return bytes;
+  },
 });
 
 export function seedCrypto(dice?: Dice) {
