@@ -147,3 +147,22 @@ it.skipIf(onPostgres)(
     expect(kept.map(({ businessId }) => businessId).sort()).toEqual([...acknowledged, ...acknowledged].sort());
   },
 );
+
+it('stores 11,101 new rows and their edits whole, through every size of statement', async () => {
+  const server = await startServer();
+  const businessId = (await server.guest.startBusiness()).business.id;
+  const database = await open(server.database);
+  const farmers = Array.from({ length: 11_101 }, (_, index) => ({
+    ...{ id: randomUUID(), deleted: false, rev: 1, number: index + 1, name: `Farmer ${index}`, milkType: 'cow' },
+    ...{ phone: null, village: null, paidWith: null, archived: false },
+  }));
+  const moved = farmers.map((farmer) => ({ ...farmer, rev: 2, village: `Village ${farmer.number}` }));
+  const { result } = await database.write((tx) =>
+    withBusinessTx({ tx, businessId }, async ({ store, read }) => {
+      await store(farmers.map((row) => ({ table: 'suppliers', row, isNew: true })));
+      await store(moved.map((row, index) => ({ table: 'suppliers', row, isNew: false, before: farmers[index] })));
+      return read.find('suppliers', {});
+    }),
+  );
+  expect([...result].sort((a, b) => a.number - b.number)).toEqual(moved);
+});

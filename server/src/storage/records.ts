@@ -126,7 +126,11 @@ export function readerOf(scope: Scope): Reader {
   };
 }
 
-const ROWS_A_STATEMENT = 100;
+/**
+ * Few sizes, so that each statement stays prepared. Inside a savepoint, SQLite walks the savepoint's whole journal after
+ * each statement of several rows, so a very large write takes fewer and larger ones.
+ */
+const statementSizes = (rows: number): number[] => (rows < 10_000 ? [100, 1] : [1000, 100, 1]);
 
 /** These also store when each row first reached the server. Phones are not told, which keeps their pages small. */
 const TIMED: readonly Table[] = ['collections', 'collectionChanges', 'suppliers'];
@@ -163,10 +167,8 @@ export async function storeChanges(scope: Scope, seq: number, changes: readonly 
   for (const isNew of [false, true]) {
     for (const table of new Set(changes.map((change) => change.table))) {
       const alike = changes.filter((change) => change.isNew === isNew && change.table === table);
-      // Only two sizes of statement, so that both stay prepared.
-      while (alike.length > 0) {
-        await putRows(scope, seq, alike.splice(0, alike.length < ROWS_A_STATEMENT ? 1 : ROWS_A_STATEMENT));
-      }
+      for (const size of statementSizes(alike.length))
+        while (alike.length >= size) await putRows(scope, seq, alike.splice(0, size));
     }
   }
 }

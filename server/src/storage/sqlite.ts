@@ -75,8 +75,8 @@ export async function openSqlite(file?: string): Promise<Database> {
     // In WAL mode, anything less loses acknowledged rows in a power cut.
     connection.pragma('synchronous = FULL');
     connection.pragma('fullfsync = ON');
-    // In memory, a savepoint's journal is a list that each statement walks, so a large write would take quadratic time.
-    connection.pragma('temp_store = FILE');
+    // In a file, the journals of a push's savepoints would write 36 kB for each entry.
+    connection.pragma('temp_store = MEMORY');
     // 64 MB. A push changes an index page for each of its suppliers.
     connection.pragma('cache_size = -64000');
     // Writes change the same index pages again and again, so a longer log means fewer pages to copy back.
