@@ -20,5 +20,5 @@ function project(platform) {
   };
 }
 
-// With a cold cache, a file's first test waits while Babel transforms React Native. A second worker costs more than it gains.
+// With a cold cache, a file's first test waits while Babel transforms React Native. One worker, since `npm test` runs another check beside it.
 module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 180_000, maxWorkers: 1 };

@@ -75,7 +75,7 @@ export async function openSqlite(file?: string): Promise<Database> {
     // In WAL mode, anything less loses acknowledged rows in a power cut.
     connection.pragma('synchronous = FULL');
     connection.pragma('fullfsync = ON');
-    // In a file, the journals of a push's savepoints would write 36 kB for each entry.
+    // In a file, the journals of a push's savepoints would write about 40 kB for each entry.
     connection.pragma('temp_store = MEMORY');
     // 64 MB. A push changes an index page for each of its suppliers.
     connection.pragma('cache_size = -64000');
